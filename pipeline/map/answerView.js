@@ -1,0 +1,3 @@
+export function answerView() {
+  throw new Error('The map is not built yet.');
+}

@@ -1,0 +1,27 @@
+const STATEMENT_CACHE_SIZE = 100;
+
+/**
+ * The one shape in which services see the register, whichever SQLite engine holds it.
+ * Reads are synchronous: each is an indexed query of a few milliseconds, so screens need no
+ * loading state and an old answer can never overtake a new one.
+ *
+ * `prepare(sql)` gives `{ all(params), finalize() }`, with rows as objects.
+ */
+export function connectRegister(prepare) {
+  const statements = new Map();
+
+  function statementFor(sql) {
+    const statement = statements.get(sql) ?? prepare(sql);
+    statements.delete(sql);
+    statements.set(sql, statement);
+    if (statements.size > STATEMENT_CACHE_SIZE) {
+      const [oldestSql, oldest] = statements.entries().next().value;
+      statements.delete(oldestSql);
+      oldest.finalize();
+    }
+    return statement;
+  }
+
+  const all = (sql, params = []) => statementFor(sql).all(params);
+  return { all, get: (sql, params) => all(sql, params)[0] ?? null };
+}
