@@ -1,0 +1,116 @@
+import { isAllowedUrl } from '../../utils/isAllowedUrl.js';
+
+const DEFAULT_TIMEOUT_MS = 30000;
+const DEFAULT_MAX_BYTES = 10_000_000;
+
+/**
+ * Why a request gave no reply. `kind` is one of 'blockedHost', 'unreachable', 'timeout',
+ * 'cancelled', 'cutOff' and 'tooLarge'. It never carries the request, which may hold a key.
+ */
+export class NetworkError extends Error {
+  name = 'NetworkError';
+
+  constructor(kind) {
+    super(`The request failed: ${kind}.`);
+    this.kind = kind;
+  }
+}
+
+/** Aborts when the caller cancels, or when nothing has arrived for `timeoutMs`. */
+function createWatchdog(timeoutMs, callerSignal) {
+  const controller = new AbortController();
+  let timer;
+  const cancel = () => stop('cancelled');
+  const watchdog = {
+    signal: controller.signal,
+    stoppedBy: null,
+    pause: () => clearTimeout(timer),
+    restart() {
+      clearTimeout(timer);
+      timer = setTimeout(() => stop('timeout'), timeoutMs);
+    },
+    dispose() {
+      clearTimeout(timer);
+      callerSignal?.removeEventListener('abort', cancel);
+      controller.abort();
+    },
+  };
+  function stop(kind) {
+    watchdog.stoppedBy ??= kind;
+    controller.abort();
+  }
+  callerSignal?.addEventListener('abort', cancel);
+  watchdog.restart();
+  return watchdog;
+}
+
+async function readBody(response, { maxBytes, totalBytes, onProgress, watchdog }) {
+  const reader = response.body?.getReader();
+  const chunks = [];
+  let receivedBytes = 0;
+  while (reader) {
+    watchdog.restart();
+    const { done, value } = await reader.read();
+    if (watchdog.stoppedBy) throw new NetworkError(watchdog.stoppedBy);
+    if (done) break;
+    receivedBytes += value.length;
+    if (receivedBytes > maxBytes) throw new NetworkError('tooLarge');
+    chunks.push(value);
+    onProgress?.({ receivedBytes, totalBytes });
+  }
+  const bytes = new Uint8Array(receivedBytes);
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
+/**
+ * The app's only way onto the network: allowed hosts, no cookies, a timeout and a size limit.
+ * Resolves to `{ status, ok, headers, bytes, text() }` whatever the status; rejects with a
+ * NetworkError. `beforeBody({ status, headers, totalBytes })` may resolve to false to cancel.
+ */
+export async function request(
+  url,
+  {
+    signal,
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+    maxBytes = DEFAULT_MAX_BYTES,
+    beforeBody,
+    onProgress,
+    ...init
+  } = {},
+) {
+  if (!isAllowedUrl(url)) throw new NetworkError('blockedHost');
+  if (signal?.aborted) throw new NetworkError('cancelled');
+
+  const watchdog = createWatchdog(timeoutMs, signal);
+  let response;
+  try {
+    response = await fetch(url, {
+      ...init,
+      credentials: 'omit',
+      referrerPolicy: 'no-referrer',
+      signal: watchdog.signal,
+    });
+    if (response.redirected && !isAllowedUrl(response.url)) throw new NetworkError('blockedHost');
+
+    const { status, ok, headers } = response;
+    const totalBytes = Number(headers.get('content-length')) || null;
+    if (totalBytes > maxBytes) throw new NetworkError('tooLarge');
+
+    watchdog.pause();
+    if ((await beforeBody?.({ status, headers, totalBytes })) === false) {
+      throw new NetworkError('cancelled');
+    }
+    const bytes = await readBody(response, { maxBytes, totalBytes, onProgress, watchdog });
+    return { status, ok, headers, bytes, text: () => new TextDecoder().decode(bytes) };
+  } catch (error) {
+    if (error instanceof NetworkError) throw error;
+    throw new NetworkError(watchdog.stoppedBy ?? (response ? 'cutOff' : 'unreachable'));
+  } finally {
+    watchdog.dispose();
+  }
+}

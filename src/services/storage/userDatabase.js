@@ -1,0 +1,73 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { MIGRATIONS } from './migrations.js';
+import { StorageError } from './StorageError.js';
+
+export const USER_DATABASE_NAME = 'user.db';
+
+let opening = null;
+let lastWrite = Promise.resolve();
+
+async function migrate(database) {
+  const { user_version: version } = await database.getFirstAsync('PRAGMA user_version');
+  if (version > MIGRATIONS.length) throw new StorageError('newer');
+  for (let step = version; step < MIGRATIONS.length; step += 1) {
+    await database.withTransactionAsync(() =>
+      database.execAsync(`${MIGRATIONS[step]}; PRAGMA user_version = ${step + 1}`),
+    );
+  }
+}
+
+async function openAndMigrate() {
+  let database;
+  try {
+    database = await openDatabaseAsync(USER_DATABASE_NAME);
+    // Removed identifications hold positions, which must not linger in the file.
+    await database.execAsync('PRAGMA secure_delete = ON');
+    await migrate(database);
+    return database;
+  } catch (error) {
+    opening = null;
+    await database?.closeAsync();
+    if (error instanceof StorageError) throw error;
+    const isLockedByTab = /NoModificationAllowed|Access Handle|Invalid VFS state/i.test(
+      error.message,
+    );
+    throw new StorageError(isLockedByTab ? 'otherTab' : 'unreadable', error);
+  }
+}
+
+/** The user database, for reading. One that cannot be opened is reported, never replaced. */
+export function userDatabase() {
+  opening ??= openAndMigrate();
+  return opening;
+}
+
+/**
+ * Runs `change(database)` as one transaction and resolves to its result. Changes take turns,
+ * since a connection has one transaction at a time, so `change` must not call this again.
+ */
+export function changeUserDatabase(change) {
+  const write = lastWrite.then(async () => {
+    const database = await userDatabase();
+    let result;
+    try {
+      await database.withTransactionAsync(async () => {
+        result = await change(database);
+      });
+    } catch (error) {
+      // SQLite rolls back by itself on a full disk, and the second rollback is what fails.
+      const isDiskFault = /disk|readonly|quota|cannot rollback/i.test(error.message);
+      throw isDiskFault ? new StorageError('notSaved', error) : error;
+    }
+    return result;
+  });
+  lastWrite = write.catch(() => {});
+  return write;
+}
+
+export async function closeUserDatabase() {
+  await lastWrite;
+  const database = await opening?.catch(() => null);
+  opening = null;
+  await database?.closeAsync();
+}
