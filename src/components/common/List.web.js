@@ -1,0 +1,27 @@
+import PropTypes from 'prop-types';
+import { FlatList, View } from 'react-native';
+
+/** A covered screen measures every row as empty; believing that would lose the scroll position. */
+function Cell({ onLayout, style, children }) {
+  const measureIfShown = (event) => event.nativeEvent.layout.width > 0 && onLayout?.(event);
+  return (
+    <View style={style} onLayout={measureIfShown}>
+      {children}
+    </View>
+  );
+}
+
+Cell.propTypes = { onLayout: PropTypes.func, style: PropTypes.any, children: PropTypes.node };
+
+/** On the web FlashList mounts every row once another screen covers it, so FlatList stands in. */
+export default function List(listProps) {
+  return (
+    <FlatList
+      keyboardShouldPersistTaps="handled"
+      CellRendererComponent={Cell}
+      initialNumToRender={14}
+      windowSize={7}
+      {...listProps}
+    />
+  );
+}

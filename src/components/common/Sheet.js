@@ -1,0 +1,57 @@
+import PropTypes from 'prop-types';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStyles } from '../../styles/Sheet_styles.js';
+import AppText from './AppText.js';
+import IconButton from './IconButton.js';
+
+/** A bottom sheet, open for as long as it is rendered. Turn `scrolls` off to hold a List. */
+export default function Sheet({ title, onClose, scrolls = true, children, testID }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
+        <Pressable style={styles.outside} onPress={onClose} tabIndex={-1} aria-hidden />
+        <View
+          style={[styles.sheet, !scrolls && styles.tall, { paddingBottom: insets.bottom }]}
+          testID={testID}
+        >
+          <View style={styles.top}>
+            <AppText variant="title" role="heading" aria-level={2} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton
+              icon="close"
+              label="Close"
+              color="muted"
+              onPress={onClose}
+              testID="sheet-close"
+            />
+          </View>
+          {scrolls ? (
+            <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+Sheet.propTypes = {
+  title: PropTypes.string.isRequired,
+  onClose: PropTypes.func.isRequired,
+  scrolls: PropTypes.bool,
+  children: PropTypes.node,
+  testID: PropTypes.string,
+};

@@ -1,0 +1,3 @@
+export default function PlaceMapCard() {
+  return null;
+}

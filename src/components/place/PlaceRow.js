@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { KINDS } from '../../data/kinds.js';
+import { localityOf } from '../../utils/placeText.js';
+import AppText from '../common/AppText.js';
+import ListRow from '../common/ListRow.js';
+import Wrap from '../common/Wrap.js';
+import LandmarkBadge from './LandmarkBadge.js';
+import { placeShape } from './placeShape.js';
+
+/**
+ * A place in any list; it opens Place Detail. `title` and `detail` replace its name and locality,
+ * children are further lines, and `value` (a distance, say) sits on the right.
+ */
+export default function PlaceRow({ place, title, detail, children, ...rowProps }) {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      icon={KINDS[place.kind].icon}
+      title={title ?? place.name}
+      onPress={() => navigation.push('Place', { refNumber: place.refNumber })}
+      testID={`place-row-${place.refNumber}`}
+      {...rowProps}
+    >
+      {children}
+      <Wrap>
+        <AppText variant="caption" color="muted">
+          {detail ?? localityOf(place)}
+        </AppText>
+        {place.isLandmark && <LandmarkBadge />}
+      </Wrap>
+    </ListRow>
+  );
+}
+
+PlaceRow.propTypes = {
+  place: placeShape.isRequired,
+  title: PropTypes.node,
+  detail: PropTypes.node,
+  children: PropTypes.node,
+};

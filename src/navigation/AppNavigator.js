@@ -1,0 +1,49 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useColors } from '../theme/useTheme.js';
+import { createBottomTabs } from './createBottomTabs.js';
+import { linking } from './linking.js';
+import { BROWSE_ROUTES, STACK_ROUTES, TAB_ROUTES } from './routes.js';
+
+const RootStack = createNativeStackNavigator();
+const BrowseStack = createNativeStackNavigator();
+const Tabs = createBottomTabs();
+
+// Each screen draws its own header.
+const STACK_OPTIONS = { headerShown: false };
+const DOCUMENT_TITLE = { formatter: () => 'Historic Places Atlas' };
+
+const screensOf = ({ Screen }, routes) =>
+  routes.map(({ name, component, icon }) => (
+    <Screen key={name} name={name} component={component} options={{ icon }} />
+  ));
+
+function BrowseTab() {
+  return (
+    <BrowseStack.Navigator screenOptions={STACK_OPTIONS}>
+      {screensOf(BrowseStack, BROWSE_ROUTES)}
+    </BrowseStack.Navigator>
+  );
+}
+
+function AllTabs() {
+  return (
+    <Tabs.Navigator>
+      <Tabs.Screen name="Browse" component={BrowseTab} options={{ icon: 'library' }} />
+      {screensOf(Tabs, TAB_ROUTES)}
+    </Tabs.Navigator>
+  );
+}
+
+export default function AppNavigator() {
+  const colors = useColors();
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } };
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <RootStack.Navigator id="root" screenOptions={STACK_OPTIONS}>
+        <RootStack.Screen name="Tabs" component={AllTabs} />
+        {screensOf(RootStack, STACK_ROUTES)}
+      </RootStack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,2 @@
+export const tabs = [];
+export const screens = [];

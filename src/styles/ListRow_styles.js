@@ -1,0 +1,36 @@
+import { border, column, radius, space } from '../theme/sizes.js';
+import { themedStyles } from '../theme/useTheme.js';
+
+const ICON_WELL = 38;
+const NARROWEST_TEXT = '60%';
+
+export const useStyles = themedStyles((colors) => ({
+  row: {
+    ...column,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md + space.xxs,
+    borderBottomWidth: border.thin,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  icon: {
+    width: ICON_WELL,
+    height: ICON_WELL,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.accentTint,
+  },
+  // With large text the value drops beneath the title instead of squeezing it.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_TEXT, gap: space.xxs },
+}));
