@@ -1,0 +1,3 @@
+export const Asset = {
+  fromModule: (uri) => ({ uri, downloadAsync: async () => ({ uri, localUri: uri }) }),
+};

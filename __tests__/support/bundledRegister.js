@@ -1,0 +1,4 @@
+import { pathToFileURL } from 'node:url';
+import { SAMPLE_REGISTER } from './registerFiles.js';
+
+export default pathToFileURL(SAMPLE_REGISTER).href;

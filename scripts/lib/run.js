@@ -1,0 +1,23 @@
+import { spawnSync } from 'node:child_process';
+
+const QUIET_EXPO = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_NO_DEPENDENCY_VALIDATION: '1',
+};
+
+/** Runs a command in view of the user, and says whether it succeeded. */
+export function tryToRun(command, args, env = {}) {
+  const { status } = spawnSync(command, args, {
+    stdio: 'inherit',
+    env: { ...QUIET_EXPO, ...process.env, ...env },
+    // npm and npx are batch files on Windows.
+    shell: process.platform === 'win32' && command.startsWith('np'),
+  });
+  return status === 0;
+}
+
+/** As `tryToRun`, but a failure ends this script too. */
+export function run(command, args, env) {
+  if (!tryToRun(command, args, env)) process.exit(1);
+}
