@@ -1,0 +1,15 @@
+import { useLinks } from '../../hooks/useLinks.js';
+import Button from '../common/Button.js';
+
+/** The way to undo a refused permission. */
+export default function OpenSettingsButton() {
+  const { openSystemSettings } = useLinks();
+  return (
+    <Button
+      label="Open system settings"
+      icon="open-outline"
+      onPress={() => openSystemSettings()}
+      testID="open-system-settings"
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { Camera } from 'expo-camera';
+import { toFrame } from './frames.js';
+import { discardTemporaryFile } from './temporaryFiles';
+
+/** A picture that could not be taken, with a message fit to show. */
+export class CameraError extends Error {
+  name = 'CameraError';
+
+  constructor(cause) {
+    super('The camera could not take a picture. Try again.', { cause });
+  }
+}
+
+/** 'granted', 'denied' or 'unasked'. */
+export async function cameraPermission({ ask }) {
+  const { status } = await (ask
+    ? Camera.requestCameraPermissionsAsync()
+    : Camera.getCameraPermissionsAsync());
+  return status === 'undetermined' ? 'unasked' : status;
+}
+
+/** One frame of what a CameraView sees. No file is left behind. */
+export async function captureFrame(view) {
+  try {
+    const { uri } = await view.takePictureAsync({ shutterSound: false });
+    return await toFrame(uri).finally(() => discardTemporaryFile(uri));
+  } catch (error) {
+    throw new CameraError(error);
+  }
+}

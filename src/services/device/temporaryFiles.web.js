@@ -1,0 +1,1 @@
+export const discardTemporaryFile = (uri) => URL.revokeObjectURL(uri);
