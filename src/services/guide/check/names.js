@@ -1,0 +1,44 @@
+import { isContentWord, isMisprintOf } from './words.js';
+
+const CAPITALISED = /^[A-ZÀ-Þ]./;
+const POSSESSIVE = /['’]s$/;
+const DEED = /^(?:\w{3,}ed|built|drew|bought|sold|made|was|had|and)$/;
+const COMMON_NOUN = /(?:ship|tion|ment|ing|ity|ance|ence|ers|ors|ants|ents|ly|ed|work)$/;
+
+const bareKey = ({ raw, key }) => (POSSESSIVE.test(raw) ? key.slice(0, -1) : key);
+
+/** Any word can open a sentence with a capital, so there it must also behave like a name. */
+function opensAsName(word, next) {
+  if (!next || COMMON_NOUN.test(word.key)) return false;
+  return POSSESSIVE.test(word.raw) || /^[A-Z]/.test(next.raw) || DEED.test(next.key);
+}
+
+/** The proper names in a claim, each as its folded words, less any initials. */
+export function namesIn(words) {
+  const names = [];
+  let name = null;
+  words.forEach((word, index) => {
+    const isFirst = words[index - 1]?.sentence !== word.sentence;
+    if (isFirst || /[,;:]/.test(word.gap)) name = null;
+    if (/^[A-Z]$/.test(word.raw)) return;
+    const isName =
+      CAPITALISED.test(word.raw) &&
+      isContentWord(word) &&
+      (!isFirst || opensAsName(word, words[index + 1]));
+    if (!isName) name = null;
+    else if (name) name.push(bareKey(word));
+    else names.push((name = [bareKey(word)]));
+  });
+  return names;
+}
+
+const SHORT_FORMS = { avenue: 'ave', boulevard: 'blvd', street: 'st', saint: 'st', company: 'co' };
+
+/** Whether an indexed source has a word, even split in two, misprinted, shortened or plural. */
+export function hasWord({ words, letters, wordAt }, key) {
+  for (let at = letters.indexOf(key); at >= 0; at = letters.indexOf(key, at + 1)) {
+    if (wordAt.has(at) && wordAt.has(at + key.length)) return true;
+  }
+  const forms = [SHORT_FORMS[key], `${key}s`, key.replace(/s$/, '')];
+  return words.some((word) => forms.includes(word.key) || isMisprintOf(key, word.key));
+}

@@ -1,0 +1,48 @@
+import { distance } from 'fastest-levenshtein';
+import { FRAMING_WORDS, FUNCTION_WORDS } from '../../../data/englishWords.js';
+import { foldText } from '../../../utils/fold.js';
+
+// A number with its separators, or letters with their accents, ligatures and inner apostrophes.
+const LETTER = 'A-Za-z\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f\\u0300-\\u036f\\ufb00-\\ufb06';
+const WORD = new RegExp(
+  `\\d+(?:,\\d{3}(?!\\d))*(?:\\.\\d+)?|[${LETTER}]+(?:['’‘ʻ\`][${LETTER}]+)*|&`,
+  'g',
+);
+const NEEDS_FOLDING = /[^a-z0-9]/;
+const ABBREVIATION =
+  /^(?:[A-Z]|c|ca|Mrs?|Dr|St|Mt|Co|Jr|Sr|No|Gen|Col|Capt|Rev|Gov|Ave|Inc|vol|p)$/;
+const SENTENCE_END = /[.!?]\S*\s/;
+const ENDINGS = /(?:ing|ed|es|s|e)$/;
+const STEM_LENGTH = 5;
+const SHORTEST_MISPRINT = 6;
+
+function keyOf(raw) {
+  const lower = raw.toLowerCase();
+  return NEEDS_FOLDING.test(lower) ? foldText(raw).replaceAll(' ', '') : lower;
+}
+
+/** A text's words: as written (`raw`), folded (`key`), where they lie, and in which `sentence`. */
+export function wordsOf(text) {
+  const words = [];
+  let sentence = 0;
+  let previous;
+  for (const { 0: raw, index: start } of text.matchAll(WORD)) {
+    const gap = text.slice(previous?.end ?? start, start);
+    if (gap.length > 1 && SENTENCE_END.test(gap) && !ABBREVIATION.test(previous.raw)) sentence += 1;
+    previous = { raw, key: keyOf(raw), start, end: start + raw.length, gap, sentence };
+    words.push(previous);
+  }
+  return words;
+}
+
+export const isContentWord = ({ key }) => !FUNCTION_WORDS.has(key) && !FRAMING_WORDS.has(key);
+
+/** Crude, but enough to match "carved" with "carving". */
+export const stemOf = ({ key }) => key.replace(ENDINGS, '').slice(0, STEM_LENGTH);
+
+/** Whether two long words differ by the one letter that a typist or a scanner gets wrong. */
+export const isMisprintOf = (a, b) =>
+  Math.min(a.length, b.length) >= SHORTEST_MISPRINT &&
+  Math.abs(a.length - b.length) <= 1 &&
+  !/\d/.test(a) &&
+  distance(a, b) <= 1;

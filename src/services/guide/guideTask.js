@@ -1,0 +1,33 @@
+import { GUIDE_RULES } from '../../data/guideBriefs.js';
+import { checkClaims } from './check/checkClaims.js';
+import { promptParts } from './prompt.js';
+import { readClaims, REPLY_SCHEMA } from './reply.js';
+import { assembleReport } from './report.js';
+import { gatherSources } from './sources.js';
+
+// A reply is about 2,000 tokens, but some providers count their reasoning against the same cap.
+const MAX_OUTPUT_TOKENS = 16_000;
+
+/**
+ * What to ask a provider for one view, and how to check its answer. `options` may hold the loaded
+ * `nomination` and, for one with no text, `pdfBase64`. A photo that has an
+ * `image: { mediaType, base64 }` is shown to the model as well as named.
+ */
+export function guideTask(place, photos, view, options = {}) {
+  const sources = gatherSources(place, photos, view, options);
+  const supplied = [...sources.shared, ...sources.forView];
+  return {
+    system: GUIDE_RULES,
+    parts: promptParts(sources, view, options),
+    schema: REPLY_SCHEMA,
+    maxOutputTokens: MAX_OUTPUT_TOKENS,
+    check: (json) =>
+      assembleReport(checkClaims(readClaims(json), supplied, place), {
+        place,
+        view,
+        supplied,
+        isPartial: sources.isPartial,
+        nomination: options.nomination,
+      }),
+  };
+}
