@@ -1,1 +1,5 @@
-export function writeSurveys() {}
+export function writeSurveys(database) {
+  database.exec(
+    'CREATE TABLE PlaceSurvey (placeId TEXT PRIMARY KEY, surveyIds TEXT NOT NULL) WITHOUT ROWID',
+  );
+}
