@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { openRegister } from '../services/register/openRegister';
 
 /** Opens the register once. `repair` checks the whole copy, and makes it again if it is damaged. */
@@ -18,5 +18,5 @@ export function useOpenedRegister() {
   }, [open]);
 
   useEffect(() => open(), [open]);
-  return { ...outcome, repair };
+  return useMemo(() => ({ ...outcome, repair }), [outcome, repair]);
 }

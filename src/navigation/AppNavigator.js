@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import ScreenBoundary from '../components/startup/ScreenBoundary.js';
 import { useColors } from '../theme/useTheme.js';
 import { createBottomTabs } from './createBottomTabs.js';
 import { linking } from './linking.js';
@@ -13,9 +14,11 @@ const Tabs = createBottomTabs();
 const STACK_OPTIONS = { headerShown: false };
 const DOCUMENT_TITLE = { formatter: () => 'Historic Places Atlas' };
 
+const withBoundary = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
+
 const screensOf = ({ Screen }, routes) =>
   routes.map(({ name, component, icon }) => (
-    <Screen key={name} name={name} component={component} options={{ icon }} />
+    <Screen key={name} name={name} component={component} options={{ icon }} layout={withBoundary} />
   ));
 
 function BrowseTab() {

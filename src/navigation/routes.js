@@ -1,6 +1,8 @@
 import NotFound from '../components/common/NotFound.js';
 import BrowseScreen from '../screens/BrowseScreen.js';
 import PlaceScreen from '../screens/PlaceScreen.js';
+import StateScreen from '../screens/StateScreen.js';
+import TownScreen from '../screens/TownScreen.js';
 import * as camera from './routes/camera.js';
 import * as guide from './routes/guide.js';
 import * as map from './routes/map.js';
@@ -15,7 +17,11 @@ import * as settings from './routes/settings.js';
 const FEATURES = [search, map, camera, passport, nomination, photos, guide, settings];
 
 /** The drill-down inside the Browse tab. */
-export const BROWSE_ROUTES = [{ name: 'States', path: '', component: BrowseScreen }];
+export const BROWSE_ROUTES = [
+  { name: 'States', path: '', component: BrowseScreen },
+  { name: 'State', path: 'state/:state', component: StateScreen },
+  { name: 'Town', path: 'state/:state/:town', component: TownScreen },
+];
 
 /** The tabs after Browse. */
 export const TAB_ROUTES = FEATURES.flatMap(({ tabs }) => tabs);

@@ -1,21 +1,36 @@
-import Screen from '../components/common/Screen.js';
-import Page from '../components/common/Page.js';
+import { useNavigation } from '@react-navigation/native';
+import BrowseList from '../components/browse/BrowseList.js';
+import RegionRow from '../components/browse/RegionRow.js';
+import RegisterNotice from '../components/browse/RegisterNotice.js';
 import NearMe from '../components/nearby/NearMe.js';
-import FilterBar from '../components/filters/FilterBar.js';
-import { useAboutRegister } from '../hooks/useAboutRegister.js';
-import { countOf } from '../utils/format.js';
+import { useStates } from '../hooks/useRegions.js';
+import { placeTotalOf } from '../utils/placeText.js';
 
 export default function BrowseScreen() {
-  const { counts } = useAboutRegister();
+  const navigation = useNavigation();
+  const states = useStates();
   return (
-    <Screen
+    <BrowseList
       isRoot
       title="Historic Places"
-      subtitle={countOf(counts.places, 'place')}
+      subtitle={`${placeTotalOf(states)} on the National Register`}
+      findLabel="Find a state or territory"
+      items={states}
+      keyOf={({ stateCode }) => stateCode}
+      header={
+        <>
+          <RegisterNotice />
+          <NearMe />
+        </>
+      }
+      renderItem={({ item }) => (
+        <RegionRow
+          region={item}
+          onPress={() => navigation.navigate('State', { state: item.stateCode })}
+          testID={`state-row-${item.stateCode}`}
+        />
+      )}
       testID="browse-screen"
-    >
-      <FilterBar />
-      <Page hero={<NearMe />} />
-    </Screen>
+    />
   );
 }

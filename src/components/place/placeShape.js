@@ -14,5 +14,13 @@ export const placeShape = PropTypes.shape({
   lat: PropTypes.number,
   lon: PropTypes.number,
   boundary: PropTypes.object,
-  ...optionalText(['id', 'address', 'listedDate', 'architect', 'style', 'detailsUrl']),
+  ...optionalText([
+    'id',
+    'address',
+    'listedDate',
+    'architect',
+    'style',
+    'detailsUrl',
+    'detailsFields',
+  ]),
 });

@@ -31,7 +31,8 @@ OpeningFailed.propTypes = { onRetry: PropTypes.func.isRequired };
 export default function RegisterGate({ children }) {
   const styles = useStyles();
   const [fontsLoaded, fontError] = useFonts(bundledFonts);
-  const { register, error, repair } = useOpenedRegister();
+  const opened = useOpenedRegister();
+  const { register, error, repair } = opened;
 
   if (error) return <OpeningFailed onRetry={repair} />;
   if (!register || !(fontsLoaded || fontError)) {
@@ -45,7 +46,7 @@ export default function RegisterGate({ children }) {
   }
   return (
     <ErrorBoundary fallback={<OpeningFailed onRetry={repair} />}>
-      <RegisterContext value={register}>{children}</RegisterContext>
+      <RegisterContext value={opened}>{children}</RegisterContext>
     </ErrorBoundary>
   );
 }
