@@ -11,3 +11,6 @@ export const BUNDLED_REGISTER = fromRoot('assets/register/register.db');
 /** Real data that maintainers keep beside the checkout, never inside it. */
 export const sharedPath = (...parts) => fromRoot('../shared', ...parts);
 export const hasSharedData = existsSync(sharedPath('register'));
+
+/** What the browser tests run on. Naming it keeps them from ever offering a download. */
+export const TEST_SOURCE = hasSharedData ? sharedPath('register') : SAMPLE_SOURCE;

@@ -7,9 +7,9 @@ const QUIET_EXPO = {
 };
 
 /** Runs a command in view of the user, and says whether it succeeded. */
-export function tryToRun(command, args, env = {}) {
+export function tryToRun(command, args, { env, stdio = 'inherit' } = {}) {
   const { status } = spawnSync(command, args, {
-    stdio: 'inherit',
+    stdio,
     env: { ...QUIET_EXPO, ...process.env, ...env },
     // npm and npx are batch files on Windows.
     shell: process.platform === 'win32' && command.startsWith('np'),
@@ -18,6 +18,6 @@ export function tryToRun(command, args, env = {}) {
 }
 
 /** As `tryToRun`, but a failure ends this script too. */
-export function run(command, args, env) {
-  if (!tryToRun(command, args, env)) process.exit(1);
+export function run(command, args, options) {
+  if (!tryToRun(command, args, options)) process.exit(1);
 }

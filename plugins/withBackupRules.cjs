@@ -1,0 +1,35 @@
+const { mkdirSync, writeFileSync } = require('node:fs');
+const { join } = require('node:path');
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+
+// Naming one folder leaves all else out of Android's backups, the key's preferences included.
+const USER_DATABASE = '<include domain="file" path="SQLite/" />';
+
+const RULES = {
+  // Android 11 and older.
+  backup_rules: `<full-backup-content>${USER_DATABASE}</full-backup-content>`,
+  data_extraction_rules: `<data-extraction-rules>
+  <cloud-backup>${USER_DATABASE}</cloud-backup>
+  <device-transfer>${USER_DATABASE}</device-transfer>
+</data-extraction-rules>`,
+};
+
+function writeRuleFiles(mod) {
+  const folder = join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
+  mkdirSync(folder, { recursive: true });
+  for (const [name, xml] of Object.entries(RULES)) {
+    writeFileSync(join(folder, `${name}.xml`), `<?xml version="1.0" encoding="utf-8"?>\n${xml}\n`);
+  }
+  return mod;
+}
+
+function pointManifestAtRules(mod) {
+  Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults).$, {
+    'android:fullBackupContent': '@xml/backup_rules',
+    'android:dataExtractionRules': '@xml/data_extraction_rules',
+  });
+  return mod;
+}
+
+module.exports = (config) =>
+  withAndroidManifest(withDangerousMod(config, ['android', writeRuleFiles]), pointManifestAtRules);
