@@ -10,13 +10,13 @@ export const GUIDE_VIEWS = {
     headings: ['Why it was listed', 'What was there to see', 'Where the case is thin'],
   },
   events: {
-    tab: 'Events',
+    tab: 'What happened',
     title: 'What happened there',
     icon: 'time-outline',
     headings: ['Beginnings', 'The years that followed', 'Gaps in the story'],
   },
   makers: {
-    tab: 'Makers',
+    tab: 'Who designed',
     title: 'Who designed and built it',
     icon: 'hammer-outline',
     headings: ['The design', 'Patrons, builders and trades', 'Still unnamed'],

@@ -21,6 +21,14 @@ function withLeadIn({ before, words }, reach) {
 
 const stemsOf = (words) => new Set(words.filter(isContentWord).map(stemOf));
 
+/** A source's stems, with its hyphenated words also read as one: "lime-stone" may end a line. */
+function sourceStemsOf(words) {
+  const mended = words.flatMap(({ key, gap }, index) =>
+    index > 0 && gap.startsWith('-') ? [{ key: words[index - 1].key + key }] : [],
+  );
+  return stemsOf([...words, ...mended]);
+}
+
 /**
  * Each number must be quoted. One that only stands nearby will do, unless it has taken the place of
  * a quoted one: passages are full of years, and the wrong one is often close at hand.
@@ -45,8 +53,8 @@ export function isOnSubject(claimWords, quotes, identityWords) {
   const all = [...stemsOf(claimWords)];
   const beyondName = all.filter((stem) => !identity.has(stem));
   const stems = beyondName.length > 0 ? beyondName : all;
-  const quoted = stemsOf(quotes.flatMap(({ words }) => words));
-  const nearby = stemsOf(quotes.flatMap(surroundings));
+  const quoted = sourceStemsOf(quotes.flatMap(({ words }) => words));
+  const nearby = sourceStemsOf(quotes.flatMap(surroundings));
   return (
     stems.some((stem) => quoted.has(stem)) &&
     stems.filter((stem) => nearby.has(stem)).length >= stems.length * LEAST_OVERLAP
