@@ -1,4 +1,4 @@
-export const hasFilters = ({ landmarksOnly, kind, style }) =>
+export const hasFilters = ({ landmarksOnly, kind, style } = {}) =>
   Boolean(landmarksOnly || kind || style);
 
 /** The filters as a condition on the Place table: `{ sql, params }`. */
@@ -6,8 +6,7 @@ export function filterCondition({ landmarksOnly, kind, style }) {
   const conditions = [
     landmarksOnly && 'Place.isLandmark = 1',
     kind && 'Place.kind = ?',
-    style &&
-      "EXISTS (SELECT 1 FROM PlaceTag WHERE field = 'style' AND value = ? AND placeRank = Place.rank)",
+    style && "Place.rank IN (SELECT placeRank FROM PlaceTag WHERE field = 'style' AND value = ?)",
   ].filter(Boolean);
   return { sql: conditions.join(' AND ') || '1', params: [kind, style].filter(Boolean) };
 }

@@ -1,0 +1,107 @@
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useStyles } from '../../styles/OptionSheet_styles.js';
+import { foldText } from '../../utils/fold.js';
+import { formatCount } from '../../utils/format.js';
+import AppText from '../common/AppText.js';
+import EmptyState from '../common/EmptyState.js';
+import Icon from '../common/Icon.js';
+import List from '../common/List.js';
+import SearchField from '../common/SearchField.js';
+import Sheet from '../common/Sheet.js';
+import Tappable from '../common/Tappable.js';
+
+const MOST_WITHOUT_SEARCH = 10;
+
+const optionShape = PropTypes.shape({
+  value: PropTypes.string,
+  label: PropTypes.string.isRequired,
+  count: PropTypes.number,
+});
+
+function Option({ option, isChosen, onChoose }) {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role="radio"
+      aria-checked={isChosen}
+      onPress={() => onChoose(option.value)}
+      style={styles.option}
+      testID={`filter-option-${option.value ?? 'any'}`}
+    >
+      <Icon
+        name={isChosen ? 'radio-button-on' : 'radio-button-off'}
+        color={isChosen ? 'accent' : 'outline'}
+      />
+      <AppText style={styles.label}>{option.label}</AppText>
+      {option.count > 0 && (
+        <AppText variant="caption" color="muted">
+          {formatCount(option.count)}
+        </AppText>
+      )}
+    </Tappable>
+  );
+}
+
+Option.propTypes = {
+  option: optionShape.isRequired,
+  isChosen: PropTypes.bool.isRequired,
+  onChoose: PropTypes.func.isRequired,
+};
+
+/** Chooses one value of a filter, or none. A long list can be narrowed by typing. */
+export default function OptionSheet({ title, options, chosen, onChoose, onClose }) {
+  const styles = useStyles();
+  const [text, setText] = useState('');
+  const noun = title.toLowerCase();
+  const all = [{ value: null, label: `Any ${noun}` }, ...options];
+  const renderOption = (option) => (
+    <Option
+      key={option.label}
+      option={option}
+      isChosen={option.value === chosen}
+      onChoose={onChoose}
+    />
+  );
+
+  if (options.length <= MOST_WITHOUT_SEARCH) {
+    return (
+      <Sheet title={title} onClose={onClose} testID="filter-sheet">
+        <View role="radiogroup" aria-label={title} style={styles.group}>
+          {all.map(renderOption)}
+        </View>
+      </Sheet>
+    );
+  }
+
+  const wanted = foldText(text);
+  return (
+    <Sheet title={title} onClose={onClose} scrolls={false} testID="filter-sheet">
+      <View style={styles.search}>
+        <SearchField
+          label={`Find a ${noun}`}
+          value={text}
+          onChangeText={setText}
+          testID="filter-search"
+        />
+      </View>
+      <List
+        data={wanted ? options.filter(({ label }) => foldText(label).includes(wanted)) : all}
+        keyExtractor={({ label }) => label}
+        renderItem={({ item }) => renderOption(item)}
+        ListEmptyComponent={
+          <EmptyState icon="search" title={`No ${noun} matches`} detail="Try fewer letters." />
+        }
+      />
+    </Sheet>
+  );
+}
+
+OptionSheet.propTypes = {
+  title: PropTypes.string.isRequired,
+  options: PropTypes.arrayOf(optionShape).isRequired,
+  chosen: PropTypes.string,
+  onChoose: PropTypes.func.isRequired,
+  onClose: PropTypes.func.isRequired,
+};
