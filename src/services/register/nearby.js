@@ -1,0 +1,62 @@
+import { bearingDegrees, distanceMeters, outlineContains } from '../../utils/geo.js';
+import { filterCondition, hasFilters } from './filters.js';
+import { SQUARED_DISTANCE, toPoint } from './points.js';
+import { summariesOf } from './summaries.js';
+
+export const NEAREST_COUNT = 20;
+
+const FIRST_GROUP_COUNT = 5;
+const GROUP_GROWTH = 3;
+
+// No place in a group can be nearer than its `gap`.
+const NEAREST_GROUPS = `
+  SELECT id, sqrt(${SQUARED_DISTANCE}) - radius AS gap FROM PointGroup ORDER BY gap LIMIT ?`;
+
+const nearestInGroups = (filter) => `
+  SELECT pointRank, ${SQUARED_DISTANCE} AS squared FROM json_each(?) AS wanted
+  CROSS JOIN PointGroupMembers ON PointGroupMembers.id = wanted.value
+  CROSS JOIN json_each(ranks) AS member CROSS JOIN PlacePoint ON pointRank = member.value
+  ${filter ? `CROSS JOIN Place ON Place.rank = pointRank WHERE ${filter.sql}` : ''}
+  ORDER BY squared, pointRank LIMIT ${NEAREST_COUNT}`;
+
+/** Looks in ever more groups, until the next could hold nothing nearer than what has been found. */
+function nearestRanks(register, point, filter) {
+  const sql = nearestInGroups(filter);
+  for (let count = FIRST_GROUP_COUNT; ; count *= GROUP_GROWTH) {
+    const groups = register.all(NEAREST_GROUPS, [...point, count + 1]);
+    const ids = JSON.stringify(groups.slice(0, count).map(({ id }) => id));
+    const found = register.all(sql, [...point, ids, ...(filter?.params ?? [])]);
+    const reach = Math.sqrt(found[NEAREST_COUNT - 1]?.squared ?? Infinity);
+    if (groups.length <= count || reach < groups[count].gap) {
+      return found.map(({ pointRank }) => pointRank);
+    }
+  }
+}
+
+/** Summaries of the 20 nearest places at any range, nearest first, with `meters` and `bearing`. */
+export function nearestPlaces(register, position, filters) {
+  const filter = hasFilters(filters) ? filterCondition(filters) : null;
+  const places = summariesOf(register, nearestRanks(register, toPoint(position), filter));
+  return places.map((place) => measuredFrom(position, place));
+}
+
+/** Adds `meters` and `bearing` to a summary, in place. */
+export function measuredFrom(position, place) {
+  place.meters = distanceMeters(position, place);
+  place.bearing = bearingDegrees(position, place);
+  return place;
+}
+
+const OUTLINES_AROUND = `
+  SELECT placeRank, boundary FROM OutlineBox CROSS JOIN Place ON Place.rank = placeRank
+  WHERE ? BETWEEN south AND north AND ? BETWEEN west AND east
+  ORDER BY (north - south) * (east - west)`;
+
+/** Summaries of the districts whose outline contains the position, smallest first. */
+export function districtsAround(register, position) {
+  const ranks = register
+    .all(OUTLINES_AROUND, [position.lat, position.lon])
+    .filter(({ boundary }) => outlineContains(JSON.parse(boundary), position))
+    .map(({ placeRank }) => placeRank);
+  return summariesOf(register, ranks);
+}

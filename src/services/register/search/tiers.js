@@ -1,0 +1,114 @@
+import {
+  beginningWith,
+  containing,
+  eitherOf,
+  equalTo,
+  KEYS,
+  locatedIn,
+  splitOffLocality,
+} from './matches.js';
+import { finished, keyStarts, wholeKeys } from './query.js';
+import { FIELD } from './terms.js';
+import { withEndings } from './vocabulary.js';
+
+// Shorter text runs together too easily: "john s" is not the start of "Johnson".
+const SHORTEST_RESPACED = 7;
+
+const { name, address, locality } = FIELD;
+
+function once(compute) {
+  let value;
+  return () => (value ??= compute());
+}
+
+/** What the tiers need to know about a query. Each part is worked out when it is first needed. */
+function describe(register, typedWords, ranking, typedLength) {
+  const words = once(() => withEndings(register, typedWords));
+  return {
+    ranking,
+    typedLength,
+    words,
+    keys: once(() => wholeKeys(finished(typedWords))),
+    starts: once(() => keyStarts(typedWords)),
+    splits: once(() => splitOffLocality(register, typedWords)),
+    // One look everywhere usually shows that the narrower word tiers have nothing to add.
+    hasMoreByWords: once(
+      () => ranking.countNew(containing(words(), [name, address, locality])) > 0,
+    ),
+  };
+}
+
+function wholeName({ ranking, keys, typedLength }) {
+  const matches = equalTo(keys(), KEYS.NAMES);
+  if (ranking.isByDistance) ranking.add(matches);
+  else ranking.addEquals(matches, typedLength);
+}
+
+/** With a position, distance decides among all the names that begin with the words. */
+function wholeOrStartOfName(query) {
+  const { ranking, keys, starts } = query;
+  const beginning = beginningWith(starts(), KEYS.OWN_NAMES);
+  if (ranking.isByDistance) return ranking.add(eitherOf(equalTo(keys(), KEYS.NAMES), beginning));
+  wholeName(query);
+  return ranking.add(beginning);
+}
+
+const respacedStart =
+  (sources) =>
+  ({ ranking, starts }) => {
+    if (starts()[0][0].length < SHORTEST_RESPACED) return;
+    ranking.add(beginningWith(starts(), sources, { anySpacing: true }));
+  };
+
+const wholeAddress = ({ ranking, keys }) => ranking.add(equalTo(keys(), KEYS.ADDRESSES));
+const startOfAddress = ({ ranking, starts }) =>
+  ranking.add(beginningWith(starts(), KEYS.ADDRESSES));
+
+const withLocality =
+  ({ isAddress }) =>
+  ({ ranking, splits }) => {
+    for (const split of splits().filter((each) => each.isAddress === isAddress)) {
+      // "Town Hall MA" means Massachusetts before it means Madison.
+      ranking.add(locatedIn(finished(split.locality), split.within));
+      if (split.locality.some(({ isOpen }) => isOpen)) {
+        ranking.add(locatedIn(split.locality, split.within));
+      }
+    }
+  };
+
+const wordsIn =
+  (...fields) =>
+  ({ ranking, words, hasMoreByWords }) => {
+    if (hasMoreByWords()) ranking.add(containing(words(), fields));
+  };
+
+const nameWithLocality = withLocality({ isAddress: false });
+const addressWithLocality = withLocality({ isAddress: true });
+
+/** The ways to match, best first. The less sure the words are, the better the match must be. */
+export const TIERS = {
+  all: [
+    wholeOrStartOfName,
+    nameWithLocality,
+    wordsIn(name),
+    respacedStart(KEYS.NAMES),
+    wholeAddress,
+    startOfAddress,
+    wordsIn(address),
+    wordsIn(name, locality),
+    addressWithLocality,
+    wordsIn(name, address, locality),
+  ],
+  startOfName: [wholeOrStartOfName],
+  wholeName: [wholeName],
+  whole: [wholeName, nameWithLocality, wholeAddress, addressWithLocality],
+};
+
+/** Adds the places that match the words to a ranking, until it is full. */
+export function collect(register, ranking, { words, tiers, typedLength = 0 }) {
+  const query = describe(register, words, ranking, typedLength);
+  for (const tier of tiers) {
+    if (ranking.isFull()) return;
+    tier(query);
+  }
+}
