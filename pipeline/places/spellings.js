@@ -1,0 +1,45 @@
+const SMALL_WORDS = /(?<= )(?:And|Of|The|On|In|De|Del)(?= )/g;
+
+/** Text typed wholly in one case, with its words capitalised. Mixed case is left as it is. */
+export function inTitleCase(text) {
+  if (text !== text.toUpperCase() && text !== text.toLowerCase()) return text;
+  return text
+    .toLowerCase()
+    .replace(/(?<![\p{L}'’])\p{L}/gu, (letter) => letter.toUpperCase())
+    .replace(SMALL_WORDS, (word) => word.toLowerCase());
+}
+
+export function countEach(values) {
+  const counts = new Map();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return counts;
+}
+
+export function groupBy(items, keyOf) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (groups.has(key)) groups.get(key).push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+const hasAccent = (text) => /[^ -~]/.test(text);
+const hasRemark = (text) => text.includes('(');
+
+/**
+ * Maps each of `spellings` to the one chosen for all that share its key: the commonest, except
+ * that accents were more likely lost than added, and a remark in brackets is no part of a name.
+ */
+export function chooseSpellings(spellings, keyOf) {
+  const counts = countEach(spellings);
+  const bestFirst = (a, b) =>
+    hasRemark(a) - hasRemark(b) ||
+    hasAccent(b) - hasAccent(a) ||
+    counts.get(b) - counts.get(a) ||
+    a.length - b.length ||
+    (a < b ? -1 : 1);
+  const groups = groupBy([...counts.keys()].sort(bestFirst), keyOf);
+  return new Map([...groups.values()].flatMap((group) => group.map((each) => [each, group[0]])));
+}

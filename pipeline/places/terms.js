@@ -1,0 +1,75 @@
+import { foldText } from '../../src/utils/fold.js';
+import { itemsOf } from '../../src/utils/placeText.js';
+import { memoize } from '../source/cells.js';
+import { chooseSpellings, inTitleCase } from './spellings.js';
+
+const AREA_NAMES = new Map([
+  ['black', 'Black heritage'],
+  ['asian', 'Asian heritage'],
+  ['european', 'European heritage'],
+  ['hispanic', 'Hispanic heritage'],
+  ['native american', 'Native American heritage'],
+  ['pacific islander', 'Pacific Islander heritage'],
+  ['other ethnic', 'Ethnic heritage'],
+  ['prehistoric', 'Prehistoric archeology'],
+  ['historic aboriginal', 'Historic archeology (aboriginal)'],
+  ['historic non aboriginal', 'Historic archeology (non-aboriginal)'],
+]);
+
+const STYLE_SYNONYMS = {
+  Neoclassical: ['Neoclassicism', 'Classical Revival', 'Neoclassical Revival'],
+  Modern: ['Modernism', 'Modern Movement'],
+  'American Craftsman': ['Craftsman', 'Craftsman furniture', 'Bungalow/Craftsman'],
+  'Arts and Crafts': ['Arts and Crafts movement'],
+  'Chicago school': ['Chicago', 'Architecture of Chicago'],
+  'City Beautiful': ['City Beautiful movement'],
+  Colonial: ['American colonial', 'Colonial history of the United States', 'Colonialism'],
+  'Dutch Colonial': ['Dutch colonization of the Americas'],
+  Eastlake: ['Eastlake Movement'],
+  Eclectic: ['Eclecticism', 'Eclecticism in'],
+  'Gothic Revival': ['Neo-Gothic', 'Neo-Gothic Revival'],
+  Italianate: ['Italianate Revival'],
+  Octagon: ['Octagon house', 'Octagon Mode', 'List of octagonal buildings and structures'],
+  'Prairie School': ['Prairie'],
+  'Second Empire': ['Second French Empire'],
+  'Stripped Classicism': ['Starved Classicism'],
+  Usonian: ['Usonia'],
+  Victorian: ['Victorian era', 'Queen Victoria'],
+};
+const STYLE_NAMES = new Map(
+  Object.entries(STYLE_SYNONYMS).flatMap(([name, others]) =>
+    others.map((other) => [foldText(other), name]),
+  ),
+);
+
+const SAYS_NOTHING =
+  /^(?:unknown|none|other|multiple|various|et\.? ?al\.?|architectur(?:e|al)|no style listed|other, see .*)$/i;
+
+/** "ETHNIC HERITAGE-BLACK" and "BLACK" are one area, which the sheet's editions spell differently. */
+export const showArea = memoize((area) => {
+  const named = AREA_NAMES.get(foldText(area).replace(/^(?:ethnic heritage|archeology) /, ''));
+  return named ?? area[0].toUpperCase() + area.slice(1).toLowerCase();
+});
+
+export const showStyle = memoize((style) => {
+  const plain = style.replace(/ (?:style|architecture|architectural)$/i, '');
+  return STYLE_NAMES.get(foldText(plain)) ?? inTitleCase(plain);
+});
+
+/** A list as the register stores it, or null where no item says anything. */
+export function joinTerms(terms, show = (term) => term) {
+  const telling = terms.filter((term) => !SAYS_NOTHING.test(term));
+  return [...new Set(telling.map(show))].join('; ') || null;
+}
+
+/** Gives "W. H. Weeks" and "W.H. Weeks" one spelling in `field`, so that they make one tag. */
+export function mergeTerms(places, field) {
+  const filled = places.filter((place) => place[field]);
+  const chosen = chooseSpellings(
+    filled.flatMap((place) => itemsOf(place[field])),
+    (term) => foldText(term).replaceAll(' ', ''),
+  );
+  for (const place of filled) {
+    place[field] = joinTerms(itemsOf(place[field]), (term) => chosen.get(term));
+  }
+}

@@ -1,0 +1,51 @@
+import { countOf, formatCount } from '../src/utils/format.js';
+import { countEach } from './places/spellings.js';
+
+const LEFT_OUT = {
+  withheld: 'withheld by the Park Service',
+  notListed: 'with a status other than Listed',
+  elsewhere: 'outside the states and territories',
+  unnamed: 'with no name',
+};
+
+const GAPS = {
+  noPosition: 'with no pin: the layers give no position',
+  outsideState: 'with no pin: the position is far outside the state',
+  concealed: 'with no pin or address: they amend a withheld place',
+  brokenOutline: 'with no outline: it was beyond repair',
+};
+
+const MAX_CAUSES = 10;
+
+function describeCauses(causes) {
+  const counts = [...countEach(causes.filter(Boolean))].sort((a, b) => b[1] - a[1]);
+  const shown = counts
+    .slice(0, MAX_CAUSES)
+    .map(([cause, count]) => `${cause}: ${formatCount(count)}`);
+  if (counts.length > MAX_CAUSES) shown.push('…');
+  return shown.length > 0 ? ` (${shown.join(', ')})` : '';
+}
+
+function section(title, wordings, causesOf) {
+  const lines = Object.entries(wordings).flatMap(([key, wording]) => {
+    const causes = causesOf(key);
+    return causes.length > 0
+      ? `  ${formatCount(causes.length)} ${wording}${describeCauses(causes)}`
+      : [];
+  });
+  return lines.length > 0 ? [title, ...lines] : [];
+}
+
+/** The build's counts, and what it left out and why. */
+export function describeBuild({ places, reasons, snapshot, counts }) {
+  const regions = countOf(counts.regions, 'state or territory', 'states and territories');
+  const standing = snapshot.official ? 'official' : 'not official';
+  return [
+    `${snapshot.title}, as of ${snapshot.asOf} (${standing})`,
+    `${countOf(counts.places, 'place')} in ${regions}`,
+    `  ${countOf(counts.landmarks, 'landmark')}, ${countOf(counts.districts, 'district')}`,
+    `  ${countOf(counts.mapped, 'pin')}, ${countOf(counts.outlines, 'outline')}`,
+    ...section('Left out', LEFT_OUT, (reason) => reasons[reason]),
+    ...section('Listed', GAPS, (key) => places.filter(({ gap }) => gap === key).map(() => '')),
+  ].join('\n');
+}

@@ -1,0 +1,64 @@
+import { decodeHTMLStrict } from 'entities';
+import { foldText } from '../../src/utils/fold.js';
+import { InputError } from '../InputError.js';
+
+const REF_NUMBER_DIGITS = 8;
+const NO_VALUE = /^(?:null|#?n\/a|nan|-+)$/i;
+const YES = new Set(['true', 't', 'yes', 'y', 'x', '1', '-1', '1.0', 'wahr', 'vrai', 'verdadero']);
+const NO = new Set(['false', 'f', 'no', 'n', '', '0', '0.0', 'falsch', 'faux', 'falso']);
+
+/** A cell as one trimmed line with its HTML entities decoded. An empty cell gives ''. */
+export function toText(cell) {
+  if (cell === null || cell === undefined || cell === '') return '';
+  const text = decodeHTMLStrict(cell instanceof Date ? cell.toISOString() : String(cell))
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .normalize();
+  return NO_VALUE.test(text) ? '' : text;
+}
+
+/** Spreadsheets drop leading zeros, or keep them by writing '00000006 or ="00000006". */
+export function toRefNumber(cell) {
+  const [, digits] =
+    toText(cell).match(/^['="]*(\d{1,9}|\d{1,3}(?:[,. ]\d{3})+)(?:\.0+)?"?$/) ?? [];
+  if (!digits) throw new InputError(`"${toText(cell)}" is not a reference number`);
+  return String(Number(digits.replace(/\D/g, ''))).padStart(REF_NUMBER_DIGITS, '0');
+}
+
+/** Refuses to guess: reading an unknown value as "no" could publish a withheld site. */
+export function toFlag(cell) {
+  const text = String(cell ?? '').trim();
+  if (YES.has(text.toLowerCase())) return true;
+  if (NO.has(text.toLowerCase())) return false;
+  throw new InputError(`"${text}" is neither yes nor no. Use TRUE or FALSE`);
+}
+
+/** The items of a list such as "ART; COMMERCE", each once. */
+export const toList = (cell) => [...new Set(toText(cell).split(';').map(toText))].filter(Boolean);
+
+export function toYear(cell) {
+  const text = toText(cell);
+  if (!text) return null;
+  const [, year] = text.replace(/^(\d)[,. ](\d{3})\b/, '$1$2').match(/^\D*(\d{3,4})(?!\d)/) ?? [];
+  if (!year) throw new InputError(`"${text}" is not a year`);
+  return Number(year);
+}
+
+/** The address as an https link, or null where it is anything else. */
+export function toLink(cell) {
+  const text = toText(cell).replace(/^http:/i, 'https:');
+  const url = URL.canParse(text) && new URL(text);
+  return url?.protocol === 'https:' && !url.username && !url.password ? url.href : null;
+}
+
+/** Remembers the answers of a function of one value, for columns in which values repeat. */
+export function memoize(compute) {
+  const answers = new Map();
+  return (value) => {
+    if (!answers.has(value)) answers.set(value, compute(value));
+    return answers.get(value);
+  };
+}
+
+export const toKeyword = memoize((cell) => foldText(toText(cell)));

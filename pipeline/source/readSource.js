@@ -1,0 +1,38 @@
+import { readdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { InputError } from '../InputError.js';
+import { readLayer } from './readLayer.js';
+import { readSnapshot } from './snapshot.js';
+import { SOURCE_FILES } from './sourceFiles.js';
+import { readDetailRows, readSheetRows } from './tables.js';
+
+/** listed.xlsx or listed.csv, or else the folder's only other spreadsheet, whatever its name. */
+function findSheet(dir) {
+  const sheets = readdirSync(dir).filter(
+    (name) => /^[^.~].*\.(?:xlsx|csv)$/i.test(name) && name !== SOURCE_FILES.details,
+  );
+  const named = sheets.filter((name) => /^listed\.\w+$/i.test(name));
+  const candidates = named.length > 0 ? named : sheets;
+  if (candidates.length === 1) return candidates[0];
+  throw new InputError(
+    candidates.length === 0
+      ? `${dir} has no listed.xlsx or listed.csv.`
+      : `${dir} has more than one sheet (${candidates.join(', ')}). Keep the one to build from.`,
+  );
+}
+
+/** Everything in a source folder but the surveys, with its cells cleaned and typed. */
+export async function readSource(dir) {
+  if (!statSync(dir, { throwIfNoEntry: false })?.isDirectory()) {
+    throw new InputError(`${dir} is not a folder.`);
+  }
+  const snapshot = readSnapshot(dir);
+  return {
+    snapshot,
+    rows: await readSheetRows(join(dir, snapshot.official ? SOURCE_FILES.sheet : findSheet(dir))),
+    features: [SOURCE_FILES.points, SOURCE_FILES.polygons].flatMap((name) =>
+      readLayer(join(dir, name)),
+    ),
+    details: await readDetailRows(join(dir, SOURCE_FILES.details)),
+  };
+}
