@@ -1,0 +1,12 @@
+import { AI_FAILURES } from '../../data/aiFailures.js';
+
+/** A failed call: a `kind` from AI_FAILURES, its message, and the provider's `reason` or null. */
+export class AiFailure extends Error {
+  name = 'AiFailure';
+
+  constructor(kind, reason = null) {
+    super(AI_FAILURES[kind].message);
+    this.kind = kind;
+    this.reason = reason;
+  }
+}

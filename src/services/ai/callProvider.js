@@ -1,0 +1,63 @@
+import { PROVIDER_HOSTS } from '../../data/hosts.js';
+import { request } from '../device/gateway.js';
+import { AiFailure } from './AiFailure.js';
+import { redactKey } from './redactKey.js';
+
+const MAX_REASON_LENGTH = 400;
+
+const NETWORK_FAILURES = {
+  cancelled: ['cancelled'],
+  timeout: ['timeout', 'The provider did not answer in time.'],
+  cutOff: ['offline', 'The connection dropped before the reply was complete.'],
+  tooLarge: ['unparseable'],
+};
+const UNREACHABLE = ['offline', 'The provider could not be reached.'];
+
+/** What a status means where the provider's own error says nothing more exact. */
+function kindOfStatus(status) {
+  if (status === 401 || status === 403) return 'keyRefused';
+  if (status === 402) return 'noCredit';
+  if (status === 404) return 'modelGone';
+  if (status === 413) return 'fileUnusable';
+  return status === 408 || status === 429 || status >= 500 ? 'busy' : 'rejected';
+}
+
+function parseOrNull(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+/**
+ * One request to a strategy's provider, never repeated. Resolves to `read(json)`; rejects with an
+ * AiFailure, and nothing else, whose reason is free of the key.
+ */
+export async function callProvider({ strategy, key }, { path, body, read, ...options }) {
+  const fail = (kind, reason) =>
+    new AiFailure(kind, reason ? redactKey(String(reason), key).slice(0, MAX_REASON_LENGTH) : null);
+
+  const response = await request(`https://${PROVIDER_HOSTS[strategy.provider]}${path}`, {
+    ...options,
+    method: body ? 'POST' : 'GET',
+    headers: { ...strategy.headers(key), ...(body && { 'content-type': 'application/json' }) },
+    body: body && JSON.stringify(body),
+    // A redirect would carry the key to wherever it points.
+    redirect: 'error',
+  }).catch(({ kind }) => {
+    throw new AiFailure(...(NETWORK_FAILURES[kind] ?? UNREACHABLE));
+  });
+
+  const json = parseOrNull(response.text());
+  try {
+    if (response.ok && !json?.error) return read(json);
+    const error = json?.error ?? {};
+    throw new AiFailure(
+      strategy.kindOfError(error) ?? kindOfStatus(response.status),
+      error.message ?? `The provider answered with status ${response.status}.`,
+    );
+  } catch (error) {
+    throw error instanceof AiFailure ? fail(error.kind, error.reason) : fail('unparseable');
+  }
+}
