@@ -1,2 +1,4 @@
+import SettingsScreen from '../../screens/SettingsScreen.js';
+
 export const tabs = [];
-export const screens = [];
+export const screens = [{ name: 'Settings', path: 'settings', component: SettingsScreen }];

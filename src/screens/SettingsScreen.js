@@ -1,0 +1,27 @@
+import Notice from '../components/common/Notice.js';
+import Page from '../components/common/Page.js';
+import Progress from '../components/common/Progress.js';
+import Screen from '../components/common/Screen.js';
+import CacheCard from '../components/settings/CacheCard.js';
+import ProviderCard from '../components/settings/ProviderCard.js';
+import { useAiSettings } from '../hooks/useAiSettings.js';
+
+export default function SettingsScreen() {
+  const settings = useAiSettings();
+  return (
+    <Screen title="Settings" testID="settings-screen">
+      <Page>
+        {settings?.storageError && (
+          <Notice
+            tone="danger"
+            title={settings.storageError.message}
+            detail="You can still use a key. Your choice of provider and model lasts until the app closes."
+            testID="settings-storage-error"
+          />
+        )}
+        {settings ? <ProviderCard settings={settings} /> : <Progress label="Reading settings" />}
+        <CacheCard />
+      </Page>
+    </Screen>
+  );
+}

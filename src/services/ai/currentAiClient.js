@@ -1,0 +1,27 @@
+import { readKey } from '../device/keystore';
+import { readAiSettings, recordKeyTest } from '../settings/aiSettings.js';
+import { createAiClient } from './AiClient.js';
+
+async function clientFor(provider, model) {
+  const key = await readKey(provider);
+  if (!key) return null;
+
+  async function onKeyTested(result) {
+    // A slow reply says nothing about a key that has replaced this one meanwhile.
+    if ((await readKey(provider)) === key) await recordKeyTest(provider, result);
+  }
+  return createAiClient({ provider, key, model, onKeyTested });
+}
+
+/** The client for the chosen provider and model, or null if that provider has no key. */
+export async function currentAiClient() {
+  const { provider, model } = await readAiSettings();
+  return clientFor(provider, model);
+}
+
+/** Tests a provider's key by listing its models. */
+export async function listModels(provider, options) {
+  const client = await clientFor(provider);
+  if (!client) throw new Error('Save a key first.');
+  return client.listModels(options);
+}

@@ -1,0 +1,26 @@
+import { clearDownloads, downloadedBytes } from '../storage/downloads.js';
+import { changeUserDatabase, userDatabase } from '../storage/userDatabase.js';
+
+// A row with no provenance is an attempt that never became a guide.
+const COUNTS = `
+  SELECT (SELECT count(*) FROM Comparison) AS comparisons,
+    (SELECT count(*) FROM Identification) AS identifications,
+    (SELECT count(*) FROM GuideReport WHERE provenance IS NOT NULL) AS guides`;
+
+async function countRows() {
+  return (await userDatabase()).getFirstAsync(COUNTS);
+}
+
+/** `{ bytes, rows }`. `rows` counts comparisons, identifications and guides; null if unreadable. */
+export async function measureCache() {
+  return { bytes: await downloadedBytes(), rows: await countRows().catch(() => null) };
+}
+
+/** Downloads go first: on a full disk, the database needs the room to delete its rows. */
+export async function clearCache({ includeGuides }) {
+  await clearDownloads();
+  const tables = ['Comparison', 'Identification', ...(includeGuides ? ['GuideReport'] : [])];
+  await changeUserDatabase((database) =>
+    database.execAsync(tables.map((table) => `DELETE FROM ${table};`).join('')),
+  );
+}
