@@ -5,14 +5,16 @@ const DEFAULT_MAX_BYTES = 10_000_000;
 
 /**
  * Why a request gave no reply. `kind` is one of 'blockedHost', 'unreachable', 'timeout',
- * 'cancelled', 'cutOff' and 'tooLarge'. It never carries the request, which may hold a key.
+ * 'cancelled', 'cutOff' and 'tooLarge' (with `totalBytes`, where the host declared them). It never
+ * carries the request, which may hold a key.
  */
 export class NetworkError extends Error {
   name = 'NetworkError';
 
-  constructor(kind) {
+  constructor(kind, totalBytes = null) {
     super(`The request failed: ${kind}.`);
     this.kind = kind;
+    this.totalBytes = totalBytes;
   }
 }
 
@@ -99,7 +101,7 @@ export async function request(
 
     const { status, ok, headers } = response;
     const totalBytes = Number(headers.get('content-length')) || null;
-    if (totalBytes > maxBytes) throw new NetworkError('tooLarge');
+    if (totalBytes > maxBytes) throw new NetworkError('tooLarge', totalBytes);
 
     watchdog.pause();
     if ((await beforeBody?.({ status, headers, totalBytes })) === false) {

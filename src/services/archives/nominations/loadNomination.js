@@ -1,0 +1,55 @@
+import { downloadPdf } from './downloadPdf.js';
+import { fetchNomination } from './fetchNomination.js';
+import { NominationError } from './NominationError.js';
+import {
+  readSavedNomination,
+  readSavedScan,
+  saveNominationText,
+  saveScan,
+} from './savedNominations.js';
+import { shareLoad } from './shareLoad.js';
+
+// A full or unreadable disk must not keep from the reader what the archives can still send.
+const succeeds = (saving) =>
+  saving.then(
+    () => true,
+    () => false,
+  );
+const orNull = (reading) => reading.catch(() => null);
+
+async function fetchAndSave(place, options) {
+  const { nomination, bytes } = await fetchNomination(place, options);
+  if (nomination.status === 'text') {
+    return { ...nomination, isSaved: await succeeds(saveNominationText(place, nomination)) };
+  }
+  if (nomination.status === 'noText') await succeeds(saveScan(place, nomination, bytes));
+  return nomination;
+}
+
+/**
+ * A place's nomination, from the device when it is there. Resolves to one of
+ *   { status: 'text', pages: [{ number, text }], sections, fileUrl, pageUrl, hasPageNumbers, isSaved }
+ *   { status: 'noText', fileUrl, pageUrl, pageCount, fileBytes }
+ *   { status: 'notDigitized' }
+ * or rejects with a NominationError. Without `hasPageNumbers`, a page's number is only its order.
+ * `onProgress({ label, fraction? })` names the step under way. A large file is downloaded only if
+ * `confirmLargeDownload({ totalBytes, detail })` resolves to true.
+ */
+export function loadNomination(place, options = {}) {
+  return shareLoad(
+    `text ${place.refNumber}`,
+    options,
+    async (shared) => (await orNull(readSavedNomination(place))) ?? fetchAndSave(place, shared),
+  );
+}
+
+/** The bytes of the nomination's PDF. Takes the same options, and fails in the same ways. */
+export function loadNominationFile(place, options = {}) {
+  return shareLoad(`file ${place.refNumber}`, options, async (shared) => {
+    const { fileUrl } = await loadNomination(place, shared);
+    const bytes =
+      fileUrl && ((await orNull(readSavedScan(place))) ?? (await downloadPdf(fileUrl, shared)));
+    if (!bytes) throw new NominationError('noFile');
+    return bytes;
+  });
+}
