@@ -19,6 +19,7 @@ export const PROVIDERS = {
   },
   gemini: {
     name: 'Google Gemini',
+    shortName: 'Gemini',
     defaultModel: 'gemini-flash-latest',
     keyPage: 'https://aistudio.google.com/apikey',
     keyPattern: /^(AIza|AQ\.)/,

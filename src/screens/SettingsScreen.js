@@ -2,7 +2,10 @@ import Notice from '../components/common/Notice.js';
 import Page from '../components/common/Page.js';
 import Progress from '../components/common/Progress.js';
 import Screen from '../components/common/Screen.js';
+import AboutCard from '../components/settings/AboutCard.js';
 import CacheCard from '../components/settings/CacheCard.js';
+import CreditsCard from '../components/settings/CreditsCard.js';
+import PrivacyCard from '../components/settings/PrivacyCard.js';
 import ProviderCard from '../components/settings/ProviderCard.js';
 import { useAiSettings } from '../hooks/useAiSettings.js';
 
@@ -21,6 +24,9 @@ export default function SettingsScreen() {
         )}
         {settings ? <ProviderCard settings={settings} /> : <Progress label="Reading settings" />}
         <CacheCard />
+        <AboutCard />
+        <PrivacyCard />
+        <CreditsCard />
       </Page>
     </Screen>
   );

@@ -21,7 +21,7 @@ export default function ProviderCard({ settings }) {
           <Chip
             key={provider}
             role="radio"
-            label={PROVIDERS[provider].name}
+            label={PROVIDERS[provider].shortName ?? PROVIDERS[provider].name}
             selected={provider === settings.provider}
             onPress={() => chooseProvider(provider)}
             testID={`provider-${provider}`}

@@ -67,10 +67,11 @@ export const openai = {
     return parts.map(({ text }) => text).join('');
   },
 
-  kindOfError({ type, code }) {
+  kindOfError({ type, code, message }) {
     if (NO_CREDIT.test(`${type} ${code}`)) return 'noCredit';
     if (code === 'model_not_found') return 'modelGone';
     if (/server_(error|is_overloaded)|rate_limit_exceeded|slow_down/.test(code)) return 'busy';
-    return /file|image/.test(code) ? 'fileUnusable' : null;
+    const isAboutFile = /file|image/.test(code) || /\b(file|image)\b/i.test(message);
+    return type === 'invalid_request_error' && isAboutFile ? 'fileUnusable' : null;
   },
 };

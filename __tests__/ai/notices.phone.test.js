@@ -1,0 +1,41 @@
+import { NavigationContext } from '@react-navigation/native';
+import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
+import AddKeyNotice from '../../src/components/ai/AddKeyNotice.js';
+import AiFailureNotice from '../../src/components/ai/AiFailureNotice.js';
+import { useAiAvailability } from '../../src/hooks/useAiAvailability.js';
+import { AiFailure } from '../../src/services/ai/AiFailure.js';
+import { saveAiKey } from '../support/aiKey.js';
+import { setOnline } from '../support/renderApp.js';
+
+const navigation = { navigate: jest.fn() };
+const show = (notice) => render(<NavigationContext value={navigation}>{notice}</NavigationContext>);
+
+test('availability follows the key and the connection', async () => {
+  const { result } = renderHook(useAiAvailability);
+  expect(result.current).toBe('loading');
+  await waitFor(() => expect(result.current).toBe('noKey'));
+  await act(() => saveAiKey());
+  expect(result.current).toBe('ready');
+  await setOnline(false);
+  expect(result.current).toBe('offline');
+});
+
+test('the call for a key leads to Settings', () => {
+  show(<AddKeyNotice title="Add your key in Settings to use the guide" />);
+  fireEvent.press(screen.getByRole('button', { name: 'Open Settings' }));
+  expect(navigation.navigate).toHaveBeenCalledWith('Settings');
+});
+
+test.each([
+  [new AiFailure('keyRefused', 'Expired.'), ['ai-failure-settings', 'ai-retry']],
+  [new AiFailure('timeout'), ['ai-retry']],
+  [new AiFailure('fileUnusable', 'Too many pages.'), []],
+  [new Error('The app closed'), ['ai-retry']],
+])('%s offers what can help', (failure, actions) => {
+  show(<AiFailureNotice failure={failure} onRetry={() => {}} />);
+  expect(screen.getByTestId('ai-failure')).toHaveTextContent(
+    failure.message + (failure.reason ?? ''),
+    { exact: false },
+  );
+  expect(screen.queryAllByRole('button').map(({ props }) => props.testID)).toEqual(actions);
+});
