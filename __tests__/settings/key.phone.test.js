@@ -3,7 +3,7 @@ import { keychain, setItemAsync, WHEN_UNLOCKED_THIS_DEVICE_ONLY } from 'expo-sec
 import { openBrowserAsync } from 'expo-web-browser';
 import { PROVIDERS } from '../../src/data/providers.js';
 import { currentAiClient } from '../../src/services/ai/currentAiClient.js';
-import { readAiSettings } from '../../src/services/settings/aiSettings.js';
+import { chooseModel, readAiSettings } from '../../src/services/settings/aiSettings.js';
 import { FRAME, LISTS, PHOTO } from '../ai/fixtures.js';
 import { startProviders, VALID_KEYS } from '../standIns/providers.js';
 import { saveAiKey } from '../support/aiKey.js';
@@ -146,4 +146,12 @@ test('a model is chosen from the provider’s list, and then used', async () => 
   expect(ai.prompts[0].model).toBe('gpt-6-luna');
   await switchTo('anthropic');
   expect((await readAiSettings()).model).toBe(PROVIDERS.anthropic.defaultModel);
+});
+
+test('testing the key points out a model that is no longer listed', async () => {
+  await saveAiKey('gemini');
+  await chooseModel('gemini', 'gemini-1.0-pro');
+  await openSettings();
+  await press('test-key');
+  expect(await screen.findByText(/does not list gemini-1.0-pro/)).toBeOnTheScreen();
 });

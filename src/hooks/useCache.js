@@ -7,14 +7,15 @@ export function useCache() {
 
   function refreshOpenScreens(includeGuides) {
     // A guide that a full disk could not take exists only in its query, and was paid for.
-    const kept = includeGuides ? ['register'] : ['register', 'guide'];
+    const predicate = ({ queryKey }) => includeGuides || queryKey[0] !== 'guide';
     // Not awaited: a screen beneath Settings may start to download again.
-    queryClient.resetQueries({ predicate: ({ queryKey }) => !kept.includes(queryKey[0]) });
+    queryClient.resetQueries({ predicate });
   }
 
   const measuring = useQuery({ queryKey: ['cache'], queryFn: measureCache, gcTime: 0 });
   const clearing = useMutation({
     mutationFn: clearCache,
+    gcTime: 0,
     onSettled: (_result, error, { includeGuides }) => refreshOpenScreens(includeGuides && !error),
   });
   return { measuring, clearing };
