@@ -13,8 +13,6 @@ const serve = (file, failures) =>
   connect(startArchives({ files: { [MILL.refNumber]: file }, failures }));
 const largePdf = () => makePdf(MILL_PAGES, { paddingBytes: 16e6 });
 
-afterEach(() => jest.restoreAllMocks());
-
 test('a nomination that was read once opens with no connection', async () => {
   await serve(MILL_PAGES);
   const first = await loadNomination(MILL);
@@ -98,15 +96,16 @@ test('a scan is downloaded once for its file too, and asked for again after an h
   expect(archives.requests).toHaveLength(1);
 
   await serve(MILL_PAGES);
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 61 * 60 * 1000);
-  expect(await loadNomination(MILL)).toMatchObject({ status: 'text' });
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 61 * 60 * 1000);
+  const later = await loadNomination(MILL).finally(() => clock.mockRestore());
+  expect(later).toMatchObject({ status: 'text' });
 });
 
 test('on a full disk the text is still given, and what was saved before is kept', async () => {
   const other = { ...MILL, refNumber: '82001192' };
   await connect(startArchives({ files: { 66000523: MILL_PAGES, 82001192: MILL_PAGES } }));
   await loadNomination(MILL);
-  jest.spyOn(File.prototype, 'write').mockImplementation(() => {
+  jest.spyOn(File.prototype, 'write').mockImplementationOnce(() => {
     throw new Error('No space left on device');
   });
 

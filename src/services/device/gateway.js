@@ -2,6 +2,8 @@ import { isAllowedUrl } from '../../utils/isAllowedUrl.js';
 
 const DEFAULT_TIMEOUT_MS = 30000;
 const DEFAULT_MAX_BYTES = 10_000_000;
+const MAX_REDIRECTS = 5;
+const REDIRECTS = [301, 302, 303, 307, 308];
 
 /**
  * Why a request gave no reply. `kind` is one of 'blockedHost', 'unreachable', 'timeout',
@@ -26,7 +28,6 @@ function createWatchdog(timeoutMs, callerSignal) {
   const watchdog = {
     signal: controller.signal,
     stoppedBy: null,
-    pause: () => clearTimeout(timer),
     restart() {
       clearTimeout(timer);
       timer = setTimeout(() => stop('timeout'), timeoutMs);
@@ -46,6 +47,26 @@ function createWatchdog(timeoutMs, callerSignal) {
   return watchdog;
 }
 
+/**
+ * Checks each hop before it is taken. Left to itself, expo/fetch contacts whatever host a redirect
+ * names, and on Android does not even set `redirected`.
+ */
+async function fetchAllowed(url, init, hopsLeft = MAX_REDIRECTS) {
+  if (!isAllowedUrl(url)) throw new NetworkError('blockedHost');
+  const response = await fetch(url, { redirect: 'manual', ...init });
+
+  if (response.type === 'opaqueredirect') {
+    // A browser hides where a redirect leads, so there only its end can be checked.
+    const followed = await fetch(url, { ...init, redirect: 'follow' });
+    if (!isAllowedUrl(followed.url)) throw new NetworkError('blockedHost');
+    return followed;
+  }
+  const location = REDIRECTS.includes(response.status) && response.headers.get('location');
+  if (!location) return response;
+  if (hopsLeft === 0) throw new NetworkError('unreachable');
+  return fetchAllowed(new URL(location, url).href, init, hopsLeft - 1);
+}
+
 async function readBody(response, { maxBytes, totalBytes, onProgress, watchdog }) {
   const reader = response.body?.getReader();
   const chunks = [];
@@ -60,6 +81,9 @@ async function readBody(response, { maxBytes, totalBytes, onProgress, watchdog }
     chunks.push(value);
     onProgress?.({ receivedBytes, totalBytes });
   }
+  // On Android, a connection that drops before the first read looks like a complete body.
+  if (receivedBytes < totalBytes) throw new NetworkError('cutOff');
+
   const bytes = new Uint8Array(receivedBytes);
   let offset = 0;
   for (const chunk of chunks) {
@@ -72,7 +96,7 @@ async function readBody(response, { maxBytes, totalBytes, onProgress, watchdog }
 /**
  * The app's only way onto the network: allowed hosts, no cookies, a timeout and a size limit.
  * Resolves to `{ status, ok, headers, bytes, text() }` whatever the status; rejects with a
- * NetworkError. `beforeBody({ status, headers, totalBytes })` may resolve to false to cancel.
+ * NetworkError. A request that carries a key must pass `redirect: 'error'`.
  */
 export async function request(
   url,
@@ -80,33 +104,26 @@ export async function request(
     signal,
     timeoutMs = DEFAULT_TIMEOUT_MS,
     maxBytes = DEFAULT_MAX_BYTES,
-    beforeBody,
     onProgress,
     ...init
   } = {},
 ) {
-  if (!isAllowedUrl(url)) throw new NetworkError('blockedHost');
   if (signal?.aborted) throw new NetworkError('cancelled');
 
   const watchdog = createWatchdog(timeoutMs, signal);
   let response;
   try {
-    response = await fetch(url, {
+    response = await fetchAllowed(url, {
       ...init,
       credentials: 'omit',
       referrerPolicy: 'no-referrer',
       signal: watchdog.signal,
     });
-    if (response.redirected && !isAllowedUrl(response.url)) throw new NetworkError('blockedHost');
 
     const { status, ok, headers } = response;
     const totalBytes = Number(headers.get('content-length')) || null;
     if (totalBytes > maxBytes) throw new NetworkError('tooLarge', totalBytes);
 
-    watchdog.pause();
-    if ((await beforeBody?.({ status, headers, totalBytes })) === false) {
-      throw new NetworkError('cancelled');
-    }
     const bytes = await readBody(response, { maxBytes, totalBytes, onProgress, watchdog });
     return { status, ok, headers, bytes, text: () => new TextDecoder().decode(bytes) };
   } catch (error) {

@@ -1,5 +1,6 @@
 import { archivesIdOf, fetchCatalogFile, fetchCatalogText } from './catalog.js';
 import { downloadPdf } from './downloadPdf.js';
+import { loadPdfJs } from './pdf/openPdf.js';
 import { readPdf } from './pdf/readPdf.js';
 import { readPlainText } from './text/readPlainText.js';
 
@@ -23,8 +24,10 @@ const isPlaceholder = (pages) => pages.length === 1 && PLACEHOLDER.test(pages[0]
 const hasText = (pages) =>
   pages.reduce((sum, { text }) => sum + text.length, 0) >= pages.length * FEWEST_CHARACTERS_A_PAGE;
 
-/** The text layer of the PDF at `fileUrl`. Progress carries the `pages` read so far. */
+/** The text layer of the PDF at `fileUrl`. Progress carries what is read so far, as `partial`. */
 export async function readFileAt(fileUrl, options) {
+  // pdf.js loads while the file does; if it cannot, reading the file will say so.
+  loadPdfJs().catch(() => {});
   const bytes = await downloadPdf(fileUrl, options);
   if (!bytes) return null;
 
@@ -34,7 +37,7 @@ export async function readFileAt(fileUrl, options) {
       options.onProgress?.({
         label: `Reading page ${read.length + 1} of ${pageCount}`,
         fraction: read.length / pageCount,
-        ...(hasText(read) && { pages: read, pageCount, fileUrl }),
+        ...(hasText(read) && { partial: { pages: read, pageCount, fileUrl } }),
       }),
   });
   if (isPlaceholder(pages)) return null;

@@ -19,7 +19,10 @@ export async function loadPdfJs() {
     prototype: Object.getPrototypeOf(Object.getPrototypeOf([].values())),
   });
   try {
-    return await import('unpdf/pdfjs');
+    // The web splits it into a chunk of its own, and plain Node has no require.
+    return process.env.EXPO_OS === 'web' || typeof require === 'undefined'
+      ? await import('unpdf/pdfjs')
+      : require('unpdf/pdfjs');
   } catch (error) {
     throw new NominationError('readerMissing', error);
   }

@@ -5,7 +5,7 @@ import { layOutText } from './layOutText.js';
 import { withOpenPdf } from './openPdf.js';
 
 // pdf.js never yields by itself. A timer after every page would cost more than short pages do.
-const LONGEST_TURN_MS = 24;
+const LONGEST_TURN_MS = 40;
 
 const letScreenDraw = () => new Promise((resolve) => setTimeout(resolve, 0));
 

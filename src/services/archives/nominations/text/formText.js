@@ -25,3 +25,44 @@ export function isNarrative(line) {
   const plainWords = opening.match(PLAIN_WORD)?.length ?? 0;
   return plainWords * CHARACTERS_PER_PLAIN_WORD > opening.length && !INSTRUCTIONS.test(opening);
 }
+
+const LETTERHEAD =
+  /NPS Form|OMB No|Department of the Interior|ister of Historic Places|(?:Nomination|Registration) Form|Continuation sheet|(?:Name o. Property|County an. State)$/im;
+const LONGEST_LETTERHEAD = 12;
+const SECTION_HEADING = /^\d{1,2}\. [A-Z][a-z]+(?:[ /][A-Za-z]+){0,6}(?: \/ Page \d+)?$/;
+const SUBHEADING = /^[A-Z\d].{5,100}[^.,:;!?”"]$/;
+const HAS_WORD_OR_NUMBER = /[A-Za-z]{3}|\d{2}|N\/A/;
+
+function kindOf(line, { lines, isBeforeNarrative, isLetterhead, isNarrativePage }) {
+  if (isNarrative(line)) return 'prose';
+  if (SECTION_HEADING.test(line)) return 'heading';
+  if (isLetterhead || INSTRUCTIONS.test(line) || !HAS_WORD_OR_NUMBER.test(line)) return 'aside';
+  if (lines.length === 1 && isBeforeNarrative && SUBHEADING.test(line)) return 'heading';
+  return isNarrativePage ? 'prose' : 'form';
+}
+
+/**
+ * A page's lines as `{ text, start, kind, opensParagraph }`, so that what was written stands out
+ * from the form around it. `kind` is 'prose', 'heading', 'form' or 'aside'; nothing is left out.
+ */
+export function classifyLines(pageText) {
+  const paragraphs = pageText.split('\n\n').map((paragraph) => paragraph.split('\n'));
+  const hasNarrative = paragraphs.map((lines) => lines.some(isNarrative));
+  let end = 0;
+  return paragraphs.flatMap((lines, index) => {
+    const context = {
+      lines,
+      isBeforeNarrative: hasNarrative[index + 1],
+      isNarrativePage: hasNarrative.includes(true),
+      isLetterhead:
+        !hasNarrative.slice(0, index + 1).includes(true) &&
+        lines.length <= LONGEST_LETTERHEAD &&
+        lines.some((line) => LETTERHEAD.test(line)),
+    };
+    return lines.map((text, position) => {
+      const start = pageText.indexOf(text, end);
+      end = start + text.length;
+      return { text, start, kind: kindOf(text, context), opensParagraph: position === 0 };
+    });
+  });
+}
