@@ -1,2 +1,6 @@
+import NominationScreen from '../../screens/NominationScreen.js';
+
 export const tabs = [];
-export const screens = [];
+export const screens = [
+  { name: 'Nomination', path: 'place/:refNumber/nomination', component: NominationScreen },
+];
