@@ -29,6 +29,7 @@ test.each([
   ['digits for words', fact('The flour won 24 medals.', 'N2', 'won twenty-four medals')],
   ['the end of a range', fact('It was sold by 1933.', 'N2', '1932-33 the adninistration sold')],
   ['a number beside the quote', fact('Ward built it in 1871 for $12,500.', 'N2', BUILT)],
+  ['a decade for a year', fact('Ward built the mill in the 1870s.', 'N2', BUILT)],
   ['a fair ellipsis', fact('It cost $12,500.', 'N2', 'built the mill … a cost of $12,500')],
   [
     'a kept denial',
@@ -62,6 +63,7 @@ test.each([
   ],
   ['a quote from another source', fact('Ward built the mill.', 'N1', BUILT)],
   ['a quote that starts inside a word', fact('It was altered.', 'N1', 'altered. The attic was')],
+  ['a changed decade', fact('Ward built the mill in the 1860s.', 'N2', BUILT)],
   ['a changed year', fact('Ward built the mill in 1872.', 'N2', BUILT)],
   [
     'a year changed in the quote too',
@@ -135,6 +137,24 @@ describe('in a group nomination', () => {
     ['dropped', fact('The porch was added.', 'N5', 'porch was added after a fire')],
     ['fact', fact('It closed after the flood.', 'N6', 'closed after the flood')],
   ])('%s: %j', (verdict, claim) => expect(verdictOf(claim, task.check)).toBe(verdict));
+});
+
+test.each([
+  [
+    'an unnumbered list of addresses',
+    'Tilden House\n12 Elm Street, by Orrin Pell\n\n1) Ezra Ward Mill',
+    'dropped',
+  ],
+  [
+    'a misread heading of its own',
+    'Historic Name: Ezra Vard Mill\n12 Elm Street, by Orrin Pell',
+    'fact',
+  ],
+])('a group nomination with %s', (_, text, verdict) => {
+  const task = taskFor({ nomination: nominationOf(['Thematic group', text]) });
+  expect(verdictOf(fact('It is by Orrin Pell.', 'N2', 'Street, by Orrin Pell'), task.check)).toBe(
+    verdict,
+  );
 });
 
 test.each([

@@ -13,7 +13,7 @@ const LONG_FILE = nominationOf(
     if (index === 279) return `The mill fed the valley for a generation.\n${FILLER}`;
     return index === 150 ? 'Its carpenter and mason came from the same firm.' + FILLER : FILLER;
   }),
-  { sections: { description: 1, significance: 280 } },
+  { sections: { description: null, significance: { page: 280, offset: 0 } } },
 );
 
 test('all six views begin with the same bytes, pictures included', () => {

@@ -31,7 +31,7 @@ Crane kept a ledger of wages, which the county library holds.`,
 export const nominationOf = (texts, changes) => ({
   status: 'text',
   pages: texts.map((text, index) => ({ number: index + 1, text })),
-  sections: { description: 1, significance: 2 },
+  sections: { description: { page: 1, offset: 0 }, significance: { page: 2, offset: 0 } },
   fileUrl: 'https://npgallery.nps.gov/NRHP/GetAsset/NRHP/99000001_text',
   hasPageNumbers: true,
   ...changes,

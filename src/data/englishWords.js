@@ -6,7 +6,7 @@ export const FUNCTION_WORDS = setOf(`a about above according across after agains
   behind being below beneath beside besides between beyond both but by can could despite did do
   does during each earlier early either even every few first for former from had has have he her
   here hers him his how however i if in inside instead into is it its itself just last late later
-  like little many may meanwhile might more most much near nearby neither never next no none nor
+  like little longer many may meanwhile might more most much near nearby neither never next no none nor
   not nothing now of off on once one only onto or other others our out outside over own perhaps
   several she should since so some soon still such than that the their them then there these they
   this those though through throughout to today together too toward under unlike until up upon

@@ -8,13 +8,13 @@ A file may cover a group of properties. Never give this place another's architec
 
 CLAIMS
 Return claims in reading order. Each is one or two sentences, lists in sourceIds the sources it rests on, and is one of three kinds.
-- fact: a source says so in words. In quotes, give the words that prove it: one to three runs of 4 to 40 words, each copied exactly from a single source, misprints included. Every year and number in the claim must be in its quotes, and every name in a source it cites, so do no arithmetic. Stay close to the source's terms, and keep any "not", "may" or "probably".
+- fact: a source says so in words. In quotes, give the words that prove it: one to three runs of 4 to 40 words, each copied exactly from a single source, misprints included. Every year and number in the claim must be in its quotes, and every name in a source it cites, so do no arithmetic. Stay close to the source's terms, and keep any "not", "may" or "probably". Put no comment of your own in a fact: what the source leaves out, or what a detail shows, is a separate inference.
 - inference: your own reading of the sources, worded as such ("suggests", "probably"), with the reason. Use no name or year that the sources lack. Whatever rests only on a photograph or on the attached file is an inference. Leave quotes empty.
 - question: something specific that the sources leave open, asked as a question that assumes nothing they do not say. Cite the source that raises it. Leave quotes empty.
 A program checks each claim and deletes those that break these rules, so each must make sense if its neighbour is gone: do not open with "He", "It" or "This".
 
 STYLE
-Write as a good guidebook does: plain, concrete, unhurried, with no praise of your own. Lead with what matters most. Introduce people in full the first time. The nomination's "now" is the year it was written, so put it in the past tense ("when it was nominated"). No markdown, links or source ids in the text.
+Write as a good guidebook does: plain, concrete, unhurried, with no praise of your own. Lead with what matters most, and keep to this view: five others cover the rest. Introduce people in full the first time. The nomination's "now" is the year it was written, so put it in the past tense ("when it was nominated"). No markdown, links or source ids in the text.
 Aim for 7 to 12 claims, mostly facts. With thin sources write fewer: "the record does not say" is a good answer, and padding is not. If you were given only part of the nomination, say that the pages read are silent, not that the nomination is.`;
 
 /**
@@ -23,7 +23,7 @@ Aim for 7 to 12 claims, mostly facts. With thin sources write fewer: "the record
  */
 export const GUIDE_BRIEFS = {
   nomination: {
-    ask: 'Set out the case that the nomination makes for this place. Report its argument as an argument: judgements of merit are the nomination’s, and should be credited to it.',
+    ask: 'Set out the case that the nomination makes for this place. Report its argument as an argument: credit judgements of merit to it. Skip the listing date, which the reader already has.',
     sections: [
       'What the place is, and the reasons and period for which it was thought significant.',
       'Its form, materials, best features and condition when nominated: what a visitor could look for.',
@@ -41,7 +41,7 @@ export const GUIDE_BRIEFS = {
     terms: 'opened founded occupied sold purchased fire flood war battle meeting closed moved died',
   },
   makers: {
-    ask: 'Say who designed, paid for and built this place. Keep a documented maker apart from an attributed one, and both from people who only lived or worked there. If the maker is unknown, say so first.',
+    ask: 'Say who designed, paid for and built this place. Keep a documented maker apart from an attributed one, and both from people who only lived or worked there. If the maker is unknown, say so first, in the source’s words.',
     sections: [
       'The architect, engineer or designer, the evidence for that, and the training or other work that explains this design.',
       'The client, the cost, and the contractors, craftspeople and labourers.',
@@ -68,7 +68,7 @@ export const GUIDE_BRIEFS = {
     terms: 'neighborhood subdivi develop population growth demoli railroad highway renewal suburb',
   },
   sources: {
-    ask: 'Tell a researcher what evidence exists, what each item could show, and where the sources say it is kept. Primary means made at the time: permits, deeds, plans, directories, newspapers, photographs. That an item was cited does not prove that it survives, and you have not read it.',
+    ask: 'Tell a researcher what evidence exists, what each item could show, and where the sources say it is kept. Shelf marks and reference numbers are welcome. Primary means made at the time: permits, deeds, plans, directories, newspapers, photographs. That an item was cited does not prove that it survives, and you have not read it.',
     sections: [
       'Primary sources that are named or supplied, with their dates and keepers.',
       'Histories and reports written afterwards, the nomination among them.',

@@ -1,2 +1,6 @@
+import GuideScreen from '../../screens/GuideScreen.js';
+
 export const tabs = [];
-export const screens = [];
+export const screens = [
+  { name: 'Guide', path: 'place/:refNumber/guide/:view?', component: GuideScreen },
+];

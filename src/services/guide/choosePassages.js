@@ -17,7 +17,12 @@ const countIn = (text, terms) => terms.filter((term) => text.includes(term)).len
 const costOf = ({ text, neighbour = '' }) => text.length + neighbour.length + MARKUP_LENGTH;
 
 function scorePassages(passages, sections, place) {
-  const startOf = (firstPage) => passages.findIndex(({ page }) => firstPage && page >= firstPage);
+  const startOf = (section) =>
+    section
+      ? passages.findIndex(
+          ({ page, end }) => page > section.page || (page === section.page && end > section.offset),
+        )
+      : -1;
   const pull = (index, start, reach) =>
     start >= 0 && index >= start ? Math.max(0, 1 - (index - start) / reach) : 0;
   const [statement, description] = [sections.significance, sections.description].map(startOf);

@@ -18,11 +18,16 @@ const COMMON_WORDS = new Set(
   foldText(`${PROPERTY_NOUNS} the and of historic district site carriage main old`).split(' '),
 );
 
-const NAME_WORD = String.raw`[A-Z][A-Za-z.,'’-]*`;
-// "Historic Name: Ward Mill" opens an inventory form; "12) Ward Mill" is an item in a list.
+const NAME = String.raw`((?:[A-Z][A-Za-z.,'’-]* +){1,5}(?:${nouns.join('|')}))\b`;
 const HEADING = new RegExp(
-  String.raw`^[ \d.]*(?:Historic Name|HISTORIC NAME|Name of Property): *(\S.*)` +
-    String.raw`|^ *\d{1,3}[).,] +((?:${NAME_WORD} +){1,5}(?:${nouns.join('|')}))\b`,
+  [
+    // An inventory form, which can run on for pages: "Historic Name: Ward Mill".
+    String.raw`^[ \d.]*(?:Historic Name|HISTORIC NAME): *(\S.*)`,
+    // An item in a list, which runs to the next: "12) Ward Mill".
+    String.raw`^\d{1,3}[).,] +${NAME}`,
+    // A name over a street address, which is one paragraph.
+    String.raw`^${NAME}.{0,20}\n(?:.{1,40}\n)?\d+ [A-Z].*(?:\n.+)*`,
+  ].join('|'),
   'gm',
 );
 
@@ -52,27 +57,42 @@ const isGroupFile = (pages, place) =>
   place.layer !== 'district' &&
   pages.some(({ text }) => GROUP_MARKS.some((mark) => text.includes(mark)));
 
-/**
- * Pages as runs of text, `{ page, text, neighbour }`. In a file that covers a group of properties,
- * `neighbour` names the other property whose entry the run belongs to.
- */
-export function entriesOf(pages, place) {
-  if (!isGroupFile(pages, place)) return pages.map(({ number, text }) => ({ page: number, text }));
-
+function splitAtHeadings(pages, place) {
+  const namesPlace = mentions(place);
   const entries = [];
-  let unfinishedForm;
+  let hasOwnEntry = false;
+  let formOwner;
   for (const { number: page, text } of pages) {
-    if (unfinishedForm && mentions(place)(text.toLowerCase())) unfinishedForm = undefined;
-    let neighbour = unfinishedForm;
-    let start = 0;
-    for (const { index, 1: formName, 2: listedName } of text.matchAll(HEADING)) {
-      entries.push({ page, text: text.slice(start, index), neighbour });
-      const name = (formName ?? listedName).trim();
-      neighbour = isNameOf(place, name) ? undefined : name;
-      unfinishedForm = formName && neighbour;
-      start = index;
+    if (formOwner && namesPlace(text.toLowerCase())) formOwner = undefined;
+    let neighbour = formOwner;
+    let isInForm = false;
+    let offset = 0;
+    const endEntry = (end, owner) => {
+      entries.push({ page, offset, text: text.slice(offset, end), neighbour: owner });
+      offset = end;
+    };
+
+    for (const { index, 0: heading, 1: form, 2: item, 3: addressee } of text.matchAll(HEADING)) {
+      // A form's own numbered items name such things as the bank that owns the place.
+      if (isInForm && !form) continue;
+      const name = (form ?? item ?? addressee).trim();
+      const owner = isNameOf(place, name) ? undefined : name;
+      hasOwnEntry ||= !owner;
+      endEntry(index, neighbour);
+      if (addressee) endEntry(index + heading.length, owner);
+      else neighbour = owner;
+      if (form) [isInForm, formOwner] = [true, owner];
     }
-    entries.push({ page, text: text.slice(start), neighbour });
+    endEntry(text.length, neighbour);
   }
-  return entries;
+  // With its own heading misread, the place itself would be taken for a neighbour.
+  return hasOwnEntry ? entries : null;
 }
+
+/**
+ * Pages as runs of text, `{ page, offset, text, neighbour }`. In a file that covers a group of
+ * properties, `neighbour` names the other property whose entry the run belongs to.
+ */
+export const entriesOf = (pages, place) =>
+  (isGroupFile(pages, place) && splitAtHeadings(pages, place)) ||
+  pages.map(({ number, text }) => ({ page: number, offset: 0, text }));

@@ -5,8 +5,8 @@ import { readClaims, REPLY_SCHEMA } from './reply.js';
 import { assembleReport } from './report.js';
 import { gatherSources } from './sources.js';
 
-// A reply is about 2,000 tokens, but some providers count their reasoning against the same cap.
-const MAX_OUTPUT_TOKENS = 16_000;
+// Three times a full reply: one that is cut short is paid for and lost.
+const MAX_OUTPUT_TOKENS = 6000;
 
 /**
  * What to ask a provider for one view, and how to check its answer. `options` may hold the loaded

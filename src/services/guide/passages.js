@@ -3,7 +3,7 @@ import { entriesOf } from './entries.js';
 const LONGEST_PASSAGE = 1400;
 const SHORTEST_CUT = 500;
 // From the best place to cut down to the worst.
-const BREAKS = ['.\n', '. ', '\n', ' '];
+const BREAKS = ['\n\n', '.\n', '. ', '\n', ' '];
 const HAS_WORDS = /[a-z]{4}/i;
 
 function endOfPassage(text, start) {
@@ -15,12 +15,12 @@ function endOfPassage(text, start) {
 }
 
 /**
- * A nomination's pages as numbered passages, `{ id, type, page, text, neighbour }`. None crosses a
- * page, or runs from one property's entry into another's.
+ * A nomination's pages as numbered passages, `{ id, type, page, end, text, neighbour }`. None
+ * crosses a page, or runs from one property's entry into another's.
  */
 export function cutIntoPassages(pages, place) {
   const passages = [];
-  for (const { page, text, neighbour } of entriesOf(pages, place)) {
+  for (const { page, offset, text, neighbour } of entriesOf(pages, place)) {
     for (let start = 0, end; start < text.length; start = end) {
       end = endOfPassage(text, start);
       const words = text.slice(start, end).trim();
@@ -29,6 +29,7 @@ export function cutIntoPassages(pages, place) {
         id: `N${passages.length + 1}`,
         type: 'passage',
         page,
+        end: offset + end,
         text: words,
         neighbour,
       });

@@ -1,29 +1,17 @@
 import { z } from 'zod';
 import { CLAIM_KINDS } from '../../data/guideViews.js';
-
-const KINDS = Object.keys(CLAIM_KINDS);
-const STRINGS = { type: 'array', items: { type: 'string' } };
-
-const objectOf = (properties) => ({
-  type: 'object',
-  properties,
-  required: Object.keys(properties),
-  additionalProperties: false,
-});
+import { toReplySchema } from '../ai/replySchema.js';
 
 /** Evidence comes before the text, so that a model writes from its quotes and not the reverse. */
-export const REPLY_SCHEMA = objectOf({
-  claims: {
-    type: 'array',
-    items: objectOf({
-      section: { type: 'integer' },
-      kind: { type: 'string', enum: KINDS },
-      sourceIds: STRINGS,
-      quotes: STRINGS,
-      text: { type: 'string' },
-    }),
-  },
+const askedClaim = z.object({
+  section: z.number(),
+  kind: z.enum(Object.keys(CLAIM_KINDS)),
+  sourceIds: z.array(z.string()),
+  quotes: z.array(z.string()),
+  text: z.string(),
 });
+
+export const REPLY_SCHEMA = toReplySchema(z.object({ claims: z.array(askedClaim) }));
 
 // Far beyond what is asked for; they keep a runaway reply from stalling the check.
 const MOST_CLAIMS = 100;
@@ -31,9 +19,8 @@ const MOST_QUOTES = 8;
 const LONGEST_TEXT = 1500;
 
 const shortText = z.string().trim().max(LONGEST_TEXT);
-const claim = z.object({
+const claim = askedClaim.extend({
   section: z.int().catch(1),
-  kind: z.enum(KINDS),
   sourceIds: z.array(z.string().trim().toUpperCase()),
   quotes: z.array(shortText).max(MOST_QUOTES).default([]),
   text: shortText.min(1),

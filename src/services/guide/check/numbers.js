@@ -1,8 +1,8 @@
 import { MULTIPLIERS, NUMBER_WORDS } from '../../../data/englishWords.js';
 
-// "One of the finest" and "first owner" count nothing.
-const SELDOM_COUNTS = ['one', 'first'];
-const UNITS = /^(?:stor(?:y|ey|ies)|floors?|rooms?|bays?|acres?|miles?|years?|century)$/;
+// "One of the finest" and "a second reason" count nothing.
+const SELDOM_COUNTS = ['one', 'first', 'second'];
+const UNITS = /^(?:stor(?:y|ey|ies)|floors?|rooms?|bays?|acres?|miles?|years?|century|world)$/;
 const DASH = /^\s*[-–/]\s*$/;
 
 export const isYear = (value) => Number.isInteger(value) && value >= 1000 && value <= 2100;

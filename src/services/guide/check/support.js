@@ -39,9 +39,14 @@ export function hasItsNumbers(claimWords, quotes, identityWords) {
   const unused = quoted.filter((number) => !claimed.includes(number));
   const nearby = quotes.flatMap((quote) => numbersIn(surroundings(quote)));
   const inAddress = numbersIn(identityWords).filter((number) => !isYear(number));
+  const isItsDecade = (number) =>
+    claimWords.some(
+      ({ key }, index) => key === 's' && claimWords[index - 1]?.key === `${number}`,
+    ) && quoted.some((year) => isYear(year) && year - (year % 10) === number);
   return claimed.every(
     (number) =>
       quoted.includes(number) ||
+      isItsDecade(number) ||
       inAddress.includes(number) ||
       (nearby.includes(number) && !unused.some((other) => isYear(other) === isYear(number))),
   );

@@ -11,7 +11,7 @@ const WORD = new RegExp(
 const NEEDS_FOLDING = /[^a-z0-9]/;
 const ABBREVIATION =
   /^(?:[A-Z]|c|ca|Mrs?|Dr|St|Mt|Co|Jr|Sr|No|Gen|Col|Capt|Rev|Gov|Ave|Inc|vol|p)$/;
-const SENTENCE_END = /[.!?]\S*\s/;
+const SENTENCE_END = /[.!?]\S*\s|\n\n/;
 const ENDINGS = /(?:ing|ed|es|s|e)$/;
 const STEM_LENGTH = 5;
 const SHORTEST_MISPRINT = 6;
@@ -35,7 +35,8 @@ export function wordsOf(text) {
   return words;
 }
 
-export const isContentWord = ({ key }) => !FUNCTION_WORDS.has(key) && !FRAMING_WORDS.has(key);
+export const isContentWord = ({ key }) =>
+  !/^[a-z]$/.test(key) && !FUNCTION_WORDS.has(key) && !FRAMING_WORDS.has(key);
 
 /** Crude, but enough to match "carved" with "carving". */
 export const stemOf = ({ key }) => key.replace(ENDINGS, '').slice(0, STEM_LENGTH);

@@ -1,0 +1,68 @@
+import PropTypes from 'prop-types';
+import AiFailureNotice from '../ai/AiFailureNotice.js';
+import Button from '../common/Button.js';
+import Notice from '../common/Notice.js';
+import { jobShape, reportShape } from './guideShapes.js';
+import Unavailable from './Unavailable.js';
+import Writing from './Writing.js';
+
+/** Whatever stands between the reader and a saved, finished report. Takes `useGuideView`'s result. */
+export default function ViewStatus({
+  report,
+  job,
+  failure,
+  saveError,
+  readError,
+  availability,
+  write,
+  dismissFailure,
+  saveAgain,
+}) {
+  if (job) return <Writing job={job} />;
+  const isReady = availability === 'ready';
+  if (!report && !isReady) return <Unavailable availability={availability} />;
+
+  return (
+    <>
+      {readError && (
+        <Notice tone="danger" title="Saved views could not be read" detail={readError.message} />
+      )}
+      {saveError && (
+        <Notice
+          tone="danger"
+          title="Not saved: this will be gone when the app closes"
+          detail={saveError.message}
+          testID="guide-unsaved"
+        >
+          <Button label="Save again" variant="outlined" onPress={saveAgain} />
+        </Notice>
+      )}
+      {failure && <AiFailureNotice failure={failure} onRetry={isReady ? write : undefined} />}
+      {failure && report && (
+        <Button label="Keep the earlier version" variant="plain" onPress={dismissFailure} />
+      )}
+      {!failure && !report && (
+        <Button
+          label="Write this view"
+          icon="create-outline"
+          onPress={write}
+          testID="guide-write"
+        />
+      )}
+    </>
+  );
+}
+
+const errorShape = PropTypes.shape({ message: PropTypes.string.isRequired });
+
+ViewStatus.propTypes = {
+  report: reportShape,
+  job: jobShape,
+  failure: errorShape,
+  saveError: errorShape,
+  readError: errorShape,
+  availability: PropTypes.string.isRequired,
+  write: PropTypes.func.isRequired,
+  dismissFailure: PropTypes.func.isRequired,
+  saveAgain: PropTypes.func.isRequired,
+};

@@ -1,0 +1,20 @@
+import { useQueries } from '@tanstack/react-query';
+import { VIEW_IDS } from '../data/guideViews.js';
+import { jobKey, outcomeQuery, useGuideJobs } from '../store/guideStore.js';
+
+/**
+ * Where each of a place's six views stands, by id: `{ report, failure, saveError }` from its last
+ * attempt, its running `job`, and whether it `isLoading` or `isUntried`. Makes no request.
+ */
+export function useGuideViews(place) {
+  const jobs = useGuideJobs();
+  const outcomes = useQueries({ queries: VIEW_IDS.map((view) => outcomeQuery(place, view)) });
+  return Object.fromEntries(
+    VIEW_IDS.map((view, index) => {
+      const { data, error, isPending } = outcomes[index];
+      const job = jobs[jobKey(place, view)];
+      const isUntried = data === null && !job;
+      return [view, { ...data, job, isUntried, isLoading: isPending, readError: error }];
+    }),
+  );
+}

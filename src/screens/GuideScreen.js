@@ -1,0 +1,25 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import NotFound from '../components/common/NotFound.js';
+import Screen from '../components/common/Screen.js';
+import GuideView from '../components/guide/GuideView.js';
+import ViewTabs from '../components/guide/ViewTabs.js';
+import { placeShape } from '../components/place/placeShape.js';
+import { withPlace } from '../components/place/withPlace.js';
+import { VIEW_IDS } from '../data/guideViews.js';
+import { localityOf } from '../utils/placeText.js';
+
+function GuideScreen({ place }) {
+  const navigation = useNavigation();
+  const { view = VIEW_IDS[0] } = useRoute().params;
+  if (!VIEW_IDS.includes(view)) return <NotFound title="The guide has no such view" />;
+  return (
+    <Screen title={place.name} subtitle={localityOf(place)} testID="guide-screen">
+      <ViewTabs view={view} onChoose={(chosen) => navigation.setParams({ view: chosen })} />
+      <GuideView key={view} place={place} view={view} />
+    </Screen>
+  );
+}
+
+GuideScreen.propTypes = { place: placeShape.isRequired };
+
+export default withPlace(GuideScreen);

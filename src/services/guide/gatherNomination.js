@@ -1,0 +1,55 @@
+import { fromByteArray } from 'base64-js';
+import { countOf, formatBytes } from '../../utils/format.js';
+import { loadNomination, loadNominationFile } from '../archives/nominations/loadNomination.js';
+
+const GO_WITHOUT = { id: 'without', label: 'Go on without it' };
+const THIN_GUIDE =
+  'Without it, the guide has only the short record and any photographs, and still uses your key.';
+
+function askAboutScan({ pageCount, fileBytes }, { maxPages, maxBytes }) {
+  const title = 'This nomination is a scan with no text';
+  const size = `${countOf(pageCount, 'page')}, ${formatBytes(fileBytes)}`;
+  if (pageCount > maxPages || fileBytes > maxBytes) {
+    const detail = `At ${size}, it is more than your provider takes. ${THIN_GUIDE}`;
+    return { title, detail, choices: [GO_WITHOUT] };
+  }
+  return {
+    title,
+    detail: `Your provider can read the pages themselves (${size}). That costs more, for each view, and what it says cannot be checked, so none of it will be shown as fact.`,
+    choices: [{ id: 'send', label: 'Send the file' }, GO_WITHOUT],
+  };
+}
+
+async function load(place, { ask, pdfLimits, ...options }) {
+  const confirmLargeDownload = async ({ detail }) =>
+    (await ask({
+      title: 'Download a large file?',
+      detail,
+      choices: [{ id: 'download', label: 'Download' }],
+    })) === 'download';
+
+  const nomination = await loadNomination(place, { ...options, confirmLargeDownload });
+  const sendsFile =
+    nomination.status === 'noText' && (await ask(askAboutScan(nomination, pdfLimits))) === 'send';
+  if (!sendsFile) return { nomination };
+  const bytes = await loadNominationFile(place, { ...options, confirmLargeDownload });
+  return { nomination, pdfBase64: fromByteArray(bytes) };
+}
+
+/**
+ * The nomination as `guideTask` takes it. One that exists but cannot be had is never skipped without
+ * the user's word, since they would pay for a guide with little in it.
+ */
+export async function gatherNomination(place, options) {
+  try {
+    return await load(place, options);
+  } catch (error) {
+    if (options.signal.aborted) throw error;
+    const answer = await options.ask({
+      title: 'The nomination could not be loaded',
+      detail: `${error.message} ${THIN_GUIDE}`,
+      choices: [...(error.canRetry ? [{ id: 'retry', label: 'Retry' }] : []), GO_WITHOUT],
+    });
+    return answer === 'retry' ? gatherNomination(place, options) : {};
+  }
+}

@@ -1,0 +1,49 @@
+import { PROVIDERS } from '../../data/providers.js';
+import { currentAiClient } from '../ai/currentAiClient.js';
+import { gatherNomination } from './gatherNomination.js';
+import { gatherPhotos } from './gatherPhotos.js';
+
+// The Library can take a minute to answer, and the nomination matters far more.
+export const PHOTO_PATIENCE_MS = 6000;
+
+async function requireClient() {
+  const client = await currentAiClient();
+  if (!client) throw new Error('Your key could not be read. Check it in Settings.');
+  return client;
+}
+
+/**
+ * Gathers the sources, makes one paid request, and resolves to the checked report.
+ * `onProgress({ label, fraction? })` names each step. `ask({ title, detail, choices })` resolves to
+ * the id of the user's choice, or to null once `signal` aborts.
+ */
+export async function writeView(register, place, view, { signal, onProgress, ask }) {
+  let client = await requireClient();
+  let hasAsked = false;
+
+  const photoSearch = new AbortController();
+  const stopPhotoSearch = () => photoSearch.abort();
+  signal.addEventListener('abort', stopPhotoSearch);
+  const findingPhotos = gatherPhotos(register, place, photoSearch.signal);
+
+  const sources = await gatherNomination(place, {
+    signal,
+    onProgress,
+    pdfLimits: client.pdfLimits,
+    ask(question) {
+      hasAsked = true;
+      return ask(question);
+    },
+  });
+  // A question can wait for hours, and the key may have been removed or changed meanwhile.
+  if (hasAsked) client = await requireClient();
+
+  onProgress({ label: 'Looking for photographs' });
+  const timer = setTimeout(stopPhotoSearch, PHOTO_PATIENCE_MS);
+  const { photos, missedPhotos } = await findingPhotos;
+  clearTimeout(timer);
+
+  onProgress({ label: `Writing with ${PROVIDERS[client.provider].name}` });
+  const report = await client.generateGuide(place, photos, view, { ...sources, signal });
+  return { ...report, read: { ...report.read, missedPhotos }, createdAt: new Date().toISOString() };
+}
