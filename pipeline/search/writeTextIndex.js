@@ -1,5 +1,5 @@
 import { keyOf, SOURCE } from '../../src/services/register/search/keys.js';
-import { FIELD } from '../../src/services/register/search/terms.js';
+import { FIELD, lengthTerm } from '../../src/services/register/search/terms.js';
 import { LONGEST_INDEXED_START } from '../../src/services/register/search/vocabulary.js';
 import {
   indexedWords,
@@ -22,7 +22,7 @@ const SCHEMA = `
     key TEXT, placeRank INTEGER, source INTEGER, breaks INTEGER,
     PRIMARY KEY (key, placeRank, source, breaks)
   ) WITHOUT ROWID;
-  CREATE TABLE SearchWord (word TEXT PRIMARY KEY) WITHOUT ROWID;
+  CREATE TABLE SearchWord (word TEXT PRIMARY KEY, uses INTEGER NOT NULL) WITHOUT ROWID;
 `;
 
 const NAMES_A_STREET = /\d|\b(street|avenue|road|boulevard|ave|rd|blvd)\b|\w St\b/i;
@@ -57,11 +57,12 @@ export function writeTextIndex(database, places) {
   database.exec(SCHEMA);
   const insertTerms = database.prepare('INSERT INTO SearchIndex (rowid, terms) VALUES (?, ?)');
   const insertKey = database.prepare('INSERT OR IGNORE INTO SearchKey VALUES (?, ?, ?, ?)');
-  const insertWord = database.prepare('INSERT INTO SearchWord VALUES (?)');
-  const vocabulary = new Set();
+  const insertWord = database.prepare('INSERT INTO SearchWord VALUES (?, ?)');
+  const uses = new Map();
 
   for (const place of places) {
-    const terms = new Set();
+    const terms = new Set([lengthTerm(wordsOf(place.name))]);
+    const vocabulary = new Set();
     const addTerms = (field, text, words) => {
       // "St. Patrick's" is found by "patrick" too.
       const owners = text.match(POSSESSIVE) ? indexedWords(text.replace(POSSESSIVE, '')) : [];
@@ -83,8 +84,9 @@ export function writeTextIndex(database, places) {
     const locality = `${place.city} ${place.state}`;
     addTerms(FIELD.locality, locality, [...indexedWords(locality), place.stateCode.toLowerCase()]);
     insertTerms.run(place.rank, [...terms].join(' '));
+    vocabulary.forEach((word) => uses.set(word, (uses.get(word) ?? 0) + 1));
   }
 
-  [...vocabulary].sort().forEach((word) => insertWord.run(word));
+  uses.forEach((count, word) => insertWord.run(word, count));
   database.exec("INSERT INTO SearchIndex (SearchIndex) VALUES ('optimize')");
 }

@@ -18,7 +18,7 @@ export const ABBREVIATIONS = pairs(`
   bldg building, bldgs buildings, apt apartment, apts apartments, ctr center, univ university
   natl national, hist historic, dist district, dept department, assn association, bros brothers
   capt captain, col colonel, gen general, gov governor, lt lieutenant, maj major, rev reverend
-  jr junior, sr senior, wm william
+  jr jr junior, sr sr senior, wm william
   theatre theater, centre center, archaeological archeological
 `);
 

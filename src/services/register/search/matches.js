@@ -1,46 +1,50 @@
 import { END, SOURCE } from './keys.js';
 import { finished, wholeKeys } from './query.js';
-import { FIELD, matchExpression } from './terms.js';
+import { FIELD, lengthTerm, matchExpression } from './terms.js';
 
 // Each function here describes a set of places as `{ sql, params }`, selecting `placeRank`.
 
 const MOST_LOCALITY_WORDS = 7;
 const LINKING_WORDS = ['in', 'near', 'at', 'of'];
 
-const NAMES = `source <= ${SOURCE.otherName}`;
-const OWN_NAMES = `source = ${SOURCE.name}`;
-const ADDRESSES = `source = ${SOURCE.address}`;
-export const KEYS = { NAMES, OWN_NAMES, ADDRESSES };
+/** Conditions on which keys to look among. */
+export const KEYS = {
+  names: `source <= ${SOURCE.otherName}`,
+  ownNames: `source = ${SOURCE.name}`,
+  addresses: `source = ${SOURCE.address}`,
+};
 
-/** Places with a name or address that is one of the keys. */
+/** Places with a name or address that is one of the keys, and whether it is spaced as typed. */
 export const equalTo = (keys, sources) => ({
-  sql: `SELECT DISTINCT placeRank FROM json_each(?) AS typed
-    CROSS JOIN SearchKey ON SearchKey.key = typed.value WHERE ${sources}`,
+  sql: `SELECT placeRank, max(breaks = typed.value ->> 'breaks') AS isSpacedAsTyped
+    FROM json_each(?) AS typed CROSS JOIN SearchKey ON SearchKey.key = typed.value ->> 'key'
+    WHERE ${sources} GROUP BY placeRank`,
   params: [JSON.stringify(keys)],
 });
 
 /** Places with a name or address that begins with the words, spaced as typed or in any way. */
-export function beginningWith(starts, sources, { anySpacing = false } = {}) {
-  const spacing = anySpacing ? '(isOpen OR breaks & (mask + 1) / 2)' : 'breaks & mask = wanted';
-  const one = `SELECT placeRank FROM (SELECT ? AS start, ? AS mask, ? AS wanted, ? AS isOpen)
-    CROSS JOIN SearchKey ON key >= start AND key < start || '${END}' WHERE ${sources} AND ${spacing}`;
-  if (starts.length === 1)
-    return { sql: one.replace('SELECT', 'SELECT DISTINCT'), params: starts[0] };
-  return {
-    sql: `WITH typed AS MATERIALIZED (SELECT value ->> 0 AS start, value ->> 1 AS mask,
-        value ->> 2 AS wanted, value ->> 3 AS isOpen FROM json_each(?))
-      SELECT DISTINCT placeRank FROM typed
-      CROSS JOIN SearchKey ON key >= start AND key < start || '${END}'
-      WHERE ${sources} AND ${spacing}`,
-    params: [JSON.stringify(starts)],
-  };
-}
+export const beginningWith = (starts, sources, { anySpacing = false } = {}) => ({
+  sql: `WITH typed AS MATERIALIZED (SELECT value ->> 0 AS start, value ->> 1 AS mask,
+      value ->> 2 AS wanted, value ->> 3 AS isOpen FROM json_each(?))
+    SELECT DISTINCT placeRank FROM typed
+    CROSS JOIN SearchKey ON key >= start AND key < start || '${END}' WHERE ${sources}
+    AND ${anySpacing ? '(isOpen OR breaks & ((mask + 1) / 2))' : 'breaks & mask = wanted'}`,
+  params: [JSON.stringify(starts)],
+});
+
+const matching = (expression) => ({
+  sql: 'SELECT rowid AS placeRank FROM SearchIndex WHERE SearchIndex MATCH ?',
+  params: [expression],
+});
 
 /** Places that have every word, in any order, in one of the fields. */
-export const containing = (words, fields) => ({
-  sql: 'SELECT rowid AS placeRank FROM SearchIndex WHERE SearchIndex MATCH ?',
-  params: [matchExpression(words, fields)],
-});
+export const containing = (words, fields) => matching(matchExpression(words, fields));
+
+/** Places whose name is these words in any order, and no others. */
+export const namedWithOnly = (words) =>
+  matching(
+    `${matchExpression(words, [FIELD.name])} AND ${lengthTerm(words.map(({ text }) => text))}`,
+  );
 
 export const numbered = (figures) => ({
   sql: 'SELECT rank AS placeRank FROM Place WHERE id = ?',
@@ -72,7 +76,7 @@ export function splitOffLocality(register, words) {
   const keys = [];
   const localities = [];
   const add = (text, locality) => {
-    for (const key of wholeKeys(text)) {
+    for (const { key } of wholeKeys(text)) {
       keys.push(key);
       localities.push(locality);
     }

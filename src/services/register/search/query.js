@@ -54,7 +54,7 @@ function spellingsOf(words) {
 
 /** The keys of the names and addresses that the words spell out in full. */
 export function wholeKeys(words) {
-  const keys = spellingsOf(words).map((spelling) => keyOf(spelling).key);
+  const keys = spellingsOf(words).map(keyOf);
   const hasArticle = words[0].text === 'the' && words.length > 1;
   return hasArticle ? keys.concat(wholeKeys(words.slice(1))) : keys;
 }

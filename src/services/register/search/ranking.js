@@ -40,12 +40,12 @@ export function startRanking(register, { position, filters }) {
     isByDistance: Boolean(position),
     isFull: () => ranks.size === MOST_RESULTS,
 
-    /** Landmarks first, and then the names whose spelling is most like what was typed. */
+    /** Names spaced as typed; among them landmarks, and then the closest spellings. */
     addEquals: (matches, typedLength) =>
       add(matches, {
         ...BY_RANK,
         readsPlace: true,
-        sql: 'NOT isLandmark, abs(length(name) - ?), placeRank',
+        sql: 'NOT isSpacedAsTyped, NOT isLandmark, abs(length(name) - ?), placeRank',
         params: [typedLength],
       }),
 

@@ -1,6 +1,6 @@
 import { finished, openWord, wholeWord } from './query.js';
 import { TIERS } from './tiers.js';
-import { knownAmong, wordsFrom, wordsOneSlipFrom } from './vocabulary.js';
+import { knownAmong, usesOf, wordsFrom, wordsOneSlipFrom } from './vocabulary.js';
 import { formsOf, hasDigit, isInitial } from './words.js';
 
 const MOST_WORDS = 20;
@@ -12,6 +12,10 @@ const SHORTEST_HALF = 2;
 // Almost any short word is one slip from some name, so a word on its own has to be long.
 const SHORTEST_LONE_SLIP = 5;
 const SHORTEST_LONE_SLIP_IN_LONGER_NAME = 7;
+
+// In so short a search, a word that this many places use is meant: "winter palace" is no slip.
+const FEW_WORDS = 2;
+const COMMON_WORD_USES = 20;
 
 const replaced = (words, index, word, count = 1) => [
   ...words.slice(0, index),
@@ -45,8 +49,10 @@ function* correctUnknownWords(register, words, unknown) {
 /** A real word may be a slip too ("form" for "farm"), but only a whole name or address shows it. */
 function* correctKnownWords(register, words) {
   if (words.length === 1 && words[0].text.length < SHORTEST_LONE_SLIP) return;
+  const isMeant = ({ text }) =>
+    words.length <= FEW_WORDS && usesOf(register, text) >= COMMON_WORD_USES;
   yield words.flatMap((word, index) => {
-    const correction = mayBeSlip(word) && corrected(register, word);
+    const correction = mayBeSlip(word) && !isMeant(word) && corrected(register, word);
     if (!correction) return [];
     return { words: replaced(finished(words), index, correction), tiers: TIERS.whole };
   });

@@ -6,6 +6,9 @@ import { formsOf, isFiller, isInitial } from './words.js';
  */
 export const FIELD = { name: 'n', address: 'a', locality: 'l' };
 
+/** The term that says how many words a name has. */
+export const lengthTerm = (words) => `c${words.filter((word) => !isFiller(word)).length}`;
+
 const anyOf = (expressions) => `(${expressions.join(' OR ')})`;
 const allOf = (expressions) => `(${expressions.join(' AND ')})`;
 

@@ -5,6 +5,7 @@ import {
   equalTo,
   KEYS,
   locatedIn,
+  namedWithOnly,
   splitOffLocality,
 } from './matches.js';
 import { finished, keyStarts, wholeKeys } from './query.js';
@@ -39,7 +40,7 @@ function describe(register, typedWords, ranking, typedLength) {
 }
 
 function wholeName({ ranking, keys, typedLength }) {
-  const matches = equalTo(keys(), KEYS.NAMES);
+  const matches = equalTo(keys(), KEYS.names);
   if (ranking.isByDistance) ranking.add(matches);
   else ranking.addEquals(matches, typedLength);
 }
@@ -47,8 +48,8 @@ function wholeName({ ranking, keys, typedLength }) {
 /** With a position, distance decides among all the names that begin with the words. */
 function wholeOrStartOfName(query) {
   const { ranking, keys, starts } = query;
-  const beginning = beginningWith(starts(), KEYS.OWN_NAMES);
-  if (ranking.isByDistance) return ranking.add(eitherOf(equalTo(keys(), KEYS.NAMES), beginning));
+  const beginning = beginningWith(starts(), KEYS.ownNames);
+  if (ranking.isByDistance) return ranking.add(eitherOf(equalTo(keys(), KEYS.names), beginning));
   wholeName(query);
   return ranking.add(beginning);
 }
@@ -60,9 +61,9 @@ const respacedStart =
     ranking.add(beginningWith(starts(), sources, { anySpacing: true }));
   };
 
-const wholeAddress = ({ ranking, keys }) => ranking.add(equalTo(keys(), KEYS.ADDRESSES));
+const wholeAddress = ({ ranking, keys }) => ranking.add(equalTo(keys(), KEYS.addresses));
 const startOfAddress = ({ ranking, starts }) =>
-  ranking.add(beginningWith(starts(), KEYS.ADDRESSES));
+  ranking.add(beginningWith(starts(), KEYS.addresses));
 
 const withLocality =
   ({ isAddress }) =>
@@ -82,6 +83,10 @@ const wordsIn =
     if (hasMoreByWords()) ranking.add(containing(words(), fields));
   };
 
+function reorderedName({ ranking, words, hasMoreByWords }) {
+  if (!ranking.isByDistance && hasMoreByWords()) ranking.add(namedWithOnly(finished(words())));
+}
+
 const nameWithLocality = withLocality({ isAddress: false });
 const addressWithLocality = withLocality({ isAddress: true });
 
@@ -90,8 +95,9 @@ export const TIERS = {
   all: [
     wholeOrStartOfName,
     nameWithLocality,
+    reorderedName,
     wordsIn(name),
-    respacedStart(KEYS.NAMES),
+    respacedStart(KEYS.names),
     wholeAddress,
     startOfAddress,
     wordsIn(address),

@@ -14,6 +14,8 @@ const KNOWN = `
   SELECT json_group_array(word) AS words
   FROM json_each(?) AS typed CROSS JOIN SearchWord ON word = typed.value`;
 
+const USES = 'SELECT uses FROM SearchWord WHERE word = ?';
+
 const FILLING_GAPS = `
   WITH gap AS MATERIALIZED (SELECT value ->> 0 AS head, value ->> 1 AS tail FROM json_each(?))
   SELECT json_group_array(word) AS words FROM json_each('${LETTERS}') AS letter
@@ -24,6 +26,9 @@ const selectWords = (register, sql, params) => JSON.parse(register.get(sql, para
 /** Some of the register's words that begin with `start`. */
 export const wordsFrom = (register, start) =>
   selectWords(register, WORDS_FROM, [start, start + END]);
+
+/** How many places use a word. */
+export const usesOf = (register, word) => register.get(USES, [word])?.uses ?? 0;
 
 /** Those of the words that the register uses. */
 export const knownAmong = (register, words) =>

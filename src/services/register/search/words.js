@@ -9,6 +9,7 @@ import { foldText } from '../../../utils/fold.js';
 
 const ORDINAL_IN_FIGURES = /^(\d\d?)(?:st|nd|rd|th)$|^(\d?[23])d$/;
 const UNFINISHED_ORDINAL = /^(\d\d?)[snrt]?$/;
+const JOINED_NUMBER = /\bno(\d)/g;
 const SPACED_COMPASS_POINT = /(^| )([ns]) ([ew])(?= |$)/g;
 
 /** Left out of the word index, so that typing them or not makes no difference. */
@@ -20,7 +21,8 @@ export const hasDigit = (word) => /\d/.test(word);
 export function wordsOf(text) {
   const folded = foldText(text);
   if (!folded) return [];
-  return (folded.includes('ty ') ? folded.replace(SPACED_ORDINAL, '$1$2') : folded).split(' ');
+  const joined = folded.includes('ty ') ? folded.replace(SPACED_ORDINAL, '$1$2') : folded;
+  return (joined.includes('no') ? joined.replace(JOINED_NUMBER, 'no $1') : joined).split(' ');
 }
 
 function spellOrdinal(word) {
