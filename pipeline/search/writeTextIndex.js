@@ -18,6 +18,8 @@ const SCHEMA = `
     terms, content = '', detail = none, columnsize = 0, tokenize = ascii,
     prefix = '${PREFIXES.join(' ')}'
   );
+  -- Small pages let a query leap through the places of a common word.
+  INSERT INTO SearchIndex (SearchIndex, rank) VALUES ('pgsz', 490);
   CREATE TABLE SearchKey (
     key TEXT, placeRank INTEGER, source INTEGER, breaks INTEGER,
     PRIMARY KEY (key, placeRank, source, breaks)

@@ -18,18 +18,18 @@ export function startRanking(register, { position, filters }) {
   const filter = hasFilters(filters) ? filterCondition(filters) : null;
   const usualOrder = position ? byDistanceFrom(position) : BY_RANK;
 
-  function select(matches, order, limit) {
+  function select(matches, order) {
     const { found } = register.get(
       `SELECT json_group_array(placeRank) AS found FROM (
         SELECT placeRank FROM (${matches.sql}) ${filter || order.readsPlace ? WITH_PLACE : ''}
-        ${order.joins} WHERE ${filter?.sql ?? 1} ORDER BY ${order.sql} LIMIT ${limit})`,
+        ${order.joins} WHERE ${filter?.sql ?? 1} ORDER BY ${order.sql} LIMIT ${MOST_RESULTS})`,
       [...matches.params, ...(filter?.params ?? []), ...order.params],
     );
     return JSON.parse(found);
   }
 
   function add(matches, order = usualOrder) {
-    for (const rank of select(matches, order, MOST_RESULTS)) {
+    for (const rank of select(matches, order)) {
       if (ranks.size < MOST_RESULTS) ranks.add(rank);
     }
   }
@@ -49,8 +49,10 @@ export function startRanking(register, { position, filters }) {
         params: [typedLength],
       }),
 
-    /** How many of the places are still to be collected, counting no further than the limit. */
-    countNew: (matches) =>
-      select(matches, BY_RANK, MOST_RESULTS).filter((rank) => !ranks.has(rank)).length,
+    /** A test of whether any of the places is still to be collected. */
+    watch(matches) {
+      const some = select(matches, BY_RANK);
+      return () => some.length === MOST_RESULTS || some.some((rank) => !ranks.has(rank));
+    },
   };
 }

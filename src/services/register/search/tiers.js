@@ -25,6 +25,8 @@ function once(compute) {
 /** What the tiers need to know about a query. Each part is worked out when it is first needed. */
 function describe(register, typedWords, ranking, typedLength) {
   const words = once(() => withEndings(register, typedWords));
+  // One look everywhere usually shows that the narrower word tiers have nothing to add.
+  const anywhere = once(() => ranking.watch(containing(words(), [name, address, locality])));
   return {
     ranking,
     typedLength,
@@ -32,10 +34,7 @@ function describe(register, typedWords, ranking, typedLength) {
     keys: once(() => wholeKeys(finished(typedWords))),
     starts: once(() => keyStarts(typedWords)),
     splits: once(() => splitOffLocality(register, typedWords)),
-    // One look everywhere usually shows that the narrower word tiers have nothing to add.
-    hasMoreByWords: once(
-      () => ranking.countNew(containing(words(), [name, address, locality])) > 0,
-    ),
+    hasMoreByWords: () => anywhere()(),
   };
 }
 

@@ -3,7 +3,7 @@ import { END } from './keys.js';
 const LETTERS = JSON.stringify([...'abcdefghijklmnopqrstuvwxyz']);
 
 // Starts up to this long have an FTS prefix index.
-export const LONGEST_INDEXED_START = 2;
+export const LONGEST_INDEXED_START = 3;
 const MOST_ENDINGS = 12;
 
 const WORDS_FROM = `

@@ -1,0 +1,60 @@
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+import { styles } from '../../styles/NearbyPlaces_styles.js';
+import AppText from '../common/AppText.js';
+import EmptyState from '../common/EmptyState.js';
+import Notice from '../common/Notice.js';
+import ClearFiltersButton from '../filters/ClearFiltersButton.js';
+import PlaceRow from '../place/PlaceRow.js';
+import { placeShape } from '../place/placeShape.js';
+import PlaceList from '../search/PlaceList.js';
+import { wayTo } from './wayTo.js';
+
+const heading = (text) => (
+  <AppText variant="overline" color="accent" role="heading" aria-level={2} style={styles.inset}>
+    {text}
+  </AppText>
+);
+
+export default function NearbyPlaces({ places, districts, isStale }) {
+  const header = (
+    <View>
+      {isStale && (
+        <View style={styles.inset}>
+          <Notice
+            title="Your position could not be updated"
+            detail="These distances are from where you last were."
+          />
+        </View>
+      )}
+      {districts.length > 0 && heading('You are in')}
+      {districts.map((district) => (
+        <PlaceRow
+          key={district.refNumber}
+          place={district}
+          detail="By its approximate outline"
+          testID={`inside-${district.refNumber}`}
+        />
+      ))}
+      {places.length > 0 && heading('Nearest places')}
+    </View>
+  );
+  return (
+    <PlaceList
+      places={places}
+      valueFor={wayTo}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        <EmptyState icon="funnel-outline" title="No mapped place matches the filters">
+          <ClearFiltersButton />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+NearbyPlaces.propTypes = {
+  places: PropTypes.arrayOf(placeShape).isRequired,
+  districts: PropTypes.arrayOf(placeShape).isRequired,
+  isStale: PropTypes.bool.isRequired,
+};

@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+import { districtsAround, nearestPlaces } from '../services/register/nearby.js';
+import { useFilters } from './useFilters.js';
+import { usePosition } from './usePosition.js';
+import { useRegister } from './useRegister.js';
+
+/** The position's `status`, and once there is one, the nearest `places` and the `districts` around it. */
+export function useNearby() {
+  const register = useRegister();
+  const { filters } = useFilters();
+  const { status, position, requestPosition } = usePosition();
+  const nearby = useMemo(
+    () =>
+      position && {
+        places: nearestPlaces(register, position, filters),
+        districts: districtsAround(register, position),
+      },
+    [register, position, filters],
+  );
+  return { status, nearby, requestPosition };
+}

@@ -1,0 +1,38 @@
+import IconButton from '../components/common/IconButton.js';
+import Screen from '../components/common/Screen.js';
+import FilterBar from '../components/filters/FilterBar.js';
+import NearbyPlaces from '../components/nearby/NearbyPlaces.js';
+import NoPosition from '../components/nearby/NoPosition.js';
+import { useNearby } from '../hooks/useNearby.js';
+
+export default function NearbyScreen() {
+  const { status, nearby, requestPosition } = useNearby();
+  return (
+    <Screen
+      title="Near me"
+      subtitle="Nearest first, as the crow flies"
+      actions={
+        nearby && (
+          <IconButton
+            icon="refresh"
+            label="Update my position"
+            color="onHeader"
+            disabled={status === 'locating'}
+            onPress={requestPosition}
+            testID="nearby-refresh"
+          />
+        )
+      }
+      testID="nearby-screen"
+    >
+      {nearby ? (
+        <>
+          <FilterBar />
+          <NearbyPlaces {...nearby} isStale={status === 'failed'} />
+        </>
+      ) : (
+        <NoPosition status={status} onRequest={requestPosition} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,5 @@
+import { themedStyles } from '../theme/useTheme.js';
+
+export const useStyles = themedStyles((colors) => ({
+  match: { backgroundColor: colors.highlight },
+}));
