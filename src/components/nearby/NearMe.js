@@ -10,7 +10,8 @@ const WITHOUT_POSITION = {
   failed: 'Your position could not be found. Tap to try again.',
 };
 
-function describeNearest([nearest]) {
+function describeNearest(places, district) {
+  const nearest = places.find(({ refNumber }) => refNumber !== district?.refNumber) ?? places[0];
   return nearest ? `${nearest.name}, ${wayTo(nearest)}` : 'No mapped place matches the filters.';
 }
 
@@ -35,7 +36,7 @@ export default function NearMe() {
         </AppText>
       )}
       <AppText variant="caption" color="muted" aria-live="polite">
-        {nearby ? describeNearest(nearby.places) : WITHOUT_POSITION[status]}
+        {nearby ? describeNearest(nearby.places, district) : WITHOUT_POSITION[status]}
       </AppText>
     </ListRow>
   );

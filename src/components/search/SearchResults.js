@@ -30,7 +30,7 @@ function SearchResults({ results, position }) {
 
   if (places.length === 0) {
     return (
-      <Page>
+      <Page tabIndex={0}>
         <EmptyState
           icon="search"
           title="No listed place matches"

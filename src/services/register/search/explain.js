@@ -34,6 +34,11 @@ function mark(text, words) {
     const hits = words.filter((word) => shown.some((each) => isMatch(each, word)));
     hits.forEach((word) => matched.add(word));
     const isHit = hits.length > 0 || isRespaced(parts.join(''), words);
+    // Neighbouring matches are highlighted as one.
+    if (isHit && pieces[pieces.length - 1]?.text === ' ' && pieces.length > 1) {
+      const space = pieces.pop();
+      pieces[pieces.length - 1].text += space.text;
+    }
     const previous = pieces[pieces.length - 1];
     if (previous?.isMatch === isHit) previous.text += piece;
     else pieces.push({ text: piece, isMatch: isHit });

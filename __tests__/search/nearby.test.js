@@ -1,0 +1,56 @@
+import fc from 'fast-check';
+import { nearestPlaces } from '../../src/services/register/nearby.js';
+import { placesWithin } from '../../src/services/register/within.js';
+import { distanceMeters } from '../../src/utils/geo.js';
+import {
+  describeWithSharedData,
+  openRealRegister,
+  openSampleRegister,
+} from '../support/registers.js';
+
+const between = (low, high) =>
+  fc.integer({ min: low * 1000, max: high * 1000 }).map((value) => value / 1000);
+const positions = fc.oneof(
+  fc.record({ lat: between(-90, 90), lon: between(-180, 180) }),
+  fc.record({ lat: between(30, 45), lon: between(-120, -70) }),
+  fc.record({ lat: between(10, 60), lon: fc.constantFrom(-180, -179.9, 179.9, 180) }),
+);
+
+function expectBruteForceAnswers(register, numRuns) {
+  const all = register.all('SELECT lat, lon, isLandmark FROM Place WHERE lat IS NOT NULL');
+  fc.assert(
+    fc.property(positions, fc.boolean(), (position, landmarksOnly) => {
+      const wanted = all.filter(({ isLandmark }) => isLandmark || !landmarksOnly);
+      const distances = Float64Array.from(wanted, (place) => distanceMeters(position, place));
+      const nearest = [...distances.sort().slice(0, 20)];
+      expect(
+        nearestPlaces(register, position, { landmarksOnly }).map(({ meters }) => meters),
+      ).toEqual(nearest.map((meters) => expect.closeTo(meters, 1)));
+    }),
+    { numRuns },
+  );
+}
+
+/* eslint jest/expect-expect: ["error", { "assertFunctionNames": ["expect*"] }] */
+
+test('the nearest 20 are those that measuring every place gives', () => {
+  expectBruteForceAnswers(openSampleRegister(), 200);
+});
+
+test('places within a radius come nearest first, with their direction', () => {
+  const [empireState, ...others] = placesWithin(
+    openSampleRegister(),
+    { lat: 40.747, lon: -73.9857 },
+    1000,
+  );
+  expect(empireState.name).toBe('Empire State Building');
+  expect(Math.cos((empireState.bearing * Math.PI) / 180)).toBeGreaterThan(0.8);
+  expect(others.map(({ name }) => name)).toContain('Flatiron Building');
+  expect(others.map(({ name }) => name)).not.toContain('Brooklyn Bridge');
+});
+
+describeWithSharedData('on the real register', () => {
+  test('the nearest 20 are those that measuring every place gives', () => {
+    expectBruteForceAnswers(openRealRegister(), 40);
+  });
+});

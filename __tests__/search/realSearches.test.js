@@ -1,0 +1,65 @@
+import { readFileSync } from 'node:fs';
+import { seededRandom } from '../../bench/support/measure.js';
+import { makeNearbySearches, makeSearches, readPlaces } from '../../bench/support/searches.js';
+import { sharedPath } from '../../scripts/lib/paths.js';
+import { searchPlaces } from '../../src/services/register/search/searchPlaces.js';
+import { distanceMeters } from '../../src/utils/geo.js';
+import { describeWithSharedData, openRealRegister } from '../support/registers.js';
+
+const ELSEWHERE = `tower of london, sydney opera house, machu picchu, colosseum, louvre, kremlin,
+  acropolis, angkor wat, mount fuji, brandenburg gate, westminster abbey, edinburgh castle,
+  hagia sophia, trevi fountain, winter palace, kensington palace, trafalgar square`.split(/,\s+/);
+
+describeWithSharedData('search on the real register', () => {
+  let register;
+  let places;
+  beforeAll(() => {
+    register = openRealRegister();
+    places = readPlaces(register);
+  });
+
+  const found = (text, position) => searchPlaces(register, text, { position }).places;
+  const placeOf = (refNumber, text, position) =>
+    found(text, position).findIndex((place) => place.refNumber === refNumber) + 1 || Infinity;
+  const shareWithin = (top, searches) =>
+    searches.filter(({ place, text, position }) => placeOf(place.refNumber, text, position) <= top)
+      .length / searches.length;
+
+  test('every listed case holds', () => {
+    const cases = JSON.parse(readFileSync(sharedPath('search-cases.json'), 'utf8'));
+    const holds = ({ query, near, refNumber, withinTop, absent }) => {
+      if (absent) return placeOf(absent, query) === Infinity;
+      if (!refNumber) return found(query).length === 0;
+      return placeOf(refNumber, query, near && { lat: near[0], lon: near[1] }) <= withinTop;
+    };
+    expect(cases.filter((each) => !holds(each))).toEqual([]);
+  });
+
+  test('searches made from random places find them', () => {
+    const searches = makeSearches(places, 100, seededRandom(90210));
+    expect(searches.length).toBeGreaterThan(1500);
+    expect(shareWithin(5, searches)).toBeGreaterThanOrEqual(0.995);
+    expect(shareWithin(1, searches)).toBeGreaterThanOrEqual(0.98);
+  });
+
+  test('two words typed a block away put the place first', () => {
+    expect(shareWithin(1, makeNearbySearches(places, 300, seededRandom(60614)))).toBeGreaterThan(
+      0.9,
+    );
+  });
+
+  test('places in other countries find nothing', () => {
+    expect(ELSEWHERE.filter((text) => found(text).length > 0)).toEqual([]);
+  });
+
+  test('results are ranked before they are cut to 50', () => {
+    const position = { lat: 44.05, lon: -123.09 };
+    const nearest = places
+      .filter(({ name, lat }) => name.startsWith('First ') && lat !== null)
+      .sort((a, b) => distanceMeters(position, a) - distanceMeters(position, b))
+      .slice(0, 30);
+    const numbers = found('first', position).map(({ refNumber }) => refNumber);
+    expect(numbers).toHaveLength(50);
+    expect(numbers).toEqual(expect.arrayContaining(nearest.map(({ refNumber }) => refNumber)));
+  });
+});

@@ -1,0 +1,113 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { locationState, requestForegroundPermissionsAsync } from 'expo-location';
+import { renderApp } from '../support/renderApp.js';
+
+const BROOKLYN_HEIGHTS = { lat: 40.696, lon: -73.995 };
+
+const type = (text) => fireEvent.changeText(screen.getByTestId('search-field'), text);
+async function press(testID) {
+  fireEvent.press(await screen.findByTestId(testID));
+  // Lets a position that the tap asked for arrive.
+  await act(async () => {});
+}
+const rows = () => screen.queryAllByTestId(/^place-row-/);
+
+describe('Search', () => {
+  test('offers ideas, then shows what is typed with its town and state', async () => {
+    await renderApp('/search');
+    fireEvent.press(screen.getByText('350 Fifth Ave'));
+    expect(await screen.findByTestId('place-row-82001192')).toHaveTextContent(
+      /Empire State Building350 Fifth Ave.New York, New York/,
+    );
+
+    type('hull');
+    type('old ironsides');
+    expect(await screen.findByText('Also called Old Ironsides')).toBeOnTheScreen();
+    expect(rows()).toHaveLength(1);
+
+    type('h');
+    expect(await screen.findByTestId('search-ideas')).toBeOnTheScreen();
+  });
+
+  test('says what a slip was taken for, and when nothing matches', async () => {
+    await renderApp('/search?q=montecello');
+    expect(await screen.findByText('Showing results for “monticello”')).toBeOnTheScreen();
+    type('taj mahal');
+    expect(await screen.findByText('No listed place matches')).toBeOnTheScreen();
+  });
+
+  test('shows distances once the position is known', async () => {
+    Object.assign(locationState, { status: 'granted', position: { lat: 47.6, lon: -117.4 } });
+    await renderApp('/search?q=empire');
+    await waitFor(() =>
+      expect(screen.getByTestId('place-row-77001361')).toHaveTextContent(
+        /Spokane, Washington\d\.\d mi/,
+      ),
+    );
+  });
+
+  test('is narrowed by the chips, and offers to clear them', async () => {
+    await renderApp('/search?q=empire');
+    await press('filter-landmarks');
+    expect(rows()).toHaveLength(1);
+
+    await press('filter-style');
+    fireEvent.changeText(screen.getByTestId('filter-search'), 'deco');
+    await press('filter-option-Art Deco');
+    expect(screen.getByLabelText('Style: Art Deco')).toBeOnTheScreen();
+
+    await press('filter-kind');
+    await press('filter-option-district');
+    expect(screen.getByText('Some places match the words, but not the filters.')).toBeOnTheScreen();
+    fireEvent.press(screen.getByText('Clear filters'));
+    await waitFor(() => expect(rows()).toHaveLength(2));
+  });
+});
+
+describe('An architect or style', () => {
+  test('lists the places that have it', async () => {
+    await renderApp('/tagged/architect/Charles%20Bulfinch');
+    expect(await screen.findByText('2 places by this architect or builder')).toBeOnTheScreen();
+    expect(await screen.findByText('Faneuil Hall')).toBeOnTheScreen();
+  });
+
+  test('that no place has says so', async () => {
+    await renderApp('/tagged/style/Martian');
+    expect(screen.getByText('No listed place has this architect or style')).toBeOnTheScreen();
+  });
+});
+
+describe('Near me', () => {
+  beforeEach(() => requestForegroundPermissionsAsync.mockClear());
+
+  test('asks only when tapped, then lists 20 places and the district around', async () => {
+    locationState.position = BROOKLYN_HEIGHTS;
+    await renderApp();
+    expect(requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+    await press('near-me');
+    expect(await screen.findByTestId('inside-66000524')).toBeOnTheScreen();
+    await waitFor(() => expect(rows()).toHaveLength(20));
+    expect(screen.getByTestId('place-row-66000523')).toHaveTextContent(/0\.\d mi N/);
+
+    locationState.position = null;
+    await waitFor(() => expect(screen.getByTestId('nearby-refresh')).toBeEnabled());
+    await press('nearby-refresh');
+    expect(await screen.findByText('Your position could not be updated')).toBeOnTheScreen();
+  });
+
+  test('goes away when refused', async () => {
+    locationState.answer = 'denied';
+    await renderApp();
+    await press('near-me');
+    await waitFor(() => expect(screen.queryByTestId('near-me')).toBeNull());
+  });
+
+  test('can be tried again after a failed fix', async () => {
+    locationState.status = 'granted';
+    await renderApp('/nearby');
+    const retry = await screen.findByText('Try again');
+    locationState.position = BROOKLYN_HEIGHTS;
+    fireEvent.press(retry);
+    expect(await screen.findByText('Nearest places')).toBeOnTheScreen();
+  });
+});
