@@ -50,7 +50,7 @@ test('places within a radius come nearest first, with their direction', () => {
 });
 
 describeWithSharedData('on the real register', () => {
-  test('the nearest 20 are those that measuring every place gives', () => {
+  test('the nearest 20 agree with brute force', () => {
     expectBruteForceAnswers(openRealRegister(), 40);
   });
 });
