@@ -35,7 +35,12 @@ function NominationScreen({ place }) {
       detail="You can read it now. To keep it, free some space on the device."
       testID="nomination-not-saved"
     >
-      <Button label="Retry" variant="outlined" onPress={loading.saveAgain} />
+      <Button
+        label="Retry"
+        variant="outlined"
+        onPress={loading.saveAgain}
+        testID="save-nomination"
+      />
     </Notice>
   );
 

@@ -1,0 +1,58 @@
+import { execFile } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { fromRoot } from '../../scripts/lib/paths.js';
+import { startArchives } from '../standIns/archives.js';
+import { startLibrary } from '../standIns/library.js';
+import { connect } from '../support/network.js';
+import { MILL_PAGES } from './support.js';
+
+const PRELOAD = pathToFileURL(fromRoot('__tests__/nomination/routeProcessToStandIns.js')).href;
+
+let cwd;
+beforeEach(() => (cwd = mkdtempSync(join(tmpdir(), 'atlas-check-'))));
+afterEach(() => rmSync(cwd, { recursive: true }));
+
+async function startServices() {
+  const text = MILL_PAGES.join('\n');
+  const hits = [{ id: 'ny0001', title: 'Brooklyn Bridge, New York, NY' }];
+  const entry = { refNumber: '66000004', text, contributedText: text, file: MILL_PAGES };
+  const files = { 95000531: MILL_PAGES, 85002934: MILL_PAGES };
+  return [
+    await connect(startArchives({ files, catalog: { 41374786: entry } })),
+    await connect(startLibrary({ surveys: hits, pictures: hits })),
+  ];
+}
+
+function checkServices(standIns) {
+  const routes = JSON.stringify(standIns.map(({ hosts, origin }) => ({ hosts, origin })));
+  const args = ['--import', PRELOAD, fromRoot('scripts/checkServices.js')];
+  return new Promise((resolve) =>
+    execFile(process.execPath, args, { cwd, env: { STAND_INS: routes } }, (error, out, errors) =>
+      resolve({ code: error?.code ?? 0, output: out + errors }),
+    ),
+  );
+}
+
+test('passes when every route answers', async () => {
+  const { code, output } = await checkServices(await startServices());
+  expect(output).toContain('first address: 5 pages, statement of significance on page 4');
+  expect(output).toContain('10 of 10 checks passed');
+  expect(code).toBe(0);
+});
+
+test('names each route that fails, and leaves a blocking Library alone in later runs', async () => {
+  const [archives, library] = await startServices();
+  archives.failures = { pdfHost: 'webPage' };
+  library.fail('tooMany');
+
+  const { code, output } = await checkServices([archives, library]);
+  await checkServices([archives, library]);
+
+  expect(output).toMatch(/FAILED {2}NPGallery, second address: .*\(blocked\)/);
+  expect(output).toContain('6 of 10 checks passed');
+  expect(code).toBe(1);
+  expect(library.requests).toHaveLength(1);
+});
