@@ -13,7 +13,7 @@ export const ABBREVIATIONS = pairs(`
   sts streets, ave avenue, av avenue, aves avenues, blvd boulevard, rd road, rds roads, ln lane
   ct court, pl place, sq square, cir circle, ter terrace, terr terrace, trl trail, aly alley, plz plaza
   hwy highway, pkwy parkway, pky parkway, tpke turnpike, tpk turnpike, expy expressway
-  rt route, rte route, jct junction, mi mile, miles mile, twp township, hts heights
+  rt rt route, rte route, jct junction, mi mile, miles mile, twp township, hts heights
   mt mount, mtn mountain, ft fort, rr railroad, ry railway
   bldg building, bldgs buildings, apt apartment, apts apartments, ctr center, univ university
   natl national, hist historic, dist district, dept department, assn association, bros brothers

@@ -10,7 +10,7 @@ import ClearFiltersButton from '../filters/ClearFiltersButton.js';
 import ResultRow from './ResultRow.js';
 
 // One screenful is drawn with the answer; the rest follow.
-const FIRST_ROWS = { initialNumToRender: 8, maxToRenderPerBatch: 4, windowSize: 3 };
+const FIRST_ROWS = { initialNumToRender: 7, maxToRenderPerBatch: 4, windowSize: 3 };
 
 function summaryOf({ places, isCut, corrections }) {
   if (corrections.length > 0) {

@@ -4,7 +4,9 @@ import { completionsOf, formsOf, joinInitials, wordsOf } from './words.js';
 const SHORTEST_TEXT = 2;
 // Longer than any name or address together with its town.
 const LONGEST_TEXT = 400;
-const MOST_READINGS = 64;
+const MOST_WORDS = 60;
+// Shared among the readings of a text, which multiply with each ambiguous word.
+const WORD_BUDGET = 240;
 
 // The register is written in the Latin alphabet; folding would drop these words and keep the rest.
 const OTHER_ALPHABETS = /[\u0370-\u1cff\u3040-\ud7ff]/;
@@ -28,7 +30,7 @@ export function parseQuery(text) {
   if (!isLongEnough(trimmed) || trimmed.length > LONGEST_TEXT) return [];
   if (OTHER_ALPHABETS.test(trimmed)) return [];
   const words = wordsOf(trimmed);
-  if (words.join('').length < SHORTEST_TEXT) return [];
+  if (words.length > MOST_WORDS || words.join('').length < SHORTEST_TEXT) return [];
   return words.map((word, index) =>
     index < words.length - 1 ? wholeWord(word) : openWord(word, { isFirst: index === 0 }),
   );
@@ -46,7 +48,7 @@ function spellingsOf(words) {
     } else {
       spellings = spellings
         .flatMap((spelling) => forms.map((form) => [...spelling, ...form.split(' ')]))
-        .slice(0, MOST_READINGS);
+        .slice(0, WORD_BUDGET / words.length);
     }
   }
   return spellings;

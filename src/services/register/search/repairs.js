@@ -1,6 +1,6 @@
 import { finished, openWord, wholeWord } from './query.js';
 import { TIERS } from './tiers.js';
-import { knownAmong, usesOf, wordsFrom, wordsOneSlipFrom } from './vocabulary.js';
+import { beginsAWord, knownAmong, usesOf, wordsOneSlipFrom } from './vocabulary.js';
 import { formsOf, hasDigit, isInitial } from './words.js';
 
 const MOST_WORDS = 20;
@@ -16,6 +16,7 @@ const SHORTEST_LONE_SLIP_IN_LONGER_NAME = 7;
 // In so short a search, a word that this many places use is meant: "winter palace" is no slip.
 const FEW_WORDS = 2;
 const COMMON_WORD_USES = 20;
+const RARE_WORD_USES = 5;
 
 const replaced = (words, index, word, count = 1) => [
   ...words.slice(0, index),
@@ -46,16 +47,22 @@ function* correctUnknownWords(register, words, unknown) {
   if (!repaired.includes(null)) yield [{ words: repaired, tiers: tiersForSlips(words) }];
 }
 
-/** A real word may be a slip too ("form" for "farm"), but only a whole name or address shows it. */
+/** A real word may be a slip too ("form" for "farm"), but it takes a closer match to show it. */
 function* correctKnownWords(register, words) {
   if (words.length === 1 && words[0].text.length < SHORTEST_LONE_SLIP) return;
-  const isMeant = ({ text }) =>
-    words.length <= FEW_WORDS && usesOf(register, text) >= COMMON_WORD_USES;
-  yield words.flatMap((word, index) => {
-    const correction = mayBeSlip(word) && !isMeant(word) && corrected(register, word);
+  const repairs = words.flatMap((word, index) => {
+    const uses = usesOf(register, word.text);
+    const isMeant = words.length <= FEW_WORDS && uses >= COMMON_WORD_USES;
+    const correction = mayBeSlip(word) && !isMeant && corrected(register, word);
     if (!correction) return [];
-    return { words: replaced(finished(words), index, correction), tiers: TIERS.whole };
+    const isRare = uses <= RARE_WORD_USES && word.text.length >= SHORTEST_LONE_SLIP;
+    return { words: replaced(finished(words), index, correction), tiers: TIERS.whole, isRare };
   });
+  yield repairs;
+  if (words.length === 1) return;
+  yield repairs
+    .filter(({ isRare }) => isRare)
+    .map((repair) => ({ ...repair, tiers: TIERS.partOfName }));
 }
 
 function halvesOf({ text }) {
@@ -79,7 +86,7 @@ function* respace(register, words, unknown) {
     const [first, second] = words.slice(index);
     const joinsNumbers = hasDigit(first.text) && hasDigit(second.text);
     if (joinsNumbers || !explainsUnknown(first, second)) return [];
-    if (second.isOpen ? wordsFrom(register, text).length === 0 : !known.has(text)) return [];
+    if (second.isOpen ? !beginsAWord(register, text) : !known.has(text)) return [];
     return [replaced(words, index, second.isOpen ? openWord(text) : wholeWord(text), 2)];
   });
   const splits = words.flatMap(({ text }, index) => {
@@ -100,8 +107,7 @@ function unknownAmong(register, words) {
   );
   return words.filter(
     ({ text, forms, isOpen }) =>
-      ![text, ...forms].some((form) => known.has(form)) &&
-      !(isOpen && wordsFrom(register, text).length > 0),
+      ![text, ...forms].some((form) => known.has(form)) && !(isOpen && beginsAWord(register, text)),
   );
 }
 

@@ -10,7 +10,7 @@ export const FIELD = { name: 'n', address: 'a', locality: 'l' };
 export const lengthTerm = (words) => `c${words.filter((word) => !isFiller(word)).length}`;
 
 const anyOf = (expressions) => `(${expressions.join(' OR ')})`;
-const allOf = (expressions) => `(${expressions.join(' AND ')})`;
+const allOf = (expressions) => `(${[...new Set(expressions)].join(' AND ')})`;
 
 // Folded words hold only a-z and 0-9, and FTS operators are upper case, so none is ever syntax.
 function wordExpression({ text, forms, isOpen, endings }, fields) {
@@ -50,10 +50,10 @@ export function matchExpression(words, fields) {
     groups.map((group) => {
       if (group.length === 1) return wordExpression(group[0], fields);
       const text = group.map((letter) => letter.text).join('');
-      return anyOf([
-        allOf(group.map((letter) => wordExpression(letter, fields))),
-        wordExpression({ text, forms: formsOf(text) }, fields),
-      ]);
+      const together = wordExpression({ text, forms: formsOf(text) }, fields);
+      // The index does not count letters, so taken one by one "U.S.S." would find every "U.S."
+      if (text.length > 2 && new Set(text).size < text.length) return together;
+      return anyOf([together, allOf(group.map((letter) => wordExpression(letter, fields)))]);
     }),
   );
 }

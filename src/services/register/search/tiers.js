@@ -104,6 +104,7 @@ export const TIERS = {
     addressWithLocality,
     wordsIn(name, address, locality),
   ],
+  partOfName: [wholeOrStartOfName, wordsIn(name)],
   startOfName: [wholeOrStartOfName],
   wholeName: [wholeName],
   whole: [wholeName, nameWithLocality, wholeAddress, addressWithLocality],

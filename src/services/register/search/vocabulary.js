@@ -4,11 +4,12 @@ const LETTERS = JSON.stringify([...'abcdefghijklmnopqrstuvwxyz']);
 
 // Starts up to this long have an FTS prefix index.
 export const LONGEST_INDEXED_START = 3;
-const MOST_ENDINGS = 12;
+const MOST_ENDINGS = 50;
+const MANY_USES = 2000;
 
 const WORDS_FROM = `
-  SELECT json_group_array(word) AS words
-  FROM (SELECT word FROM SearchWord WHERE word >= ? AND word < ? LIMIT ${MOST_ENDINGS + 1})`;
+  SELECT json_group_array(word) AS words, total(uses) AS uses
+  FROM (SELECT * FROM SearchWord WHERE word >= ? AND word < ? LIMIT ${MOST_ENDINGS + 1})`;
 
 const KNOWN = `
   SELECT json_group_array(word) AS words
@@ -23,9 +24,9 @@ const FILLING_GAPS = `
 
 const selectWords = (register, sql, params) => JSON.parse(register.get(sql, params).words);
 
-/** Some of the register's words that begin with `start`. */
-export const wordsFrom = (register, start) =>
-  selectWords(register, WORDS_FROM, [start, start + END]);
+/** Whether any of the register's words begins with `start`. */
+export const beginsAWord = (register, start) =>
+  register.get(WORDS_FROM, [start, start + END]).uses > 0;
 
 /** How many places use a word. */
 export const usesOf = (register, word) => register.get(USES, [word])?.uses ?? 0;
@@ -35,15 +36,16 @@ export const knownAmong = (register, words) =>
   new Set(selectWords(register, KNOWN, [JSON.stringify(words)]));
 
 /**
- * Lists the `endings` of an unfinished last word where they are few. FTS can skip through the
+ * Lists the `endings` of an unfinished last word that many places use. FTS can skip through the
  * places of a listed word, but reads all 25,000 houses to answer "hous*".
  */
 export function withEndings(register, words) {
   const last = words[words.length - 1];
   if (!last.isOpen || last.text.length <= LONGEST_INDEXED_START) return words;
-  const endings = wordsFrom(register, last.text);
-  if (endings.length > MOST_ENDINGS) return words;
-  return [...words.slice(0, -1), { ...last, endings: endings.length > 0 ? endings : [last.text] }];
+  const found = register.get(WORDS_FROM, [last.text, last.text + END]);
+  const endings = JSON.parse(found.words);
+  if (found.uses < MANY_USES || endings.length > MOST_ENDINGS) return words;
+  return [...words.slice(0, -1), { ...last, endings }];
 }
 
 /** The register's words that are one letter added, dropped, changed or swapped away from `word`. */
