@@ -57,15 +57,15 @@ test('find counts matches and wraps both ways', async () => {
   await screen.findByTestId('jump-description');
   await press('toggle-find');
   fireEvent.changeText(screen.getByTestId('find-field'), 'mill');
-  await see('1 of 4 matches');
+  await see('1 of 4');
   await press('find-previous');
   await see('Page 5 of 5');
   await press('find-next');
-  await see('1 of 4 matches');
+  await see('1 of 4');
   await press('next-page');
   await see('4 matches');
   await press('find-next');
-  await see('2 of 4 matches');
+  await see('2 of 4');
   fireEvent.changeText(screen.getByTestId('find-field'), 'lighthouse');
   await see('No matches');
 });

@@ -90,7 +90,7 @@ test('the tick boxes of section 8 are passed over for its prose', () => {
 });
 
 test('the form is told apart from what was written on it', () => {
-  const page = `NPS Form 10-900-a\n(8-86)\n\n~ |\n\nThe Wheel House\n\n${DESCRIPTION}`;
+  const page = `NPS Form 10-900-a\n(8-86)\n\n~\n|\n\n+\n\nThe Wheel House\n\n${DESCRIPTION}`;
   const kinds = classifyLines(page).map(({ kind }) => kind);
   expect(kinds).toEqual(['aside', 'aside', 'aside', 'heading', 'prose']);
 });

@@ -33,7 +33,15 @@ export function useNomination(place) {
   const [question, setQuestion] = useState(null);
 
   const confirmLargeDownload = ({ detail }) =>
-    new Promise((answer) => setQuestion({ detail, answer })).finally(() => setQuestion(null));
+    new Promise((resolve) =>
+      setQuestion({
+        detail,
+        answer(isWanted) {
+          setQuestion(null);
+          resolve(isWanted);
+        },
+      }),
+    );
 
   const { data, error, isFetching, refetch } = useQuery({
     queryKey,

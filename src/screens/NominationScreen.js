@@ -46,7 +46,7 @@ function NominationScreen({ place }) {
 
   return (
     <Screen
-      title="Nomination"
+      title={isFinding ? 'Find' : 'Nomination'}
       subtitle={isFinding ? undefined : place.name}
       actions={
         hasText && (

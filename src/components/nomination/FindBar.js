@@ -8,8 +8,8 @@ import SearchField from '../common/SearchField.js';
 
 function describeMatches(count, current) {
   if (count === 0) return 'No matches';
-  const all = countOf(count, 'match', 'matches');
-  return current ? `${formatCount(current)} of ${all}` : all;
+  if (!current) return countOf(count, 'match', 'matches');
+  return `${formatCount(current)} of ${formatCount(count)}`;
 }
 
 export default function FindBar({ query, count, current, change, next, previous }) {

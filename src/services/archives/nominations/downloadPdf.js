@@ -2,9 +2,9 @@ import { formatBytes } from '../../../utils/format.js';
 import { askArchives, openingOf } from './askArchives.js';
 import { NominationError } from './NominationError.js';
 
-export const LARGE_FILE_BYTES = 15_000_000;
+const LARGE_FILE_BYTES = 15_000_000;
 // The largest file seen is 47 MB, and the whole of it has to sit in memory.
-export const MAX_FILE_BYTES = 80_000_000;
+const MAX_FILE_BYTES = 80_000_000;
 
 function describeProgress({ receivedBytes, totalBytes }) {
   const isSized = totalBytes >= receivedBytes;

@@ -31,6 +31,7 @@ const LETTERHEAD =
 const LONGEST_LETTERHEAD = 12;
 const SECTION_HEADING = /^\d{1,2}\. [A-Z][a-z]+(?:[ /][A-Za-z]+){0,6}(?: \/ Page \d+)?$/;
 const SUBHEADING = /^[A-Z\d].{5,100}[^.,:;!?”"]$/;
+const SPECKS = /^.{1,4}(?:\n\n?.{1,4}$)+/gm;
 const HAS_WORD_OR_NUMBER = /[A-Za-z]{3}|\d{2}|N\/A/;
 
 function kindOf(line, { lines, isBeforeNarrative, isLetterhead, isNarrativePage }) {
@@ -46,7 +47,9 @@ function kindOf(line, { lines, isBeforeNarrative, isLetterhead, isNarrativePage 
  * from the form around it. `kind` is 'prose', 'heading', 'form' or 'aside'; nothing is left out.
  */
 export function classifyLines(pageText) {
-  const paragraphs = pageText.split('\n\n').map((paragraph) => paragraph.split('\n'));
+  // Stamps and tick marks scan as a column of specks, which is set as one line of equal length.
+  const setText = pageText.replace(SPECKS, (specks) => specks.replaceAll('\n', ' '));
+  const paragraphs = setText.split('\n\n').map((paragraph) => paragraph.split('\n'));
   const hasNarrative = paragraphs.map((lines) => lines.some(isNarrative));
   let end = 0;
   return paragraphs.flatMap((lines, index) => {
@@ -60,7 +63,7 @@ export function classifyLines(pageText) {
         lines.some((line) => LETTERHEAD.test(line)),
     };
     return lines.map((text, position) => {
-      const start = pageText.indexOf(text, end);
+      const start = setText.indexOf(text, end);
       end = start + text.length;
       return { text, start, kind: kindOf(text, context), opensParagraph: position === 0 };
     });
