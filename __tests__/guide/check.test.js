@@ -35,6 +35,7 @@ test.each([
     'a kept denial',
     fact('The attic was never used for storage.', 'N1', 'was not used for storage'),
   ],
+  ['an aside to a hedge', fact('Pell trained in Dayton.', 'N2', 'who trained in Dayton')],
   ['a kept hedge', fact('Orrin Pell may have designed it.', 'N2', 'design may be the work of')],
   ['its own address', fact('Ward built the mill at 40 River Street.', 'N2', 'Ward built the mill')],
   ['a full name from another page', fact('Josiah Crane kept a ledger.', 'N3', 'kept a ledger of')],

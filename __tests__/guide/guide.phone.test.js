@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Share } from 'react-native';
+import { LIBRARY_HOSTS } from '../../src/data/hosts.js';
 import { readSavedView, saveReport, saveStatus } from '../../src/services/guide/savedReports.js';
 import { findPlace } from '../../src/services/register/places.js';
 import { userDatabase } from '../../src/services/storage/userDatabase.js';
@@ -12,11 +13,12 @@ import { saveAiKey } from '../support/aiKey.js';
 import { connect } from '../support/network.js';
 import { openSampleRegister } from '../support/registers.js';
 import { renderApp, setOnline } from '../support/renderApp.js';
+import { startStandIn } from '../support/standIn.js';
 import { ANSWER, FACT, NOMINATION, QUOTE, REF_NUMBER } from './answers.js';
 import { fact } from './wardMill.js';
 
 const GUIDE = `/place/${REF_NUMBER}/guide/events`;
-const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
+const press = async (testID) => void fireEvent.press(await screen.findByTestId(testID));
 const statusOf = async (view) => (await readSavedView(REF_NUMBER, view)).status;
 
 async function setUp({ file = NOMINATION, failures } = {}) {
@@ -55,7 +57,7 @@ test('writes only the open view, shows what passes the check, and leads to the s
   await press('toggle-quote');
   expect(screen.getByText(`“${QUOTE}”`)).toBeOnTheScreen();
   await press('read-in-nomination');
-  await screen.findByTestId('nomination-screen');
+  await within(await screen.findByTestId('nomination-screen')).findByText(QUOTE);
 });
 
 test('runs once however often it is opened, and finishes after the screen is left', async () => {
@@ -97,14 +99,14 @@ test('a failure waits for Retry, and a failed or cancelled Regenerate keeps the 
   await screen.findByText('Provider busy, try again shortly');
   expect(screen.getByText(FACT)).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Keep the earlier version'));
-  await waitFor(() => expect(screen.queryByTestId('ai-failure')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('ai-failure')).not.toBeOnTheScreen());
 
   ai.failWith('timeout');
   await press('guide-regenerate');
   await waitFor(() => expect(ai.prompts).toHaveLength(4));
   expect(await statusOf('events')).toBe('pending');
   fireEvent.press(screen.getByText('Cancel'));
-  await waitFor(() => expect(screen.queryByTestId('guide-progress')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('guide-progress')).not.toBeOnTheScreen());
   expect(screen.getByText(FACT)).toBeOnTheScreen();
   expect(await statusOf('events')).toBe('ready');
 });
@@ -182,8 +184,16 @@ test('shows a reply that cannot be saved, and saves it later', async () => {
 
   await act(() => database.execAsync('DROP TRIGGER Full'));
   fireEvent.press(screen.getByText('Save again'));
-  await waitFor(() => expect(screen.queryByTestId('guide-unsaved')).toBeNull());
+  await waitFor(() => expect(screen.queryByTestId('guide-unsaved')).not.toBeOnTheScreen());
   expect(await statusOf('events')).toBe('ready');
+});
+
+test('goes on without a Library that never answers', async () => {
+  await setUp();
+  await connect(startStandIn(LIBRARY_HOSTS, () => {}));
+  await renderApp(GUIDE);
+  await screen.findByText('Looking for photographs');
+  await screen.findByText(/Library of Congress did not answer/);
 });
 
 test('a link to an unknown view leads nowhere', async () => {

@@ -22,7 +22,7 @@ Its door was carved by the sculptor Anna Lind qvist.`,
 Ezra Ward built the mill in 1871 at a cost of $12,500. His
 partner Josiah T. Crane died in 1868. The “Ward’s Best” flour
 won twenty-four medals. The design may be the work of
-Orrin Pell of Dayton. In 1932-33 the adninistration sold
+Orrin Pell, who trained in Dayton. In 1932-33 the adninistration sold
 the machinery. The town had 2 million bushels in store.`,
   `9. Bibliography
 Crane kept a ledger of wages, which the county library holds.`,

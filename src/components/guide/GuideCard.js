@@ -28,7 +28,7 @@ export default function GuideCard({ place }) {
 
   return (
     <Card title="Guide" testID="guide-card">
-      <AppText color="muted">Six short histories, with a quote behind every fact.</AppText>
+      <AppText color="muted">Six short histories, every fact sourced.</AppText>
       <View>
         {Object.entries(GUIDE_VIEWS).map(([view, { title, icon }]) => {
           const standing = standingOf(views[view]);

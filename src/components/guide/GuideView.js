@@ -18,7 +18,7 @@ export default function GuideView({ place, view }) {
 
   function regenerate() {
     guide.write();
-    page.current.scrollTo({ y: 0 });
+    page.current.scrollTo({ y: 0, animated: false });
   }
 
   return (

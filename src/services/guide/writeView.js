@@ -4,7 +4,7 @@ import { gatherNomination } from './gatherNomination.js';
 import { gatherPhotos } from './gatherPhotos.js';
 
 // The Library can take a minute to answer, and the nomination matters far more.
-export const PHOTO_PATIENCE_MS = 6000;
+const PHOTO_PATIENCE_MS = 6000;
 
 async function requireClient() {
   const client = await currentAiClient();

@@ -6,6 +6,7 @@ import { isContentWord, stemOf } from './words.js';
 const NEARBY = 30;
 const LEAST_OVERLAP = 0.5;
 const NEGATION_REACH = 5;
+const ASIDE_OPENERS = ['who', 'which', 'such'];
 
 const surroundings = ({ before, words, after }) => [
   ...before.slice(-NEARBY),
@@ -92,6 +93,13 @@ export function contradicts(claimWords, quotes) {
 // With a capital, "May" is the month.
 const isHedge = ({ raw, key }) => HEDGES.has(key) && raw !== 'May' && raw !== 'MAY';
 
+/** In "he may have asked Ward, who bought the land", the purchase is not in doubt. */
+const isAside = ({ before, words }) =>
+  [...before.slice(-2), ...words.slice(0, 2)].some(
+    ({ key, gap }) => gap.includes(',') && ASIDE_OPENERS.includes(key),
+  );
+
 /** Whether the claim is sure of something that its source only supposes. */
 export const overstates = (claimWords, quotes) =>
-  !claimWords.some(isHedge) && quotes.some((quote) => withLeadIn(quote, NEARBY).some(isHedge));
+  !claimWords.some(isHedge) &&
+  quotes.some((quote) => (isAside(quote) ? quote.words : withLeadIn(quote, NEARBY)).some(isHedge));
