@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { memo, useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { styles } from '../../styles/SearchResults_styles.js';
 import { countOf } from '../../utils/format.js';
 import AppText from '../common/AppText.js';
@@ -23,10 +23,6 @@ function summaryOf({ places, isCut, corrections }) {
 
 function SearchResults({ results, position }) {
   const { places, text, corrections, explain, isHiddenByFilters } = results;
-  const list = useRef(null);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [text]);
 
   if (places.length === 0) {
     return (
@@ -49,7 +45,8 @@ function SearchResults({ results, position }) {
 
   return (
     <List
-      ref={list}
+      // A new answer starts from the top, and redraws none of the rows beneath the screen.
+      key={text}
       data={places}
       extraData={results}
       keyExtractor={({ refNumber }) => refNumber}
