@@ -8,23 +8,26 @@ const spellings = (table) =>
 
 /** Other spellings of a word, and words that the two catalogs use for one another. */
 export const SAME_WORDS = spellings({
-  st: 'saint street ste sainte',
+  st: 'saint street ste sainte sts',
   mt: 'mount',
   ft: 'fort',
   ave: 'avenue',
   rd: 'road',
-  house: 'home residence mansion homestead cottage cabin birthplace casa',
-  farm: 'farmstead farmhouse plantation ranch estate',
-  church: 'chapel cathedral meetinghouse meeting iglesia synagogue',
+  house: `home residence mansion homestead cottage cabin birthplace manor casa residencia
+    farm farmstead farmhouse plantation ranch estate`,
+  church: 'chapel cathedral meetinghouse meeting iglesia',
   station: 'depot terminal',
-  light: 'lighthouse',
+  light: 'lighthouse faro',
   bridge: 'viaduct puente',
   school: 'schoolhouse',
   mill: 'gristmill',
   hotel: 'inn tavern',
   theater: 'theatre',
+  monument: 'memorial',
+  brewery: 'brewing',
+  mine: 'mining',
   railroad: 'railway rr',
-  building: 'block bldg',
+  building: 'bldg',
   capitol: 'statehouse',
   cemetery: 'graveyard',
   1: 'first 1st one',
@@ -43,18 +46,19 @@ export const SAME_WORDS = spellings({
 export const IDLE_WORDS = new Set(
   words(`
     the of and at in on for a de del la el old no number historic historical district site complex
-    national landmark us uss ss company co inc dr doctor gen general col colonel capt captain gov
+    national register landmark former us uss ss company co inc dr doctor gen general col colonel capt captain gov
     governor judge rev reverend maj major lt mr mrs jr sr senator president deacon`),
 );
 
 /** What a thing is. Two names that say different things here are of different things. */
 export const TYPE_WORDS = new Set(
   words(`
-    house farm church station light bridge school mill hotel theater building capitol cemetery hall
+    house church station light bridge school mill hotel theater building capitol cemetery hall
     courthouse jail library bank store barn park dam canal tower tunnel hospital factory furnace
-    mine office warehouse apartment club lodge museum monument memorial academy college university
+    mine office warehouse apartment club lodge museum monument academy college university
     armory market garden stable garage rectory parsonage plant works lock aqueduct fountain square
-    gate wall shop studio powerhouse windmill temple`),
+    gate wall shop studio powerhouse windmill temple synagogue brewery quarter smokehouse springhouse
+    gatehouse firehouse playhouse hangar annex`),
 );
 
 /** Words that many places in one town share, and so do not tell one from another. */
@@ -63,6 +67,7 @@ export const COMMON_WORDS = new Set(
     1 2 3 4 5 st mt ft ave rd north south east west new city town county state federal post union
     central main public high baptist methodist presbyterian episcopal lutheran catholic roman
     congregational christian reformed united african protestant evangelical unitarian friend christ
-    trinity grace masonic odd fellow fire engine railroad passenger freight covered river creek
-    stone brick log commercial custom water carnegie opera`),
+    trinity grace holy zion bethel calvary dutch parish masonic odd fellow fire engine railroad passenger freight covered river creek
+    stone brick log commercial custom water carnegie opera lake hill valley mountain island
+    village center point fall spring`),
 );

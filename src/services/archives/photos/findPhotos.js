@@ -1,6 +1,6 @@
 import { recordsShowing } from '../../../utils/libraryMatch.js';
 import { isOnline } from '../../device/connection.js';
-import { hasNamesakeInTown, isUnsearchable, surveyIdsOf } from '../../register/surveys.js';
+import { hasNamesakeInTown, surveyIdsOf } from '../../register/surveys.js';
 import { readJsonDownload, saveJsonDownload } from '../../storage/downloads.js';
 import { shareWork } from './abortable.js';
 import { fetchSurveyPhotos, searchPictures, searchSurveys } from './catalog.js';
@@ -20,15 +20,20 @@ async function photosOfSurveys(surveyIds, place, signal) {
   return photos;
 }
 
-async function lookUp(register, place, signal) {
-  const hasNamesake = hasNamesakeInTown(register, place);
-  const searchFor = async (search) =>
-    recordsShowing(place, await search(place, signal), { hasNamesake });
-
-  let surveyIds = surveyIdsOf(register, place);
-  if (surveyIds.length === 0) surveyIds = (await searchFor(searchSurveys)).map(({ id }) => id);
+async function searchForPhotos(register, place, signal) {
+  const agreeing = (records) =>
+    recordsShowing(place, records, { hasNamesake: hasNamesakeInTown(register, place) });
+  const surveyIds = agreeing(await searchSurveys(place, signal)).map(({ id }) => id);
   const photos = await photosOfSurveys(surveyIds, place, signal);
-  return photos.length > 0 ? photos : (await searchFor(searchPictures)).map(({ photo }) => photo);
+  if (photos.length > 0) return photos;
+  return agreeing(await searchPictures(place, signal)).map(({ photo }) => photo);
+}
+
+function lookUp(register, place, signal) {
+  const surveyIds = surveyIdsOf(register, place);
+  return surveyIds
+    ? photosOfSurveys(surveyIds, place, signal)
+    : searchForPhotos(register, place, signal);
 }
 
 async function storedOrLookedUp(register, place, key, signal) {
@@ -46,8 +51,7 @@ async function storedOrLookedUp(register, place, key, signal) {
  * thumbUrl, fullUrl, sourcePageUrl, rightsNote }`. An answer is stored and a failure never is.
  * Rejects with a PhotoError or a StorageError; both have a `kind` and a message fit to show.
  */
-export async function findPhotos(register, place, { signal } = {}) {
-  if (isUnsearchable(register, place)) return [];
+export function findPhotos(register, place, { signal } = {}) {
   const key = `photos-${place.refNumber}.json`;
   return shareWork(key, (shared) => storedOrLookedUp(register, place, key, shared), signal);
 }

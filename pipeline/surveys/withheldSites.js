@@ -1,0 +1,35 @@
+import { hasNamesakeAmong } from '../../src/utils/libraryMatch.js';
+import { readName } from '../../src/utils/nameAgreement.js';
+import { amendedName } from '../places/amendments.js';
+import { showName } from '../places/names.js';
+import { groupBy } from '../places/spellings.js';
+import { toStateCode } from '../places/stateCodes.js';
+import { findWithheldIds } from '../places/withheld.js';
+
+/** The names of the withheld sites, to keep their surveys out. They are never written. */
+export function withheldSites({ rows, features, details }) {
+  const withheldIds = findWithheldIds([...rows, ...features, ...details]);
+  return rows
+    .filter(({ id, name }) => name && withheldIds.has(id))
+    .map(({ name, otherNames, state, county }) => ({
+      name: showName(amendedName(name) || name),
+      otherNames: otherNames?.join('; '),
+      stateCode: toStateCode(state),
+      county: county?.split(/[,;]/)[0],
+    }));
+}
+
+/** The places for which a search of the Library, by name, could turn up a withheld site. */
+export function placesLikeWithheld(places, withheld) {
+  const countyOf = ({ stateCode, county }) => `${stateCode} ${county?.toLowerCase()}`;
+  const namesByCounty = new Map(
+    [...groupBy(withheld, countyOf)].map(([county, sites]) => [
+      county,
+      sites.map(({ name }) => readName(name)),
+    ]),
+  );
+  return places.filter((place) => {
+    const names = namesByCounty.get(countyOf(place));
+    return place.isConcealed || (names && hasNamesakeAmong(place, names));
+  });
+}
