@@ -26,3 +26,8 @@ export async function loadPhotoUri(url, { signal } = {}) {
   await download(url, signal);
   return downloadUri(keyOf(url));
 }
+
+/** Frees the memory that a browser holds behind an address from `loadPhotoUri`. */
+export function releasePhotoUri(uri) {
+  if (uri?.startsWith('blob:')) URL.revokeObjectURL(uri);
+}

@@ -1,0 +1,32 @@
+import PropTypes from 'prop-types';
+import Button from '../common/Button.js';
+import Card from '../common/Card.js';
+import Notice from '../common/Notice.js';
+import PhotoFailure from '../photos/PhotoFailure.js';
+import PhotoSearchState from '../photos/PhotoSearchState.js';
+import PhotoStrip from '../photos/PhotoStrip.js';
+import { placeShape } from '../place/placeShape.js';
+
+/** `choice` comes from `useOldPhoto`. */
+export default function PhotoChoice({ place, choice }) {
+  const { search, photo, file, choose, pick, pickError } = choice;
+  return (
+    <Card title="Old photo">
+      <PhotoSearchState place={place} search={search} />
+      {search.photos?.length > 0 && (
+        <PhotoStrip photos={search.photos} selectedId={photo?.id ?? ''} onPress={choose} />
+      )}
+      {file.error && !file.uri && <PhotoFailure error={file.error} onRetry={file.retry} />}
+      {pickError && <Notice tone="danger" title={pickError.message} testID="pick-failure" />}
+      <Button
+        label="Choose from this device"
+        icon="images-outline"
+        variant="plain"
+        onPress={pick}
+        testID="pick-photo"
+      />
+    </Card>
+  );
+}
+
+PhotoChoice.propTypes = { place: placeShape.isRequired, choice: PropTypes.object.isRequired };

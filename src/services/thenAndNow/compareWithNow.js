@@ -1,0 +1,55 @@
+import { v4 as uuid } from 'uuid';
+import { currentAiClient } from '../ai/currentAiClient.js';
+import { toFrame } from '../device/frames.js';
+import { saveComparison } from './comparisons.js';
+
+async function imageOf(photo, uri) {
+  try {
+    return photo.image ?? (await toFrame(uri));
+  } catch (cause) {
+    throw new Error('The old photo could not be read. Choose another.', { cause });
+  }
+}
+
+/**
+ * Captures one frame, has the provider compare it with `photo` (shown from `uri`), and stores the
+ * Comparison. It has been paid for, so one that cannot be stored is given with a `saveFailure`.
+ */
+export async function compareWithNow({
+  placeId,
+  photo,
+  uri,
+  opacity,
+  framing,
+  captureFrame,
+  signal,
+}) {
+  const [client, frame, image] = await Promise.all([
+    currentAiClient(),
+    captureFrame(),
+    imageOf(photo, uri),
+  ]);
+  if (!client) throw new Error('Add your key in Settings to use Compare');
+
+  const { title, date } = photo;
+  const { gone, survives, lookFor } = await client.compare({ ...image, title, date }, frame, {
+    signal,
+  });
+  const comparison = {
+    id: uuid(),
+    placeId,
+    photoId: photo.id,
+    opacity,
+    offsetX: framing.x,
+    offsetY: framing.y,
+    scale: framing.scale,
+    gone,
+    survives,
+    lookFor,
+    createdAt: new Date().toISOString(),
+  };
+  return saveComparison(comparison).then(
+    () => comparison,
+    (error) => ({ ...comparison, saveFailure: error.message }),
+  );
+}

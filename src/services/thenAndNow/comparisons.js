@@ -1,0 +1,29 @@
+import { changeUserDatabase, userDatabase } from '../storage/userDatabase.js';
+
+const LISTS = ['gone', 'survives', 'lookFor'];
+
+const withLists = (comparison, convert) => ({
+  ...comparison,
+  ...Object.fromEntries(LISTS.map((list) => [list, convert(comparison[list])])),
+});
+
+export async function saveComparison(comparison) {
+  const row = withLists(comparison, JSON.stringify);
+  const columns = Object.keys(row);
+  await changeUserDatabase((database) =>
+    database.runAsync(
+      `INSERT INTO Comparison (${columns}) VALUES (${columns.map(() => '?')})`,
+      Object.values(row),
+    ),
+  );
+}
+
+/** The place's newest Comparison, or null. */
+export async function lastComparison(placeId) {
+  const database = await userDatabase();
+  const row = await database.getFirstAsync(
+    'SELECT * FROM Comparison WHERE placeId = ? ORDER BY rowid DESC LIMIT 1',
+    [placeId],
+  );
+  return row && withLists(row, JSON.parse);
+}
