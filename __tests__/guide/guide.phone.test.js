@@ -193,7 +193,7 @@ test('goes on without a Library that never answers', async () => {
   await connect(startStandIn(LIBRARY_HOSTS, () => {}));
   await renderApp(GUIDE);
   await screen.findByText('Looking for photographs');
-  await screen.findByText(/Library of Congress did not answer/);
+  expect(await screen.findByText(/Library of Congress did not answer/)).toBeOnTheScreen();
 });
 
 test('a link to an unknown view leads nowhere', async () => {
