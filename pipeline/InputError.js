@@ -1,4 +1,4 @@
-/** A fault in what the maintainer supplied. The command line prints its message and nothing else. */
+/** A fault in the files or replies that were supplied. The command line prints its message and nothing else. */
 export class InputError extends Error {
   name = 'InputError';
 }

@@ -20,7 +20,7 @@ async function loadSource(sourceDir) {
   if (places.length === 0) {
     throw new InputError(`The sheet in ${sourceDir} has no listed place in a state or territory.`);
   }
-  return { sourceDir, snapshot, places, reasons };
+  return { sourceDir, snapshot, places, reasons, records };
 }
 
 /** Builds beside `outFile` and renames at the end, so a failure leaves the old database as it was. */

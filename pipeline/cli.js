@@ -5,6 +5,15 @@ program.name('node pipeline/cli.js').description('Download, build and query the 
 
 // Commands load their own modules, so that `query` starts quickly and runs under --jitless.
 program
+  .command('download')
+  .description('fill a source folder from the Park Service, or finish an interrupted download')
+  .requiredOption('--to <dir>', 'the source folder')
+  .action(async ({ to }) => {
+    const { downloadRegister } = await import('./download/downloadRegister.js');
+    console.log(await downloadRegister(to));
+  });
+
+program
   .command('build')
   .description('turn a source folder into the database')
   .requiredOption('--from <dir>', 'the source folder')
@@ -20,12 +29,14 @@ program
   .requiredOption('--db <file>', 'a built database')
   .action(async ({ db }) => {
     const { answerQueries } = await import('./answerQueries.js');
-    await answerQueries(db, process.stdin, process.stdout);
+    const allAnswered = await answerQueries(db, process.stdin, process.stdout);
+    if (!allAnswered) process.exitCode = 1;
   });
 
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof InputError)) throw error;
+  // A failed system call, such as writing to a full disk, explains itself too.
+  if (!(error instanceof InputError) && !error.syscall) throw error;
   program.error(`Error: ${error.message}`);
 }

@@ -6,7 +6,7 @@ import { mergeTerms } from './terms.js';
 import { mergeTowns } from './towns.js';
 import { findRevealingIds, findWithheldIds } from './withheld.js';
 
-const CONCEALED = { ...NOWHERE, address: null, isConcealed: true, gap: 'concealed' };
+const CONCEALED = { ...NOWHERE, address: null, gap: 'concealed' };
 
 const byRank = (a, b) =>
   b.isLandmark - a.isLandmark || a.name.length - b.name.length || (a.id < b.id ? -1 : 1);

@@ -1,5 +1,8 @@
 import { itemsOf } from '../../src/utils/placeText.js';
 
+// Nearly every details link starts so, and leaving it out saves a megabyte.
+const WIKIPEDIA = 'https://en.wikipedia.org/wiki/';
+
 const SCHEMA = `
   CREATE TABLE Place (
     rank INTEGER PRIMARY KEY,  -- from 1: landmarks first, then shorter names
@@ -30,7 +33,9 @@ const SCHEMA = `
     acreage REAL,
     parkName TEXT,
     nominationUrl TEXT,
-    detailsUrl TEXT,           -- the source of the fields named in detailsFields
+    detailsPage TEXT,          -- the source of the fields named in detailsFields
+    detailsUrl TEXT GENERATED ALWAYS AS
+      (iif(substr(detailsPage, 1, 8) = 'https://', '', '${WIKIPEDIA}') || detailsPage) VIRTUAL,
     detailsFields TEXT,        -- which of architect, style and yearBuilt are not the federal record
     boundary TEXT              -- GeoJSON; districts only
   );
@@ -55,7 +60,9 @@ const DERIVED = `
 
 const TAG_FIELDS = ['style', 'architect'];
 
-function toSqlValue(value) {
+function toSqlValue(place, column) {
+  if (column === 'detailsPage') return place.detailsUrl?.replace(WIKIPEDIA, '') ?? null;
+  const value = place[column];
   if (typeof value === 'boolean') return Number(value);
   return value && typeof value === 'object' ? JSON.stringify(value) : (value ?? null);
 }
@@ -69,7 +76,7 @@ export function writePlaces(database, { places }) {
   const insertTag = database.prepare('INSERT OR IGNORE INTO PlaceTag VALUES (?, ?, ?)');
 
   for (const place of places) {
-    insertPlace.run(columns.map((column) => toSqlValue(place[column])));
+    insertPlace.run(columns.map((column) => toSqlValue(place, column)));
     for (const field of TAG_FIELDS) {
       itemsOf(place[field]).forEach((value) => insertTag.run(field, value, place.rank));
     }
