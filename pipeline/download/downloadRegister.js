@@ -16,6 +16,10 @@ const POLYGONS = { layer: 1, pageSize: 200 };
 const SURVEYS_URL =
   'https://raw.githubusercontent.com/LibraryOfCongress/data-exploration/be9fb842f8e5de70dde057d6a897559689e5d36e/loc.gov%20JSON%20API/geocoding-hhh/complete_geocoding_results.json';
 
+const SURVEYS = z
+  .record(z.string(), z.unknown())
+  .refine((byId) => !('error' in byId), 'it reports an error');
+
 const describeDownload = (date) => ({
   title: 'National Register of Historic Places',
   asOf: formatDate(date),
@@ -25,7 +29,7 @@ const describeDownload = (date) => ({
 });
 
 function checkSurveys(bytes) {
-  parseJson(String(bytes), z.record(z.string(), z.looseObject({})), 'the reply');
+  parseJson(String(bytes), SURVEYS, 'the reply');
   return bytes;
 }
 

@@ -40,6 +40,7 @@ export const toList = (cell) => [...new Set(toText(cell).split(';').map(toText))
 export function toYear(cell) {
   const text = toText(cell);
   if (!text) return null;
+  if (/^\d{3,4}$/.test(Number(text))) return Number(text);
   const [, year] = text.replace(/^(\d)[,. ](\d{3})\b/, '$1$2').match(/^\D*(\d{3,4})(?!\d)/) ?? [];
   if (!year) throw new InputError(`"${text}" is not a year`);
   return Number(year);

@@ -4,8 +4,6 @@ import { memoize, toText } from './cells.js';
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const SERIAL_ZERO = Date.UTC(1899, 11, 30);
 const MS_PER_DAY = 86_400_000;
-// The first landmarks date from 1960, six years before the register itself.
-const FIRST_YEAR = 1960;
 
 const WEEKDAY = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,? /i;
 const TIME = /(?:T|,? )\d{1,2}:\d{2}.*$/;
@@ -15,7 +13,8 @@ const YEAR_LAST = /^(\d{1,2}) ?[-/. ] ?(\d{1,2}) ?[-/. ] ?(\d{2}|\d{4})$/;
 const toBareDate = (cell) => toText(cell).replace(WEEKDAY, '').replace(TIME, '');
 
 function toIsoDate([year, month, day]) {
-  const century = year >= 100 ? 0 : year >= FIRST_YEAR % 100 ? 1900 : 2000;
+  // Nothing is listed in the future, and some landmark dates go back to the 1930s.
+  const century = year >= 100 ? 0 : 2000 + year > new Date().getFullYear() ? 1900 : 2000;
   const date = new Date(Date.UTC(century + year, month - 1, day));
   const isReal = date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
   return isReal && /^(?:19|20)\d\d$/.test(century + year) ? date.toISOString().slice(0, 10) : null;

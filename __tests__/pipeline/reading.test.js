@@ -1,0 +1,104 @@
+import { readFileSync, truncateSync } from 'node:fs';
+import { join } from 'node:path';
+import { buildRegister } from '../../pipeline/buildRegister.js';
+import { createDateReader } from '../../pipeline/source/dates.js';
+import { createNumberReader } from '../../pipeline/source/numbers.js';
+import { sharedPath } from '../../scripts/lib/paths.js';
+import { describeWithSharedData, openRealRegister } from '../support/registers.js';
+import { build, buildFolder, makeSource, toCsv } from './sources.js';
+
+const ROWS = [{ 'Ref#': '00000006' }, { 'Property Name': 'Mill &amp; Store' }];
+const CLEAN = toCsv(ROWS);
+const sheet = (text) => ({ files: { 'listed.csv': text } });
+
+test.each([
+  ['semicolons', toCsv(ROWS, ';')],
+  ['tabs', toCsv(ROWS, '\t')],
+  ['a byte-order mark and CRLF', `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`],
+  ['a title and empty rows', `Listed places\n\n${CLEAN},,,\n`],
+  ['a repeated header and repeated rows', CLEAN + CLEAN],
+  ['lost leading zeros', CLEAN.replace('00000006', '6')],
+  ['other spellings', CLEAN.replace('Status', ' STATUS').replaceAll('KANSAS', 'ks')],
+])('reads a sheet with %s', async (name, text) => {
+  expect((await build(sheet(text))).places).toMatchObject([
+    { id: '00000006', state: 'Kansas', city: 'Salina', listedDate: '1970-03-04' },
+    { id: '70000001', name: 'Mill & Store' },
+  ]);
+});
+
+test.each(['12/19/60', '19.12.1960', '22269', '19-Dec-60', 'December 19, 1960', '1960/12/19 0:00'])(
+  'reads the date %s',
+  (cell) => expect(createDateReader([cell])(cell)).toBe('1960-12-19'),
+);
+
+test.each([
+  [['1,234', '0.5'], 1234],
+  [['1,234', '0,5'], 1.234],
+])('reads the first number of %j by its column', (cells, number) => {
+  expect(createNumberReader(cells)(cells[0])).toBe(number);
+});
+
+test.each([
+  ['has no listed.xlsx or listed.csv', sheet(null)],
+  ['more than one sheet', { files: { 'listed.xlsx': '' } }],
+  ['not an xlsx workbook', { files: { 'listed.csv': null, 'listed.xlsx': 'PK' } }],
+  ['no "Restricted Address" column', sheet(CLEAN.replace('Restricted Address', 'Notes'))],
+  ['cut off', sheet(`${CLEAN}70000002,Old Mi`)],
+  ['not UTF-8', sheet(Buffer.from(`${CLEAN}é`, 'latin1'))],
+  ['row 2, "Restricted Address": "maybe"', { rows: [{ 'Restricted Address': 'maybe' }] }],
+  ['day first or month first', { rows: [{ 'Listed Date': '3/4/1970' }] }],
+  ['is not a date', { rows: [{ 'Listed Date': '1970-02-30' }] }],
+  ['no listed place', { rows: [{ Status: 'Removed' }] }],
+  ['points.geojson is missing', { files: { 'points.geojson': null } }],
+  ['polygons.geojson is cut off', { files: { 'polygons.geojson': '{"features":[' } }],
+  ['surveys.json is cut off', { files: { 'surveys.json': '{' } }],
+])('says "%s" and keeps the previous database', async (message, source) => {
+  const dir = makeSource({ ...source, files: { ...source.files, 'old.db': 'previous' } });
+  await expect(buildRegister(dir, join(dir, 'old.db'))).rejects.toThrow(message);
+  expect(readFileSync(join(dir, 'old.db'), 'utf8')).toBe('previous');
+});
+
+test('refuses a file over the size limit', async () => {
+  const dir = makeSource({});
+  truncateSync(join(dir, 'listed.csv'), 400_000_001);
+  await expect(buildFolder(dir)).rejects.toThrow('over the limit');
+});
+
+test('names exactly the fields that came from details.csv', async () => {
+  const details = `Ref#,Architect,Style,Year Built,Source URL
+70000001,Someone Else,Neoclassicism,,https://en.wikipedia.org/wiki/Town_hall\n`;
+  const { places } = await build({
+    rows: [{ Architect: 'A. Mason', 'External Link': 'javascript:alert(1)' }],
+    files: { 'details.csv': details },
+  });
+  expect(places[0]).toMatchObject({
+    architect: 'A. Mason',
+    style: 'Neoclassical',
+    detailsFields: 'style',
+    detailsUrl: 'https://en.wikipedia.org/wiki/Town_hall',
+    nominationUrl: null,
+  });
+});
+
+describeWithSharedData('real data', () => {
+  test('the snapshot gives its known counts', () => {
+    expect(
+      openRealRegister().get(`SELECT count(*) AS places, sum(isLandmark) AS landmarks,
+        (SELECT sum(count) FROM RegionCount WHERE stateCode = 'NY' AND city NOT NULL) AS newYork
+        FROM Place`),
+    ).toEqual({ places: 79413, landmarks: 2529, newYork: 5155 });
+  });
+
+  test('the official workbook and its re-saved CSV give the same places', async () => {
+    async function placesOf(name) {
+      const content = readFileSync(sharedPath('samples/park-service', name));
+      const { places } = await build({ files: { 'listed.csv': null, [name]: content } });
+      return places.map(({ id, kind, listedDate, landmarkDate }) =>
+        [id, kind, listedDate, landmarkDate].join(),
+      );
+    }
+    const official = await placesOf('National-Historic-Landmarks_20260522.xlsx');
+    expect(official.length).toBeGreaterThan(2400);
+    expect(await placesOf('landmarks-resaved.csv')).toEqual(official);
+  });
+});
