@@ -1,0 +1,212 @@
+import { pickNext } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import fc from 'fast-check';
+import { mergeVisits } from '../../src/services/passport/mergeVisits.js';
+import { MAX_FILE_BYTES } from '../../src/services/passport/passportFile.js';
+import { exportPassport, importPassport } from '../../src/services/passport/transfer.js';
+import {
+  countPassport,
+  deleteVisit,
+  editVisit,
+  findLastVisit,
+  listVisits,
+  markVisited,
+} from '../../src/services/passport/visits.js';
+import { closeUserDatabase } from '../../src/services/storage/userDatabase.js';
+import { takeawaysOf } from '../../src/utils/takeaways.js';
+import { draftOf, readDraft } from '../../src/utils/visitDraft.js';
+import { exportedVisit, manyVisits, passportJson } from './support.js';
+
+const MILL = {
+  refNumber: '00000123',
+  name: 'Old Mill',
+  city: 'Troy',
+  state: 'New York',
+  style: 'Greek Revival',
+  yearBuilt: 1840,
+};
+const NOTHING = { added: 0, merged: 0 };
+const march = (day, hour = 12) => new Date(2024, 2, day, hour);
+
+async function edit(visit, fields) {
+  const { changes, isValid } = readDraft({ ...draftOf(visit), ...fields }, visit);
+  expect(isValid).toBe(true);
+  await editVisit(visit, changes);
+}
+
+async function visitMill(when, takeaway) {
+  await markVisited(MILL, when);
+  await edit(await findLastVisit(MILL.refNumber), { takeaways: [takeaway] });
+  return findLastVisit(MILL.refNumber);
+}
+
+async function exported() {
+  await exportPassport();
+  return new File(shareAsync.mock.lastCall[0]).text();
+}
+
+function importFile(content) {
+  pickNext(content);
+  return importPassport();
+}
+
+const allTakeaways = async () => (await listVisits()).map(takeawaysOf);
+
+describe('marking a place visited', () => {
+  test('fills the visit in from the record', async () => {
+    await markVisited(MILL, march(4));
+    expect(await listVisits()).toMatchObject([
+      {
+        placeId: '00000123',
+        placeName: 'Old Mill',
+        locality: 'Troy, New York',
+        day: '2024-03-04',
+        style: 'Greek Revival',
+        era: 'Antebellum (1830–1860)',
+      },
+    ]);
+  });
+
+  test('again on the same local day updates the visit and keeps its takeaway', async () => {
+    const { id } = await visitMill(march(4, 0), 'Fine wheel');
+    await markVisited(MILL, march(4, 23));
+    expect(await listVisits()).toMatchObject([
+      { id, takeaway: 'Fine wheel', visitedAt: march(4, 23).toISOString() },
+    ]);
+  });
+
+  test('twice at once makes one visit', async () => {
+    await Promise.all([markVisited(MILL, march(4)), markVisited(MILL, march(4))]);
+    expect(await listVisits()).toHaveLength(1);
+  });
+
+  test('on another day adds a visit, with the style that the user chose', async () => {
+    await edit(await visitMill(march(4), 'First'), { style: 'Federal', era: null });
+    await markVisited(MILL, march(5));
+    expect(await findLastVisit(MILL.refNumber)).toMatchObject({ takeaway: '', style: 'Federal' });
+    expect(await countPassport()).toEqual({ visits: 2, places: 1, styles: 1, eras: 0 });
+  });
+});
+
+test("moving a visit onto another's day keeps both takeaways, however long", async () => {
+  const [castles, towers] = ['🏰'.repeat(280), '🗼'.repeat(280)];
+  await visitMill(march(4), castles);
+  await edit(await visitMill(march(5), towers), { date: '3/4/2024' });
+  expect(await allTakeaways()).toEqual([[towers, castles]]);
+
+  const file = await exported();
+  await deleteVisit((await findLastVisit(MILL.refNumber)).id);
+  expect(await importFile(file)).toEqual({ added: 1, merged: 0 });
+  expect(await importFile(file)).toEqual(NOTHING);
+  await edit(await findLastVisit(MILL.refNumber), { style: 'Federal' });
+  expect(await allTakeaways()).toEqual([[towers, castles]]);
+});
+
+describe('importing', () => {
+  const otherPhone = (fields) =>
+    passportJson([exportedVisit(1, { placeId: MILL.refNumber, day: '2024-03-04', ...fields })]);
+
+  test('5,000 visits survive an import, a restart and an export unchanged', async () => {
+    const visits = manyVisits(5000);
+    expect(await importFile(passportJson(visits))).toEqual({ added: 5000, merged: 0 });
+    await closeUserDatabase();
+    const file = await exported();
+    expect(JSON.parse(file).visits).toEqual(visits);
+    expect(await importFile(file)).toEqual(NOTHING);
+  });
+
+  test('a visit from another phone on the same day joins the one here, once', async () => {
+    await visitMill(march(4), 'Unsafe stairs');
+    const file = otherPhone({ takeaway: 'safe stairs' });
+    expect(await importFile(file)).toEqual({ added: 0, merged: 1 });
+    await edit(await findLastVisit(MILL.refNumber), { date: '3/1/2024' });
+    expect(await importFile(file)).toEqual(NOTHING);
+    expect(await allTakeaways()).toEqual([['Unsafe stairs', 'safe stairs']]);
+  });
+
+  test('an older export undoes no edit', async () => {
+    const first = await visitMill(march(4), 'Tpyo');
+    const second = await visitMill(march(5), 'Second');
+    const older = await exported();
+    await edit(first, { takeaways: ['Typo'], date: '3/1/2024', style: null });
+    await edit(second, { date: '3/1/2024' });
+    const before = await listVisits();
+    expect(await importFile(older)).toEqual(NOTHING);
+    expect(await listVisits()).toEqual(before);
+  });
+
+  test('a takeaway rewritten on another phone is added beside the one here', async () => {
+    const { id } = await visitMill(march(4), 'Written here');
+    await importFile(otherPhone({ id, takeaway: 'Written there' }));
+    expect(await allTakeaways()).toEqual([['Written here', 'Written there']]);
+  });
+
+  test("a visit with the id of another place's visit replaces nothing", async () => {
+    const { id } = await visitMill(march(4), 'Mill');
+    const file = passportJson([exportedVisit(1, { id, takeaway: 'Café' })]);
+    await importFile(file);
+    await importFile(file);
+    expect(await allTakeaways()).toEqual([['Mill'], ['Café']]);
+  });
+
+  test('a file saved again with a byte order mark, tabs and CRLF is read the same', async () => {
+    const visits = manyVisits(2);
+    const indented = JSON.stringify(JSON.parse(passportJson(visits)), null, '\t');
+    await importFile(`\ufeff${indented.replaceAll('\n', '\r\n')}`);
+    expect(await listVisits()).toMatchObject(visits);
+  });
+
+  const withSecond = (fields) => passportJson([exportedVisit(1), exportedVisit(2, fields)]);
+  test.each([
+    ['cut off', withSecond().slice(0, -40), /cut off/],
+    ['not UTF-8', Buffer.from(withSecond(), 'latin1'), /not UTF-8/],
+    ['empty', '', /not a passport/],
+    ['a spreadsheet', 'name,date\nMill,2024-03-04', /not a passport/],
+    ["another app's JSON", '{"visits":[]}', /not a passport/],
+    ['null', 'null', /not a passport/],
+    ['without visits', passportJson(undefined), /damaged/],
+    ['from a newer release', passportJson([], { version: 2 }), /newer release/],
+    ['oversized', ' '.repeat(MAX_FILE_BYTES + 1), /too large.*25\.0 MB/],
+    ['wrong in a date', withSecond({ day: '2023-02-29' }), /"day" of entry 2 .* not a date/],
+    ['wrong in a takeaway', withSecond({ takeaway: 'a'.repeat(281) }), /over 280 characters/],
+    ['wrong in a style', withSecond({ style: 'Blobitecture' }), /"style" of entry 2/],
+    ['wrong in an entry', passportJson([exportedVisit(1), 7]), /Entry 2 .* not a visit/],
+    ['repeating an id', withSecond({ id: exportedVisit(1).id }), /used twice/],
+  ])('a file that is %s changes nothing and says why', async (_, content, reason) => {
+    await visitMill(march(4), 'Mine');
+    await expect(importFile(content)).rejects.toThrow(reason);
+    expect(await allTakeaways()).toEqual([['Mine']]);
+    expect(Paths.cache.list()).toEqual([]);
+  });
+
+  test('cancelling the picker does nothing', async () => {
+    expect(await importPassport()).toBeNull();
+  });
+
+  test('any merge keeps every takeaway, has one visit a place and day, and does not repeat', () => {
+    const visit = fc.record({
+      id: fc.constantFrom('a', 'b', 'c', 'd'),
+      placeId: fc.constantFrom('1', '2'),
+      day: fc.constantFrom('2024-03-04', '2024-03-05'),
+      takeaway: fc.constantFrom('', 'x', 'y', 'z'),
+      otherTakeaways: fc.constant([]),
+    });
+    const file = fc.uniqueArray(visit, { selector: ({ id }) => id });
+    const after = (held, incoming) => {
+      const all = [...held, ...mergeVisits(held, incoming).changed];
+      return [...new Map(all.map((each) => [each.id, each])).values()];
+    };
+    const notes = (visits) =>
+      new Set(visits.flatMap((each) => takeawaysOf(each).map((text) => each.placeId + text)));
+    fc.assert(
+      fc.property(file, file, (first, second) => {
+        const merged = after(after([], first), second);
+        expect(notes(merged)).toEqual(notes([...first, ...second]));
+        expect(new Set(merged.map(({ placeId, day }) => placeId + day)).size).toBe(merged.length);
+        expect(mergeVisits(merged, second).changed).toEqual([]);
+      }),
+      { numRuns: 500 },
+    );
+  });
+});

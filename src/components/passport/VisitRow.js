@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { formatDate } from '../../utils/format.js';
+import { takeawaysOf } from '../../utils/takeaways.js';
+import AppText from '../common/AppText.js';
+import ListRow from '../common/ListRow.js';
+import { visitShape } from './visitShape.js';
+
+export default function VisitRow({ visit }) {
+  const navigation = useNavigation();
+  const takeaways = takeawaysOf(visit);
+  return (
+    <ListRow
+      title={visit.placeName}
+      onPress={() => navigation.push('Visit', { id: visit.id })}
+      testID={`visit-row-${visit.placeId}`}
+    >
+      <AppText variant="caption" color="muted">
+        {formatDate(visit.day)} · {visit.locality}
+      </AppText>
+      {takeaways.map((takeaway) => (
+        <AppText key={takeaway}>{takeaway}</AppText>
+      ))}
+      {takeaways.length === 0 && (
+        <AppText variant="caption" color="accent">
+          Add a takeaway
+        </AppText>
+      )}
+    </ListRow>
+  );
+}
+
+VisitRow.propTypes = { visit: visitShape.isRequired };

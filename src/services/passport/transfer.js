@@ -1,0 +1,22 @@
+import { localDay } from '../../utils/days.js';
+import { readPickedFile, shareJsonFile } from '../device/userFiles';
+import { changeUserDatabase } from '../storage/userDatabase.js';
+import { mergeVisits } from './mergeVisits.js';
+import { readPassportFile, writePassportFile } from './passportFile.js';
+import { listVisits } from './visits.js';
+import { selectVisits, writeVisits } from './visitTable.js';
+
+export async function exportPassport(now = new Date()) {
+  await shareJsonFile(`passport-${localDay(now)}.json`, writePassportFile(await listVisits(), now));
+}
+
+/** Merges a file that the user picks, all or nothing. Resolves to counts, or null if they cancel. */
+export async function importPassport() {
+  const incoming = await readPickedFile(readPassportFile);
+  if (!incoming) return null;
+  return changeUserDatabase(async (database) => {
+    const { changed, added, merged } = mergeVisits(await selectVisits(database), incoming);
+    await writeVisits(database, changed);
+    return { added, merged };
+  });
+}

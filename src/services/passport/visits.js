@@ -1,0 +1,65 @@
+import { parseISO } from 'date-fns/parseISO';
+import { v4 as randomId } from 'uuid';
+import { localDay } from '../../utils/days.js';
+import { localityOf } from '../../utils/placeText.js';
+import { eraOf, styleOf } from '../../utils/styleAndEra.js';
+import { changeUserDatabase, userDatabase } from '../storage/userDatabase.js';
+import { applyEdit, combine } from './mergeVisits.js';
+import { countVisits, removeVisit, selectVisits, writeVisits } from './visitTable.js';
+
+async function firstVisit(database, where, ...params) {
+  const [visit = null] = await selectVisits(database, { where, params, limit: 1 });
+  return visit;
+}
+
+const visitWithId = (database, id) => firstVisit(database, 'id = ?', id);
+const lastVisitTo = (database, placeId) => firstVisit(database, 'placeId = ?', placeId);
+const visitOnDay = (database, placeId, day) =>
+  firstVisit(database, 'placeId = ? AND day = ?', placeId, day);
+
+export const findVisit = async (id) => visitWithId(await userDatabase(), id);
+export const findLastVisit = async (placeId) => lastVisitTo(await userDatabase(), placeId);
+export const listVisits = async (page) => selectVisits(await userDatabase(), page);
+
+/** `{ visits, places, styles, eras }`: the last three count distinct values. */
+export const countPassport = async () => countVisits(await userDatabase());
+
+/** A return visit takes the style and era that the user settled on the time before. */
+function newVisit(place, day, earlier) {
+  return {
+    id: randomId(),
+    placeId: place.refNumber,
+    placeName: place.name,
+    locality: localityOf(place),
+    day,
+    takeaway: '',
+    otherTakeaways: [],
+    style: earlier ? earlier.style : styleOf(place),
+    era: earlier ? earlier.era : eraOf(place),
+    superseded: [],
+  };
+}
+
+/** Records a visit now. A second one on the same local day only moves the time of the first. */
+export function markVisited(place, now = new Date()) {
+  const day = localDay(now);
+  return changeUserDatabase(async (database) => {
+    const visit =
+      (await visitOnDay(database, place.refNumber, day)) ??
+      newVisit(place, day, await lastVisitTo(database, place.refNumber));
+    await writeVisits(database, [{ ...visit, visitedAt: now.toISOString() }]);
+  });
+}
+
+/** Saves the `changes` of `readDraft`. Moved onto another visit's day, the two become one. */
+export function editVisit(visit, changes) {
+  const edited = applyEdit(visit, changes);
+  if (edited.day !== visit.day) edited.visitedAt = parseISO(`${edited.day}T12:00`).toISOString();
+  return changeUserDatabase(async (database) => {
+    const sameDay = await visitOnDay(database, edited.placeId, edited.day);
+    const meetsAnother = sameDay && sameDay.id !== edited.id;
+    await writeVisits(database, [meetsAnother ? combine(edited, sameDay) : edited]);
+  });
+}
+
+export const deleteVisit = (id) => changeUserDatabase((database) => removeVisit(database, id));
