@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import Button from '../common/Button.js';
 import EmptyState from '../common/EmptyState.js';
 import Page from '../common/Page.js';
-import OpenSettingsButton from './OpenSettingsButton.js';
+import SystemSettingsButton from './SystemSettingsButton.js';
 
 const OBSTACLES = {
   unasked: { title: 'This needs the camera', action: 'Allow camera' },
@@ -34,7 +34,7 @@ export default function CameraGate({ camera, purpose, children }) {
         {action ? (
           <Button label={action} onPress={camera.start} testID="start-camera" />
         ) : (
-          <OpenSettingsButton />
+          <SystemSettingsButton />
         )}
       </EmptyState>
     </Page>

@@ -2,7 +2,7 @@ import { useLinks } from '../../hooks/useLinks.js';
 import Button from '../common/Button.js';
 
 /** The way to undo a refused permission. */
-export default function OpenSettingsButton() {
+export default function SystemSettingsButton() {
   const { openSystemSettings } = useLinks();
   return (
     <Button
