@@ -12,10 +12,7 @@ const SCHEMA = `
     surveyIds TEXT NOT NULL  -- JSON, best first. A place with a row is never searched for by name
   ) WITHOUT ROWID`;
 
-export function writeSurveys(
-  database,
-  { sourceDir, places, records = { rows: [], features: [], details: [] } },
-) {
+export function writeSurveys(database, { sourceDir, places, records }) {
   const withheld = withheldSites(records);
   const surveyIds = new Map([
     ...placesLikeWithheld(places, withheld).map(({ id }) => [id, []]),
