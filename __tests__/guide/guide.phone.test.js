@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Share } from 'react-native';
 import { LIBRARY_HOSTS } from '../../src/data/hosts.js';
+import { loadPdfJs } from '../../src/services/archives/nominations/pdf/openPdf.js';
 import { readSavedView, saveReport, saveStatus } from '../../src/services/guide/savedReports.js';
 import { findPlace } from '../../src/services/register/places.js';
 import { userDatabase } from '../../src/services/storage/userDatabase.js';
@@ -20,6 +21,9 @@ import { fact } from './wardMill.js';
 const GUIDE = `/place/${REF_NUMBER}/guide/events`;
 const press = async (testID) => void fireEvent.press(await screen.findByTestId(testID));
 const statusOf = async (view) => (await readSavedView(REF_NUMBER, view)).status;
+
+// Its first transform takes longer than a test will wait for the screen.
+beforeAll(loadPdfJs);
 
 async function setUp({ file = NOMINATION, failures } = {}) {
   const ai = await connect(startProviders());
@@ -166,7 +170,7 @@ test('sends a scan only when asked to, and shows nothing from it as fact', async
 });
 
 test('says so when there is no nomination and nothing passes the check', async () => {
-  const { ai } = await setUp({ file: null });
+  const { ai } = await setUp({ file: ['This record has not yet been digitized.'] });
   ai.answerWith({ claims: [fact(FACT, 'R', QUOTE)] });
   await renderApp(GUIDE);
   await screen.findByText('Nothing passed the check');
