@@ -16,7 +16,7 @@ import { sensorReadings } from './pose.js';
 jest.mock('../../src/services/register/within.js', () => ({ placesWithin: jest.fn() }));
 const actual = jest.requireActual('../../src/services/register/within.js');
 
-const [FLATIRON, EMPIRE_STATE, GRAND_CENTRAL] = ['79001603', '82001192', '75001206'];
+const [FLATIRON, EMPIRE_STATE] = ['79001603', '82001192'];
 const SOUTH_OF_FLATIRON = { lat: 40.7401, lon: -73.9897 };
 
 const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
@@ -196,7 +196,7 @@ describe('with a key', () => {
       {
         ...SOUTH_OF_FLATIRON,
         headingDeg: 0,
-        candidateIds: JSON.stringify([FLATIRON, EMPIRE_STATE, GRAND_CENTRAL]),
+        candidateIds: JSON.stringify([FLATIRON, EMPIRE_STATE]),
         resultPlaceId: FLATIRON,
         confidence: 0.4,
         alternates: JSON.stringify([{ placeId: EMPIRE_STATE, confidence: 0.29 }]),
