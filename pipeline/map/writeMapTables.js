@@ -1,1 +1,18 @@
-export function writeMapTables() {}
+import { project } from '../../src/utils/map/mercator.js';
+import { readOutlines } from './readOutlines.js';
+import { writeClusters } from './writeClusters.js';
+import { writeDistricts } from './writeDistricts.js';
+import { writeRegions } from './writeRegions.js';
+import { writeTiles } from './writeTiles.js';
+
+export function writeMapTables(database, { places }) {
+  const points = places
+    .filter(({ lat }) => Number.isFinite(lat))
+    .map((place) => ({ ...project(place), place }));
+  const { layers, stateRings } = readOutlines();
+
+  writeClusters(database, points);
+  writeDistricts(database, places);
+  writeRegions(database, points, stateRings);
+  writeTiles(database, layers);
+}

@@ -1,0 +1,66 @@
+import PropTypes from 'prop-types';
+import { useMemo } from 'react';
+import { Text, View } from 'react-native';
+import { Path } from 'react-native-svg';
+import { useStyles } from '../../styles/MapCanvas_styles.js';
+import { useMapColors } from '../../theme/useMapTheme.js';
+import { projectRings } from '../../utils/map/mercator.js';
+import Shape from './Shape.js';
+import Terrain from './Terrain.js';
+
+/** Everything on the bundled map that lies beneath the markers. */
+export default function MapCanvas({ canvas, shapes, chosenBoundary, style }) {
+  const styles = useStyles();
+  const colors = useMapColors();
+  const districts = useMemo(
+    () =>
+      shapes.map(({ refNumber, rings }) => (
+        <Shape
+          key={refNumber}
+          rings={rings}
+          canvas={canvas}
+          look="district"
+          testID={`map-shape-${refNumber}`}
+        />
+      )),
+    [shapes, canvas],
+  );
+  return (
+    <View style={[styles.canvas, style]} aria-hidden>
+      <Terrain canvas={canvas}>
+        {districts}
+        {chosenBoundary && (
+          <Shape rings={projectRings(chosenBoundary)} canvas={canvas} look="chosen" />
+        )}
+        <Path
+          d={canvas.dots}
+          stroke={colors.district}
+          strokeOpacity={0.45}
+          strokeWidth={3}
+          strokeLinecap="round"
+        />
+      </Terrain>
+      {canvas.labels.map(({ key, kind, text, lines, align, left, top, width }) => (
+        <Text
+          key={key}
+          numberOfLines={lines}
+          allowFontScaling={false}
+          style={[styles.label, styles[kind], { left, top, width, textAlign: align }]}
+          testID={`map-label-${kind}`}
+        >
+          {text}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+MapCanvas.propTypes = {
+  canvas: PropTypes.shape({
+    dots: PropTypes.string.isRequired,
+    labels: PropTypes.array.isRequired,
+  }).isRequired,
+  shapes: PropTypes.array.isRequired,
+  chosenBoundary: PropTypes.object,
+  style: PropTypes.any,
+};

@@ -1,0 +1,35 @@
+import PropTypes from 'prop-types';
+import { Path } from 'react-native-svg';
+import { useMapColors } from '../../theme/useMapTheme.js';
+import { ringsOnCanvas } from '../../utils/map/paths.js';
+import { canvasShape } from './mapShapes.js';
+
+const LOOKS = {
+  district: { fillOpacity: 0.16, strokeOpacity: 0.6, strokeWidth: 1.2 },
+  chosen: { fillOpacity: 0.25, strokeWidth: 2.5 },
+  state: { fillOpacity: 0.1, strokeOpacity: 0.5, strokeWidth: 1 },
+};
+
+/** Shaded rings, holes and all, inside Terrain. */
+export default function Shape({ rings, canvas, look, testID }) {
+  const { district } = useMapColors();
+  return (
+    <Path
+      d={ringsOnCanvas(rings, canvas)}
+      fill={district}
+      stroke={district}
+      fillRule="evenodd"
+      strokeLinejoin="round"
+      strokeLinecap="round"
+      testID={testID}
+      {...LOOKS[look]}
+    />
+  );
+}
+
+Shape.propTypes = {
+  rings: PropTypes.array.isRequired,
+  canvas: canvasShape.isRequired,
+  look: PropTypes.oneOf(Object.keys(LOOKS)).isRequired,
+  testID: PropTypes.string,
+};

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { MAX_ZOOM, STREET_ZOOM } from '../data/map.js';
+import { boxOfCluster } from '../services/register/map/area.js';
+import { boxInView, fitBox, fitRegion, zoomAbout } from '../utils/map/camera.js';
+import { project } from '../utils/map/mercator.js';
+import { useMapSelection } from './useMapQueries.js';
+import { usePlace } from './usePlace.js';
+import { useRegister } from './useRegister.js';
+import { useViewSize } from './useViewSize.js';
+
+const CLUSTER_PADDING = 64;
+// Places less than about three metres apart share a spot, which no zoom would part.
+const ONE_SPOT = 100;
+const NEIGHBOURHOOD_ZOOM = 14;
+
+/** One map's camera and chosen place, and the ways to change them. `focus` is where it opens. */
+export function useMapView(focus) {
+  const navigation = useNavigation();
+  const register = useRegister();
+  const selection = useMapSelection();
+  const { size, onLayout } = useViewSize();
+  const [moved, moveTo] = useState(null);
+  const [chosenNumber, choose] = useState(focus.refNumber ?? null);
+  const chosen = usePlace(chosenNumber);
+
+  const camera = useMemo(
+    () => size && (moved ?? fitRegion(focus.box, size)),
+    [size, moved, focus.box],
+  );
+  const box = useMemo(() => camera && boxInView(camera, size), [camera, size]);
+  const openList = (listed) => navigation.push('MapList', { box: listed.join() });
+
+  function openCluster(cluster) {
+    const members = boxOfCluster(register, cluster, selection);
+    const isOneSpot = Math.max(members[2] - members[0], members[3] - members[1]) < ONE_SPOT;
+    choose(null);
+    if (isOneSpot || camera.zoom >= MAX_ZOOM) return openList(members);
+    const minZoom = Math.min(MAX_ZOOM, camera.zoom + 1);
+    const maxZoom = camera.zoom < STREET_ZOOM - 1 ? STREET_ZOOM : MAX_ZOOM;
+    moveTo(fitBox(members, size, { padding: CLUSTER_PADDING, minZoom, maxZoom }));
+  }
+
+  return {
+    size,
+    onLayout,
+    camera,
+    box,
+    chosen,
+    choose,
+    moveTo,
+    openCluster,
+    listArea: () => openList(box),
+    showRegion: (region) => moveTo(fitRegion(region, size)),
+    showPosition: (position) =>
+      moveTo({ ...project(position), zoom: Math.max(camera.zoom, NEIGHBOURHOOD_ZOOM) }),
+    zoomBy: (change, point = { x: size.width / 2, y: size.height / 2 }) =>
+      moveTo(zoomAbout(camera, change, point, size)),
+  };
+}

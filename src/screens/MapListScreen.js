@@ -1,0 +1,54 @@
+import PropTypes from 'prop-types';
+import { useMemo } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import EmptyState from '../components/common/EmptyState.js';
+import List from '../components/common/List.js';
+import NotFound from '../components/common/NotFound.js';
+import Screen from '../components/common/Screen.js';
+import PlaceRow from '../components/place/PlaceRow.js';
+import { useCountInBox, usePlacesInBox } from '../hooks/useMapQueries.js';
+import { countOf } from '../utils/format.js';
+
+const renderPlace = ({ item }) => <PlaceRow place={item} />;
+const keyOf = ({ refNumber }) => refNumber;
+
+function parseBox(text = '') {
+  if (!/^-?\d{1,12}(,-?\d{1,12}){3}$/.test(text)) return null;
+  const box = text.split(',').map(Number);
+  return box[0] <= box[2] && box[1] <= box[3] ? box : null;
+}
+
+function AreaList({ box }) {
+  const insets = useSafeAreaInsets();
+  const count = useCountInBox(box);
+  const { places, showMore } = usePlacesInBox(box);
+  return (
+    <Screen title="Places here" subtitle={countOf(count, 'place')} testID="map-list-screen">
+      <List
+        data={places}
+        renderItem={renderPlace}
+        keyExtractor={keyOf}
+        onEndReached={showMore}
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+        ListEmptyComponent={
+          <EmptyState
+            icon="map-outline"
+            title="No listed place in this area"
+            detail="Go back and zoom out, or change the filters and layers."
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+AreaList.propTypes = { box: PropTypes.arrayOf(PropTypes.number).isRequired };
+
+/** The places of an area of the map, or of one shared spot, with landmarks first. */
+export default function MapListScreen({ route }) {
+  const text = route.params?.box;
+  const box = useMemo(() => parseBox(text), [text]);
+  return box ? <AreaList box={box} /> : <NotFound title="This link names no area of the map" />;
+}
+
+MapListScreen.propTypes = { route: PropTypes.shape({ params: PropTypes.object }).isRequired };

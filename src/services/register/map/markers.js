@@ -1,0 +1,105 @@
+import { MAX_MARKERS } from '../../../data/map.js';
+import { levelAt, mergeCrowded, spacingAt } from '../../../utils/map/clustering.js';
+import { splitAtEdge } from '../../../utils/map/mercator.js';
+import { POINT_IN_BOX } from './selection.js';
+
+// Walks down the tree, opening each cluster that reaches into the box and is open at this level.
+// It ends with closed clusters, and with the loose places of open ones.
+const reachedSql = (selection) => `
+  WITH RECURSIVE Reached (depth, firstKey, count, loose, opensAt, x, y, reach) AS (
+    SELECT * FROM MapCluster WHERE depth = 0
+    UNION ALL
+    SELECT Part.depth, Part.firstKey, Part.count, Part.loose, Part.opensAt,
+      x + east, y + south, Part.reach
+    FROM Reached CROSS JOIN MapCluster AS Part
+    WHERE Reached.opensAt <= ? AND Part.depth = Reached.depth + 1
+      AND Part.firstKey >= Reached.firstKey AND Part.firstKey < Reached.firstKey + Reached.count
+      AND x + east + Part.reach >= ? AND y + south + Part.reach >= ?
+      AND x + east - Part.reach <= ? AND y + south - Part.reach <= ?
+  )
+  SELECT json_group_array(json_array(firstKey, count, x, y, reach)) AS found FROM (
+    SELECT firstKey, count, x, y, reach FROM Reached WHERE opensAt > ?
+    UNION ALL
+    SELECT cellKey, 1, Place.x, Place.y, 0 FROM Reached CROSS JOIN MapPoint AS Place
+    WHERE opensAt <= ? AND cellKey >= firstKey AND cellKey < firstKey + loose
+      AND ${POINT_IN_BOX} AND ${selection.sql}
+  )`;
+
+const recountSql = (selection) => `
+  SELECT json_group_array(json((
+    SELECT json_array(min(cellKey), count(*), round(avg(x)), round(avg(y))) FROM MapPoint AS Place
+    WHERE cellKey BETWEEN Run.value ->> 0 AND Run.value ->> 1
+      AND ${POINT_IN_BOX} AND ${selection.sql}
+  ))) AS found FROM json_each(?) AS Run`;
+
+const PINS = `
+  SELECT cellKey AS key, x, y, refNumber, name, Place.kind, Place.isLandmark
+  FROM json_each(?) AS Wanted
+  CROSS JOIN MapPoint ON cellKey = Wanted.value
+  CROSS JOIN Place ON Place.rank = MapPoint.rank`;
+
+// One row of JSON crosses to JavaScript much sooner than many rows do.
+const readFound = (register, sql, params) => JSON.parse(register.get(sql, params).found);
+
+function markersInBox(register, box, level, selection) {
+  const [left, top, right, bottom] = box;
+  const inBox = [...box, ...selection.params];
+  const reached = readFound(register, reachedSql(selection), [
+    level,
+    ...box,
+    level,
+    level,
+    ...inBox,
+  ]);
+
+  const whole = [];
+  const partial = [];
+  for (const [key, count, x, y, reach] of reached) {
+    const isInside =
+      x - reach >= left && x + reach <= right && y - reach >= top && y + reach <= bottom;
+    const isWhole = count === 1 || (isInside && !selection.isNarrowed);
+    (isWhole ? whole : partial).push({ key, count, x, y, runs: [[key, key + count - 1]] });
+  }
+  if (partial.length === 0) return whole;
+
+  const runs = JSON.stringify(partial.map((cluster) => cluster.runs[0]));
+  const recounted = readFound(register, recountSql(selection), [...inBox, runs]).map(
+    ([key, count, x, y], index) =>
+      // Cut by the edge of the box, a cluster keeps its place; thinned by a filter, it follows
+      // the places that are left.
+      selection.isNarrowed || count === 1
+        ? { key, count, x, y, runs: partial[index].runs }
+        : { ...partial[index], count },
+  );
+  return [...whole, ...recounted.filter(({ count }) => count > 0)];
+}
+
+export function markersAtLevel(register, box, level, selection) {
+  const markers = splitAtEdge(box).flatMap((part) =>
+    markersInBox(register, part, level, selection),
+  );
+  if (!selection.isNarrowed) return markers;
+  markers.sort((a, b) => b.count - a.count || a.key - b.key);
+  return mergeCrowded(markers, spacingAt(level), (a, b) => ({
+    key: a.key,
+    runs: [...a.runs, ...b.runs],
+  }));
+}
+
+/**
+ * The clusters and pins that count each selected place in the box exactly once.
+ * A cluster's `runs` are the ranges of cell keys that hold its places.
+ */
+export function findMarkers(register, box, zoom, selection) {
+  let level = levelAt(zoom);
+  let markers = markersAtLevel(register, box, level, selection);
+  while (markers.length > MAX_MARKERS) {
+    level -= 1;
+    markers = markersAtLevel(register, box, level, selection);
+  }
+
+  const pinKeys = markers.filter(({ count }) => count === 1).map(({ key }) => key);
+  const pins = register.all(PINS, [JSON.stringify(pinKeys)]);
+  for (const pin of pins) pin.isLandmark = pin.isLandmark === 1;
+  return { clusters: markers.filter(({ count }) => count > 1), pins };
+}

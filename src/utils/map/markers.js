@@ -1,0 +1,28 @@
+import { KINDS } from '../../data/kinds.js';
+import { countOf } from '../format.js';
+
+export const PIN_SIZE = 28;
+
+/** A cluster's diameter in points. The largest is smaller than the space between markers. */
+export const clusterSize = (count) => Math.min(42, 26 + 4 * String(count).length);
+
+/** "950", "5.2k", "23k". */
+export function shortCount(count) {
+  if (count < 1000) return String(count);
+  return `${count < 9950 ? (count / 1000).toFixed(1) : Math.round(count / 1000)}k`;
+}
+
+export const describeCluster = ({ count }) => `Cluster of ${countOf(count, 'place')}`;
+
+export const describePin = ({ name, kind, isLandmark }) =>
+  [name, KINDS[kind].label, isLandmark && 'Landmark'].filter(Boolean).join(', ');
+
+/** Streets draws markers as images, so from ten up it shows a cluster as "10+", "20+", "50+"... */
+export const CLUSTER_IMAGE_COUNTS = [
+  2, 3, 4, 5, 6, 7, 8, 9, 10, 20, 50, 100, 200, 500, 1000, 2000, 5000, 10000,
+];
+
+export const clusterImageName = (count) =>
+  `cluster${CLUSTER_IMAGE_COUNTS.findLast((least) => least <= count)}`;
+
+export const pinImageName = ({ kind, isLandmark }) => (isLandmark ? `${kind}Landmark` : kind);

@@ -1,0 +1,77 @@
+import { clipPolygon, clipPolyline } from 'lineclip';
+import { boxOfPoints, scaleAt } from './mercator.js';
+
+// A line is a list of [x, y]. A path is lines in SVG's notation, each "M10,20l1,2,-3,4".
+
+/** Rounds to whole numbers, and leaves out steps of less than `shortestStep`. */
+function encodeLine(line, shortestStep) {
+  let [x, y] = line[0].map(Math.round);
+  const start = `M${x},${y}l`;
+  const steps = [];
+  for (let index = 1; index < line.length; index += 1) {
+    const right = Math.round(line[index][0]) - x;
+    const down = Math.round(line[index][1]) - y;
+    const length = Math.abs(right) + Math.abs(down);
+    if (length >= shortestStep || (length > 0 && index === line.length - 1)) {
+      steps.push(right, down);
+      x += right;
+      y += down;
+    }
+  }
+  return steps.length > 0 ? start + steps.join() : '';
+}
+
+export const encodePath = (lines, shortestStep = 1) =>
+  lines.map((line) => encodeLine(line, shortestStep)).join('');
+
+export function decodePath(path) {
+  return path
+    .split('M')
+    .slice(1)
+    .map((part) => {
+      const numbers = JSON.parse(`[${part.replace('l', ',')}]`);
+      const line = [];
+      for (let index = 0, x = 0, y = 0; index < numbers.length; index += 2) {
+        x += numbers[index];
+        y += numbers[index + 1];
+        line.push([x, y]);
+      }
+      return line;
+    });
+}
+
+/** The parts of some lines that lie in a box. With `isFilled` they are rings, and stay closed. */
+export function clipLines(lines, box, isFilled) {
+  return lines.flatMap((line) => {
+    const [left, top, right, bottom] = boxOfPoints(line);
+    if (left > box[2] || right < box[0] || top > box[3] || bottom < box[1]) return [];
+    if (left >= box[0] && right <= box[2] && top >= box[1] && bottom <= box[3]) return [line];
+    if (!isFilled) return clipPolyline(line, box);
+    const ring = clipPolygon(line, box);
+    return ring.length > 0 ? [[...ring, ring[0]]] : [];
+  });
+}
+
+/** Lines measured from `[left, top]` and multiplied by `scale`. */
+export const rescaleLines = (lines, [left, top], scale) =>
+  lines.map((line) => line.map((point) => [(point[0] - left) * scale, (point[1] - top) * scale]));
+
+/** Rings of the world as a path on the canvas that shows `box` at `zoom`. */
+export const ringsOnCanvas = (rings, { box, zoom }) =>
+  encodePath(rescaleLines(clipLines(rings, box, true), box, scaleAt(zoom)));
+
+const GRID_POINTS = 40;
+
+/** Lines fixed to the ground, 40 to 80 points apart, on the canvas that shows `box` at `zoom`. */
+export function gridPath([left, top, right, bottom], zoom) {
+  const scale = scaleAt(zoom);
+  const step = GRID_POINTS / scaleAt(Math.floor(zoom));
+  let path = '';
+  for (let x = Math.ceil(left / step) * step; x < right; x += step) {
+    path += `M${(x - left) * scale},0v${(bottom - top) * scale}`;
+  }
+  for (let y = Math.ceil(top / step) * step; y < bottom; y += step) {
+    path += `M0,${(y - top) * scale}h${(right - left) * scale}`;
+  }
+  return path;
+}
