@@ -40,6 +40,7 @@ function tilesNearHome({ land, counties }) {
 
 function encodeLayer(layer, lines, tileZoom) {
   if (layer === 'counties' && tileZoom < FINEST) return '';
+  if (layer === 'rivers' && tileZoom === COARSEST) return '';
   const step = SHORTEST_STEPS[tileZoom] * (layer === 'abroad' ? ABROAD_COARSENESS : 1);
   // The country keeps its smallest islands.
   const isWorthDrawing = (line) => {

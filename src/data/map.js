@@ -1,7 +1,7 @@
 export const MIN_ZOOM = 1.5;
 export const MAX_ZOOM = 19;
 /** Close enough that most places have a pin of their own. */
-export const STREET_ZOOM = 16.5;
+export const STREET_ZOOM = 16;
 
 export const MAX_MARKERS = 200;
 export const MAX_DISTRICT_VERTICES = 5000;

@@ -6,7 +6,7 @@ import { canvasShape } from './mapShapes.js';
 
 const LOOKS = {
   district: { fillOpacity: 0.16, strokeOpacity: 0.6, strokeWidth: 1.2 },
-  chosen: { fillOpacity: 0.25, strokeWidth: 2.5 },
+  chosen: { fillOpacity: 0.14, strokeWidth: 2.5 },
   state: { fillOpacity: 0.1, strokeOpacity: 0.5, strokeWidth: 1 },
 };
 

@@ -19,7 +19,7 @@ function strokesAt(zoom, colors) {
     rivers: {
       layer: 'rivers',
       stroke: colors.river,
-      width: 1.2 * ramp(zoom, 10, 9) * ramp(zoom, 0, 6),
+      width: 1.2 * ramp(zoom, 10, 9),
     },
     lakes: { layer: 'lakes', fill: colors.water },
     states: { layer: 'states', stroke: colors.stateLine, width: 0.6 + ramp(zoom, 3, 8) },

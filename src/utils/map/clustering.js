@@ -5,19 +5,14 @@ import { scaleAt } from './mercator.js';
 const LEVELS_PER_ZOOM = 2;
 export const LAST_LEVEL = MAX_ZOOM * LEVELS_PER_ZOOM;
 
-// Points between markers: roomy while the land matters, and a thumb's width among the streets.
-const WIDE_SPACING = 50;
-const CLOSE_SPACING = 44;
-const CLOSE_FROM_ZOOM = 14;
+// Points between markers: a thumb's width, and more than the largest cluster's.
+const SPACING = 44;
 
 export const levelAt = (zoom) =>
   Math.max(0, Math.min(LAST_LEVEL, Math.floor(zoom * LEVELS_PER_ZOOM)));
 
 /** The least distance between two markers, in units. */
-export function spacingAt(level) {
-  const zoom = level / LEVELS_PER_ZOOM;
-  return (zoom < CLOSE_FROM_ZOOM ? WIDE_SPACING : CLOSE_SPACING) / scaleAt(zoom);
-}
+export const spacingAt = (level) => SPACING / scaleAt(level / LEVELS_PER_ZOOM);
 
 /** A grid that finds, and gives up, a marker closer than `spacing` to another. */
 function createGrid(spacing) {

@@ -30,7 +30,7 @@ const BESIDE_A_PIN = [...beside(PAST_A_PIN), [0, 1, PAST_A_PIN], [0, -1, PAST_A_
 
 function measured(kind, text, spot, tries) {
   const { letter, line } = LABEL_METRICS[kind];
-  const fullWidth = Math.ceil(text.length * letter) + 4;
+  const fullWidth = Math.ceil(text.length * letter) + 12;
   const lines = kind === 'place' && fullWidth > WIDEST_PLACE_NAME ? 2 : 1;
   const width = lines === 1 ? fullWidth : WIDEST_PLACE_NAME;
   return { kind, text, spot, tries, lines, width, height: lines * line };
@@ -40,7 +40,7 @@ function measured(kind, text, spot, tries) {
 function stateLabel(state, scale) {
   const room = state.room * scale;
   const named = measured('state', STATE_NAMES[state.stateCode], state, ON_THE_SPOT);
-  if (named.width < 3 * room || OUTLYING_REGIONS.includes(state.stateCode)) return [named];
+  if (named.width < 3.3 * room || OUTLYING_REGIONS.includes(state.stateCode)) return [named];
   const tries = ON_THE_SPOT.filter(([, , away]) => away < room);
   return room > SMALLEST_STATE ? [measured('state', state.stateCode, state, tries)] : [];
 }

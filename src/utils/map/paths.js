@@ -1,4 +1,4 @@
-import { clipPolygon, clipPolyline } from 'lineclip';
+import lineclip from 'lineclip';
 import { boxOfPoints, scaleAt } from './mercator.js';
 
 // A line is a list of [x, y]. A path is lines in SVG's notation, each "M10,20l1,2,-3,4".
@@ -46,8 +46,8 @@ export function clipLines(lines, box, isFilled) {
     const [left, top, right, bottom] = boxOfPoints(line);
     if (left > box[2] || right < box[0] || top > box[3] || bottom < box[1]) return [];
     if (left >= box[0] && right <= box[2] && top >= box[1] && bottom <= box[3]) return [line];
-    if (!isFilled) return clipPolyline(line, box);
-    const ring = clipPolygon(line, box);
+    if (!isFilled) return lineclip.polyline(line, box);
+    const ring = lineclip.polygon(line, box);
     return ring.length > 0 ? [[...ring, ring[0]]] : [];
   });
 }

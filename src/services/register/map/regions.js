@@ -1,12 +1,12 @@
 import { NO_TOWN_LABEL, STATE_NAMES } from '../../../data/states.js';
-import { boxOfBounds, boxOfPoints, project, projectRings } from '../../../utils/map/mercator.js';
+import { boxOfPoints, project, projectRings } from '../../../utils/map/mercator.js';
 import { decodePath } from '../../../utils/map/paths.js';
 import { findPlace } from '../places.js';
 
 const TOWN_POSITIONS = `
-  SELECT min(lat) AS south, max(lat) AS north,
-    min(mod(lon + 360, 360)) AS west, max(mod(lon + 360, 360)) AS east
-  FROM Place WHERE stateCode = ? AND city = ? AND lat IS NOT NULL`;
+  SELECT lat, lon FROM Place WHERE stateCode = ? AND city = ? AND lat IS NOT NULL`;
+// In a town with many places, this share at each edge is left out: some positions are mistyped.
+const STRAYS = 0.02;
 
 /** A state's `box`, which holds its places too, and its `rings`; or null. */
 export function findStateShape(register, stateCode) {
@@ -30,11 +30,12 @@ function focusOnPlace(register, refNumber) {
 
 function focusOnTown(register, stateCode, town) {
   const city = town === NO_TOWN_LABEL ? '' : town;
-  const { west, south, east, north } = register.get(TOWN_POSITIONS, [stateCode, city]);
+  const points = register.all(TOWN_POSITIONS, [stateCode, city]).map(project);
   const title = `${town}, ${STATE_NAMES[stateCode]}`;
-  return south === null
-    ? { problem: `The map has no listed place in ${title}` }
-    : { title, box: boxOfBounds([west, south, east, north]) };
+  if (points.length === 0) return { problem: `The map has no listed place in ${title}` };
+  const strays = Math.floor(points.length * STRAYS);
+  const [xs, ys] = ['x', 'y'].map((axis) => points.map((each) => each[axis]).sort((a, b) => a - b));
+  return { title, box: [xs[strays], ys[strays], xs.at(-1 - strays), ys.at(-1 - strays)] };
 }
 
 /**
