@@ -3,14 +3,13 @@ import { createElement, useImperativeHandle, useRef } from 'react';
 
 export const PROVIDER_GOOGLE = 'google';
 
-/** For tests: the camera of the mounted map, and how many times one has been mounted. */
-export const googleState = { camera: null, mounts: 0 };
+/** For tests: the camera of the mounted map. */
+export const googleState = { camera: null };
 
 export default function MapView({ ref, ...props }) {
   const initialCamera = useRef(props.initialCamera);
   useImperativeHandle(ref, () => {
     googleState.camera = initialCamera.current;
-    googleState.mounts += 1;
     return {
       getCamera: async () => googleState.camera,
       animateCamera(camera) {

@@ -1,0 +1,117 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Constants from 'expo-constants';
+import { locationState } from 'expo-location';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { googleState } from 'react-native-maps';
+import { renderApp, setOnline } from '../support/renderApp.js';
+
+jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
+
+const DRAWN = { includeHiddenElements: true };
+const LAYOUT = { nativeEvent: { layout: { width: 390, height: 700 } } };
+const BRIDGE = '/map/show?place=66000523';
+
+const press = (testID) => fireEvent.press(screen.getByTestId(testID));
+const scale = () => screen.getByTestId('map-scale', DRAWN).props.children;
+const perform = (testId, events) =>
+  act(async () => fireGestureHandler(getByGestureTestId(testId), events));
+
+async function openMap(path, hasMapsKey = false) {
+  Constants.expoConfig.extra.hasMapsKey = hasMapsKey;
+  await renderApp(path);
+  fireEvent(screen.getByTestId('map-area'), 'layout', LAYOUT);
+  await screen.findByTestId('bundled-map');
+}
+
+test('clusters, buttons and regions move the map, and the list holds what is in view', async () => {
+  await openMap('/map');
+  expect(screen.queryByTestId('map-streets')).toBeNull();
+  const countryScale = scale();
+  fireEvent.press(screen.getAllByTestId('map-cluster')[0]);
+  expect(scale()).not.toBe(countryScale);
+  press('map-country');
+  press('map-zoom-in');
+  press('map-zoom-out');
+  expect(scale()).toBe(countryScale);
+
+  press('map-region-GU');
+  expect(await screen.findByText('1 place in view')).toBeOnTheScreen();
+  press('map-list');
+  expect(await screen.findByTestId('place-row-74002302')).toBeOnTheScreen();
+});
+
+test('a pin shows its card, which opens its place', async () => {
+  await openMap(BRIDGE);
+  press('map-card-close');
+  press('map-pin-66000523');
+  press('map-card');
+  fireEvent(await screen.findByTestId('place-map', DRAWN), 'layout', LAYOUT);
+  expect(screen.getByTestId('place-map-outline', DRAWN)).toBeTruthy();
+});
+
+test('a district answers a tap, and can be switched off', async () => {
+  await openMap('/map/show?place=66000277');
+  press('map-card-close');
+  const tap = [State.BEGAN, State.ACTIVE, State.END].map((state) => ({ state, x: 195, y: 350 }));
+  await perform('map-tap', tap);
+  expect(screen.getByTestId('map-card')).toHaveTextContent(/Approximate outline/);
+  press('map-layers');
+  press('map-toggle-districts');
+  expect(screen.queryByTestId('map-shape-66000277', DRAWN)).toBeNull();
+});
+
+test('a drag moves the map when it ends', async () => {
+  await openMap('/map/show?state=GU');
+  await perform('map-pan', [{ translationX: 0 }, { translationX: 1 }, { translationX: 900 }]);
+  expect(await screen.findByText(/No places in view/)).toBeOnTheScreen();
+});
+
+test('My position shows the user, or says why it cannot', async () => {
+  await openMap('/map/show?state=NY&town=Albany');
+  press('map-locate');
+  expect(await screen.findByText('Your position could not be found')).toBeOnTheScreen();
+  locationState.position = { lat: 32.07, lon: -81.09 };
+  press('map-locate');
+  expect(await screen.findByTestId('map-user')).toBeOnTheScreen();
+});
+
+test.each([
+  ['/map/show?state=ZZ', /no state or territory/],
+  ['/map/show?state=NY&town=Nowhere', /no listed place in Nowhere/],
+  ['/map/show?place=1', /No listed place has the number/],
+  ['/map/list?box=x', /names no area/],
+])('%s says what is wrong', async (path, message) => {
+  await renderApp(path);
+  expect(screen.getByText(message)).toBeOnTheScreen();
+});
+
+test('Streets asks once, and gives way at the same view when the signal goes', async () => {
+  await openMap('/map', true);
+  press('map-streets');
+  await screen.findByText('Streets come from Google');
+  expect(screen.queryByTestId('streets-map')).toBeNull();
+  await act(async () => press('confirm'));
+
+  const google = screen.getByTestId('streets-map');
+  expect(google).toHaveProp('provider', 'google');
+  fireEvent(google, 'mapReady');
+  googleState.camera = { center: { latitude: 32.0747, longitude: -81.0913 }, zoom: 14 };
+  fireEvent(google, 'regionChangeComplete');
+  fireEvent.press(await screen.findByTestId('map-shape-66000277'));
+  expect(screen.getByTestId('map-card')).toHaveTextContent(/Savannah Historic District/);
+  expect(screen.getByTestId('map-pin-66000277')).toHaveProp('tracksViewChanges', false);
+  press('map-zoom-in');
+  expect(googleState.camera.zoom).toBe(15);
+
+  const streetScale = scale();
+  await setOnline(false);
+  expect(screen.queryByTestId('streets-map')).toBeNull();
+  expect(screen.getByTestId('map-pin-66000277')).toBeOnTheScreen();
+  expect(scale()).toBe(streetScale);
+
+  await setOnline(true);
+  press('map-streets');
+  press('map-streets');
+  await waitFor(() => expect(screen.getByTestId('streets-map')).toBeOnTheScreen());
+});

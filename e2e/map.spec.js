@@ -1,0 +1,47 @@
+import { enlargeTextOnSmallPhone, expectAccessible } from './support/accessibility.js';
+import { expect, shown, test } from './support/test.js';
+
+test('the wheel and a double tap zoom, and a drag from a pin does not press it', async ({
+  page,
+}) => {
+  await page.goto('/map/show?place=66000523');
+  await page.getByTestId('map-card-close').click();
+  const pin = page.getByTestId('map-pin-66000523');
+  await pin.hover();
+  const before = await pin.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(before.x - 60, before.y, { steps: 8 });
+  await page.mouse.up();
+  await expect.poll(async () => (await pin.boundingBox()).x).toBeLessThan(before.x - 40);
+  await expect(page.getByTestId('map-card')).toBeHidden();
+
+  const scale = page.getByTestId('map-scale');
+  await expect(scale).toHaveText('500 ft');
+  await page.mouse.dblclick(200, 200);
+  await expect(scale).toHaveText('200 ft');
+  await page.mouse.wheel(0, 400);
+  await expect(scale).toHaveText('500 ft');
+});
+
+test('the map, its card and its list are accessible', async ({ page }) => {
+  await page.goto('/map/show?place=66000277');
+  await expect(page.getByTestId('map-card')).toContainText('Approximate outline');
+  await expectAccessible(page);
+  await enlargeTextOnSmallPhone(page);
+  await expectAccessible(page);
+  await page.getByTestId('map-list').click();
+  await expect(shown(page.getByTestId('place-row-66000277'))).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('places that share a spot open as a list', async ({ page, register }) => {
+  const spot = register.get(`
+    SELECT min(id) AS id, count(*) AS count FROM Place WHERE lat IS NOT NULL
+    GROUP BY lat, lon ORDER BY count DESC LIMIT 1`);
+  test.skip(spot.count < 2, 'No two places of this register share a spot.');
+  await page.goto(`/map/show?place=${spot.id}`);
+  // Close enough that its neighbours have parted from it.
+  for (let step = 0; step < 3; step += 1) await page.getByTestId('map-zoom-in').click();
+  await page.getByRole('button', { name: `Cluster of ${spot.count} places` }).click();
+  await expect(page.getByTestId('map-list-screen')).toContainText(`${spot.count} places`);
+});
