@@ -1,0 +1,54 @@
+import { NO_FILTERS } from '../../src/data/filters.js';
+import { listStates, listTownPlaces, listTowns } from '../../src/services/register/regions.js';
+import { indexByName } from '../../src/utils/nameList.js';
+import {
+  describeWithSharedData,
+  openRealRegister,
+  openSampleRegister,
+} from '../support/registers.js';
+
+const FILTER_SETS = [
+  NO_FILTERS,
+  { ...NO_FILTERS, landmarksOnly: true },
+  { landmarksOnly: true, kind: 'building', style: 'Georgian' },
+];
+
+/** States and towns whose count differs from what the next level holds. */
+function miscounted(register, filters) {
+  return listStates(register, filters).flatMap(({ stateCode, count }) => {
+    const towns = listTowns(register, stateCode, filters);
+    const wrongTowns = towns.filter(
+      (town) => listTownPlaces(register, stateCode, town.city, filters).length !== town.count,
+    );
+    const total = towns.reduce((sum, town) => sum + town.count, 0);
+    return total === count ? wrongTowns : [stateCode, ...wrongTowns];
+  });
+}
+
+test.each(FILTER_SETS)('each count is the sum of the level below, with %j', (filters) => {
+  const register = openSampleRegister();
+  expect(listStates(register, filters)).not.toHaveLength(0);
+  expect(miscounted(register, filters)).toEqual([]);
+});
+
+describeWithSharedData('on the real register', () => {
+  test.each(FILTER_SETS)('each count is the sum of the level below, with %j', (filters) => {
+    expect(miscounted(openRealRegister(), filters)).toEqual([]);
+  });
+});
+
+test('names sort as a reader expects', () => {
+  const sorted = [
+    '9 Elm Street',
+    '10 Elm Street',
+    'The Alamo',
+    'École Saint-Jean',
+    'eddy House',
+    'ʻIolani Palace',
+    'Zion',
+    'Multiple/unspecified',
+  ];
+  const narrow = indexByName([...sorted].reverse().map((name) => ({ name })));
+  expect(narrow('').map(({ name }) => name)).toEqual(sorted);
+  expect(narrow('JEAN ecol')).toEqual([{ name: 'École Saint-Jean' }]);
+});

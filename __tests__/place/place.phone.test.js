@@ -1,0 +1,40 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
+import { renderApp } from '../support/renderApp.js';
+
+const field = (name) => screen.queryByTestId(`field-${name}`);
+
+test('shows the record, with the name as listed and added details set apart', async () => {
+  await renderApp('/place/66000884');
+  expect(screen.getByTestId('place-name')).toHaveTextContent('Mark Twain House');
+  expect(field('listedName')).toHaveTextContent(/Twain, Mark, House/);
+  expect(field('address')).toHaveTextContent(/351 Farmington Ave/);
+  expect(field('listedDate')).toHaveTextContent(/October 15, 1966/);
+  expect(field('isLandmark')).toHaveTextContent(/since December 29, 1962/);
+  expect(field('architect')).toHaveTextContent(/Edward Tuckerman Potter/);
+  expect(screen.getByText('Not part of the federal record.')).toBeOnTheScreen();
+  expect(screen.getByText('Listed does not mean open to the public')).toBeOnTheScreen();
+});
+
+test('leaves out what the record lacks, and offers no directions without a position', async () => {
+  await renderApp('/place/78000607');
+  expect([field('address'), field('listedDate'), field('architect')]).toEqual([null, null, null]);
+  expect(screen.queryByText(/null|undefined|NaN/)).toBeNull();
+  expect(screen.queryByTestId('directions')).toBeNull();
+});
+
+test("Directions hands the place's position to the maps app, or says that there is none", async () => {
+  await renderApp('/place/66000523');
+  fireEvent.press(screen.getByTestId('directions'));
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    Platform.select({
+      ios: 'maps://?daddr=40.7057,-73.9964&q=Brooklyn%20Bridge',
+      android: 'geo:40.7057,-73.9964?q=40.7057,-73.9964(Brooklyn%20Bridge)',
+    }),
+  );
+
+  Linking.openURL.mockRejectedValueOnce(new Error('No activity found'));
+  fireEvent.press(screen.getByTestId('directions'));
+  expect(await screen.findByText('No maps app could be opened')).toBeOnTheScreen();
+});
