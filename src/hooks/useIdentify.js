@@ -1,24 +1,33 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { candidatesAhead, placesInReach } from '../services/identify/candidates.js';
 import { identifyPlace } from '../services/identify/identify.js';
+import { usePositionStore } from '../store/positionStore.js';
 import { useAiAvailability } from './useAiAvailability.js';
 import { useRegister } from './useRegister.js';
 
+const UNDER_WAY = {
+  mutationKey: ['identify'],
+  predicate: ({ state }) => !state.variables.signal.aborted,
+};
+
 /** One identification at a time, of what `camera` sees at `heading` from the user's `location`. */
-export function useIdentify({ camera, heading, location: { position, requestPosition } }) {
+export function useIdentify({ camera, heading, location: { position } }) {
   const register = useRegister();
+  const queryClient = useQueryClient();
+  const locate = usePositionStore((store) => store.locate);
   const availability = useAiAvailability();
   const inReach = useMemo(
     () => (position ? placesInReach(register, position) : []),
     [register, position],
   );
   const attempt = useMutation({
+    mutationKey: UNDER_WAY.mutationKey,
     mutationFn: ({ signal }) =>
       identifyPlace(register, {
         heading,
         captureFrame: camera.captureFrame,
-        findPosition: requestPosition,
+        findPosition: locate,
         signal,
       }),
   });
@@ -29,7 +38,10 @@ export function useIdentify({ camera, heading, location: { position, requestPosi
   return {
     availability,
     canStart: camera.isReady && heading !== null && canAnswer(),
-    start: () => attempt.mutate(new AbortController()),
+    start() {
+      // A second tap can land before the button is disabled, and each request is paid for.
+      if (!queryClient.isMutating(UNDER_WAY)) attempt.mutate(new AbortController());
+    },
     isWorking: attempt.isPending,
     outcome: attempt.data,
     error: attempt.error,

@@ -22,7 +22,7 @@ export const usePositionStore = create((set) => ({
       set({ status: 'found', position });
       return position;
     } catch {
-      set({ status: 'failed' });
+      set({ status: 'failed', position: null });
       return null;
     }
   },

@@ -1,5 +1,6 @@
 import { Camera } from 'expo-camera';
 import { toFrame } from './frames.js';
+import { permissionReader } from './permission.js';
 import { discardTemporaryFile } from './temporaryFiles';
 
 /** A picture that could not be taken, with a message fit to show. */
@@ -11,13 +12,10 @@ export class CameraError extends Error {
   }
 }
 
-/** 'granted', 'denied' or 'unasked'. */
-export async function cameraPermission({ ask }) {
-  const { status } = await (ask
-    ? Camera.requestCameraPermissionsAsync()
-    : Camera.getCameraPermissionsAsync());
-  return status === 'undetermined' ? 'unasked' : status;
-}
+export const cameraPermission = permissionReader({
+  read: () => Camera.getCameraPermissionsAsync(),
+  request: () => Camera.requestCameraPermissionsAsync(),
+});
 
 /** One frame of what a CameraView sees. No file is left behind. */
 export async function captureFrame(view) {

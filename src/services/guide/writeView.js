@@ -18,31 +18,22 @@ async function requireClient() {
  * the id of the user's choice, or to null once `signal` aborts.
  */
 export async function writeView(register, place, view, { signal, onProgress, ask }) {
-  let client = await requireClient();
-  let hasAsked = false;
+  const { pdfLimits } = await requireClient();
 
   const photoSearch = new AbortController();
   const stopPhotoSearch = () => photoSearch.abort();
   signal.addEventListener('abort', stopPhotoSearch);
   const findingPhotos = gatherPhotos(register, place, photoSearch.signal);
 
-  const sources = await gatherNomination(place, {
-    signal,
-    onProgress,
-    pdfLimits: client.pdfLimits,
-    ask(question) {
-      hasAsked = true;
-      return ask(question);
-    },
-  });
-  // A question can wait for hours, and the key may have been removed or changed meanwhile.
-  if (hasAsked) client = await requireClient();
+  const sources = await gatherNomination(place, { signal, onProgress, pdfLimits, ask });
 
   onProgress({ label: 'Looking for photographs' });
   const timer = setTimeout(stopPhotoSearch, PHOTO_PATIENCE_MS);
   const { photos, missedPhotos } = await findingPhotos;
   clearTimeout(timer);
 
+  // Gathering can take minutes, and the key may have been removed or changed meanwhile.
+  const client = await requireClient();
   onProgress({ label: `Writing with ${PROVIDERS[client.provider].name}` });
   const report = await client.generateGuide(place, photos, view, { ...sources, signal });
   return { ...report, read: { ...report.read, missedPhotos }, createdAt: new Date().toISOString() };
