@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
 import expo from 'eslint-config-expo/flat.js';
 import jest from 'eslint-plugin-jest';
 import { defineConfig, globalIgnores } from 'eslint/config';
@@ -16,6 +18,11 @@ const LAYERS = [
   { target: inSrc(['utils', 'data']), from: inSrc([...VIEWS, ...STATE, 'services']) },
   { target: './src', from: ['./pipeline', './scripts', './bench', './__tests__'] },
 ];
+
+// Naming the extension would give the web the phone's file, so these are imported without one.
+const TWINNED_FILES = readdirSync('src', { recursive: true })
+  .filter((file) => file.endsWith('.web.js'))
+  .map((file) => `**/${basename(file, '.web.js')}.js`);
 
 export default defineConfig([
   globalIgnores(['dist', 'coverage', '.cache', '.expo', 'android', 'ios', 'test-results']),
@@ -52,6 +59,10 @@ export default defineConfig([
     files: ['src/**'],
     ignores: ['src/theme/**'],
     rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: TWINNED_FILES, message: 'It has a web twin: leave out ".js".' }] },
+      ],
       'no-restricted-syntax': [
         'error',
         {

@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import Database from 'better-sqlite3';
-import { connectRegister } from '../src/services/register/registerConnection.js';
+import { connectRegister, READ_PRAGMAS } from '../src/services/register/registerConnection.js';
 import { InputError } from './InputError.js';
 
 function openDatabase(file) {
@@ -8,8 +8,7 @@ function openDatabase(file) {
   let database;
   try {
     database = new Database(file, { readonly: true });
-    // Keeps one shared lock rather than taking one for every statement. Others can still read.
-    database.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY');
+    database.exec(READ_PRAGMAS);
     database.prepare('SELECT json FROM About').get();
     return database;
   } catch (error) {

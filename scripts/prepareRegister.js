@@ -1,11 +1,13 @@
 import { createInterface } from 'node:readline/promises';
+import { describeRegister } from '../src/services/register/about.js';
 import { chooseSource } from './lib/chooseSource.js';
 import { ensureBuilt } from './lib/ensureBuilt.js';
 import { ensureInstalled } from './lib/ensureInstalled.js';
 import { BUNDLED_REGISTER, DOWNLOADED_SOURCE, SAMPLE_SOURCE, sharedPath } from './lib/paths.js';
 import { tryToRun } from './lib/run.js';
 
-const { EAS_BUILD, EAS_BUILD_PROFILE, REGISTER_SOURCE } = process.env;
+const isCloudBuild = process.env.EAS_BUILD === 'true';
+const isStoreBuild = process.env.EAS_BUILD_PROFILE === 'production';
 
 async function userWantsDownload() {
   if (!process.stdin.isTTY || !process.stdout.isTTY) return false;
@@ -18,27 +20,36 @@ async function userWantsDownload() {
 }
 
 async function download() {
-  const isWanted = EAS_BUILD === 'true' || (await userWantsDownload());
+  const isWanted = isCloudBuild || (await userWantsDownload());
   return (
     isWanted &&
     tryToRun(process.execPath, ['pipeline/cli.js', 'download', '--to', DOWNLOADED_SOURCE])
   );
 }
 
+/** Only the build can tell that a download's files were not changed afterwards. */
+async function refuseUnlessOfficial() {
+  const { openRegisterFile } = await import('../pipeline/openRegisterFile.js');
+  if (!describeRegister(openRegisterFile(BUNDLED_REGISTER)).official) {
+    throw new Error('A store build needs the official download unchanged. Download it again.');
+  }
+}
+
 ensureInstalled();
 try {
   const { folder, description } = await chooseSource({
     folders: {
-      named: REGISTER_SOURCE,
+      named: process.env.REGISTER_SOURCE,
       downloaded: DOWNLOADED_SOURCE,
       shared: sharedPath('register'),
       sample: SAMPLE_SOURCE,
     },
     download,
-    isStoreBuild: EAS_BUILD_PROFILE === 'production',
+    isStoreBuild,
   });
   console.log(`Register source: ${description} (${folder})`);
   ensureBuilt(folder, BUNDLED_REGISTER);
+  if (isStoreBuild) await refuseUnlessOfficial();
 } catch (error) {
   console.error(`Error: ${error.message}`);
   process.exitCode = 1;

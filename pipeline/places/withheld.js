@@ -34,17 +34,18 @@ export function findRevealingIds(rows, withheldIds) {
   const hiddenOriginals = new Set(hidden.filter(({ name }) => !isAmendment(name)).map(subjectOf));
 
   // Where only another amendment is withheld and the original is public, there is nothing to hide.
-  const hasPublicOriginal = (suspect) =>
-    named.some(
-      (row) =>
-        row.state === suspect.state &&
-        !withheldIds.has(row.id) &&
-        !isAmendment(row.name) &&
-        subjectOf(row) === subjectOf(suspect),
-    );
+  const suspectStates = new Set(suspects.map(({ state }) => state));
+  const publicOriginals = new Set(
+    named
+      .filter(
+        ({ id, name, state }) =>
+          suspectStates.has(state) && !withheldIds.has(id) && !isAmendment(name),
+      )
+      .map(subjectOf),
+  );
   return new Set(
     suspects
-      .filter((row) => hiddenOriginals.has(subjectOf(row)) || !hasPublicOriginal(row))
+      .filter((row) => hiddenOriginals.has(subjectOf(row)) || !publicOriginals.has(subjectOf(row)))
       .map(({ id }) => id),
   );
 }

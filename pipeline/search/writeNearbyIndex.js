@@ -1,5 +1,4 @@
 import { toPoint } from '../../src/services/register/points.js';
-import { outlineBounds } from '../../src/utils/geo.js';
 
 const SCHEMA = `
   CREATE TABLE PlacePoint (pointRank INTEGER PRIMARY KEY, x INTEGER, y INTEGER, z INTEGER);
@@ -7,10 +6,6 @@ const SCHEMA = `
   -- A ball around some neighbouring places. Members are kept apart so that the balls scan quickly.
   CREATE TABLE PointGroup (id INTEGER PRIMARY KEY, x INTEGER, y INTEGER, z INTEGER, radius INTEGER);
   CREATE TABLE PointGroupMembers (id INTEGER PRIMARY KEY, ranks TEXT NOT NULL);
-
-  CREATE TABLE OutlineBox (
-    placeRank INTEGER PRIMARY KEY, west REAL, south REAL, east REAL, north REAL
-  );
 `;
 
 const AXES = [0, 1, 2];
@@ -39,7 +34,8 @@ function groupsOf(members, largest) {
   ].flatMap((half) => groupsOf(half, largest));
 }
 
-function writePoints(database, places) {
+export function writeNearbyIndex(database, places) {
+  database.exec(SCHEMA);
   const points = places
     .filter(({ lat }) => Number.isFinite(lat))
     .map((place) => ({ rank: place.rank, point: toPoint(place).map(Math.round) }));
@@ -58,14 +54,4 @@ function writePoints(database, places) {
     insertGroup.run(id, ...centre, Math.ceil(radius));
     insertMembers.run(id, JSON.stringify(members.map(({ rank }) => rank)));
   });
-}
-
-export function writeNearbyIndex(database, places) {
-  database.exec(SCHEMA);
-  writePoints(database, places);
-
-  const insertBox = database.prepare('INSERT INTO OutlineBox VALUES (?, ?, ?, ?, ?)');
-  for (const { rank, boundary } of places) {
-    if (boundary) insertBox.run(rank, ...outlineBounds(boundary));
-  }
 }

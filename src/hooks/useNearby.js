@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
-import { districtsAround, nearestPlaces } from '../services/register/nearby.js';
+import { districtsContaining } from '../services/register/map/districts.js';
+import { nearestPlaces } from '../services/register/nearby.js';
 import { useFilters } from './useFilters.js';
 import { usePosition } from './usePosition.js';
 import { useRegister } from './useRegister.js';
@@ -13,7 +14,7 @@ export function useNearby() {
     () =>
       position && {
         places: nearestPlaces(register, position, filters),
-        districts: districtsAround(register, position),
+        districts: districtsContaining(register, position),
       },
     [register, position, filters],
   );

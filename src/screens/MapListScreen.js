@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { useMemo } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EmptyState from '../components/common/EmptyState.js';
-import List from '../components/common/List.js';
+import List from '../components/common/List';
 import NotFound from '../components/common/NotFound.js';
 import Screen from '../components/common/Screen.js';
 import PlaceRow from '../components/place/PlaceRow.js';

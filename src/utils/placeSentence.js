@@ -3,6 +3,10 @@ import { itemsOf, localityOf } from './placeText.js';
 const MOST_ITEMS = 3;
 const BUILT_KINDS = ['building', 'structure', 'ship'];
 
+// "Black heritage" keeps its capital; "Engineering" does not.
+const NAMES_A_PEOPLE = /^(?!Ethnic).* heritage$/;
+const midSentence = (area) => (NAMES_A_PEOPLE.test(area) ? area : area.toLowerCase());
+
 function inWords(items) {
   const named = items.length > MOST_ITEMS ? [...items.slice(0, MOST_ITEMS), 'others'] : items;
   const last = named.at(-1);
@@ -20,7 +24,7 @@ function originOf({ kind, yearBuilt, architect }) {
 }
 
 function standingOf({ listedDate, significance, isLandmark }) {
-  const areas = inWords(itemsOf(significance));
+  const areas = inWords(itemsOf(significance).map(midSentence));
   return [
     listedDate
       ? `joined the National Register in ${listedDate.slice(0, 4)}`

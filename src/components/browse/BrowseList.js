@@ -1,9 +1,9 @@
 import PropTypes from 'prop-types';
+import { useFilters } from '../../hooks/useFilters.js';
 import { useNarrowedList } from '../../hooks/useNarrowedList.js';
-import { useFilterStore } from '../../store/filterStore.js';
 import Button from '../common/Button.js';
 import EmptyState from '../common/EmptyState.js';
-import List from '../common/List.js';
+import List from '../common/List';
 import Screen from '../common/Screen.js';
 import SearchField from '../common/SearchField.js';
 import FilterBar from '../filters/FilterBar.js';
@@ -11,7 +11,7 @@ import FilterBar from '../filters/FilterBar.js';
 const LONGEST_WITHOUT_FIELD = 8;
 
 function NothingFiltered() {
-  const clearFilters = useFilterStore((store) => store.clearFilters);
+  const { clearFilters } = useFilters();
   return (
     <EmptyState icon="funnel-outline" title="No place here fits the filters">
       <Button label="Clear filters" variant="outlined" onPress={clearFilters} />

@@ -7,7 +7,7 @@ import { formatCount } from '../../utils/format.js';
 import AppText from '../common/AppText.js';
 import EmptyState from '../common/EmptyState.js';
 import Icon from '../common/Icon.js';
-import List from '../common/List.js';
+import List from '../common/List';
 import SearchField from '../common/SearchField.js';
 import Sheet from '../common/Sheet.js';
 import Tappable from '../common/Tappable.js';

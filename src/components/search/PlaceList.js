@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import List from '../common/List.js';
+import List from '../common/List';
 import PlaceRow from '../place/PlaceRow.js';
 import { placeShape } from '../place/placeShape.js';
 

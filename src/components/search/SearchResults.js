@@ -4,7 +4,7 @@ import { styles } from '../../styles/SearchResults_styles.js';
 import { countOf } from '../../utils/format.js';
 import AppText from '../common/AppText.js';
 import EmptyState from '../common/EmptyState.js';
-import List from '../common/List.js';
+import List from '../common/List';
 import Page from '../common/Page.js';
 import ClearFiltersButton from '../filters/ClearFiltersButton.js';
 import ResultRow from './ResultRow.js';

@@ -1,4 +1,4 @@
-import { bearingDegrees, distanceMeters, outlineContains } from '../../utils/geo.js';
+import { bearingDegrees, distanceMeters } from '../../utils/geo.js';
 import { filterCondition, hasFilters } from './filters.js';
 import { SQUARED_DISTANCE, toPoint } from './points.js';
 import { summariesOf } from './summaries.js';
@@ -52,18 +52,4 @@ export function measuredFrom(position, place) {
   place.meters = distanceMeters(position, place);
   place.bearing = bearingDegrees(position, place);
   return place;
-}
-
-const OUTLINES_AROUND = `
-  SELECT placeRank, boundary FROM OutlineBox CROSS JOIN Place ON Place.rank = placeRank
-  WHERE ? BETWEEN south AND north AND ? BETWEEN west AND east
-  ORDER BY (north - south) * (east - west)`;
-
-/** Summaries of the districts whose outline contains the position, smallest first. */
-export function districtsAround(register, position) {
-  const ranks = register
-    .all(OUTLINES_AROUND, [position.lat, position.lon])
-    .filter(({ boundary }) => outlineContains(JSON.parse(boundary), position))
-    .map(({ placeRank }) => placeRank);
-  return summariesOf(register, ranks);
 }

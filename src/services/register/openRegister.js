@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 import manifest from '../../../assets/register/manifest.json';
 import bundledRegister from '../../../assets/register/register.db';
-import { connectRegister } from './registerConnection.js';
+import { connectRegister, READ_PRAGMAS } from './registerConnection.js';
 
 const COPY_NAME = `register-${manifest.md5}.db`;
 
@@ -37,7 +37,7 @@ export async function openRegister({ verify = false } = {}) {
     { useNewConnection: true, finalizeUnusedStatementsBeforeClosing: false },
     folder.uri,
   );
-  await database.execAsync('PRAGMA query_only = ON');
+  await database.execAsync(READ_PRAGMAS);
 
   return connectRegister((sql) => {
     const statement = database.prepareSync(sql);

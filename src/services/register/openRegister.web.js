@@ -2,7 +2,7 @@ import startSqlite from '@sqlite.org/sqlite-wasm';
 import sqliteWasm from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
 import { Asset } from 'expo-asset';
 import bundledRegister from '../../../assets/register/register.db';
-import { connectRegister } from './registerConnection.js';
+import { connectRegister, READ_PRAGMAS } from './registerConnection.js';
 
 async function fetchRegisterBytes() {
   const response = await fetch(Asset.fromModule(bundledRegister).uri);
@@ -43,6 +43,8 @@ export async function openRegister() {
       capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_READONLY,
     ),
   );
+
+  database.exec(READ_PRAGMAS);
 
   return connectRegister((sql) => {
     const statement = database.prepare(sql);

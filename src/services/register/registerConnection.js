@@ -1,5 +1,9 @@
 const STATEMENT_CACHE_SIZE = 100;
 
+/** Nothing writes to the register, so its lock is taken once and not for every statement. */
+export const READ_PRAGMAS =
+  'PRAGMA query_only = ON; PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY';
+
 /**
  * The one shape in which services see the register, whichever SQLite engine holds it.
  * Reads are synchronous: each is an indexed query of a few milliseconds, so screens need no
