@@ -1,3 +1,4 @@
+import './nodeStreams.js';
 import fc from 'fast-check';
 import { closeStandIns, fetchFromStandIns } from './network.js';
 

@@ -1,5 +1,6 @@
 import './setUp.js';
 import NetInfo from '@react-native-community/netinfo';
+import { timeoutManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
 import { wipeDevice } from 'expo-file-system';
 import { resetLocation } from 'expo-location';
@@ -18,6 +19,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 10 }),
 }));
+
+// A query's five-minute clean-up timer must not keep Jest waiting after the last test.
+function backgroundTimeout(callback, delay) {
+  const timer = setTimeout(callback, delay);
+  timer.unref?.();
+  return timer;
+}
+timeoutManager.setTimeoutProvider({
+  setTimeout: backgroundTimeout,
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 configure({ asyncUtilTimeout: 15_000 });
 
