@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { useRef } from 'react';
 import { FlatList, View } from 'react-native';
 
 /** A covered screen measures every row as empty; believing that would lose the scroll position. */
@@ -15,8 +16,13 @@ Cell.propTypes = { onLayout: PropTypes.func, style: PropTypes.any, children: Pro
 
 /** On the web FlashList mounts every row once another screen covers it, so FlatList stands in. */
 export default function List(listProps) {
+  const list = useRef(null);
+  // Covered just after a scroll, the list last hears of offset 0, so it is told again when shown.
+  const reportOffset = () => list.current?.getScrollableNode().dispatchEvent(new Event('scroll'));
   return (
     <FlatList
+      ref={list}
+      onLayout={reportOffset}
       keyboardShouldPersistTaps="handled"
       CellRendererComponent={Cell}
       initialNumToRender={14}

@@ -1,5 +1,4 @@
 import { KINDS } from '../../data/kinds.js';
-import { countOf } from '../format.js';
 
 export const PIN_SIZE = 28;
 
@@ -12,7 +11,8 @@ export function shortCount(count) {
   return `${count < 9950 ? (count / 1000).toFixed(1) : Math.round(count / 1000)}k`;
 }
 
-export const describeCluster = ({ count }) => `Cluster of ${countOf(count, 'place')}`;
+// Voice control needs the label to hold the count as it is shown.
+export const describeCluster = ({ count }) => `Cluster of ${shortCount(count)} places`;
 
 export const describePin = ({ name, kind, isLandmark }) =>
   [name, KINDS[kind].label, isLandmark && 'Landmark'].filter(Boolean).join(', ');
