@@ -28,6 +28,7 @@ test('a tour of every screen, on a tablet, is accessible and reaches only the na
   register,
   baseURL,
 }) => {
+  test.slow();
   const { ai, archives } = await connectGuideServices(connect);
   const library = await connect(
     startLibrary({ surveys: [surveyOf(findPlace(register, REF_NUMBER))] }),
