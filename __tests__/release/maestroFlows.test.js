@@ -11,10 +11,11 @@ const source = readdirSync('src', { recursive: true })
   .map((file) => read('src', file))
   .join('\n');
 
-// A testID is a literal, or a template such as `place-row-${refNumber}`.
-const TEST_IDS = [...source.matchAll(/testID(?:=\{?|: )["'`]([\w-]+)(\$\{)?/g)].map(
-  ([, text, isTemplate]) => new RegExp(`^${text}${isTemplate ? '.+' : ''}$`),
-);
+// A testID is a literal, a choice of literals, or a template such as `place-row-${refNumber}`.
+const TEST_IDS = source
+  .match(/testID[=:].*/g)
+  .flatMap((line) => [...line.matchAll(/["'`]([\w-]+)(\$\{)?/g)])
+  .map(([, text, isTemplate]) => new RegExp(`^${text}${isTemplate ? '.+' : ''}$`));
 
 const idsIn = (step) =>
   step && typeof step === 'object'

@@ -92,7 +92,8 @@ describe('Near me', () => {
     locationState.position = null;
     await waitFor(() => expect(screen.getByTestId('nearby-refresh')).toBeEnabled());
     await press('nearby-refresh');
-    expect(await screen.findByText('Your position could not be updated')).toBeOnTheScreen();
+    expect(await screen.findByText('Try again')).toBeOnTheScreen();
+    expect(screen.queryByTestId('inside-66000524')).toBeNull();
   });
 
   test('goes away when refused', async () => {

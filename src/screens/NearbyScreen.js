@@ -28,7 +28,7 @@ export default function NearbyScreen() {
       {nearby ? (
         <>
           <FilterBar />
-          <NearbyPlaces {...nearby} isStale={status === 'failed'} />
+          <NearbyPlaces {...nearby} />
         </>
       ) : (
         <NoPosition status={status} onRequest={requestPosition} />

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { styles } from '../../styles/NearbyPlaces_styles.js';
 import AppText from '../common/AppText.js';
 import EmptyState from '../common/EmptyState.js';
-import Notice from '../common/Notice.js';
 import ClearFiltersButton from '../filters/ClearFiltersButton.js';
 import PlaceRow from '../place/PlaceRow.js';
 import { placeShape } from '../place/placeShape.js';
@@ -16,17 +15,9 @@ const heading = (text) => (
   </AppText>
 );
 
-export default function NearbyPlaces({ places, districts, isStale }) {
+export default function NearbyPlaces({ places, districts }) {
   const header = (
     <View>
-      {isStale && (
-        <View style={styles.inset}>
-          <Notice
-            title="Your position could not be updated"
-            detail="These distances are from where you last were."
-          />
-        </View>
-      )}
       {districts.length > 0 && heading('You are in')}
       {districts.map((district) => (
         <PlaceRow
@@ -56,5 +47,4 @@ export default function NearbyPlaces({ places, districts, isStale }) {
 NearbyPlaces.propTypes = {
   places: PropTypes.arrayOf(placeShape).isRequired,
   districts: PropTypes.arrayOf(placeShape).isRequired,
-  isStale: PropTypes.bool.isRequired,
 };
