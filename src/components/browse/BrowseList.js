@@ -1,20 +1,19 @@
 import PropTypes from 'prop-types';
-import { useFilters } from '../../hooks/useFilters.js';
 import { useNarrowedList } from '../../hooks/useNarrowedList.js';
 import Button from '../common/Button.js';
 import EmptyState from '../common/EmptyState.js';
 import List from '../common/List';
 import Screen from '../common/Screen.js';
 import SearchField from '../common/SearchField.js';
+import ClearFiltersButton from '../filters/ClearFiltersButton.js';
 import FilterBar from '../filters/FilterBar.js';
 
 const LONGEST_WITHOUT_FIELD = 8;
 
 function NothingFiltered() {
-  const { clearFilters } = useFilters();
   return (
     <EmptyState icon="funnel-outline" title="No place here fits the filters">
-      <Button label="Clear filters" variant="outlined" onPress={clearFilters} />
+      <ClearFiltersButton />
     </EmptyState>
   );
 }
