@@ -31,10 +31,27 @@ function expectBruteForceAnswers(register, numRuns) {
   );
 }
 
+function expectAllWithinRadius(register, numRuns) {
+  const all = register.all('SELECT refNumber, lat, lon FROM Place WHERE lat IS NOT NULL');
+  const numbersOf = (places) => places.map(({ refNumber }) => refNumber).sort();
+  fc.assert(
+    fc.property(fc.nat(), fc.constantFrom(0, 500, 20_000, 900_000), (index, radius) => {
+      const centre = all[index % all.length];
+      const inside = all.filter((place) => distanceMeters(centre, place) <= radius);
+      expect(numbersOf(placesWithin(register, centre, radius))).toEqual(numbersOf(inside));
+    }),
+    { numRuns },
+  );
+}
+
 /* eslint jest/expect-expect: ["error", { "assertFunctionNames": ["expect*"] }] */
 
 test('the nearest 20 are those that measuring every place gives', () => {
   expectBruteForceAnswers(openSampleRegister(), 200);
+});
+
+test('the places within a radius are those that measuring every place gives', () => {
+  expectAllWithinRadius(openSampleRegister(), 200);
 });
 
 test('places within a radius come nearest first, with their direction', () => {
@@ -52,5 +69,9 @@ test('places within a radius come nearest first, with their direction', () => {
 describeWithSharedData('on the real register', () => {
   test('the nearest 20 agree with brute force', () => {
     expectBruteForceAnswers(openRealRegister(), 40);
+  });
+
+  test('so do the places within a radius', () => {
+    expectAllWithinRadius(openRealRegister(), 20);
   });
 });

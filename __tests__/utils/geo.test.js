@@ -1,9 +1,10 @@
 import fc from 'fast-check';
+import { toPoint, UNITS_PER_METER } from '../../src/services/register/points.js';
 import {
   bearingDegrees,
-  boxesAround,
   degreesBetween,
   distanceMeters,
+  EARTH_RADIUS_METERS,
   outlineBounds,
   outlineContains,
 } from '../../src/utils/geo.js';
@@ -25,14 +26,13 @@ test('the shortest turn crosses north', () => {
   expect([degreesBetween(350, 10), degreesBetween(10, 350)]).toEqual([20, -20]);
 });
 
-test('the boxes around a circle hold every position in it', () => {
+test('the straight line between two points is the chord of the way over the ground', () => {
   fc.assert(
-    fc.property(position, position, (centre, { lat, lon }) => {
-      const boxes = boxesAround(centre, distanceMeters(centre, { lat, lon }) + 1);
-      const holding = boxes.filter(
-        ([west, south, east, north]) => lon >= west && lon <= east && lat >= south && lat <= north,
-      );
-      expect(holding).toHaveLength(1);
+    fc.property(position, position, (from, to) => {
+      const [a, b] = [toPoint(from), toPoint(to)];
+      const straight = Math.hypot(...a.map((units, axis) => units - b[axis])) / UNITS_PER_METER;
+      const angle = distanceMeters(from, to) / EARTH_RADIUS_METERS;
+      expect(straight).toBeCloseTo(2 * EARTH_RADIUS_METERS * Math.sin(angle / 2), 1);
     }),
     { numRuns: 1000 },
   );

@@ -30,24 +30,6 @@ export function bearingDegrees(from, to) {
   return wrapDegrees(toDegrees(Math.atan2(east, north)));
 }
 
-/** Boxes `[west, south, east, north]` that cover a circle: two where it crosses the 180th meridian. */
-export function boxesAround({ lat, lon }, meters) {
-  const angle = meters / EARTH_RADIUS_METERS;
-  const south = lat - toDegrees(angle);
-  const north = lat + toDegrees(angle);
-  if (south <= -90 || north >= 90) return [[-180, south, 180, north]];
-
-  const reach = toDegrees(Math.asin(Math.sin(angle) / Math.cos(toRadians(lat))));
-  const west = degreesBetween(0, lon - reach);
-  const east = degreesBetween(0, lon + reach);
-  return west <= east
-    ? [[west, south, east, north]]
-    : [
-        [west, south, 180, north],
-        [-180, south, east, north],
-      ];
-}
-
 /** A GeoJSON Polygon or MultiPolygon as a list of polygons, each an outer ring and its holes. */
 export const polygonsOf = (geometry) =>
   geometry.type === 'Polygon' ? [geometry.coordinates] : geometry.coordinates;

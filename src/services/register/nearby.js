@@ -1,6 +1,6 @@
 import { bearingDegrees, distanceMeters } from '../../utils/geo.js';
 import { filterCondition, hasFilters } from './filters.js';
-import { SQUARED_DISTANCE, toPoint } from './points.js';
+import { GROUP_GAP, GROUP_MEMBERS, SQUARED_DISTANCE, toPoint } from './points.js';
 import { summariesOf } from './summaries.js';
 
 export const NEAREST_COUNT = 20;
@@ -10,14 +10,10 @@ const GROUP_GROWTH = 3;
 // Beyond this, so few places pass the filters that it is quicker to measure all that do.
 const MOST_FILTERED_GROUPS = 50;
 
-// No place in a group can be nearer than its `gap`.
-const NEAREST_GROUPS = `
-  SELECT id, sqrt(${SQUARED_DISTANCE}) - radius AS gap FROM PointGroup ORDER BY gap LIMIT ?`;
+const NEAREST_GROUPS = `SELECT id, ${GROUP_GAP} AS gap FROM PointGroup ORDER BY gap LIMIT ?`;
 
 const nearestInGroups = (filter) => `
-  SELECT pointRank, ${SQUARED_DISTANCE} AS squared FROM json_each(?) AS wanted
-  CROSS JOIN PointGroupMembers ON PointGroupMembers.id = wanted.value
-  CROSS JOIN json_each(ranks) AS member CROSS JOIN PlacePoint ON pointRank = member.value
+  SELECT pointRank, ${SQUARED_DISTANCE} AS squared FROM json_each(?) AS wanted ${GROUP_MEMBERS}
   ${filter ? `CROSS JOIN Place ON Place.rank = pointRank WHERE ${filter.sql}` : ''}
   ORDER BY squared, pointRank LIMIT ${NEAREST_COUNT}`;
 

@@ -1,14 +1,19 @@
-import { boxesAround } from '../../utils/geo.js';
 import { measuredFrom } from './nearby.js';
-import { SUMMARY_COLUMNS, toSummary } from './places.js';
+import { GROUP_GAP, GROUP_MEMBERS, SQUARED_DISTANCE, toPoint, UNITS_PER_METER } from './points.js';
+import { summariesOf } from './summaries.js';
 
-const IN_BOX = `SELECT ${SUMMARY_COLUMNS} FROM Place WHERE lon BETWEEN ? AND ? AND lat BETWEEN ? AND ?`;
+// A straight line is shorter than the way over the ground, so this misses nothing.
+const WITHIN_STRAIGHT_LINE = `
+  SELECT pointRank FROM (SELECT id AS value FROM PointGroup WHERE ${GROUP_GAP} <= ?) AS wanted
+  ${GROUP_MEMBERS} WHERE sqrt(${SQUARED_DISTANCE}) <= ?`;
 
 /** Summaries of the places within a radius, nearest first, with `meters` and `bearing`. */
 export function placesWithin(register, position, radiusMeters) {
-  return boxesAround(position, radiusMeters)
-    .flatMap(([west, south, east, north]) => register.all(IN_BOX, [west, east, south, north]))
-    .map((row) => measuredFrom(position, toSummary(row)))
+  // The extra metre covers the rounding of stored points.
+  const ball = [...toPoint(position), (radiusMeters + 1) * UNITS_PER_METER];
+  const ranks = register.all(WITHIN_STRAIGHT_LINE, [...ball, ...ball]).map((row) => row.pointRank);
+  return summariesOf(register, ranks)
+    .map((place) => measuredFrom(position, place))
     .filter(({ meters }) => meters <= radiusMeters)
     .sort((a, b) => a.meters - b.meters);
 }
