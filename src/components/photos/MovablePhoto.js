@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { styles } from '../../styles/MovablePhoto_styles.js';
 import IconButton from '../common/IconButton.js';
@@ -9,7 +9,7 @@ import StoredImage from './StoredImage.js';
 /** Fills its parent with a photo to pinch and drag. The buttons zoom by `zoomStep` for one finger. */
 export default function MovablePhoto({ uri, label, framing, zoomStep, opacity = 1 }) {
   return (
-    <>
+    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={framing.gesture}>
         <View style={styles.window} onLayout={framing.onLayout} collapsable={false}>
           <Animated.View
@@ -43,7 +43,7 @@ export default function MovablePhoto({ uri, label, framing, zoomStep, opacity = 
           testID="photo-fit"
         />
       </View>
-    </>
+    </GestureHandlerRootView>
   );
 }
 
