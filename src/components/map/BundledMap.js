@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useMapGestures } from '../../hooks/useMapGestures.js';
 import { useBackdrop } from '../../hooks/useMapQueries.js';
@@ -76,30 +76,32 @@ export default function BundledMap({ map, places, position }) {
   );
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View style={styles.map} collapsable={false} onWheel={onWheel} testID="bundled-map">
-        <MovingLayer key={`canvas ${anchorKey}`} anchor={anchor} live={live}>
-          <MapCanvas
-            canvas={canvas}
-            shapes={places.shapes}
-            chosenBoundary={map.chosen?.boundary}
-            style={offsetOf({ x: canvas.box[0], y: canvas.box[1] })}
-          />
-        </MovingLayer>
-        <GestureDetector gesture={taps}>
-          <View style={styles.ground} collapsable={false} />
-        </GestureDetector>
-        <MovingLayer key={`markers ${anchorKey}`} anchor={anchor} live={live}>
-          <MarkerLayer
-            map={map}
-            places={places}
-            position={position}
-            offsetOf={offsetOf}
-            onPress={pressMarker}
-          />
-        </MovingLayer>
-      </View>
-    </GestureDetector>
+    <GestureHandlerRootView>
+      <GestureDetector gesture={gesture}>
+        <View style={styles.map} collapsable={false} onWheel={onWheel} testID="bundled-map">
+          <MovingLayer key={`canvas ${anchorKey}`} anchor={anchor} live={live}>
+            <MapCanvas
+              canvas={canvas}
+              shapes={places.shapes}
+              chosenBoundary={map.chosen?.boundary}
+              style={offsetOf({ x: canvas.box[0], y: canvas.box[1] })}
+            />
+          </MovingLayer>
+          <GestureDetector gesture={taps}>
+            <View style={styles.ground} collapsable={false} />
+          </GestureDetector>
+          <MovingLayer key={`markers ${anchorKey}`} anchor={anchor} live={live}>
+            <MarkerLayer
+              map={map}
+              places={places}
+              position={position}
+              offsetOf={offsetOf}
+              onPress={pressMarker}
+            />
+          </MovingLayer>
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
   );
 }
 
