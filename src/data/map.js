@@ -3,6 +3,10 @@ export const MAX_ZOOM = 19;
 /** Close enough that most places have a pin of their own. */
 export const STREET_ZOOM = 16;
 
+// Points beyond the screen that are drawn, to be dragged in. Markers cost more than land does.
+export const MARKER_OVERSCAN = 110;
+export const CANVAS_OVERSCAN = 200;
+
 export const MAX_MARKERS = 200;
 export const MAX_DISTRICT_VERTICES = 5000;
 /** A district is drawn from the zoom at which it is this many points across. */

@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { OUTLYING_REGIONS } from '../data/map.js';
+import { CANVAS_OVERSCAN, MARKER_OVERSCAN, OUTLYING_REGIONS } from '../data/map.js';
 import { countInArea, placesInArea } from '../services/register/map/area.js';
 import { backdropInView } from '../services/register/map/backdrop.js';
 import { placesInView } from '../services/register/map/placesInView.js';
@@ -9,9 +9,6 @@ import { useMapStore } from '../store/mapStore.js';
 import { boxInView } from '../utils/map/camera.js';
 import { useRegister } from './useRegister.js';
 
-// Points beyond the screen that are drawn, to be dragged in. Markers cost more than land does.
-const MARKER_OVERSCAN = 110;
-export const CANVAS_OVERSCAN = 200;
 const PAGE_SIZE = 100;
 
 /** The filters and layer switches, which every count on the map obeys. */

@@ -4,7 +4,7 @@ import { themedMapStyles } from '../theme/useMapTheme.js';
 const FILL = { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 };
 
 export const useStyles = themedMapStyles((map) => ({
-  map: { flex: 1, overflow: 'hidden', backgroundColor: map.abroad, userSelect: 'none' },
+  map: { flex: 1, overflow: 'hidden', backgroundColor: map.land, userSelect: 'none' },
   ground: FILL,
   layer: {
     ...FILL,

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
+import { PixelRatio, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useMapGestures } from '../../hooks/useMapGestures.js';
@@ -14,6 +14,7 @@ import MarkerLayer from './MarkerLayer.js';
 
 const DOUBLE_TAP_MS = 220;
 const TAP_SLACK = 12;
+const PIXELS_PER_POINT = PixelRatio.get();
 
 /** Holds what was laid out for the camera `anchor`, and moves it with `live` on the UI thread. */
 function MovingLayer({ anchor: { x, y, zoom }, live, children }) {
@@ -21,10 +22,12 @@ function MovingLayer({ anchor: { x, y, zoom }, live, children }) {
   const motion = useAnimatedStyle(() => {
     const camera = live.get();
     const scale = scaleAt(camera.zoom);
+    // Between two pixels, names and lines would blur.
+    const onPixel = (points) => Math.round(points * PIXELS_PER_POINT) / PIXELS_PER_POINT;
     return {
       transform: [
-        { translateX: (x - camera.x) * scale },
-        { translateY: (y - camera.y) * scale },
+        { translateX: onPixel((x - camera.x) * scale) },
+        { translateY: onPixel((y - camera.y) * scale) },
         { scale: 2 ** (camera.zoom - zoom) },
       ],
     };

@@ -65,6 +65,16 @@ export function fitRegion(box, size) {
   return fitBox(box, size, { padding, maxZoom: STREET_ZOOM });
 }
 
+/** Whether a screen at `camera` shows more than was `drawn`, with `margin`, or over twice its size. */
+export function hasOutrun(camera, drawn, { width, height }, margin) {
+  'worklet';
+  const spread = 2 ** (drawn.zoom - camera.zoom);
+  const passes = (axis, side) =>
+    Math.abs(camera[axis] - drawn[axis]) * scaleAt(drawn.zoom) + (side / 2) * spread >
+    side / 2 + margin;
+  return spread < 0.5 || passes('x', width) || passes('y', height);
+}
+
 export const isSameCamera = (a, b) => a.x === b.x && a.y === b.y && a.zoom === b.zoom;
 
 /**
