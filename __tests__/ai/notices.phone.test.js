@@ -29,7 +29,7 @@ test('the call for a key leads to Settings', () => {
 test.each([
   [new AiFailure('keyRefused', 'Expired.'), ['ai-failure-settings', 'ai-retry']],
   [new AiFailure('timeout'), ['ai-retry']],
-  [new AiFailure('fileUnusable', 'Too many pages.'), []],
+  [new AiFailure('fileUnusable', 'Too many pages.'), ['ai-retry']],
   [new Error('The app closed'), ['ai-retry']],
 ])('%s offers what can help', (failure, actions) => {
   show(<AiFailureNotice failure={failure} onRetry={() => {}} />);

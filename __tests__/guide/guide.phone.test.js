@@ -6,9 +6,11 @@ import { LIBRARY_HOSTS } from '../../src/data/hosts.js';
 import { loadPdfJs } from '../../src/services/archives/nominations/pdf/openPdf.js';
 import { readSavedView, saveReport, saveStatus } from '../../src/services/guide/savedReports.js';
 import { findPlace } from '../../src/services/register/places.js';
+import { removeKey } from '../../src/services/settings/aiSettings.js';
 import { userDatabase } from '../../src/services/storage/userDatabase.js';
 import { startArchives } from '../standIns/archives.js';
 import { startLibrary, surveyOf } from '../standIns/library.js';
+import { makePdf } from '../standIns/makePdf.js';
 import { startProviders } from '../standIns/providers.js';
 import { saveAiKey } from '../support/aiKey.js';
 import { connect } from '../support/network.js';
@@ -167,6 +169,71 @@ test('sends a scan only when asked to, and shows nothing from it as fact', async
   await press('guide-choice-send');
   expect(await screen.findByTestId('claim-inference')).toHaveTextContent(new RegExp(FACT));
   expect(ai.prompts[0].parts.map(({ type }) => type)).toContain('pdf');
+});
+
+test('a scan that the provider cannot use can be tried again without it', async () => {
+  const { ai } = await setUp({ file: ['', ''] });
+  ai.failWith('fileUnusable');
+  await renderApp(GUIDE);
+  await press('guide-choice-send');
+  await screen.findByText('The provider could not use the file');
+
+  ai.answerWith(ANSWER);
+  await press('ai-retry');
+  await press('guide-choice-without');
+  await screen.findByText(/a scan with no text, and was not read/);
+  expect(ai.prompts[1].parts.map(({ type }) => type)).not.toContain('pdf');
+});
+
+describe('a large nomination', () => {
+  const setUpLarge = async () => setUp({ file: await makePdf(NOMINATION, { paddingBytes: 16e6 }) });
+
+  test('is asked about in every view that waits on it, and downloaded once', async () => {
+    const { ai, archives } = await setUpLarge();
+    await renderApp(GUIDE);
+    await screen.findByText(/This nomination is 16 MB/);
+    await press('guide-tab-makers');
+    await screen.findByText('Who designed and built it');
+    await press('guide-choice-download');
+    await screen.findByText(FACT);
+    await press('guide-tab-events');
+    await screen.findByText(FACT);
+    expect(ai.prompts).toHaveLength(2);
+    // The first request is dropped as soon as it tells the size.
+    expect(archives.requests).toHaveLength(2);
+  });
+
+  test('can be declined, and nothing is spent until the user goes on without it', async () => {
+    const { ai, archives } = await setUpLarge();
+    await renderApp(GUIDE);
+    await press('guide-choice-decline');
+    await screen.findByText(/was not downloaded\. Without it/);
+    expect(ai.requests).toEqual([]);
+    await press('guide-choice-without');
+    await screen.findByText(/The nomination was not loaded/);
+    expect(archives.requests).toHaveLength(1);
+  });
+});
+
+test('a nomination that is locked with a password is explained, with no Retry', async () => {
+  const { ai } = await setUp({ file: await makePdf(NOMINATION, { isLocked: true }) });
+  await renderApp(GUIDE);
+  await screen.findByText(/This file is locked with a password/);
+  expect(screen.queryByTestId('guide-choice-retry')).toBeNull();
+  expect(screen.getByTestId('guide-choice-without')).toBeOnTheScreen();
+  expect(ai.requests).toEqual([]);
+});
+
+test('a key that is removed while the sources are gathered is never sent', async () => {
+  const { ai, archives } = await setUp({ failures: { all: 'unavailable' } });
+  await renderApp(GUIDE);
+  await screen.findByTestId('guide-choice-retry');
+  await act(() => removeKey('anthropic'));
+  archives.failures = {};
+  await press('guide-choice-retry');
+  await screen.findByText('Add your key in Settings to use the guide');
+  expect(ai.requests).toEqual([]);
+  expect(await statusOf('events')).toBe('failed');
 });
 
 test('says so when there is no nomination and nothing passes the check', async () => {

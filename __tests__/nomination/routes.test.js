@@ -123,5 +123,5 @@ test.each([
 
   await expect(download()).rejects.toMatchObject({ kind: 'declined' });
   expect((await download()).length).toBe(file.length);
-  expect(confirmLargeDownload.mock.calls[0][0].detail).toMatch(detail);
+  expect(confirmLargeDownload.mock.calls[0][0]).toMatch(detail);
 });

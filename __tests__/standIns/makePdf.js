@@ -1,4 +1,4 @@
-import { PDFDocument, StandardFonts } from 'pdf-lib';
+import { PDFDocument, PDFHexString, StandardFonts } from 'pdf-lib';
 
 const [WIDTH, HEIGHT, MARGIN] = [612, 792, 60];
 const [SIZE, LINE_HEIGHT] = [10, 13];
@@ -6,8 +6,9 @@ const [SIZE, LINE_HEIGHT] = [10, 13];
 /**
  * A PDF with one page for each string, wrapped at the margin. A blank line parts paragraphs, and an
  * empty string is a page with no text layer. `paddingBytes` makes the file as heavy as a scan.
+ * `isLocked` declares a password, and the empty one does not open it.
  */
-export async function makePdf(pageTexts, { paddingBytes = 0 } = {}) {
+export async function makePdf(pageTexts, { paddingBytes = 0, isLocked = false } = {}) {
   const document = await PDFDocument.create();
   const font = await document.embedFont(StandardFonts.Helvetica);
   for (const text of pageTexts) {
@@ -25,5 +26,11 @@ export async function makePdf(pageTexts, { paddingBytes = 0 } = {}) {
     );
   }
   document.context.register(document.context.stream(new Uint8Array(paddingBytes)));
-  return document.save({ objectsPerTick: Infinity });
+  if (isLocked) {
+    const { context } = document;
+    const digest = PDFHexString.of('ab'.repeat(32));
+    const lock = { Filter: 'Standard', V: 1, R: 2, P: -4, O: digest, U: digest };
+    context.trailerInfo.Encrypt = context.register(context.obj(lock));
+  }
+  return document.save({ objectsPerTick: Infinity, useObjectStreams: !isLocked });
 }

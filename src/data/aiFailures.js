@@ -1,6 +1,6 @@
 /**
  * Every way in which a call to a provider can fail. `seeSettings` marks those that another key or
- * model may cure, and `isFinal` those that the same request would only meet again.
+ * model may cure.
  */
 export const AI_FAILURES = {
   keyRefused: { message: 'Key was refused', seeSettings: true },
@@ -9,7 +9,7 @@ export const AI_FAILURES = {
   offline: { message: 'Needs a connection' },
   timeout: { message: 'Needs a connection' },
   modelGone: { message: 'This model is no longer offered', seeSettings: true },
-  fileUnusable: { message: 'The provider could not use the file', isFinal: true },
+  fileUnusable: { message: 'The provider could not use the file' },
   rejected: { message: 'The provider did not accept the request', seeSettings: true },
   refusal: { message: 'The model declined to answer' },
   cutShort: { message: 'The reply was cut short' },

@@ -24,29 +24,16 @@ export function useIsNominationSaved(place) {
 
 /**
  * Loads a place's nomination for as long as the caller is mounted. While `progress` is set,
- * `nomination` holds the pages read so far. `question` asks whether to fetch a large file.
+ * `nomination` holds the pages read so far.
  */
 export function useNomination(place) {
   const queryClient = useQueryClient();
   const queryKey = ['nomination', place.refNumber, 'text'];
   const [progress, setProgress] = useState(OPENING);
-  const [question, setQuestion] = useState(null);
-
-  const confirmLargeDownload = ({ detail }) =>
-    new Promise((resolve) =>
-      setQuestion({
-        detail,
-        answer(isWanted) {
-          setQuestion(null);
-          resolve(isWanted);
-        },
-      }),
-    );
 
   const { data, error, isFetching, refetch } = useQuery({
     queryKey,
-    queryFn: ({ signal }) =>
-      loadNomination(place, { signal, onProgress: setProgress, confirmLargeDownload }),
+    queryFn: ({ signal }) => loadNomination(place, { signal, onProgress: setProgress }),
     // The download store is the cache; memory need not hold a second copy.
     gcTime: 0,
   });
@@ -65,7 +52,6 @@ export function useNomination(place) {
     nomination: isFetching ? partial : data,
     progress: isFetching ? progress : null,
     failure: isFetching || data ? null : (error ?? new NominationError('cancelled')),
-    question,
     cancel: () => queryClient.cancelQueries({ queryKey }),
     retry() {
       setProgress(OPENING);

@@ -15,8 +15,9 @@ import { useNomination } from '../hooks/useNomination.js';
 import { useNominationReader } from '../hooks/useNominationReader.js';
 
 function NominationScreen({ place }) {
-  const { nomination, progress, failure, question, ...loading } = useNomination(place);
+  const { nomination, progress, failure, ...loading } = useNomination(place);
   const { find, ...reader } = useNominationReader(nomination, useRoute().params);
+  const question = progress?.question;
   const hasText = nomination?.status === 'text';
   const isFinding = hasText && find.query !== null;
 
@@ -46,7 +47,7 @@ function NominationScreen({ place }) {
 
   return (
     <Screen
-      title={isFinding ? 'Find' : 'Nomination'}
+      title="Nomination"
       subtitle={isFinding ? undefined : place.name}
       actions={
         hasText && (
@@ -76,12 +77,12 @@ function NominationScreen({ place }) {
       )}
       {question && (
         <ConfirmSheet
-          title="Download a large file?"
+          title={question.title}
           detail={question.detail}
           confirmLabel="Download"
           cancelLabel="Not now"
-          onConfirm={() => question.answer(true)}
-          onCancel={() => question.answer(false)}
+          onConfirm={() => question.answer('download')}
+          onCancel={() => question.answer('decline')}
         />
       )}
     </Screen>

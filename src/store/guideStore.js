@@ -7,7 +7,7 @@ const INTERRUPTED = 'The app closed before this was finished';
 export const jobKey = (place, view) => `${place.id}/${view}`;
 
 /**
- * The views being written, by `jobKey`, each `{ progress, question, cancel }`. They live here and
+ * The views being written, by `jobKey`, each `{ progress, cancel }`. They live here and
  * not in a screen, so that leaving one does not waste a reply.
  */
 export const useGuideJobs = create(() => ({}));
@@ -67,25 +67,13 @@ export async function startWriting(target) {
   const controller = new AbortController();
   const { signal } = controller;
   const setJob = (job) => useGuideJobs.setState({ [jobKey(place, view)]: job });
-  const update = (change) => setJob({ ...jobOf(place, view), ...change });
-  const ask = (question) =>
-    new Promise((resolve) => {
-      function answer(choice) {
-        update({ question: null });
-        resolve(choice);
-      }
-      update({ question: { ...question, answer } });
-    });
-  function cancel() {
-    controller.abort();
-    jobOf(place, view)?.question?.answer(null);
-  }
+  const cancel = () => controller.abort();
+  const onProgress = (progress) => setJob({ progress, cancel });
 
-  setJob({ progress: { label: 'Opening the nomination' }, question: null, cancel });
+  onProgress({ label: 'Opening the nomination' });
   await noteStatus(place, view, 'pending');
   try {
-    const onProgress = (progress) => update({ progress });
-    await keepReport(target, await writeView(register, place, view, { signal, onProgress, ask }));
+    await keepReport(target, await writeView(register, place, view, { signal, onProgress }));
   } catch (error) {
     await keepEarlierReport(target, signal.aborted ? null : error);
   }

@@ -5,14 +5,14 @@ import Notice from '../common/Notice.js';
 import Wrap from '../common/Wrap.js';
 import OpenSettingsButton from './OpenSettingsButton.js';
 
-/** An AiFailure, or any error with a message fit to show, and what can be done about it. */
-export default function AiFailureNotice({ failure, onRetry, isInSettings }) {
-  const { seeSettings, isFinal } = AI_FAILURES[failure.kind] ?? {};
+/** Any error with a message fit to show, and what can be done. Children are further actions. */
+export default function AiFailureNotice({ failure, onRetry, isInSettings, children }) {
+  const { seeSettings } = AI_FAILURES[failure.kind] ?? {};
   return (
     <Notice tone="danger" title={failure.message} detail={failure.reason} testID="ai-failure">
       <Wrap>
         {seeSettings && !isInSettings && <OpenSettingsButton testID="ai-failure-settings" />}
-        {onRetry && !isFinal && (
+        {onRetry && (
           <Button
             label="Retry"
             icon="refresh"
@@ -21,6 +21,7 @@ export default function AiFailureNotice({ failure, onRetry, isInSettings }) {
             testID="ai-retry"
           />
         )}
+        {children}
       </Wrap>
     </Notice>
   );
@@ -34,4 +35,5 @@ AiFailureNotice.propTypes = {
   }).isRequired,
   onRetry: PropTypes.func,
   isInSettings: PropTypes.bool,
+  children: PropTypes.node,
 };

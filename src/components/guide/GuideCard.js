@@ -11,7 +11,7 @@ import Tappable from '../common/Tappable.js';
 import { placeShape } from '../place/placeShape.js';
 
 function standingOf({ job, report, saveError, failure }) {
-  if (job) return { label: job.question ? 'Needs you' : 'Writing', color: 'info' };
+  if (job) return { label: job.progress.question ? 'Needs you' : 'Writing', color: 'info' };
   if (saveError) return { label: 'Not saved', color: 'danger' };
   if (report) return { label: 'Saved', color: 'success' };
   return failure && { label: 'Failed', color: 'danger' };

@@ -37,9 +37,12 @@ export default function ViewStatus({
           <Button label="Save again" variant="outlined" onPress={saveAgain} />
         </Notice>
       )}
-      {failure && <AiFailureNotice failure={failure} onRetry={isReady ? write : undefined} />}
-      {failure && report && (
-        <Button label="Keep the earlier version" variant="plain" onPress={dismissFailure} />
+      {failure && (
+        <AiFailureNotice failure={failure} onRetry={isReady ? write : undefined}>
+          {report && (
+            <Button label="Keep the earlier version" variant="plain" onPress={dismissFailure} />
+          )}
+        </AiFailureNotice>
       )}
       {!failure && !report && (
         <Button

@@ -7,7 +7,8 @@ import Wrap from '../common/Wrap.js';
 import { jobShape } from './guideShapes.js';
 
 /** A view being written: the step under way, or the question that it waits on. */
-export default function Writing({ job: { progress, question, cancel } }) {
+export default function Writing({ job: { progress, cancel } }) {
+  const { question } = progress;
   if (question) {
     return (
       <Notice title={question.title} detail={question.detail} testID="guide-question">
@@ -30,7 +31,7 @@ export default function Writing({ job: { progress, question, cancel } }) {
     <Card testID="guide-progress">
       <Progress label={progress.label} fraction={progress.fraction} onCancel={cancel} />
       <AppText variant="caption" color="muted">
-        This can take a minute. You can use the rest of the atlas meanwhile.
+        This can take a minute. Keep the atlas open; you can use the rest of it meanwhile.
       </AppText>
     </Card>
   );

@@ -30,12 +30,15 @@ export const reportShape = PropTypes.shape({
 });
 
 export const jobShape = PropTypes.shape({
-  progress: PropTypes.shape({ label: PropTypes.string, fraction: PropTypes.number }).isRequired,
-  question: PropTypes.shape({
-    title: PropTypes.string.isRequired,
-    detail: PropTypes.string.isRequired,
-    choices: PropTypes.array.isRequired,
-    answer: PropTypes.func.isRequired,
-  }),
+  progress: PropTypes.shape({
+    label: PropTypes.string.isRequired,
+    fraction: PropTypes.number,
+    question: PropTypes.shape({
+      title: PropTypes.string.isRequired,
+      detail: PropTypes.string.isRequired,
+      choices: PropTypes.array.isRequired,
+      answer: PropTypes.func.isRequired,
+    }),
+  }).isRequired,
   cancel: PropTypes.func.isRequired,
 });

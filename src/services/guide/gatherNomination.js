@@ -1,4 +1,5 @@
 import { fromByteArray } from 'base64-js';
+import { askUser } from '../../utils/askUser.js';
 import { countOf, formatBytes } from '../../utils/format.js';
 import { loadNomination, loadNominationFile } from '../archives/nominations/loadNomination.js';
 
@@ -6,7 +7,7 @@ const GO_WITHOUT = { id: 'without', label: 'Go on without it' };
 const THIN_GUIDE =
   'Without it, the guide has only the short record and any photographs, and still uses your key.';
 
-function askAboutScan({ pageCount, fileBytes }, { maxPages, maxBytes }) {
+function questionAboutScan({ pageCount, fileBytes }, { maxPages, maxBytes }) {
   const title = 'This nomination is a scan with no text';
   const size = `${countOf(pageCount, 'page')}, ${formatBytes(fileBytes)}`;
   if (pageCount > maxPages || fileBytes > maxBytes) {
@@ -20,19 +21,13 @@ function askAboutScan({ pageCount, fileBytes }, { maxPages, maxBytes }) {
   };
 }
 
-async function load(place, { ask, pdfLimits, ...options }) {
-  const confirmLargeDownload = async ({ detail }) =>
-    (await ask({
-      title: 'Download a large file?',
-      detail,
-      choices: [{ id: 'download', label: 'Download' }],
-    })) === 'download';
-
-  const nomination = await loadNomination(place, { ...options, confirmLargeDownload });
+async function load(place, { pdfLimits, ...options }) {
+  const nomination = await loadNomination(place, options);
   const sendsFile =
-    nomination.status === 'noText' && (await ask(askAboutScan(nomination, pdfLimits))) === 'send';
+    nomination.status === 'noText' &&
+    (await askUser(questionAboutScan(nomination, pdfLimits), options)) === 'send';
   if (!sendsFile) return { nomination };
-  const bytes = await loadNominationFile(place, { ...options, confirmLargeDownload });
+  const bytes = await loadNominationFile(place, options);
   return { nomination, pdfBase64: fromByteArray(bytes) };
 }
 
@@ -45,11 +40,11 @@ export async function gatherNomination(place, options) {
     return await load(place, options);
   } catch (error) {
     if (options.signal.aborted) throw error;
-    const answer = await options.ask({
+    const question = {
       title: 'The nomination could not be loaded',
       detail: `${error.message} ${THIN_GUIDE}`,
       choices: [...(error.canRetry ? [{ id: 'retry', label: 'Retry' }] : []), GO_WITHOUT],
-    });
-    return answer === 'retry' ? gatherNomination(place, options) : {};
+    };
+    return (await askUser(question, options)) === 'retry' ? gatherNomination(place, options) : {};
   }
 }

@@ -14,10 +14,9 @@ async function requireClient() {
 
 /**
  * Gathers the sources, makes one paid request, and resolves to the checked report.
- * `onProgress({ label, fraction? })` names each step. `ask({ title, detail, choices })` resolves to
- * the id of the user's choice, or to null once `signal` aborts.
+ * `onProgress({ label, fraction?, question? })` names each step, or asks what `askUser` does.
  */
-export async function writeView(register, place, view, { signal, onProgress, ask }) {
+export async function writeView(register, place, view, { signal, onProgress }) {
   const { pdfLimits } = await requireClient();
 
   const photoSearch = new AbortController();
@@ -25,7 +24,7 @@ export async function writeView(register, place, view, { signal, onProgress, ask
   signal.addEventListener('abort', stopPhotoSearch);
   const findingPhotos = gatherPhotos(register, place, photoSearch.signal);
 
-  const sources = await gatherNomination(place, { signal, onProgress, pdfLimits, ask });
+  const sources = await gatherNomination(place, { signal, onProgress, pdfLimits });
 
   onProgress({ label: 'Looking for photographs' });
   const timer = setTimeout(stopPhotoSearch, PHOTO_PATIENCE_MS);

@@ -17,7 +17,7 @@ function describeProgress({ receivedBytes, totalBytes }) {
 
 function describeLargeFile(totalBytes) {
   const size = totalBytes ? formatBytes(totalBytes) : `over ${formatBytes(LARGE_FILE_BYTES)}`;
-  return { totalBytes, detail: `This nomination is ${size}, which may use your mobile data.` };
+  return `This nomination is ${size}, which may use your mobile data.`;
 }
 
 /** The PDF at `url`, or null for the small picture that NPGallery sends for an unknown number. */

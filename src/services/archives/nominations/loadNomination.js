@@ -1,3 +1,5 @@
+import { askUser } from '../../../utils/askUser.js';
+import { shareWork } from '../shareWork.js';
 import { downloadPdf } from './downloadPdf.js';
 import { fetchNomination } from './fetchNomination.js';
 import { NominationError } from './NominationError.js';
@@ -7,7 +9,6 @@ import {
   saveNominationText,
   saveScan,
 } from './savedNominations.js';
-import { shareLoad } from './shareLoad.js';
 
 // A full or unreadable disk must not keep from the reader what the archives can still send.
 const succeeds = (saving) =>
@@ -17,8 +18,22 @@ const succeeds = (saving) =>
   );
 const orNull = (reading) => reading.catch(() => null);
 
+const LARGE_FILE_QUESTION = {
+  title: 'Download a large file?',
+  choices: [
+    { id: 'download', label: 'Download' },
+    { id: 'decline', label: 'Don’t download' },
+  ],
+};
+
+const askingFirst = (options) => ({
+  ...options,
+  confirmLargeDownload: async (detail) =>
+    (await askUser({ ...LARGE_FILE_QUESTION, detail }, options)) === 'download',
+});
+
 async function fetchAndSave(place, options) {
-  const { nomination, bytes } = await fetchNomination(place, options);
+  const { nomination, bytes } = await fetchNomination(place, askingFirst(options));
   if (nomination.status === 'text') {
     return { ...nomination, isSaved: await succeeds(saveNominationText(place, nomination)) };
   }
@@ -32,11 +47,11 @@ async function fetchAndSave(place, options) {
  *   { status: 'noText', fileUrl, pageUrl, pageCount, fileBytes }
  *   { status: 'notDigitized' }
  * or rejects with a NominationError. Without `hasPageNumbers`, a page's number is only its order.
- * `onProgress({ label, fraction? })` names the step under way. A large file is downloaded only if
- * `confirmLargeDownload({ totalBytes, detail })` resolves to true.
+ * `onProgress({ label, fraction?, question? })` names the step under way. A large file waits until
+ * its `question`, from `askUser`, is answered.
  */
-export function loadNomination(place, options = {}) {
-  return shareLoad(
+export function loadNomination(place, options) {
+  return shareWork(
     `text ${place.refNumber}`,
     options,
     async (shared) => (await orNull(readSavedNomination(place))) ?? fetchAndSave(place, shared),
@@ -44,11 +59,12 @@ export function loadNomination(place, options = {}) {
 }
 
 /** The bytes of the nomination's PDF. Takes the same options, and fails in the same ways. */
-export function loadNominationFile(place, options = {}) {
-  return shareLoad(`file ${place.refNumber}`, options, async (shared) => {
+export function loadNominationFile(place, options) {
+  return shareWork(`file ${place.refNumber}`, options, async (shared) => {
     const { fileUrl } = await loadNomination(place, shared);
     const bytes =
-      fileUrl && ((await orNull(readSavedScan(place))) ?? (await downloadPdf(fileUrl, shared)));
+      fileUrl &&
+      ((await orNull(readSavedScan(place))) ?? (await downloadPdf(fileUrl, askingFirst(shared))));
     if (!bytes) throw new NominationError('noFile');
     return bytes;
   });

@@ -2,7 +2,7 @@ import { recordsShowing } from '../../../utils/libraryMatch.js';
 import { isOnline } from '../../device/connection.js';
 import { hasNamesakeInTown, surveyIdsOf } from '../../register/surveys.js';
 import { readJsonDownload, saveJsonDownload } from '../../storage/downloads.js';
-import { shareWork } from './abortable.js';
+import { shareWork } from '../shareWork.js';
 import { fetchSurveyPhotos, searchPictures, searchSurveys } from './catalog.js';
 
 const MOST_SURVEYS = 3;
@@ -51,7 +51,7 @@ async function storedOrLookedUp(register, place, key, signal) {
  * thumbUrl, fullUrl, sourcePageUrl, rightsNote }`. An answer is stored and a failure never is.
  * Rejects with a PhotoError or a StorageError; both have a `kind` and a message fit to show.
  */
-export function findPhotos(register, place, { signal } = {}) {
+export function findPhotos(register, place, options) {
   const key = `photos-${place.refNumber}.json`;
-  return shareWork(key, (shared) => storedOrLookedUp(register, place, key, shared), signal);
+  return shareWork(key, options, ({ signal }) => storedOrLookedUp(register, place, key, signal));
 }

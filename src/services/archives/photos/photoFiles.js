@@ -1,29 +1,27 @@
 import { downloadUri, readDownload, saveDownload } from '../../storage/downloads.js';
-import { shareWork } from './abortable.js';
+import { shareWork } from '../shareWork.js';
 import { askForJpeg } from './askLibrary.js';
 
 const keyOf = (url) => `photo${new URL(url).pathname}`;
 
-function download(url, signal) {
-  const fetchAndSave = async (shared) => {
-    const bytes = await askForJpeg(url, shared);
+const download = (url, options) =>
+  shareWork(url, options, async ({ signal }) => {
+    const bytes = await askForJpeg(url, signal);
     await saveDownload(keyOf(url), bytes);
     return bytes;
-  };
-  return shareWork(url, fetchAndSave, signal);
-}
+  });
 
 /** `{ bytes, mediaType }` of a Photo's `thumbUrl` or `fullUrl`, stored once it has been fetched. */
-export async function loadPhotoBytes(url, { signal } = {}) {
-  const bytes = (await readDownload(keyOf(url))) ?? (await download(url, signal));
+export async function loadPhotoBytes(url, options) {
+  const bytes = (await readDownload(keyOf(url))) ?? (await download(url, options));
   return { bytes, mediaType: 'image/jpeg' };
 }
 
 /** As `loadPhotoBytes`, but gives an address on the device for an image view. */
-export async function loadPhotoUri(url, { signal } = {}) {
+export async function loadPhotoUri(url, options) {
   const stored = await downloadUri(keyOf(url));
   if (stored) return stored;
-  await download(url, signal);
+  await download(url, options);
   return downloadUri(keyOf(url));
 }
 

@@ -1,6 +1,5 @@
 import PQueue from 'p-queue';
 import { readSetting, writeSetting } from '../../storage/settings.js';
-import { abortable } from './abortable.js';
 import { PhotoError } from './PhotoError.js';
 
 // The Library blocks an address for an hour when it passes 20 searches or 150 images a minute, and
@@ -22,10 +21,15 @@ export const IMAGE_LANE = createLane('libraryImageRequests', 120);
 // A time far in the future comes from a clock that has been put back, and must not count for ever.
 const isWithin = (span, time) => Math.abs(Date.now() - time) < span;
 
+/** Resolves after `ms`, or as soon as `signal` aborts. */
 function sleep(ms, signal) {
-  let timer;
-  const elapsed = new Promise((resolve) => (timer = setTimeout(resolve, ms)));
-  return abortable(elapsed, signal, () => clearTimeout(timer));
+  return new Promise((resolve) => {
+    const timer = setTimeout(resolve, ms);
+    signal.addEventListener('abort', () => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
 }
 
 async function refuseWhileBlocked() {
