@@ -17,7 +17,7 @@ const EXPECTED = {
   fileUnusable: 'fileUnusable fileNotFetched fileUrlsDisabled tooLarge',
   rejected: 'rejected',
   refusal: 'refusal filtered recitation prohibited promptBlocked',
-  cutShort: 'cutShort contextFull schemaNotKept continuation',
+  cutShort: 'cutShort contextFull schemaNotKept continuation endedEarly',
   unparseable: 'unparseable notJson',
 };
 const COMMON_CASES = ['badGateway', 'dropped', 'redirect', 'unparseable', 'notJson'];

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
+import { isKeptAwake } from 'expo-keep-awake';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Share } from 'react-native';
 import { LIBRARY_HOSTS } from '../../src/data/hosts.js';
@@ -88,6 +89,17 @@ test('runs once however often it is opened, and finishes after the screen is lef
   await press('guide-tab-makers');
   await screen.findByText('Needs a connection');
   expect(ai.prompts).toHaveLength(1);
+});
+
+test('the screen stays on while a reply is awaited, and no longer', async () => {
+  const { ai } = await setUp();
+  const release = ai.hold();
+  await renderApp(GUIDE);
+  await waitFor(() => expect(ai.prompts).toHaveLength(1));
+  expect(isKeptAwake()).toBe(true);
+  release();
+  await screen.findByText(FACT);
+  expect(isKeptAwake()).toBe(false);
 });
 
 test('a failure waits for Retry, and a failed or cancelled Regenerate keeps the report', async () => {
@@ -191,7 +203,7 @@ describe('a large nomination', () => {
   test('is asked about in every view that waits on it, and downloaded once', async () => {
     const { ai, archives } = await setUpLarge();
     await renderApp(GUIDE);
-    await screen.findByText(/This nomination is 16 MB/);
+    await screen.findByText(/This nomination is 16\.0 MB/);
     await press('guide-tab-makers');
     await screen.findByText('Who designed and built it');
     await press('guide-choice-download');

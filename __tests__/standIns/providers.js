@@ -12,10 +12,20 @@ export const VALID_KEYS = {
   gemini: 'AIzaStandIn6q7R8s9T0u1V2w3X',
 };
 
+/** A list is sent as a stream of events, and anything else as JSON. */
+function sendReply(response, body, status = 200) {
+  if (!Array.isArray(body)) return sendJson(response, body, status);
+  response.writeHead(status, { 'content-type': 'text/event-stream' });
+  body.forEach((event) =>
+    response.write(`event: ${event.type}\ndata: ${JSON.stringify(event)}\n\n`),
+  );
+  return response.end();
+}
+
 /** Failures that look the same at every provider. Each vendor's own are in its `cases`. */
 const COMMON_CASES = {
   timeout: () => {},
-  unparseable: (response, vendor) => sendJson(response, vendor.answer('Certainly! Here is a')),
+  unparseable: (response, vendor) => sendReply(response, vendor.answer('Certainly! Here is a')),
   notJson: (response) => response.writeHead(200).end('<html>Sign in to the Wi-Fi</html>'),
   badGateway: (response) => response.writeHead(502).end('<html>Bad gateway</html>'),
   dropped: (response) =>
@@ -54,7 +64,7 @@ export async function startProviders() {
     const provider = Object.keys(VENDORS).find((id) => PROVIDER_HOSTS[id] === request.url.host);
     if (!provider) return sendJson(response, {}, 404);
     const vendor = VENDORS[provider];
-    const send = ([status, body]) => sendJson(response, body, status);
+    const send = ([status, body]) => sendReply(response, body, status);
 
     const { refusal, prompt } = admit(provider, request);
     if (prompt) {

@@ -38,6 +38,7 @@ const Body = z.strictObject({
   output_config: z.strictObject({
     format: z.strictObject({ type: z.literal('json_schema'), schema: Schema }),
   }),
+  stream: z.literal(true),
 });
 
 const toPart = ({ type, text, source: file, cache_control: cacheControl }) => ({
@@ -53,15 +54,31 @@ const error = (status, type, message, details) => [
 ];
 const invalidRequest = (message, details) => error(400, 'invalid_request_error', message, details);
 
-const message = (text, stopReason) => ({
-  type: 'message',
-  role: 'assistant',
-  content: [
-    { type: 'thinking', thinking: 'Weighing the sources.', signature: 'c2ln' },
-    { type: 'text', text },
-  ],
-  stop_reason: stopReason,
-});
+const contentBlock = (index, opening, deltas) => [
+  { type: 'content_block_start', index, content_block: opening },
+  ...deltas.map((delta) => ({ type: 'content_block_delta', index, delta })),
+  { type: 'content_block_stop', index },
+];
+
+/** The events of a reply, up to the end of its text. */
+const writing = (text) => [
+  { type: 'message_start', message: { role: 'assistant', content: [], stop_reason: null } },
+  { type: 'ping' },
+  ...contentBlock(0, { type: 'thinking', thinking: '' }, [
+    { type: 'thinking_delta', thinking: 'Weighing the sources.' },
+    { type: 'signature_delta', signature: 'c2ln' },
+  ]),
+  ...contentBlock(
+    1,
+    { type: 'text', text: '' },
+    text.match(/.{1,20}/gsu).map((piece) => ({ type: 'text_delta', text: piece })),
+  ),
+];
+const message = (text, stopReason) => [
+  ...writing(text),
+  { type: 'message_delta', delta: { stop_reason: stopReason, stop_details: null } },
+  { type: 'message_stop' },
+];
 const stopped = (stopReason) => () => [200, message('{}', stopReason)];
 
 const model = (id, name, supported = true) => ({
@@ -123,6 +140,8 @@ export const anthropic = {
       error(429, 'rate_limit_error', 'Your organization has reached its monthly spend limit.'),
     busy: () => error(429, 'rate_limit_error', 'This request would exceed your rate limit.'),
     overloaded: () => error(529, 'overloaded_error', 'Overloaded'),
+    failedMidway: () => [200, [...writing('{'), error(529, 'overloaded_error', 'Overloaded')[1]]],
+    endedEarly: () => [200, writing('{}')],
     modelGone: () => error(404, 'not_found_error', 'model: not found'),
     fileUnusable: () =>
       invalidRequest('The file could not be read.', { error_code: 'media_processing_failed' }),

@@ -17,10 +17,17 @@ const CAMERA_TIMEOUT_MS = 4 * 60_000;
 /**
  * The one way to a provider. Each call makes one request, and rejects with an AiFailure.
  * `onKeyTested('ok' | 'invalid')` hears whatever a call shows about the key.
+ * `guardWait(work)` runs each paid request.
  *
  * A task is `{ system, parts, schema, maxOutputTokens, check }`: see docs/providers.md.
  */
-export function createAiClient({ provider, key, model, onKeyTested }) {
+export function createAiClient({
+  provider,
+  key,
+  model,
+  onKeyTested,
+  guardWait = (work) => work(),
+}) {
   const strategy = STRATEGIES[provider];
 
   async function call(options) {
@@ -36,11 +43,12 @@ export function createAiClient({ provider, key, model, onKeyTested }) {
 
   function run(task, options) {
     const maxOutputTokens = task.maxOutputTokens + THINKING_TOKENS;
-    return call({
+    const request = {
       ...options,
       ...strategy.taskRequest({ ...task, maxOutputTokens }, model),
       read: (json) => ({ ...task.check(JSON.parse(strategy.readAnswer(json))), provider, model }),
-    });
+    };
+    return guardWait(() => call(request));
   }
 
   return {

@@ -1,3 +1,4 @@
+import { createParser } from 'eventsource-parser';
 import { PROVIDER_HOSTS } from '../../data/hosts.js';
 import { request } from '../device/gateway.js';
 import { AiFailure } from './AiFailure.js';
@@ -30,6 +31,12 @@ function parseOrNull(text) {
   }
 }
 
+function eventsIn(text) {
+  const events = [];
+  createParser({ onEvent: ({ data }) => events.push(JSON.parse(data)) }).feed(text);
+  return events;
+}
+
 /**
  * One request to a strategy's provider, never repeated. Resolves to `read(json)`; rejects with an
  * AiFailure, and nothing else, whose reason is free of the key.
@@ -49,8 +56,10 @@ export async function callProvider({ strategy, key }, { path, body, read, ...opt
     throw new AiFailure(...(NETWORK_FAILURES[kind] ?? UNREACHABLE));
   });
 
-  const json = parseOrNull(response.text());
   try {
+    const text = response.text();
+    const json =
+      response.ok && body?.stream ? strategy.joinEvents(eventsIn(text)) : parseOrNull(text);
     if (response.ok && !json?.error) return read(json);
     const error = json?.error ?? {};
     throw new AiFailure(

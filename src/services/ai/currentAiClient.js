@@ -1,3 +1,4 @@
+import { whileAwake } from '../device/keepAwake.js';
 import { readKey } from '../device/keystore';
 import { readAiSettings, recordKeyTest } from '../settings/aiSettings.js';
 import { createAiClient } from './AiClient.js';
@@ -10,7 +11,7 @@ async function clientFor(provider, model) {
     // A slow reply says nothing about a key that has replaced this one meanwhile.
     if ((await readKey(provider)) === key) await recordKeyTest(provider, result);
   }
-  return createAiClient({ provider, key, model, onKeyTested });
+  return createAiClient({ provider, key, model, onKeyTested, guardWait: whileAwake });
 }
 
 /** The client for the chosen provider and model, or null if that provider has no key. */

@@ -12,10 +12,6 @@ const ModelList = z.object({
     }),
   ),
 });
-const Reply = z.object({
-  stop_reason: z.string(),
-  content: z.array(z.object({ type: z.string(), text: z.string().optional() })),
-});
 
 const base64Source = (mediaType, data) => ({ type: 'base64', media_type: mediaType, data });
 
@@ -59,21 +55,36 @@ export const anthropic = {
       system,
       messages: [{ role: 'user', content: parts.map(toBlock) }],
       output_config: { format: { type: 'json_schema', schema } },
+      // Its pings keep the connection from falling idle, and being dropped, while the model thinks.
+      stream: true,
     },
   }),
 
-  readAnswer(json) {
-    const { stop_reason: stopReason, content } = Reply.parse(json);
-    if (stopReason === 'refusal') throw new AiFailure('refusal', json.stop_details?.explanation);
-    if (stopReason !== 'end_turn') throw new AiFailure('cutShort');
-    return content.flatMap(({ type, text }) => (type === 'text' ? [text] : [])).join('');
+  /** A stream as one reply: its `text`, with why it stopped, or the `error` that ended it. */
+  joinEvents(events) {
+    const deltasOf = (wanted) =>
+      events.flatMap(({ type, delta }) => (type === wanted ? delta : []));
+    return {
+      ...deltasOf('message_delta').at(-1),
+      text: deltasOf('content_block_delta')
+        .map(({ text = '' }) => text)
+        .join(''),
+      error: events.find(({ type }) => type === 'error')?.error,
+    };
   },
 
-  kindOfError({ message, details }) {
+  readAnswer({ text, stop_reason: stopReason, stop_details: details }) {
+    if (stopReason === 'refusal') throw new AiFailure('refusal', details?.explanation);
+    if (stopReason === 'end_turn') return text;
+    throw new AiFailure(stopReason || text ? 'cutShort' : 'unparseable');
+  },
+
+  kindOfError({ type, message, details }) {
     if (/credit balance|spend(ing)? limit|usage limits/i.test(message)) return 'noCredit';
     if (/media_/.test(details?.error_code) || /\bPDF\b|process image/.test(message)) {
       return 'fileUnusable';
     }
-    return null;
+    // In a stream these come under status 200.
+    return ['overloaded_error', 'api_error', 'rate_limit_error'].includes(type) ? 'busy' : null;
   },
 };
