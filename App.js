@@ -1,7 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import RegisterGate from './src/components/startup/RegisterGate.js';
 import AppNavigator from './src/navigation/AppNavigator.js';
@@ -10,15 +9,13 @@ import { createQueryClient } from './src/store/createQueryClient.js';
 export default function App() {
   const [queryClient] = useState(createQueryClient);
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <QueryClientProvider client={queryClient}>
-          <StatusBar style="light" />
-          <RegisterGate>
-            <AppNavigator />
-          </RegisterGate>
-        </QueryClientProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <QueryClientProvider client={queryClient}>
+        <StatusBar style="light" />
+        <RegisterGate>
+          <AppNavigator />
+        </RegisterGate>
+      </QueryClientProvider>
+    </SafeAreaProvider>
   );
 }

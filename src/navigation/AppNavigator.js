@@ -1,10 +1,12 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ScreenBoundary from '../components/startup/ScreenBoundary.js';
+import { useUserDatabaseOpened } from '../hooks/useUserDatabaseOpened.js';
 import { useColors } from '../theme/useTheme.js';
 import { createBottomTabs } from './createBottomTabs.js';
 import { linking } from './linking.js';
-import { BROWSE_ROUTES, STACK_ROUTES, TAB_ROUTES } from './routes.js';
+import { ALL_ROUTES, BROWSE_ROUTES, STACK_ROUTES, TAB_ROUTES } from './routes.js';
+import { useLoadedAhead } from './useLoadedAhead.js';
 
 const RootStack = createNativeStackNavigator();
 const BrowseStack = createNativeStackNavigator();
@@ -17,8 +19,14 @@ const DOCUMENT_TITLE = { formatter: () => 'Historic Places Atlas' };
 const withBoundary = ({ children }) => <ScreenBoundary>{children}</ScreenBoundary>;
 
 const screensOf = ({ Screen }, routes) =>
-  routes.map(({ name, component, icon }) => (
-    <Screen key={name} name={name} component={component} options={{ icon }} layout={withBoundary} />
+  routes.map(({ name, load, icon }) => (
+    <Screen
+      key={name}
+      name={name}
+      getComponent={() => load().default}
+      options={{ icon }}
+      layout={withBoundary}
+    />
   ));
 
 function BrowseTab() {
@@ -39,6 +47,8 @@ function AllTabs() {
 }
 
 export default function AppNavigator() {
+  useLoadedAhead(ALL_ROUTES);
+  useUserDatabaseOpened();
   const colors = useColors();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } };
   return (

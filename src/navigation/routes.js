@@ -1,49 +1,73 @@
-import NotFound from '../components/common/NotFound.js';
-import BrowseScreen from '../screens/BrowseScreen.js';
-import GuideScreen from '../screens/GuideScreen.js';
-import IdentifyScreen from '../screens/IdentifyScreen.js';
-import MapListScreen from '../screens/MapListScreen.js';
-import MapScreen, { MapFocusScreen } from '../screens/MapScreen.js';
-import NearbyScreen from '../screens/NearbyScreen.js';
-import NominationScreen from '../screens/NominationScreen.js';
-import PassportScreen from '../screens/PassportScreen.js';
-import PhotoScreen from '../screens/PhotoScreen.js';
-import PlaceScreen from '../screens/PlaceScreen.js';
-import SearchScreen from '../screens/SearchScreen.js';
-import SettingsScreen from '../screens/SettingsScreen.js';
-import StateScreen from '../screens/StateScreen.js';
-import TaggedScreen from '../screens/TaggedScreen.js';
-import ThenAndNowScreen from '../screens/ThenAndNowScreen.js';
-import TownScreen from '../screens/TownScreen.js';
-import VisitScreen from '../screens/VisitScreen.js';
+// A screen's code is loaded when it is first needed, so that Browse waits for none of the others.
 
 /** The drill-down inside the Browse tab. */
 export const BROWSE_ROUTES = [
-  { name: 'States', path: '', component: BrowseScreen },
-  { name: 'State', path: 'state/:state', component: StateScreen },
-  { name: 'Town', path: 'state/:state/:town', component: TownScreen },
+  { name: 'States', path: '', load: () => require('../screens/BrowseScreen.js') },
+  { name: 'State', path: 'state/:state', load: () => require('../screens/StateScreen.js') },
+  { name: 'Town', path: 'state/:state/:town', load: () => require('../screens/TownScreen.js') },
 ];
 
 /** The tabs after Browse, each with its Ionicons name. */
 export const TAB_ROUTES = [
-  { name: 'Search', path: 'search', icon: 'search', component: SearchScreen },
-  { name: 'Map', path: 'map', icon: 'map', component: MapScreen },
-  { name: 'Identify', path: 'identify', icon: 'camera', component: IdentifyScreen },
-  { name: 'Passport', path: 'passport', icon: 'ribbon', component: PassportScreen },
+  {
+    name: 'Search',
+    path: 'search',
+    icon: 'search',
+    load: () => require('../screens/SearchScreen.js'),
+  },
+  { name: 'Map', path: 'map', icon: 'map', load: () => require('../screens/MapScreen.js') },
+  {
+    name: 'Identify',
+    path: 'identify',
+    icon: 'camera',
+    load: () => require('../screens/IdentifyScreen.js'),
+  },
+  {
+    name: 'Passport',
+    path: 'passport',
+    icon: 'ribbon',
+    load: () => require('../screens/PassportScreen.js'),
+  },
 ];
 
 /** Screens that cover the bottom bar. */
 export const STACK_ROUTES = [
-  { name: 'Place', path: 'place/:refNumber', component: PlaceScreen },
-  { name: 'Guide', path: 'place/:refNumber/guide/:view?', component: GuideScreen },
-  { name: 'Nomination', path: 'place/:refNumber/nomination', component: NominationScreen },
-  { name: 'Photo', path: 'place/:refNumber/photo/:photoId', component: PhotoScreen },
-  { name: 'ThenAndNow', path: 'place/:refNumber/then-and-now', component: ThenAndNowScreen },
-  { name: 'Nearby', path: 'nearby', component: NearbyScreen },
-  { name: 'Tagged', path: 'tagged/:field/:value', component: TaggedScreen },
-  { name: 'MapFocus', path: 'map/show', component: MapFocusScreen },
-  { name: 'MapList', path: 'map/list', component: MapListScreen },
-  { name: 'Visit', path: 'visit/:id', component: VisitScreen },
-  { name: 'Settings', path: 'settings', component: SettingsScreen },
-  { name: 'NotFound', path: '*', component: NotFound },
+  { name: 'Place', path: 'place/:refNumber', load: () => require('../screens/PlaceScreen.js') },
+  {
+    name: 'Guide',
+    path: 'place/:refNumber/guide/:view?',
+    load: () => require('../screens/GuideScreen.js'),
+  },
+  {
+    name: 'Nomination',
+    path: 'place/:refNumber/nomination',
+    load: () => require('../screens/NominationScreen.js'),
+  },
+  {
+    name: 'Photo',
+    path: 'place/:refNumber/photo/:photoId',
+    load: () => require('../screens/PhotoScreen.js'),
+  },
+  {
+    name: 'ThenAndNow',
+    path: 'place/:refNumber/then-and-now',
+    load: () => require('../screens/ThenAndNowScreen.js'),
+  },
+  { name: 'Nearby', path: 'nearby', load: () => require('../screens/NearbyScreen.js') },
+  {
+    name: 'Tagged',
+    path: 'tagged/:field/:value',
+    load: () => require('../screens/TaggedScreen.js'),
+  },
+  {
+    name: 'MapFocus',
+    path: 'map/show',
+    load: () => ({ default: require('../screens/MapScreen.js').MapFocusScreen }),
+  },
+  { name: 'MapList', path: 'map/list', load: () => require('../screens/MapListScreen.js') },
+  { name: 'Visit', path: 'visit/:id', load: () => require('../screens/VisitScreen.js') },
+  { name: 'Settings', path: 'settings', load: () => require('../screens/SettingsScreen.js') },
+  { name: 'NotFound', path: '*', load: () => require('../components/common/NotFound.js') },
 ];
+
+export const ALL_ROUTES = [...BROWSE_ROUTES, ...TAB_ROUTES, ...STACK_ROUTES];

@@ -1,13 +1,27 @@
 import startSqlite from '@sqlite.org/sqlite-wasm';
 import sqliteWasm from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
 import { Asset } from 'expo-asset';
+import manifest from '../../../assets/register/manifest.json';
 import bundledRegister from '../../../assets/register/register.db';
 import { connectRegister, READ_PRAGMAS } from './registerConnection.js';
 
-async function fetchRegisterBytes() {
+async function fetchRegister() {
   const response = await fetch(Asset.fromModule(bundledRegister).uri);
   if (!response.ok) throw new Error(`The register did not load (status ${response.status}).`);
-  return new Uint8Array(await response.arrayBuffer());
+  return response.body.getReader();
+}
+
+/** Writes each piece into SQLite's memory as it arrives, so the file is never held twice. */
+async function readIntoMemory(reader, wasm) {
+  const pointer = wasm.alloc(manifest.bytes);
+  const memory = wasm.heap8u().subarray(pointer, pointer + manifest.bytes);
+  let filled = 0;
+  for (let piece = await reader.read(); !piece.done; piece = await reader.read()) {
+    memory.set(piece.value, filled);
+    filled += piece.value.length;
+  }
+  if (filled < manifest.bytes) throw new Error('The register did not load whole.');
+  return pointer;
 }
 
 function readRows(statement, params) {
@@ -28,18 +42,18 @@ function readRows(statement, params) {
 
 /** Loads the register into the official SQLite build's memory: expo-sqlite has no FTS5 on the web. */
 export async function openRegister() {
-  const [{ capi, oo1, wasm }, bytes] = await Promise.all([
+  const [{ capi, oo1, wasm }, reader] = await Promise.all([
     startSqlite({ locateFile: () => Asset.fromModule(sqliteWasm).uri }),
-    fetchRegisterBytes(),
+    fetchRegister(),
   ]);
   const database = new oo1.DB();
   database.checkRc(
     capi.sqlite3_deserialize(
       database,
       'main',
-      wasm.allocFromTypedArray(bytes),
-      bytes.length,
-      bytes.length,
+      await readIntoMemory(reader, wasm),
+      manifest.bytes,
+      manifest.bytes,
       capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_READONLY,
     ),
   );
