@@ -1,8 +1,12 @@
 const STATEMENT_CACHE_SIZE = 100;
 
-/** Nothing writes to the register, so its lock is taken once and not for every statement. */
-export const READ_PRAGMAS =
-  'PRAGMA query_only = ON; PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY';
+export const READ_PRAGMAS = `
+  PRAGMA query_only = ON;
+  -- Nothing writes to the register, so its lock is taken once and not for every statement.
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA temp_store = MEMORY;
+  -- Every index that a query needs was built; making one up means reading a whole table.
+  PRAGMA automatic_index = OFF`;
 
 /**
  * The one shape in which services see the register, whichever SQLite engine holds it.
