@@ -10,6 +10,7 @@ import {
 const FILTER_SETS = [
   NO_FILTERS,
   { ...NO_FILTERS, landmarksOnly: true },
+  { ...NO_FILTERS, kind: 'district' },
   { landmarksOnly: true, kind: 'building', style: 'Georgian' },
 ];
 

@@ -9,6 +9,7 @@ import { placesInView } from '../../src/services/register/map/placesInView.js';
 import { polygonsOf } from '../../src/utils/geo.js';
 import { boxHolds, boxInView } from '../../src/utils/map/camera.js';
 import { project, scaleAt } from '../../src/utils/map/mercator.js';
+import { itemsOf } from '../../src/utils/placeText.js';
 import {
   describeWithSharedData,
   openRealRegister,
@@ -23,6 +24,11 @@ const SELECTIONS = [
   [{}, () => true],
   [{ filters: { ...NO_FILTERS, landmarksOnly: true } }, (place) => place.isLandmark],
   [{ filters: { ...NO_FILTERS, kind: 'building' } }, (place) => place.kind === 'building'],
+  [{ filters: { ...NO_FILTERS, kind: 'site' } }, (place) => place.kind === 'site'],
+  [
+    { filters: { ...NO_FILTERS, kind: 'building', style: 'Georgian' } },
+    (place) => place.kind === 'building' && itemsOf(place.style).includes('Georgian'),
+  ],
   [{ layers: { places: false, districts: true } }, (place) => place.isDistrict],
   [{ layers: { places: true, districts: false } }, (place) => !place.isDistrict],
 ];
@@ -33,7 +39,7 @@ function testRegister(open) {
   beforeAll(() => {
     register = open();
     places = register
-      .all('SELECT lat, lon, kind, isLandmark, isDistrict FROM Place WHERE lat IS NOT NULL')
+      .all('SELECT lat, lon, kind, style, isLandmark, isDistrict FROM Place WHERE lat IS NOT NULL')
       .map((place) => ({ ...place, ...project(place) }));
   });
 
@@ -49,7 +55,7 @@ function testRegister(open) {
         check(view, placesInView(register, view), isSelected);
       },
     );
-    fc.assert(property, { numRuns: 60 });
+    fc.assert(property, { numRuns: 100 });
   }
 
   test('markers and the list count each place in view exactly once', () => {

@@ -2,6 +2,7 @@ import { project } from '../../src/utils/map/mercator.js';
 import { readOutlines } from './readOutlines.js';
 import { writeClusters } from './writeClusters.js';
 import { writeDistricts } from './writeDistricts.js';
+import { writeFilterIndexes } from './writeFilterIndexes.js';
 import { writeRegions } from './writeRegions.js';
 import { writeTiles } from './writeTiles.js';
 
@@ -12,6 +13,7 @@ export function writeMapTables(database, { places }) {
   const { layers, stateRings } = readOutlines();
 
   writeClusters(database, points);
+  writeFilterIndexes(database);
   writeDistricts(database, places);
   writeRegions(database, points, stateRings);
   writeTiles(database, layers);

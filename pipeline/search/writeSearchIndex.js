@@ -1,4 +1,4 @@
-import { writeFilterOptions } from './writeFilterOptions.js';
+import { writeFilterTables } from './writeFilterTables.js';
 import { writeNearbyIndex } from './writeNearbyIndex.js';
 import { writeTextIndex } from './writeTextIndex.js';
 
@@ -6,5 +6,5 @@ import { writeTextIndex } from './writeTextIndex.js';
 export function writeSearchIndex(database, { places }) {
   writeTextIndex(database, places);
   writeNearbyIndex(database, places);
-  writeFilterOptions(database);
+  writeFilterTables(database);
 }

@@ -8,6 +8,8 @@ export const MARKER_OVERSCAN = 110;
 export const CANVAS_OVERSCAN = 200;
 
 export const MAX_MARKERS = 200;
+/** Clusters of this many places are counted for each filter when the register is built. */
+export const TALLIED_FROM = 64;
 export const MAX_DISTRICT_VERTICES = 5000;
 /** A district is drawn from the zoom at which it is this many points across. */
 export const SMALLEST_DISTRICT = 10;

@@ -1,3 +1,6 @@
+/** Most places are buildings, and SQLite uses the index of the rest only if a query says this. */
+export const IS_RARE_KIND = "Place.kind != 'building'";
+
 export const hasFilters = ({ landmarksOnly, kind, style } = {}) =>
   Boolean(landmarksOnly || kind || style);
 
@@ -6,6 +9,7 @@ export function filterCondition({ landmarksOnly, kind, style }) {
   const conditions = [
     landmarksOnly && 'Place.isLandmark = 1',
     kind && 'Place.kind = ?',
+    kind && kind !== 'building' && IS_RARE_KIND,
     style && "Place.rank IN (SELECT placeRank FROM PlaceTag WHERE field = 'style' AND value = ?)",
   ].filter(Boolean);
   return { sql: conditions.join(' AND ') || '1', params: [kind, style].filter(Boolean) };

@@ -4,15 +4,13 @@ import { SUMMARY_COLUMNS, toSummary } from './places.js';
 
 /** States and territories as `{ stateCode, name, count }`. */
 export function listStates(register, filters) {
-  if (!hasFilters(filters)) {
-    return register.all(
-      'SELECT stateCode, state AS name, count FROM RegionCount WHERE city IS NULL',
-    );
-  }
   const { sql, params } = filterCondition(filters);
   // The plus stops SQLite from walking the town index, which visits rows in a slow, scattered order.
+  const counted = filters.style
+    ? 'count(*) AS count FROM'
+    : 'sum(count) AS count FROM StateTally AS';
   return register.all(
-    `SELECT stateCode, state AS name, count(*) AS count FROM Place WHERE ${sql} GROUP BY +stateCode`,
+    `SELECT stateCode, state AS name, ${counted} Place WHERE ${sql} GROUP BY +stateCode`,
     params,
   );
 }

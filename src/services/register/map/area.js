@@ -21,11 +21,13 @@ export const countInArea = (register, area) =>
 export function placesInArea(register, area, limit) {
   const selection = selectionOf(area);
   const parts = splitAtEdge(area.box);
+  // A cluster that reaches into both parts is met twice.
+  const runs = new Map(markersOver(register, area, selection).flatMap((marker) => marker.runs));
+  const { sql, params } = pointsInRuns([...runs], selection);
   const rows = register.all(
-    `SELECT rank FROM MapPoint AS Place
-     WHERE (${parts.map(() => POINT_IN_BOX).join(' OR ')}) AND ${selection.sql}
+    `SELECT rank ${sql} AND (${parts.map(() => POINT_IN_BOX).join(' OR ')})
      ORDER BY rank LIMIT ?`,
-    [...parts.flat(), ...selection.params, limit],
+    [...params, ...parts.flat(), limit],
   );
   return summariesOf(
     register,

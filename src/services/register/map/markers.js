@@ -1,4 +1,4 @@
-import { MAX_MARKERS } from '../../../data/map.js';
+import { MAX_MARKERS, TALLIED_FROM } from '../../../data/map.js';
 import { levelAt, mergeCrowded, spacingAt } from '../../../utils/map/clustering.js';
 import { splitAtEdge } from '../../../utils/map/mercator.js';
 import { POINT_IN_BOX } from './selection.js';
@@ -25,12 +25,20 @@ const reachedSql = (selection) => `
       AND ${POINT_IN_BOX} AND ${selection.sql}
   )`;
 
-const recountSql = (selection) => `
-  SELECT json_group_array(json((
+const forEachRun = (query) =>
+  `SELECT json_group_array(json((${query}))) AS found FROM json_each(?) AS Run`;
+
+const recountSql = ({ inRun }) =>
+  forEachRun(`
     SELECT json_array(min(cellKey), count(*), round(avg(x)), round(avg(y))) FROM MapPoint AS Place
-    WHERE cellKey BETWEEN Run.value ->> 0 AND Run.value ->> 1
-      AND ${POINT_IN_BOX} AND ${selection.sql}
-  ))) AS found FROM json_each(?) AS Run`;
+    WHERE ${inRun.sql} AND ${POINT_IN_BOX}`);
+
+const tallySql = (selection) =>
+  forEachRun(`
+    SELECT json_array(min(cellKey), sum(count),
+      round(total(x * count) / sum(count)), round(total(y * count) / sum(count)))
+    FROM MapTally AS Place
+    WHERE firstKey = Run.value ->> 0 AND lastKey = Run.value ->> 1 AND ${selection.sql}`);
 
 const PINS = `
   SELECT cellKey AS key, x, y, refNumber, name, Place.kind, Place.isLandmark
@@ -43,35 +51,43 @@ const readFound = (register, sql, params) => JSON.parse(register.get(sql, params
 
 function markersInBox(register, box, level, selection) {
   const [left, top, right, bottom] = box;
-  const inBox = [...box, ...selection.params];
   const reached = readFound(register, reachedSql(selection), [
     level,
     ...box,
     level,
     level,
-    ...inBox,
+    ...box,
+    ...selection.params,
   ]);
 
-  const whole = [];
-  const partial = [];
+  const [whole, tallied, partial] = [[], [], []];
   for (const [key, count, x, y, reach] of reached) {
+    const marker = { key, count, x, y, runs: [[key, key + count - 1]] };
     const isInside =
       x - reach >= left && x + reach <= right && y - reach >= top && y + reach <= bottom;
-    const isWhole = count === 1 || (isInside && !selection.isNarrowed);
-    (isWhole ? whole : partial).push({ key, count, x, y, runs: [[key, key + count - 1]] });
+    if (count === 1 || (isInside && !selection.isNarrowed)) whole.push(marker);
+    else if (isInside && selection.isTallied && count >= TALLIED_FROM) tallied.push(marker);
+    else partial.push(marker);
   }
-  if (partial.length === 0) return whole;
 
-  const runs = JSON.stringify(partial.map((cluster) => cluster.runs[0]));
-  const recounted = readFound(register, recountSql(selection), [...inBox, runs]).map(
-    ([key, count, x, y], index) =>
-      // Cut by the edge of the box, a cluster keeps its place; thinned by a filter, it follows
-      // the places that are left.
-      selection.isNarrowed || count === 1
-        ? { key, count, x, y, runs: partial[index].runs }
-        : { ...partial[index], count },
+  function countAgain(clusters, sql, params) {
+    if (clusters.length === 0) return [];
+    const runs = JSON.stringify(clusters.map((cluster) => cluster.runs[0]));
+    return readFound(register, sql, [...params, runs])
+      .map(([key, count, x, y], index) =>
+        // Cut by the edge of the box, a cluster keeps its place; thinned by a filter, it follows
+        // the places that are left.
+        selection.isNarrowed || count === 1
+          ? { key, count, x, y, runs: clusters[index].runs }
+          : { ...clusters[index], count },
+      )
+      .filter(({ count }) => count > 0);
+  }
+
+  return whole.concat(
+    countAgain(tallied, tallySql(selection), selection.params),
+    countAgain(partial, recountSql(selection), [...selection.inRun.params, ...box]),
   );
-  return [...whole, ...recounted.filter(({ count }) => count > 0)];
 }
 
 export function markersAtLevel(register, box, level, selection) {

@@ -2,28 +2,41 @@ import { NO_FILTERS } from '../../../data/filters.js';
 import { ALL_LAYERS } from '../../../data/map.js';
 import { filterCondition, hasFilters } from '../filters.js';
 
-/** The filters and layer switches as one condition on Place, or on MapPoint under that name. */
+const IN_RUN = 'cellKey BETWEEN Run.value ->> 0 AND Run.value ->> 1';
+const OF_STYLE_IN_RUN = `cellKey IN (SELECT cellKey FROM MapStyle WHERE style = ? AND ${IN_RUN})`;
+
+/**
+ * The filters and layer switches as one condition on Place, or on MapPoint under that name.
+ * `inRun` is the quickest condition for the selected MapPoints in `Run`, a `[first, last]` of keys.
+ */
 export function selectionOf({ filters = NO_FILTERS, layers = ALL_LAYERS }) {
-  const { sql, params } = filterCondition(filters);
-  const conditions = [
-    sql,
-    !layers.places && 'Place.isDistrict = 1',
-    !layers.districts && 'Place.isDistrict = 0',
-  ].filter(Boolean);
-  return {
-    sql: conditions.join(' AND '),
+  const { style } = filters;
+  const withLayers = ({ sql, params }) => ({
+    sql: [
+      sql,
+      !layers.places && 'Place.isDistrict = 1',
+      !layers.districts && 'Place.isDistrict = 0',
+    ]
+      .filter(Boolean)
+      .join(' AND '),
     params,
-    isNarrowed: hasFilters(filters) || conditions.length > 1,
+  });
+  const unstyled = withLayers(filterCondition({ ...filters, style: null }));
+  return {
+    ...withLayers(filterCondition(filters)),
+    inRun: {
+      sql: `${style ? OF_STYLE_IN_RUN : IN_RUN} AND ${unstyled.sql}`,
+      params: style ? [style, ...unstyled.params] : unstyled.params,
+    },
+    isNarrowed: hasFilters(filters) || !layers.places || !layers.districts,
+    isTallied: !style,
   };
 }
 
 export const POINT_IN_BOX = 'Place.x >= ? AND Place.y >= ? AND Place.x <= ? AND Place.y <= ?';
 
 /** From FROM onwards, a query over the selected places in some runs of cell keys. */
-export const pointsInRuns = (runs, selection) => ({
-  sql: `
-    FROM json_each(?) AS Run
-    CROSS JOIN MapPoint AS Place ON cellKey BETWEEN Run.value ->> 0 AND Run.value ->> 1
-    WHERE ${selection.sql}`,
-  params: [JSON.stringify(runs), ...selection.params],
+export const pointsInRuns = (runs, { inRun }) => ({
+  sql: `FROM json_each(?) AS Run CROSS JOIN MapPoint AS Place WHERE ${inRun.sql}`,
+  params: [JSON.stringify(runs), ...inRun.params],
 });
