@@ -20,6 +20,8 @@ const TRANSFORMED_PACKAGES = [
   'uuid',
 ];
 
+const PDF_JS = { '/unpdf/dist/.*\\.mjs$': '<rootDir>/__tests__/support/transformPdfJs.js' };
+
 const common = {
   roots: ['<rootDir>/src', '<rootDir>/pipeline', '<rootDir>/__tests__', '<rootDir>/__mocks__'],
   transformIgnorePatterns: [
@@ -36,7 +38,7 @@ function phoneProject({ watchPlugins, ...preset }) {
     ...common,
     testMatch: ['<rootDir>/__tests__/**/*.phone.test.js'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    transform: { ...preset.transform, '\\.mjs$': babel },
+    transform: { ...PDF_JS, ...preset.transform, '\\.mjs$': babel },
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '/assets/register/register\\.db$': '<rootDir>/__tests__/support/bundledRegister.js',
@@ -49,15 +51,18 @@ function phoneProject({ watchPlugins, ...preset }) {
 
 export default {
   globalSetup: '<rootDir>/__tests__/support/buildRegisters.js',
-  // Babel's first pass over pdf.js, and whole register builds, take minutes on a busy machine.
-  testTimeout: 300_000,
+  // React Native loads its modules on first use, so a first test waits for Babel on a cold cache.
+  testTimeout: 120_000,
   projects: [
     {
       ...common,
       displayName: 'Node',
       testMatch: ['<rootDir>/__tests__/**/*.test.js'],
       testPathIgnorePatterns: ['\\.phone\\.test\\.js$'],
-      transform: { '\\.m?js$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }] },
+      transform: {
+        ...PDF_JS,
+        '\\.m?js$': ['babel-jest', { caller: { name: 'metro', platform: 'ios' } }],
+      },
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/setUp.js'],
     },
     phoneProject(iosPreset),

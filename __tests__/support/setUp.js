@@ -1,4 +1,5 @@
 import './nodeStreams.js';
+import './failOnConsoleError.js';
 import fc from 'fast-check';
 import { closeStandIns, fetchFromStandIns } from './network.js';
 

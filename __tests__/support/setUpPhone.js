@@ -1,7 +1,8 @@
 import './setUp.js';
+import './appClock.js';
 import NetInfo from '@react-native-community/netinfo';
-import { timeoutManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
+import { resetCamera } from 'expo-camera';
 import { wipeDevice } from 'expo-file-system';
 import { resetLocation } from 'expo-location';
 import { resetStores } from 'zustand';
@@ -20,19 +21,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 10 }),
 }));
 
-// A query's five-minute clean-up timer must not keep Jest waiting after the last test.
-function backgroundTimeout(callback, delay) {
-  const timer = setTimeout(callback, delay);
-  timer.unref?.();
-  return timer;
-}
-timeoutManager.setTimeoutProvider({
-  setTimeout: backgroundTimeout,
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delay) => setInterval(callback, delay),
-  clearInterval: (timer) => clearInterval(timer),
-});
-
 configure({ asyncUtilTimeout: 15_000 });
 
 afterEach(async () => {
@@ -40,6 +28,7 @@ afterEach(async () => {
   await closeUserDatabase();
   wipeDevice();
   resetStores();
+  resetCamera();
   resetLocation();
   NetInfo.setConnected(true);
 });
