@@ -165,7 +165,7 @@ test.each([
   ['the nineteenth or 19th century', [19, 19]],
   ['in 1920 three mills, 1925/26', [1920, 3, 1925, 1926]],
 ])('reads the numbers in "%s"', (text, numbers) => {
-  expect(numbersIn(wordsOf(text))).toEqual(numbers);
+  expect(numbersIn(wordsOf(text)).map(({ value }) => value)).toEqual(numbers);
 });
 
 test.each([['prose'], [null], [{}], [{ claims: 'none' }]])('refuses the reply %j', (reply) => {

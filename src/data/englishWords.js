@@ -16,7 +16,7 @@ export const FUNCTION_WORDS = setOf(`a about above according across after agains
 /** How a claim speaks of its sources and its subject, which the sources need not repeat. */
 export const FRAMING_WORDS = setOf(`nomination nominations nominated national register historic
   places record records file form page pages source sources author says said calls called names
-  describes notes lists listed listing gives cites reports states credits judges place building
+  describes notes lists listed listing gives cites cited reports states credits judges place building
   house library congress united american`);
 
 export const NEGATIONS = setOf(`not no never neither nor none nothing nobody without cannot isnt
@@ -25,7 +25,18 @@ export const NEGATIONS = setOf(`not no never neither nor none nothing nobody wit
 /** Words by which a source stops short of asserting something. */
 export const HEDGES = setOf(`may might probably possibly perhaps likely presumably reportedly
   reputedly allegedly supposedly apparently assumed assuming believed suggest suggests suggested
-  attributed rumored legend`);
+  attributed rumored legend purportedly`);
+
+const meaning = (word, others) => others.split(' ').map((other) => [other, word]);
+
+/** The deeds that a guide tells of most often, and seldom in the form's own word. */
+export const SYNONYMS = new Map([
+  ...meaning('built', 'build builder erected erection constructed construction completed dates'),
+  ...meaning('designed', 'architect architects'),
+  ...meaning('bought', 'purchased purchase acquired'),
+  ...meaning('died', 'death'),
+  ...meaning('demolished', 'razed'),
+]);
 
 const counted = (words, first, step) =>
   words.split(/\s+/).map((word, index) => [word, first + index * step]);

@@ -6,11 +6,12 @@ import { cutIntoPassages } from './passages.js';
 const MOST_CAPTIONS = 12;
 const LONGEST_CAPTION = 400;
 
+// A blank line makes each field a sentence, so that the check keeps their dates apart.
 const linesOf = (fields) =>
   Object.entries(fields)
     .filter(([, value]) => value)
     .map(([label, value]) => `${label}: ${value}`)
-    .join('\n');
+    .join('\n\n');
 
 /** The federal record alone: details that the register took from elsewhere cannot be cited. */
 function recordSource(place) {

@@ -1,8 +1,12 @@
 import { distinctiveWords } from '../entries.js';
+import { contradicts } from './denials.js';
+import { miscredits } from './doers.js';
+import { overstates } from './doubts.js';
+import { checkFigures } from './figures.js';
 import { hasWord, namesIn } from './names.js';
 import { isYear } from './numbers.js';
 import { findQuote, indexSource, isSubstantial } from './quotes.js';
-import { contradicts, hasItsNumbers, isOnSubject, overstates } from './support.js';
+import { isOnSubject, tellsAnotherStory } from './subject.js';
 import { wordsOf } from './words.js';
 
 const LINK = /https?:\/\/|www\./i;
@@ -35,8 +39,8 @@ const isCited = (key, sources, shelf) =>
 /** A cited source must have each name, though the rest of a full name may come from another. */
 function hasItsNames(words, sources, shelf) {
   return namesIn(words).every((name) => {
-    const missing = name.filter((key) => !isCited(key, sources, shelf));
-    return !missing.includes(name.at(-1)) && missing.every(shelf.mentions);
+    const missing = name.filter(({ key }) => !isCited(key, sources, shelf));
+    return !missing.includes(name.at(-1)) && missing.every(({ key }) => shelf.mentions(key));
   });
 }
 
@@ -49,14 +53,14 @@ const borrowsFrom = ({ neighbour }, words, shelf) =>
 
 function checkInference({ quotes, ...claim }, words, shelf) {
   const { sources } = claim;
-  const isKnown = (key) => shelf.mentions(key) || isCited(key, sources, shelf);
+  const isKnown = ({ key }) => shelf.mentions(key) || isCited(key, sources, shelf);
   // "The 1930s" is an estimate; an exact year has to come from somewhere.
   const years = words.filter(
     ({ raw }, index) => isYear(Number(raw)) && words[index + 1]?.raw !== 's',
   );
   const holds =
     sources.some(({ type }) => type === 'file') ||
-    ([...namesIn(words).flat(), ...years.map(({ key }) => key)].every(isKnown) &&
+    ([...namesIn(words).flat(), ...years].every(isKnown) &&
       !sources.every((source) => borrowsFrom(source, words, shelf)));
   return holds ? { ...claim, kind: 'inference', quotes: [] } : null;
 }
@@ -71,15 +75,23 @@ function checkFact(claim, words, shelf) {
   if (!sources.some(isText)) return checkInference(claim, words, shelf);
 
   const quotes = found.filter(({ source }) => isText(source));
+  const identity = shelf.identity.words;
+  const figures = checkFigures(words, quotes, identity);
   const holds =
     quotes.some(isSubstantial) &&
-    hasItsNumbers(words, quotes, shelf.identity.words) &&
+    !figures.includes('wrong') &&
     hasItsNames(words, sources, shelf) &&
-    isOnSubject(words, quotes, shelf.identity.words) &&
+    isOnSubject(words, quotes, identity) &&
+    !miscredits(words, quotes) &&
     !contradicts(words, quotes) &&
     !quotes.some(({ source }) => borrowsFrom(source, words, shelf));
   if (!holds) return null;
-  return { ...claim, kind: overstates(words, quotes) ? 'inference' : 'fact', quotes };
+
+  const isUnproven =
+    figures.includes('loose') ||
+    overstates(words, quotes) ||
+    tellsAnotherStory(words, quotes, identity);
+  return { ...claim, kind: isUnproven ? 'inference' : 'fact', quotes };
 }
 
 const CHECKS = {

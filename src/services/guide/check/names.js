@@ -5,7 +5,7 @@ const POSSESSIVE = /['’]s$/;
 const DEED = /^(?:\w{3,}ed|built|drew|bought|sold|made|was|had|and)$/;
 const COMMON_NOUN = /(?:ship|tion|ment|ing|ity|ance|ence|ers|ors|ants|ents|ly|ed|work)$/;
 
-const bareKey = ({ raw, key }) => (POSSESSIVE.test(raw) ? key.slice(0, -1) : key);
+const bare = (word) => (POSSESSIVE.test(word.raw) ? { ...word, key: word.key.slice(0, -1) } : word);
 
 /** Any word can open a sentence with a capital, so there it must also behave like a name. */
 function opensAsName(word, next) {
@@ -13,7 +13,7 @@ function opensAsName(word, next) {
   return POSSESSIVE.test(word.raw) || /^[A-Z]/.test(next.raw) || DEED.test(next.key);
 }
 
-/** The proper names in a claim, each as its folded words, less any initials. */
+/** The proper names in some words, each as a list of words, less any initials. */
 export function namesIn(words) {
   const names = [];
   let name = null;
@@ -26,8 +26,8 @@ export function namesIn(words) {
       isContentWord(word) &&
       (!isFirst || opensAsName(word, words[index + 1]));
     if (!isName) name = null;
-    else if (name) name.push(bareKey(word));
-    else names.push((name = [bareKey(word)]));
+    else if (name) name.push(bare(word));
+    else names.push((name = [bare(word)]));
   });
   return names;
 }

@@ -13,7 +13,10 @@ const digitsOf = ({ raw }) => (/^\d/.test(raw) ? Number(raw.replaceAll(',', ''))
 const continues = (total, value) =>
   (total >= 20 && total % 10 === 0 && value < 10) || (total >= 100 && total % 100 === 0);
 
-/** The numbers in some words, whether in digits or spelled out. "1932-33" gives both years. */
+/**
+ * The numbers in some words, whether in digits or spelled out, each as `{ value, sentence }` with
+ * the `previous` word and the `next` few. "1932-33" gives both years.
+ */
 export function numbersIn(words) {
   const numbers = [];
   let isOpen = false;
@@ -22,22 +25,29 @@ export function numbersIn(words) {
     const digits = digitsOf(word);
     const spelled = NUMBER_WORDS.get(word.key);
     const multiplier = MULTIPLIERS.get(word.key);
-    const count = numbers.length;
+    const previous = words[index - 1];
+    const add = (value) =>
+      numbers.push({
+        value,
+        sentence: word.sentence,
+        previous,
+        next: words.slice(index + 1, index + 3),
+      });
     isOpen = true;
 
     if (digits !== undefined) {
-      const endsRange = isYear(last) && word.raw.length === 2 && DASH.test(word.gap);
-      numbers.push(endsRange ? last - (last % 100) + digits : digits);
+      const endsRange = isYear(last?.value) && word.raw.length === 2 && DASH.test(word.gap);
+      add(endsRange ? last.value - (last.value % 100) + digits : digits);
     } else if (multiplier) {
-      if (last === undefined) numbers.push(multiplier);
-      else numbers[count - 1] = last * multiplier;
-    } else if (spelled && continues(last, spelled) && !isYear(digitsOf(words[index - 1]))) {
-      numbers[count - 1] += spelled;
+      if (last) last.value *= multiplier;
+      else add(multiplier);
+    } else if (spelled && continues(last?.value, spelled) && !isYear(digitsOf(previous))) {
+      last.value += spelled;
     } else if (
       spelled &&
       (!SELDOM_COUNTS.includes(word.key) || UNITS.test(words[index + 1]?.key))
     ) {
-      numbers.push(spelled);
+      add(spelled);
     } else {
       isOpen = false;
     }

@@ -5,6 +5,8 @@ const ELLIPSIS = /\[?(?:…|\.(?: ?\.){2,})\]?/;
 const FEWEST_WORDS = 3;
 const FEWEST_LETTERS = 12;
 const LONGEST_OMISSION = 30;
+// How far from a quote, in words, its claim may reach for a number or for its subject.
+const NEARBY = 30;
 
 /**
  * A source made ready for searching. Its letters and digits are run together, so that case,
@@ -71,7 +73,8 @@ export const isSubstantial = ({ words }) =>
 
 /**
  * Where a quote stands in one of the indexed sources, or null. Its `text` is the source's own
- * wording, with any omission filled in, never the model's retyping.
+ * wording, with any omission filled in, never the model's retyping. `leadIn` is the start of
+ * its sentence, `inFull` its whole sentences, and `nearby` the words around it in any sentence.
  */
 export function findQuote(quote, indexes) {
   const pieces = piecesOf(quote);
@@ -81,11 +84,16 @@ export function findQuote(quote, indexes) {
     const { source } = index;
     const words = index.words.slice(run.from, run.to);
     const text = source.text.slice(words[0].start, words.at(-1).end);
+    const before = index.words.slice(Math.max(0, run.from - NEARBY), run.from);
+    const after = index.words.slice(run.to, run.to + NEARBY);
+    const leadIn = before.filter(({ sentence }) => sentence === words[0].sentence);
+    const ending = after.filter(({ sentence }) => sentence === words.at(-1).sentence);
     return {
       source,
       words,
-      before: index.words.slice(0, run.from),
-      after: index.words.slice(run.to),
+      leadIn,
+      inFull: [...leadIn, ...words, ...ending],
+      nearby: [...before, ...words, ...after],
       text: text.replace(/-\s*\n\s*/g, '-').replace(/\s+/g, ' '),
     };
   }

@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { FRAMING_WORDS, FUNCTION_WORDS } from '../../../data/englishWords.js';
+import { FRAMING_WORDS, FUNCTION_WORDS, SYNONYMS } from '../../../data/englishWords.js';
 import { foldText } from '../../../utils/fold.js';
 
 // A number with its separators, or letters with their accents, ligatures and inner apostrophes.
@@ -13,6 +13,7 @@ const ABBREVIATION =
   /^(?:[A-Z]|c|ca|Mrs?|Dr|St|Mt|Co|Jr|Sr|No|Gen|Col|Capt|Rev|Gov|Ave|Inc|vol|p)$/;
 const SENTENCE_END = /[.!?]\S*\s|\n\n/;
 const ENDINGS = /(?:ing|ed|es|s|e)$/;
+const PAST_TENSE = /^(?:[a-z]{2,}ed|built|drew|bought|sold|made)$/;
 const STEM_LENGTH = 5;
 const SHORTEST_MISPRINT = 6;
 
@@ -38,8 +39,16 @@ export function wordsOf(text) {
 export const isContentWord = ({ key }) =>
   !/^[a-z]$/.test(key) && !FUNCTION_WORDS.has(key) && !FRAMING_WORDS.has(key);
 
+export const isDeed = (word) => PAST_TENSE.test(word.raw) && isContentWord(word);
+
 /** Crude, but enough to match "carved" with "carving". */
-export const stemOf = ({ key }) => key.replace(ENDINGS, '').slice(0, STEM_LENGTH);
+export const stemOf = ({ key }) =>
+  (SYNONYMS.get(key) ?? key).replace(ENDINGS, '').slice(0, STEM_LENGTH);
+
+export const stemsOf = (words) => new Set(words.filter(isContentWord).map(stemOf));
+
+/** Words as one folded line, in which to seek a phrase. */
+export const phraseOf = (words) => words.map(({ key }) => key).join(' ');
 
 /** Whether two long words differ by the one letter that a typist or a scanner gets wrong. */
 export const isMisprintOf = (a, b) =>
