@@ -6,5 +6,6 @@ export const useStyles = themedStyles((colors) => ({
   info: { backgroundColor: colors.infoTint },
   success: { backgroundColor: colors.successTint },
   danger: { backgroundColor: colors.dangerTint },
-  body: { flex: 1, alignItems: 'flex-start', gap: space.xs },
+  body: { flex: 1, alignItems: 'flex-start', gap: space.md },
+  words: { alignSelf: 'stretch', gap: space.xs },
 }));

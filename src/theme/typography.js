@@ -11,8 +11,10 @@ export const bundledFonts = {
   ...Ionicons.font,
 };
 
+const PIXELS_PER_REM = 16;
+
 // Phones scale points by the user's text size; browsers scale only rem.
-const scalable = (points) => (Platform.OS === 'web' ? `${points / 16}rem` : points);
+const scalable = (points) => (Platform.OS === 'web' ? `${points / PIXELS_PER_REM}rem` : points);
 const sized = (size, leading) => ({ fontSize: scalable(size), lineHeight: scalable(leading) });
 
 export const typography = {
@@ -28,3 +30,10 @@ export const typography = {
   // The bottom bar cannot grow: five labels must fit across 320 points.
   tab: { fontWeight: '600', fontSize: 11.5, lineHeight: 15 },
 };
+
+/** The style that does on the web what `maxFontSizeMultiplier` does on a phone. */
+export function growingAtMost({ fontSize, lineHeight }, multiplier) {
+  const capped = (rem) => `min(${rem}, ${parseFloat(rem) * PIXELS_PER_REM * multiplier}px)`;
+  const isInRem = typeof fontSize === 'string';
+  return isInRem ? { fontSize: capped(fontSize), lineHeight: capped(lineHeight) } : null;
+}

@@ -1,12 +1,16 @@
 import PropTypes from 'prop-types';
 import { Text } from 'react-native';
 import { lightColors } from '../../theme/colors.js';
-import { typography } from '../../theme/typography.js';
+import { growingAtMost, typography } from '../../theme/typography.js';
 import { useColors } from '../../theme/useTheme.js';
 
 export default function AppText({ variant = 'body', color = 'ink', style, ...textProps }) {
   const colors = useColors();
-  return <Text style={[typography[variant], { color: colors[color] }, style]} {...textProps} />;
+  const { maxFontSizeMultiplier: most } = textProps;
+  const limit = most && growingAtMost(typography[variant], most);
+  return (
+    <Text style={[typography[variant], limit, { color: colors[color] }, style]} {...textProps} />
+  );
 }
 
 AppText.propTypes = {

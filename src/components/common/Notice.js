@@ -21,10 +21,12 @@ export default function Notice({ tone = 'info', icon, title, detail, children, t
     >
       <Icon name={icon ?? ICONS[tone]} color={tone} />
       <View style={styles.body}>
-        <AppText variant="label" color={tone}>
-          {title}
-        </AppText>
-        {detail ? <AppText variant="caption">{detail}</AppText> : null}
+        <View style={styles.words}>
+          <AppText variant="label" color={tone}>
+            {title}
+          </AppText>
+          {detail ? <AppText variant="caption">{detail}</AppText> : null}
+        </View>
         {children}
       </View>
     </View>

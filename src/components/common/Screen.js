@@ -34,7 +34,16 @@ const HEADER_TEXT = { maxFontSizeMultiplier: 1.4 };
  * A screen: the burgundy header, then its children. A tab's first screen is `isRoot`, and has a
  * large title and Settings in place of Back. `actions` sit beside the title and `toolbar` beneath.
  */
-export default function Screen({ title, subtitle, isRoot, actions, toolbar, children, testID }) {
+export default function Screen({
+  title,
+  titleLines,
+  subtitle,
+  isRoot,
+  actions,
+  toolbar,
+  children,
+  testID,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -47,6 +56,7 @@ export default function Screen({ title, subtitle, isRoot, actions, toolbar, chil
               variant={isRoot ? 'display' : 'title'}
               color="onHeader"
               role="heading"
+              numberOfLines={titleLines}
               {...HEADER_TEXT}
             >
               {title}
@@ -74,6 +84,7 @@ export default function Screen({ title, subtitle, isRoot, actions, toolbar, chil
 
 Screen.propTypes = {
   title: PropTypes.string.isRequired,
+  titleLines: PropTypes.number,
   subtitle: PropTypes.string,
   isRoot: PropTypes.bool,
   actions: PropTypes.node,
