@@ -22,3 +22,4 @@ export async function getCurrentPositionAsync() {
 }
 
 export const watchHeadingAsync = jest.fn(async () => ({ remove: () => {} }));
+export const watchPositionAsync = jest.fn(async () => ({ remove: () => {} }));
