@@ -71,8 +71,9 @@ describe('what happened', () => {
   ]);
 });
 
+const SLEPT = ['Lincoln slept in the loft.', 'Lincoln slept in the loft'];
+
 describe('denials', () => {
-  const SLEPT = ['Lincoln slept in the loft.', 'Lincoln slept in the loft'];
   checks([
     ['dropped', 'The wheel pit remains unaltered.', 'The wheel pit was altered.'],
     ['dropped', 'The river front is symmetrical.', 'The river front is asymmetrical.'],
@@ -89,20 +90,21 @@ describe('denials', () => {
       'There is no evidence that Lincoln slept in the loft.',
     ],
   ]);
+});
 
-  describe('and doubts', () =>
-    checks([
-      ['inference', 'Lincoln slept in the loft, according to local legend.', ...SLEPT],
-      ['inference', 'Family tradition holds that Lincoln slept in the loft.', ...SLEPT],
-      ['inference', 'It is said that Lincoln slept in the loft.', ...SLEPT],
-      ['inference', 'It appears that Lincoln slept in the loft.', ...SLEPT],
-      ['inference', 'It is unclear whether Lincoln slept in the loft.', ...SLEPT],
-      ['fact', 'Lincoln slept in the loft, and he may have dined here too.', ...SLEPT],
-      ['fact', 'The loft follows the German tradition.', 'The loft is German.'],
-      [
-        'fact',
-        'It is said that Lincoln slept in the loft.',
-        'Lincoln is said to have slept in the loft.',
-      ],
-    ]));
+describe('doubts', () => {
+  checks([
+    ['inference', 'Lincoln slept in the loft, according to local legend.', ...SLEPT],
+    ['inference', 'Family tradition holds that Lincoln slept in the loft.', ...SLEPT],
+    ['inference', 'It is said that Lincoln slept in the loft.', ...SLEPT],
+    ['inference', 'It appears that Lincoln slept in the loft.', ...SLEPT],
+    ['inference', 'It is unclear whether Lincoln slept in the loft.', ...SLEPT],
+    ['fact', 'Lincoln slept in the loft, and he may have dined here too.', ...SLEPT],
+    ['fact', 'The loft follows the German tradition.', 'The loft is German.'],
+    [
+      'fact',
+      'It is said that Lincoln slept in the loft.',
+      'Lincoln is said to have slept in the loft.',
+    ],
+  ]);
 });
