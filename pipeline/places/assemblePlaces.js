@@ -1,12 +1,12 @@
 import { describePlace } from './describe.js';
 import { selectListings } from './listings.js';
-import { locate, NOWHERE } from './locate.js';
+import { locate } from './locate.js';
 import { groupBy } from './spellings.js';
 import { mergeTerms } from './terms.js';
 import { mergeTowns } from './towns.js';
 import { findRevealingIds, findWithheldIds } from './withheld.js';
 
-const CONCEALED = { ...NOWHERE, address: null, gap: 'concealed' };
+const CONCEALED = { address: null, gap: 'concealed' };
 
 const byRank = (a, b) =>
   b.isLandmark - a.isLandmark || a.name.length - b.name.length || (a.id < b.id ? -1 : 1);
@@ -24,9 +24,9 @@ export function assemblePlaces({ rows, features, details }) {
 
   const places = listings.map((listing) => {
     const own = featuresById.get(listing.id) ?? [];
-    const place = describePlace(listing, own, detailsById.get(listing.id) ?? []);
+    const place = describePlace(listing, own, detailsById.get(listing.id)?.[0]);
     const geometries = own.map(({ geometry }) => geometry);
-    return { ...place, ...(revealingIds.has(place.id) ? CONCEALED : locate(place, geometries)) };
+    return Object.assign(place, revealingIds.has(place.id) ? CONCEALED : locate(place, geometries));
   });
   mergeTowns(places);
   mergeTerms(places, 'architect');

@@ -3,48 +3,49 @@ import { isAllowedUrl } from '../../src/utils/isAllowedUrl.js';
 import { withoutPaperwork } from './amendments.js';
 import { classify } from './kinds.js';
 import { showName } from './names.js';
+import { toStateCode } from './stateCodes.js';
 import { joinTerms, showArea, showStyle } from './terms.js';
 import { readTown } from './towns.js';
 
 // "See Also:78001427" is not a name, and may point to a withheld place.
 const CROSS_REFERENCE = /^see\b|\b\d{8,9}\b/i;
 
-/** The fields that details.csv fills where the federal record is silent, and a list of them. */
-function withDetails(federal, details) {
-  const [detail] = details;
-  const offered = detail && {
+/** The fields that details.csv fills where the federal record is silent. */
+function addDetails(place, detail) {
+  const offered = {
     architect: joinTerms(detail.architects),
     style: joinTerms(detail.styles, showStyle),
     yearBuilt: detail.yearBuilt,
   };
-  const added = Object.entries(offered ?? {}).filter(([field, value]) => value && !federal[field]);
-  return {
-    ...federal,
-    ...Object.fromEntries(added),
-    detailsFields: added.map(([field]) => field).join('; ') || null,
-    detailsUrl: added.length > 0 ? detail.link : null,
-  };
+  const added = Object.keys(offered).filter((field) => offered[field] && !place[field]);
+  if (added.length === 0) return;
+  for (const field of added) place[field] = offered[field];
+  place.detailsFields = added.join('; ');
+  place.detailsUrl = detail.link;
 }
 
 /** Everything about a place but where it is, from its sheet row, its features and its details. */
-export function describePlace(listing, features, details) {
+export function describePlace(listing, features, detail) {
   const records = [listing, ...features];
   const listedName = withoutPaperwork(listing.name) || listing.name;
   const name = showName(listedName);
+  const stateCode = toStateCode(listing.state);
   const { city, isVicinity } = readTown(listing.city);
   const { kind, isDistrict } = classify(
     name,
     records.map(({ category }) => category),
   );
-  return {
+  // One literal with every field: V8 gives each object made by spreading a hidden class of its own.
+  const place = {
+    rank: null,
     id: listing.id,
     name,
     listedName: name === listedName ? null : listedName,
     otherNames: joinTerms(listing.otherNames.filter((other) => !CROSS_REFERENCE.test(other))),
     kind,
     isDistrict,
-    state: STATE_NAMES[listing.stateCode],
-    stateCode: listing.stateCode,
+    state: STATE_NAMES[stateCode],
+    stateCode,
     county: listing.county || null,
     city,
     isVicinity: city !== '' && (isVicinity || features.some((feature) => feature.isVicinity)),
@@ -57,13 +58,16 @@ export function describePlace(listing, features, details) {
     acreage: listing.acreage > 0 ? listing.acreage : null,
     parkName: listing.parkName || null,
     nominationUrl: records.find(({ link }) => link && isAllowedUrl(link))?.link ?? null,
-    ...withDetails(
-      {
-        architect: joinTerms(listing.architects),
-        style: joinTerms(listing.styles, showStyle),
-        yearBuilt: null,
-      },
-      details,
-    ),
+    architect: joinTerms(listing.architects),
+    style: joinTerms(listing.styles, showStyle),
+    yearBuilt: null,
+    detailsFields: null,
+    detailsUrl: null,
+    lat: null,
+    lon: null,
+    boundary: null,
+    gap: null,
   };
+  if (detail) addDetails(place, detail);
+  return place;
 }

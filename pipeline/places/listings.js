@@ -27,12 +27,11 @@ export function selectListings(rows, withheldIds) {
   for (const [id, sameNumber] of groupBy(rows, (row) => row.id)) {
     const listed = sameNumber.filter(({ status }) => status === 'listed');
     const listing = listed.length > 0 && mergeRows(listed);
-    const stateCode = listing && toStateCode(listing.state);
     if (withheldIds.has(id)) reasons.withheld.push('');
     else if (!listing) reasons.notListed.push(sameNumber[0].status || 'no status');
-    else if (!stateCode) reasons.elsewhere.push(listing.state || 'no state');
+    else if (!toStateCode(listing.state)) reasons.elsewhere.push(listing.state || 'no state');
     else if (!listing.name) reasons.unnamed.push(id);
-    else listings.push({ ...listing, stateCode });
+    else listings.push(listing);
   }
   return { listings, reasons };
 }

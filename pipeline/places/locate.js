@@ -10,7 +10,7 @@ const MAX_METERS_FROM_OUTLINE = 5000;
 // An outline is broken if it is both this large and this many times the listed acreage.
 const OVERSIZED = { acres: 1000, times: 100 };
 
-export const NOWHERE = { lat: null, lon: null, boundary: null };
+const nowhere = (gap) => ({ lat: null, lon: null, boundary: null, gap });
 
 function isNearState(corner, stateCode) {
   const outline = STATE_OUTLINES.get(stateCode);
@@ -44,13 +44,13 @@ export function locate({ stateCode, isDistrict, acreage }, geometries) {
   const allParts = point && !isDistrict ? [] : toParts(geometries);
   const parts = allParts.filter(([outer]) => isNearState(middleOf(outer), stateCode));
   if (!point && parts.length === 0) {
-    return { ...NOWHERE, gap: points.length + allParts.length > 0 ? 'outsideState' : 'noPosition' };
+    return nowhere(points.length + allParts.length > 0 ? 'outsideState' : 'noPosition');
   }
 
   const outline = toOutline(parts);
   const corner = point ?? (outline ? pointInside(outline) : middleOf(parts[0][0]));
-  if (!point && !isNearState(corner, stateCode)) return { ...NOWHERE, gap: 'outsideState' };
+  if (!point && !isNearState(corner, stateCode)) return nowhere('outsideState');
   const boundary = isDistrict && outline && isBelievable(outline, corner, acreage) ? outline : null;
   const isBroken = isDistrict && allParts.length > 0 && !boundary;
-  return { ...toPosition(corner), boundary, gap: isBroken ? 'brokenOutline' : null };
+  return { lat: corner[1], lon: corner[0], boundary, gap: isBroken ? 'brokenOutline' : null };
 }

@@ -58,6 +58,7 @@ export const showStyle = memoize((style) => {
 
 /** A list as the register stores it, or null where no item says anything. */
 export function joinTerms(terms, show = (term) => term) {
+  if (terms.length === 0) return null;
   const telling = terms.filter((term) => !SAYS_NOTHING.test(term));
   return [...new Set(telling.map(show))].join('; ') || null;
 }

@@ -3,23 +3,32 @@ import { foldText } from '../../src/utils/fold.js';
 import { InputError } from '../InputError.js';
 
 const REF_NUMBER_DIGITS = 8;
+const PLAIN_REF_NUMBER = /^[1-9]?\d{8}$/;
 const NO_VALUE = /^(?:null|#?n\/a|nan|-+)$/i;
 const YES = new Set(['true', 't', 'yes', 'y', 'x', '1', '-1', '1.0', 'wahr', 'vrai', 'verdadero']);
 const NO = new Set(['false', 'f', 'no', 'n', '', '0', '0.0', 'falsch', 'faux', 'falso']);
 
-/** A cell as one trimmed line with its HTML entities decoded. An empty cell gives ''. */
-export function toText(cell) {
-  if (cell === null || cell === undefined || cell === '') return '';
-  const text = decodeHTMLStrict(cell instanceof Date ? cell.toISOString() : String(cell))
+const NEEDS_CLEANING = /[^ -~]|[&<]|^ | $| {2}/;
+const NO_ITEMS = Object.freeze([]);
+
+const cleaned = (text) =>
+  decodeHTMLStrict(text)
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize();
+
+/** A cell as one trimmed line with its HTML entities decoded. An empty cell gives ''. */
+export function toText(cell) {
+  if (cell === null || cell === undefined || cell === '') return '';
+  const raw = cell instanceof Date ? cell.toISOString() : String(cell);
+  const text = NEEDS_CLEANING.test(raw) ? cleaned(raw) : raw;
   return NO_VALUE.test(text) ? '' : text;
 }
 
 /** Spreadsheets drop leading zeros, or keep them by writing '00000006 or ="00000006". */
 export function toRefNumber(cell) {
+  if (typeof cell === 'string' && PLAIN_REF_NUMBER.test(cell)) return cell;
   const [, digits] =
     toText(cell).match(/^['="]*(\d{1,9}|\d{1,3}(?:[,. ]\d{3})+)(?:\.0+)?"?$/) ?? [];
   if (!digits) throw new InputError(`"${toText(cell)}" is not a reference number`);
@@ -35,7 +44,10 @@ export function toFlag(cell) {
 }
 
 /** The items of a list such as "ART; COMMERCE", each once. */
-export const toList = (cell) => [...new Set(toText(cell).split(';').map(toText))].filter(Boolean);
+export function toList(cell) {
+  const text = toText(cell);
+  return text ? [...new Set(text.split(';').map(toText))].filter(Boolean) : NO_ITEMS;
+}
 
 export function toYear(cell) {
   const text = toText(cell);
@@ -49,7 +61,7 @@ export function toYear(cell) {
 /** The address as an https link, or null where it is anything else. */
 export function toLink(cell) {
   const text = toText(cell).replace(/^http:/i, 'https:');
-  const url = URL.canParse(text) && new URL(text);
+  const url = text && URL.canParse(text) && new URL(text);
   return url?.protocol === 'https:' && !url.username && !url.password ? url.href : null;
 }
 

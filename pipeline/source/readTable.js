@@ -93,11 +93,13 @@ export async function readTable(file, columns) {
     read: createReader?.(cellsFor(createReader)) ?? read,
   }));
 
+  // Copies of one object share its compact layout; objects filled key by key become hash tables.
+  const blank = Object.fromEntries(found.map(({ field }) => [field, null]));
   return rows.map(({ cells, number }) => {
     if (cells.slice(header.length).some(isFilled)) {
       throw new InputError(`${file}, row ${number}: there are more cells than headings.`);
     }
-    const row = {};
+    const row = { ...blank };
     for (const { field, heading, index, read } of readers) {
       try {
         row[field] = read(cells[index]);
