@@ -1,5 +1,5 @@
 import { countOf, formatCount } from '../src/utils/format.js';
-import { countEach } from './places/spellings.js';
+import { countEach } from './collections.js';
 
 const LEFT_OUT = {
   withheld: 'withheld by the Park Service',

@@ -1,7 +1,7 @@
+import { groupBy } from '../collections.js';
 import { describePlace } from './describe.js';
 import { selectListings } from './listings.js';
 import { locate } from './locate.js';
-import { groupBy } from './spellings.js';
 import { mergeTerms } from './terms.js';
 import { mergeTowns } from './towns.js';
 import { findRevealingIds, findWithheldIds } from './withheld.js';

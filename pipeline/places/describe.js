@@ -10,6 +10,8 @@ import { readTown } from './towns.js';
 // "See Also:78001427" is not a name, and may point to a withheld place.
 const CROSS_REFERENCE = /^see\b|\b\d{8,9}\b/i;
 
+export const DETAIL_FIELDS = ['architect', 'style', 'yearBuilt'];
+
 /** The fields that details.csv fills where the federal record is silent. */
 function addDetails(place, detail) {
   const offered = {
@@ -17,10 +19,10 @@ function addDetails(place, detail) {
     style: joinTerms(detail.styles, showStyle),
     yearBuilt: detail.yearBuilt,
   };
-  const added = Object.keys(offered).filter((field) => offered[field] && !place[field]);
+  const added = DETAIL_FIELDS.filter((field) => offered[field] && !place[field]);
   if (added.length === 0) return;
   for (const field of added) place[field] = offered[field];
-  place.detailsFields = added.join('; ');
+  place.detailsFields = added;
   place.detailsUrl = detail.link;
 }
 

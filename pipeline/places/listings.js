@@ -1,5 +1,5 @@
+import { groupBy } from '../collections.js';
 import { withoutPaperwork } from './amendments.js';
-import { groupBy } from './spellings.js';
 import { toStateCode } from './stateCodes.js';
 
 const isBlank = (value) => value === null || value.length === 0;

@@ -1,3 +1,5 @@
+import { countEach, groupBy } from '../collections.js';
+
 const SMALL_WORDS = /(?<= )(?:And|Of|The|On|In|De|Del)(?= )/g;
 
 /** Text typed wholly in one case, with its words capitalised. Mixed case is left as it is. */
@@ -7,22 +9,6 @@ export function inTitleCase(text) {
     .toLowerCase()
     .replace(/(?<![\p{L}'’])\p{L}/gu, (letter) => letter.toUpperCase())
     .replace(SMALL_WORDS, (word) => word.toLowerCase());
-}
-
-export function countEach(values) {
-  const counts = new Map();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-  return counts;
-}
-
-export function groupBy(items, keyOf) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = keyOf(item);
-    if (groups.has(key)) groups.get(key).push(item);
-    else groups.set(key, [item]);
-  }
-  return groups;
 }
 
 const hasAccent = (text) => /[^ -~]/.test(text);

@@ -1,6 +1,6 @@
 import { STATE_NAMES } from '../../src/data/states.js';
 import { foldText } from '../../src/utils/fold.js';
-import { memoize } from '../source/cells.js';
+import { memoize } from '../collections.js';
 
 const OTHER_SPELLINGS = {
   DC: ['Washington DC', 'Dist. of Columbia'],

@@ -1,6 +1,6 @@
 import { foldText } from '../../src/utils/fold.js';
 import { itemsOf } from '../../src/utils/placeText.js';
-import { memoize } from '../source/cells.js';
+import { memoize } from '../collections.js';
 import { chooseSpellings, inTitleCase } from './spellings.js';
 
 const AREA_NAMES = new Map([

@@ -1,6 +1,6 @@
 import { foldText } from '../../src/utils/fold.js';
-import { memoize } from '../source/cells.js';
-import { chooseSpellings, groupBy, inTitleCase } from './spellings.js';
+import { groupBy, memoize } from '../collections.js';
+import { chooseSpellings, inTitleCase } from './spellings.js';
 
 const AND_AROUND = /,? (?:and|&) vicinity\b.*$/i;
 const NEAR_AFTER = /,? ?\(?\b(?:vicini?ty|vic\.)(?: of)?\)?\.?(?=,|$).*$/i;

@@ -1,5 +1,6 @@
 import { decodeHTMLStrict } from 'entities';
 import { foldText } from '../../src/utils/fold.js';
+import { memoize } from '../collections.js';
 import { InputError } from '../InputError.js';
 
 const REF_NUMBER_DIGITS = 8;
@@ -63,15 +64,6 @@ export function toLink(cell) {
   const text = toText(cell).replace(/^http:/i, 'https:');
   const url = text && URL.canParse(text) && new URL(text);
   return url?.protocol === 'https:' && !url.username && !url.password ? url.href : null;
-}
-
-/** Remembers the answers of a function of one value, for columns in which values repeat. */
-export function memoize(compute) {
-  const answers = new Map();
-  return (value) => {
-    if (!answers.has(value)) answers.set(value, compute(value));
-    return answers.get(value);
-  };
 }
 
 export const toKeyword = memoize((cell) => foldText(toText(cell)));

@@ -1,5 +1,6 @@
+import { memoize } from '../collections.js';
 import { InputError } from '../InputError.js';
-import { memoize, toText } from './cells.js';
+import { toText } from './cells.js';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
 const SERIAL_ZERO = Date.UTC(1899, 11, 30);

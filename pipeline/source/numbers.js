@@ -1,5 +1,6 @@
+import { memoize } from '../collections.js';
 import { InputError } from '../InputError.js';
-import { memoize, toText } from './cells.js';
+import { toText } from './cells.js';
 
 const DECIMAL_COMMA = /,(?:\d{1,2}|\d{4,})$|^0?,|\..*,/;
 

@@ -8,7 +8,7 @@ import {
 } from '../../src/utils/libraryMatch.js';
 import { readPlace, readRecord } from '../../src/utils/libraryRecords.js';
 import { wordsOf } from '../../src/utils/nameAgreement.js';
-import { groupBy } from '../places/spellings.js';
+import { groupBy } from '../collections.js';
 
 /** Gives `entriesFor(place)`: the surveys in its state that share a word with one of its names. */
 function indexByWord(entries) {

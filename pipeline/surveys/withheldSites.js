@@ -1,8 +1,8 @@
 import { hasNamesakeAmong } from '../../src/utils/libraryMatch.js';
 import { readName } from '../../src/utils/nameAgreement.js';
+import { groupBy } from '../collections.js';
 import { amendedName } from '../places/amendments.js';
 import { showName } from '../places/names.js';
-import { groupBy } from '../places/spellings.js';
 import { toStateCode } from '../places/stateCodes.js';
 import { findWithheldIds } from '../places/withheld.js';
 

@@ -1,20 +1,34 @@
+import { STATE_NAMES } from '../../src/data/states.js';
 import { itemsOf } from '../../src/utils/placeText.js';
+import { DETAIL_FIELDS } from '../places/describe.js';
 
-// Nearly every details link starts so, and leaving it out saves a megabyte.
+// What repeats from row to row is stored short and spelled out by a generated column.
 const WIKIPEDIA = 'https://en.wikipedia.org/wiki/';
+const ARCHIVES = 'https://catalog.archives.gov/id/';
+// A link never holds these two characters, so they can stand for its usual start and for the name.
+const [START, NAME] = ['<', '>'];
+
+const generated = (sql) => `TEXT GENERATED ALWAYS AS (${sql}) VIRTUAL`;
+const stateCases = Object.entries(STATE_NAMES).map(
+  ([code, name]) => `WHEN '${code}' THEN '${name}'`,
+);
+const STATE = generated(`CASE stateCode ${stateCases.join(' ')} END`);
+const detailCases = DETAIL_FIELDS.map(
+  (field, bit) => `iif(detailsBits & ${1 << bit}, '; ${field}', '')`,
+);
 
 const SCHEMA = `
   CREATE TABLE Place (
     rank INTEGER PRIMARY KEY,  -- from 1: landmarks first, then shorter names
     id TEXT NOT NULL UNIQUE,
-    refNumber TEXT GENERATED ALWAYS AS (id) VIRTUAL,
+    refNumber ${generated('id')},
     name TEXT NOT NULL,        -- as shown: "Mark Twain House"
     listedName TEXT,           -- as listed, where that differs: "Twain, Mark, House"
     otherNames TEXT,
     kind TEXT NOT NULL,
-    layer TEXT GENERATED ALWAYS AS (iif(isDistrict, 'district', 'individual')) VIRTUAL,
+    layer ${generated("iif(isDistrict, 'district', 'individual')")},
     isDistrict INTEGER NOT NULL,
-    state TEXT NOT NULL,
+    state ${STATE},
     stateCode TEXT NOT NULL,
     county TEXT,
     city TEXT NOT NULL,        -- blank for no town or several
@@ -32,11 +46,12 @@ const SCHEMA = `
     significance TEXT,
     acreage REAL,
     parkName TEXT,
-    nominationUrl TEXT,
-    detailsPage TEXT,          -- the source of the fields named in detailsFields
-    detailsUrl TEXT GENERATED ALWAYS AS
-      (iif(substr(detailsPage, 1, 8) = 'https://', '', '${WIKIPEDIA}') || detailsPage) VIRTUAL,
-    detailsFields TEXT,        -- which of architect, style and yearBuilt are not the federal record
+    nominationLink TEXT,
+    nominationUrl ${generated(`replace(nominationLink, '${START}', '${ARCHIVES}')`)},
+    detailsLink TEXT,          -- the source of the fields named in detailsFields
+    detailsUrl ${generated(`replace(replace(detailsLink, '${START}', '${WIKIPEDIA}'), '${NAME}', replace(name, ' ', '_'))`)},
+    detailsBits INTEGER,       -- which of architect, style and yearBuilt are not the federal record
+    detailsFields ${generated(`nullif(substr(${detailCases.join(' || ')}, 3), '')`)},
     boundary TEXT              -- GeoJSON; districts only
   );
   CREATE TABLE PlaceTag (
@@ -49,23 +64,28 @@ const SCHEMA = `
 
 const DERIVED = `
   CREATE INDEX PlaceByTown ON Place (stateCode, city);
-  CREATE INDEX PlaceByPosition ON Place (lat, lon) WHERE lat IS NOT NULL;
 
   -- A state's own total has no city; a blank city is "Multiple/unspecified".
-  CREATE TABLE RegionCount (state TEXT NOT NULL, stateCode TEXT NOT NULL, city TEXT, count INTEGER NOT NULL);
-  INSERT INTO RegionCount SELECT state, stateCode, NULL, count(*) FROM Place GROUP BY stateCode;
-  INSERT INTO RegionCount SELECT state, stateCode, city, count(*) FROM Place GROUP BY stateCode, city;
-  CREATE INDEX RegionCountByCity ON RegionCount (city);
+  CREATE TABLE RegionCount (state ${STATE}, stateCode TEXT NOT NULL, city TEXT, count INTEGER NOT NULL);
+  INSERT INTO RegionCount SELECT stateCode, NULL, count(*) FROM Place GROUP BY stateCode;
+  INSERT INTO RegionCount SELECT stateCode, city, count(*) FROM Place GROUP BY stateCode, city;
+  CREATE INDEX RegionCountByState ON RegionCount (stateCode);
+  CREATE INDEX RegionCountOfStates ON RegionCount (city) WHERE city IS NULL;
 `;
 
 const TAG_FIELDS = ['style', 'architect'];
 
-function toSqlValue(place, column) {
-  if (column === 'detailsPage') return place.detailsUrl?.replace(WIKIPEDIA, '') ?? null;
-  const value = place[column];
-  if (typeof value === 'boolean') return Number(value);
-  return value && typeof value === 'object' ? JSON.stringify(value) : (value ?? null);
-}
+const STORED = {
+  isDistrict: ({ isDistrict }) => Number(isDistrict),
+  isVicinity: ({ isVicinity }) => Number(isVicinity),
+  isLandmark: ({ isLandmark }) => Number(isLandmark),
+  nominationLink: ({ nominationUrl }) => nominationUrl?.replace(ARCHIVES, START),
+  detailsLink: ({ detailsUrl, name }) =>
+    detailsUrl?.replace(name.replaceAll(' ', '_'), NAME).replace(WIKIPEDIA, START),
+  detailsBits: ({ detailsFields }) =>
+    detailsFields?.reduce((bits, field) => bits | (1 << DETAIL_FIELDS.indexOf(field)), 0),
+  boundary: ({ boundary }) => boundary && JSON.stringify(boundary),
+};
 
 export function writePlaces(database, { places }) {
   database.exec(SCHEMA);
@@ -73,10 +93,11 @@ export function writePlaces(database, { places }) {
   const insertPlace = database.prepare(
     `INSERT INTO Place (${columns}) VALUES (${columns.map(() => '?')})`,
   );
+  const readers = columns.map((column) => STORED[column] ?? ((place) => place[column]));
   const insertTag = database.prepare('INSERT OR IGNORE INTO PlaceTag VALUES (?, ?, ?)');
 
   for (const place of places) {
-    insertPlace.run(columns.map((column) => toSqlValue(place, column)));
+    insertPlace.run(readers.map((read) => read(place) ?? null));
     for (const field of TAG_FIELDS) {
       itemsOf(place[field]).forEach((value) => insertTag.run(field, value, place.rank));
     }
