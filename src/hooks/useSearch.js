@@ -8,6 +8,11 @@ import { useRegister } from './useRegister.js';
 
 const DEBOUNCE_MS = 100;
 
+// A first search prepares its statements and reads the index from disk. This one reaches most
+// tiers, and runs while the keyboard is still opening.
+const WARM_UP_TEXT = 'old mill road';
+const WARM_UP_DELAY_MS = 150;
+
 function search(register, text, options) {
   if (!isLongEnough(text)) return null;
   const found = searchPlaces(register, text, options);
@@ -28,6 +33,10 @@ export function useSearch(text, position) {
   const register = useRegister();
   const { filters } = useFilters();
   const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => search(register, WARM_UP_TEXT), WARM_UP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [register]);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(text), DEBOUNCE_MS);
     return () => clearTimeout(timer);
