@@ -8,7 +8,8 @@ import { describeWithSharedData, openRealRegister } from '../support/registers.j
 
 const ELSEWHERE = `tower of london, sydney opera house, machu picchu, colosseum, louvre, kremlin,
   acropolis, angkor wat, mount fuji, brandenburg gate, westminster abbey, edinburgh castle,
-  hagia sophia, trevi fountain, winter palace, kensington palace, trafalgar square`.split(/,\s+/);
+  hagia sophia, trevi fountain, winter palace, kensington palace, trafalgar square,
+  fort amber, castles in spain, mount kilimanjaro, uffizi gallery`.split(/,\s+/);
 
 describeWithSharedData('search on the real register', () => {
   let register;
@@ -50,6 +51,16 @@ describeWithSharedData('search on the real register', () => {
 
   test('places in other countries find nothing', () => {
     expect(ELSEWHERE.filter((text) => found(text).length > 0)).toEqual([]);
+  });
+
+  test('a plural with a region finds each place of that kind there', () => {
+    const wanted = places.filter(
+      ({ name, state }) => state === 'Vermont' && /\bCourthouse\b/.test(name),
+    );
+    expect(wanted.length).toBeGreaterThan(1);
+    expect(found('courthouses in vermont').map(({ refNumber }) => refNumber)).toEqual(
+      expect.arrayContaining(wanted.map(({ refNumber }) => refNumber)),
+    );
   });
 
   test('results are ranked before they are cut to 50', () => {

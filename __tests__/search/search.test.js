@@ -38,15 +38,28 @@ test.each([
   ['a nine-figure reference number', '100005739', '100005739'],
   ['a slip', 'fanueil hall', '66000368'],
   ['a slip that makes a real word', 'hall house', '66000315'],
+  ['two slips in a word', 'fanual hall', '66000368'],
+  ['a slip in a half-typed word', 'brooklyn brdig', '66000523'],
+  ['its county', 'trinity church, suffolk county', '70000733'],
+  ['a half-typed "county"', 'trinity newport cou', '68000004'],
+  ['"in" before its state', 'flatiron in texas', '71000964'],
   ['query syntax', '"hull" (house*', '66000315'],
 ])('finds a place by %s', (_, text, refNumber) => {
   expect(numbersFor(text)[0]).toBe(refNumber);
 });
 
-test.each(['', 'b', '&', '"(-', 'eiffel tower', '351 fifth avenue', '66000524 x', '東京 bridge'])(
-  'finds nothing for %j',
-  (text) => expect(numbersFor(text)).toEqual([]),
-);
+test.each([
+  '',
+  'b',
+  '&',
+  '"(-',
+  'eiffel tower',
+  '351 fifth avenue',
+  'trinity suffolk',
+  'fanual',
+  '66000524 x',
+  '東京 bridge',
+])('finds nothing for %j', (text) => expect(numbersFor(text)).toEqual([]));
 
 test('landmarks come first, unless a position makes it a matter of distance', () => {
   expect(numbersFor('empire state')).toEqual([EMPIRE_STATE, EMPIRE_STATE_SPOKANE]);

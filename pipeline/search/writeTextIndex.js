@@ -85,6 +85,7 @@ export function writeTextIndex(database, places) {
     }
     const locality = `${place.city} ${place.state}`;
     addTerms(FIELD.locality, locality, [...indexedWords(locality), place.stateCode.toLowerCase()]);
+    indexedWords(place.county ?? '').forEach((word) => terms.add(FIELD.county + word));
     insertTerms.run(place.rank, [...terms].join(' '));
     vocabulary.forEach((word) => uses.set(word, (uses.get(word) ?? 0) + 1));
   }

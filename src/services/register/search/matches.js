@@ -40,6 +40,15 @@ const matching = (expression) => ({
 /** Places that have every word, in any order, in one of the fields. */
 export const containing = (words, fields) => matching(matchExpression(words, fields));
 
+/** Places in the county whose name ends just before `words[index]`, with the other words anywhere. */
+export function inCountyBefore(words, index) {
+  const isSpare = ({ text }, at) =>
+    at === index || (at < index - 1 && LINKING_WORDS.includes(text));
+  const others = words.filter((word, at) => !isSpare(word, at));
+  const county = matchExpression([words[index - 1]], [FIELD.county]);
+  return matching(`${county} AND ${matchExpression(others, Object.values(FIELD))}`);
+}
+
 /** Places whose name is these words in any order, and no others. */
 export const namedWithOnly = (words) =>
   matching(

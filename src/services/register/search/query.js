@@ -39,6 +39,13 @@ export function parseQuery(text) {
 /** The same words, taken as finished. */
 export const finished = (words) => words.map((word) => (word.isOpen ? wholeWord(word.text) : word));
 
+/** The words with `count` of them, from `index`, exchanged for one. */
+export const replaced = (words, index, word, count = 1) => [
+  ...words.slice(0, index),
+  word,
+  ...words.slice(index + count),
+];
+
 /** Every way to read the words, as lists of indexed words. */
 function spellingsOf(words) {
   let spellings = [[]];

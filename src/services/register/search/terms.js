@@ -4,7 +4,7 @@ import { formsOf, isFiller, isInitial } from './words.js';
  * A term of the FTS index is a word behind a letter that says where it stands. FTS columns would
  * do the same with twice the space, and every query would have to read all of them.
  */
-export const FIELD = { name: 'n', address: 'a', locality: 'l' };
+export const FIELD = { name: 'n', address: 'a', locality: 'l', county: 'k' };
 
 /** The term that says how many words a name has. */
 export const lengthTerm = (words) => `c${words.filter((word) => !isFiller(word)).length}`;

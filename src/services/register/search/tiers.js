@@ -3,6 +3,7 @@ import {
   containing,
   eitherOf,
   equalTo,
+  inCountyBefore,
   KEYS,
   locatedIn,
   namedWithOnly,
@@ -14,6 +15,8 @@ import { withEndings } from './vocabulary.js';
 
 // Shorter text runs together too easily: "john s" is not the start of "Johnson".
 const SHORTEST_RESPACED = 7;
+
+const COUNTY_WORDS = ['county', 'parish', 'borough'];
 
 const { name, address, locality } = FIELD;
 
@@ -30,6 +33,7 @@ function describe(register, typedWords, ranking, typedLength) {
   return {
     ranking,
     typedLength,
+    typedWords,
     words,
     keys: once(() => wholeKeys(finished(typedWords))),
     starts: once(() => keyStarts(typedWords)),
@@ -86,6 +90,18 @@ function reorderedName({ ranking, words, hasMoreByWords }) {
   if (!ranking.isByDistance && hasMoreByWords()) ranking.add(namedWithOnly(finished(words())));
 }
 
+const namesACounty = ({ text, forms, isOpen }) =>
+  COUNTY_WORDS.some(
+    (word) => forms.includes(word) || (isOpen && text.length > 1 && word.startsWith(text)),
+  );
+
+/** A county counts only where it is called one: many share a name with a town somewhere else. */
+function wordsInCounty({ ranking, typedWords, words }) {
+  typedWords.forEach((word, index) => {
+    if (index > 0 && namesACounty(word)) ranking.add(inCountyBefore(words(), index));
+  });
+}
+
 const nameWithLocality = withLocality({ isAddress: false });
 const addressWithLocality = withLocality({ isAddress: true });
 
@@ -103,6 +119,7 @@ export const TIERS = {
     wordsIn(name, locality),
     addressWithLocality,
     wordsIn(name, address, locality),
+    wordsInCounty,
   ],
   partOfName: [wholeOrStartOfName, wordsIn(name)],
   startOfName: [wholeOrStartOfName],
