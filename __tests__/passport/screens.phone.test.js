@@ -72,7 +72,7 @@ describe('the passport', () => {
     pickNext(passportJson(manyVisits(120)));
     await press('import-passport');
     await screen.findByText('120 visits added.');
-    expect(counters()).toEqual(['120', '45', '10']);
+    await waitFor(() => expect(counters()).toEqual(['120', '45', '10']));
 
     pickNext(passportJson([exportedVisit(1, { takeaway: 'More' })]));
     await press('import-passport');
@@ -113,6 +113,7 @@ describe('a visit', () => {
 
     await screen.findByText(/^March 4, 2024 · /);
     expect(screen.getByText('Steel wire')).toBeOnTheScreen();
+    expect(screen.getByTestId(`visit-row-${BRIDGE}`)).toHaveTextContent(/Gilded Age/);
     expect(counters()).toEqual(['1', '0', '1']);
   });
 

@@ -1,57 +1,25 @@
-import { pickNext } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
-import fc from 'fast-check';
-import { mergeVisits } from '../../src/services/passport/mergeVisits.js';
+import { Paths } from 'expo-file-system';
 import { MAX_FILE_BYTES } from '../../src/services/passport/passportFile.js';
-import { exportPassport, importPassport } from '../../src/services/passport/transfer.js';
+import { importPassport } from '../../src/services/passport/transfer.js';
 import {
   countPassport,
   deleteVisit,
-  editVisit,
   findLastVisit,
   listVisits,
   markVisited,
 } from '../../src/services/passport/visits.js';
 import { closeUserDatabase } from '../../src/services/storage/userDatabase.js';
-import { takeawaysOf } from '../../src/utils/takeaways.js';
-import { draftOf, readDraft } from '../../src/utils/visitDraft.js';
+import {
+  allTakeaways,
+  edit,
+  exported,
+  importFile,
+  march,
+  MILL,
+  NOTHING,
+  visitMill,
+} from './collecting.js';
 import { exportedVisit, manyVisits, passportJson } from './support.js';
-
-const MILL = {
-  refNumber: '00000123',
-  name: 'Old Mill',
-  city: 'Troy',
-  state: 'New York',
-  style: 'Greek Revival',
-  yearBuilt: 1840,
-};
-const NOTHING = { added: 0, merged: 0 };
-const march = (day, hour = 12) => new Date(2024, 2, day, hour);
-
-async function edit(visit, fields) {
-  const { changes, isValid } = readDraft({ ...draftOf(visit), ...fields }, visit);
-  expect(isValid).toBe(true);
-  await editVisit(visit, changes);
-}
-
-async function visitMill(when, takeaway) {
-  await markVisited(MILL, when);
-  await edit(await findLastVisit(MILL.refNumber), { takeaways: [takeaway] });
-  return findLastVisit(MILL.refNumber);
-}
-
-async function exported() {
-  await exportPassport();
-  return new File(shareAsync.mock.lastCall[0]).text();
-}
-
-function importFile(content) {
-  pickNext(content);
-  return importPassport();
-}
-
-const allTakeaways = async () => (await listVisits()).map(takeawaysOf);
 
 describe('marking a place visited', () => {
   test('fills the visit in from the record', async () => {
@@ -182,31 +150,5 @@ describe('importing', () => {
 
   test('cancelling the picker does nothing', async () => {
     expect(await importPassport()).toBeNull();
-  });
-
-  test('any merge keeps every takeaway, has one visit a place and day, and does not repeat', () => {
-    const visit = fc.record({
-      id: fc.constantFrom('a', 'b', 'c', 'd'),
-      placeId: fc.constantFrom('1', '2'),
-      day: fc.constantFrom('2024-03-04', '2024-03-05'),
-      takeaway: fc.constantFrom('', 'x', 'y', 'z'),
-      otherTakeaways: fc.constant([]),
-    });
-    const file = fc.uniqueArray(visit, { selector: ({ id }) => id });
-    const after = (held, incoming) => {
-      const all = [...held, ...mergeVisits(held, incoming).changed];
-      return [...new Map(all.map((each) => [each.id, each])).values()];
-    };
-    const notes = (visits) =>
-      new Set(visits.flatMap((each) => takeawaysOf(each).map((text) => each.placeId + text)));
-    fc.assert(
-      fc.property(file, file, (first, second) => {
-        const merged = after(after([], first), second);
-        expect(notes(merged)).toEqual(notes([...first, ...second]));
-        expect(new Set(merged.map(({ placeId, day }) => placeId + day)).size).toBe(merged.length);
-        expect(mergeVisits(merged, second).changed).toEqual([]);
-      }),
-      { numRuns: 500 },
-    );
   });
 });

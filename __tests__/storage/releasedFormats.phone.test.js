@@ -4,14 +4,19 @@ import { defaultDatabaseFile } from 'expo-sqlite';
 import { readSavedView } from '../../src/services/guide/savedReports.js';
 import { listVisits } from '../../src/services/passport/visits.js';
 import { MIGRATIONS } from '../../src/services/storage/migrations.js';
+import { readSetting } from '../../src/services/storage/settings.js';
 import { USER_DATABASE_NAME } from '../../src/services/storage/userDatabase.js';
 import { lastComparison } from '../../src/services/thenAndNow/comparisons.js';
+
+const dumpOf = (version) =>
+  readFileSync(`__tests__/storage/formats/version-${version}.sql`, 'utf8');
+const storedIn = (version) =>
+  new Database(defaultDatabaseFile(USER_DATABASE_NAME).path).exec(dumpOf(version));
 
 test.each(MIGRATIONS.map((_, index) => index + 1))(
   'a database of version %i opens whole',
   async (version) => {
-    const dump = readFileSync(`__tests__/storage/formats/version-${version}.sql`, 'utf8');
-    new Database(defaultDatabaseFile(USER_DATABASE_NAME).path).exec(dump).close();
+    storedIn(version).close();
 
     expect(await listVisits()).toMatchObject([
       {
@@ -26,3 +31,37 @@ test.each(MIGRATIONS.map((_, index) => index + 1))(
     expect(await lastComparison('66000523')).toMatchObject({ gone: ['The ferry'], opacity: 50 });
   },
 );
+
+test('the latest dump has the tables, columns and indexes that the migrations make', () => {
+  const layoutOf = (sql) =>
+    new Database(':memory:')
+      .exec(sql)
+      .prepare(
+        `SELECT part.name AS part, field.* FROM sqlite_schema AS part
+         LEFT JOIN pragma_table_info(part.name) AS field ORDER BY part.name, cid`,
+      )
+      .all();
+  expect(layoutOf(dumpOf(MIGRATIONS.length))).toEqual(layoutOf(MIGRATIONS.join(';')));
+});
+
+test("format 1's merged takeaways and merge history move to their columns as written", async () => {
+  const lines = ['C:\\new\\', '\\', 'A "quote", a \\n and \\u005c', '\\\\n 🌉'];
+  const database = storedIn(1);
+  const insert = database.prepare(
+    "INSERT INTO Visit VALUES (?, '1', 'Mill', 'Troy', '', ?, ?, NULL, NULL)",
+  );
+  insert.run('merged', '2028-01-03', lines.join('\n'));
+  insert.run('single', '2028-01-02', lines[0]);
+  insert.run('blank', '2028-01-01', '');
+  database
+    .exec(`INSERT INTO Setting VALUES ('superseded:merged', '["a","b"]'), ('kept', 'true')`)
+    .close();
+
+  expect(await listVisits(3)).toMatchObject([
+    { takeaway: lines[0], otherTakeaways: lines.slice(1), superseded: ['a', 'b'] },
+    { takeaway: lines[0], otherTakeaways: [], superseded: [] },
+    { takeaway: '', otherTakeaways: [], superseded: [] },
+  ]);
+  expect(await readSetting('superseded:merged')).toBeNull();
+  expect(await readSetting('kept')).toBe(true);
+});

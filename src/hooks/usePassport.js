@@ -1,4 +1,5 @@
-import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { exportPassport, importPassport } from '../services/passport/transfer.js';
 import {
   countPassport,
@@ -11,7 +12,7 @@ import {
 } from '../services/passport/visits.js';
 
 const PASSPORT = 'passport';
-const PAGE_SIZE = 100;
+const FIRST_VISITS = 50;
 
 /** A change stays pending until every screen that shows the passport has read it again. */
 function usePassportChange(mutationFn) {
@@ -22,23 +23,25 @@ function usePassportChange(mutationFn) {
   });
 }
 
-/** The counters, and the visits a page at a time. */
+async function readPassport(limit) {
+  const [counts, visits] = await Promise.all([countPassport(), listVisits(limit)]);
+  return { counts, visits };
+}
+
+/**
+ * The counters and the latest visits. The list doubles as it is scrolled, so that however long it
+ * has grown, one read brings it up to date after a change.
+ */
 export function usePassport() {
-  const counts = useQuery({ queryKey: [PASSPORT, 'counts'], queryFn: countPassport });
-  const list = useInfiniteQuery({
-    queryKey: [PASSPORT, 'list'],
-    queryFn: ({ pageParam }) => listVisits({ limit: PAGE_SIZE, offset: pageParam }),
-    initialPageParam: 0,
-    getNextPageParam: (page, _, offset) => (page.length === PAGE_SIZE ? offset + PAGE_SIZE : null),
-    select: ({ pages }) => pages.flat(),
+  const [limit, setLimit] = useState(FIRST_VISITS);
+  const { data, error, refetch } = useQuery({
+    queryKey: [PASSPORT, 'latest', limit],
+    queryFn: () => readPassport(limit),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
   });
-  return {
-    counts: counts.data,
-    visits: list.data,
-    error: counts.error ?? list.error,
-    retry: () => Promise.all([counts.refetch(), list.refetch()]),
-    showMore: () => list.fetchNextPage({ cancelRefetch: false }),
-  };
+  const mayHaveMore = data?.visits.length === limit;
+  return { ...data, error, retry: refetch, showMore: () => mayHaveMore && setLimit(limit * 2) };
 }
 
 /** Read afresh each time, since a form starts from it. */

@@ -16,7 +16,7 @@ const renderVisit = ({ item }) => <VisitRow visit={item} />;
 export default function PassportScreen() {
   const styles = useStyles();
   const { counts, visits, error, retry, showMore } = usePassport();
-  const isOpen = counts && visits && !error;
+  const isOpen = visits && !error;
   return (
     <Screen
       title="Passport"

@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { formatDate } from '../../utils/format.js';
 import { takeawaysOf } from '../../utils/takeaways.js';
 import AppText from '../common/AppText.js';
 import ListRow from '../common/ListRow.js';
 import { visitShape } from './visitShape.js';
 
-export default function VisitRow({ visit }) {
+function VisitRow({ visit }) {
   const navigation = useNavigation();
   const takeaways = takeawaysOf(visit);
+  const styleAndEra = [visit.style, visit.era].filter(Boolean).join(' · ');
   return (
     <ListRow
       title={visit.placeName}
@@ -16,6 +18,7 @@ export default function VisitRow({ visit }) {
     >
       <AppText variant="caption" color="muted">
         {formatDate(visit.day)} · {visit.locality}
+        {styleAndEra && `\n${styleAndEra}`}
       </AppText>
       {takeaways.map((takeaway) => (
         <AppText key={takeaway}>{takeaway}</AppText>
@@ -30,3 +33,5 @@ export default function VisitRow({ visit }) {
 }
 
 VisitRow.propTypes = { visit: visitShape.isRequired };
+
+export default memo(VisitRow);

@@ -8,4 +8,6 @@ export const visitShape = PropTypes.shape({
   day: PropTypes.string.isRequired,
   takeaway: PropTypes.string.isRequired,
   otherTakeaways: PropTypes.arrayOf(PropTypes.string).isRequired,
+  style: PropTypes.string,
+  era: PropTypes.string,
 });

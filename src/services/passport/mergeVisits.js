@@ -1,63 +1,107 @@
+import { parseISO } from 'date-fns/parseISO';
 import { v4 as randomId, v5 as hashedId } from 'uuid';
 import { takeawayFields, takeawaysOf } from '../../utils/takeaways.js';
 
-// A visit's `superseded` lists the ids of visits merged into it and fingerprints of the takeaways
-// that were rewritten, so that an older export does not bring either back.
+// A visit carries its history, so that an older copy undoes nothing and a newer one is not ignored.
+// `superseded` lists the ids of visits merged into it and fingerprints of rewritten takeaways.
+// `editedAt` says when the user last chose its day, its style and its era.
+
+export const CHOICES = ['day', 'style', 'era'];
 
 const fingerprint = (takeaway) => hashedId(takeaway, hashedId.URL);
 const union = (...lists) => [...new Set(lists.flat())];
+const editTime = ({ editedAt }, choice) => (editedAt[choice] ? Date.parse(editedAt[choice]) : 0);
 
-export function applyEdit(visit, changes) {
+export function applyEdit(visit, changes, now) {
   const kept = takeawaysOf(changes);
   const rewritten = takeawaysOf(visit).filter((takeaway) => !kept.includes(takeaway));
-  return { ...visit, ...changes, superseded: union(visit.superseded, rewritten.map(fingerprint)) };
+  const edited = {
+    ...visit,
+    ...changes,
+    superseded: union(visit.superseded, rewritten.map(fingerprint)),
+    editedAt: { ...visit.editedAt },
+  };
+  for (const choice of CHOICES.filter((name) => edited[name] !== visit[name])) {
+    // An edit is later than the one it replaces, even if the other phone's clock was fast.
+    const time = Math.max(now, editTime(visit, choice) + 1);
+    edited.editedAt[choice] = new Date(time).toISOString();
+  }
+  if (edited.day !== visit.day) edited.visitedAt = parseISO(`${edited.day}T12:00`).toISOString();
+  return edited;
 }
 
-/** Two visits to one place as one. The first keeps what it has, and gains the other's takeaways. */
+function withLaterChoices(visit, other) {
+  const later = CHOICES.filter((choice) => editTime(other, choice) > editTime(visit, choice));
+  return later.reduce(
+    (chosen, choice) => ({
+      ...chosen,
+      [choice]: other[choice],
+      editedAt: { ...chosen.editedAt, [choice]: other.editedAt[choice] },
+    }),
+    later.includes('day') ? { ...visit, visitedAt: other.visitedAt } : visit,
+  );
+}
+
+/** Two visits to one place on one day as one, which has the first's id and every takeaway. */
 export function combine(visit, other) {
-  return {
+  const both = {
     ...visit,
     ...takeawayFields([...takeawaysOf(visit), ...takeawaysOf(other)]),
     style: visit.style ?? other.style,
     era: visit.era ?? other.era,
     superseded: union(visit.superseded, other.superseded, other.id),
   };
+  return withLaterChoices(both, other);
 }
 
-/** A visit seen before can only add takeaways: its date, style and era may since have been edited. */
-function addUnseenTakeaways(visit, copy) {
+/** A visit with what is new in another copy of it, or the same object if nothing is. */
+export function catchUp(visit, copy) {
   const held = takeawaysOf(visit);
   const unseen = takeawaysOf(copy).filter(
     (takeaway) => !held.includes(takeaway) && !visit.superseded.includes(fingerprint(takeaway)),
   );
-  return unseen.length === 0 ? visit : { ...visit, ...takeawayFields([...held, ...unseen]) };
+  const fuller = unseen.length > 0 ? { ...visit, ...takeawayFields([...held, ...unseen]) } : visit;
+  return withLaterChoices(fuller, copy);
 }
 
-/** What importing `incoming` does to `existing`: the visits to write, and how many are new. */
+function oneVisitADay(visits) {
+  const byDay = new Map();
+  for (const visit of visits) {
+    const key = `${visit.placeId} ${visit.day}`;
+    byDay.set(key, byDay.has(key) ? combine(byDay.get(key), visit) : visit);
+  }
+  return [...byDay.values()];
+}
+
+/**
+ * What importing `incoming` does to `existing`: the visits to write, the ids of those merged away,
+ * and how many are new.
+ */
 export function mergeVisits(existing, incoming) {
-  const latest = new Map();
-  const idByKey = new Map();
-  const keyOf = ({ placeId }, idOrDay) => `${placeId} ${idOrDay}`;
-  const find = (visit, idOrDay) => latest.get(idByKey.get(keyOf(visit, idOrDay)));
-  function hold(visit) {
-    latest.set(visit.id, visit);
-    for (const key of [visit.id, visit.day, ...visit.superseded]) {
-      idByKey.set(keyOf(visit, key), visit.id);
+  const byId = new Map(existing.map((visit) => [visit.id, visit]));
+  const idHere = new Map(
+    existing.flatMap(({ id, placeId, superseded }) =>
+      [id, ...superseded].map((known) => [`${placeId} ${known}`, id]),
+    ),
+  );
+  for (const visit of incoming) {
+    const knownId = idHere.get(`${visit.placeId} ${visit.id}`);
+    if (knownId) {
+      byId.set(knownId, catchUp(byId.get(knownId), visit));
+    } else if (byId.has(visit.id)) {
+      const id = randomId();
+      byId.set(id, { ...visit, id, superseded: [visit.id] });
+    } else {
+      byId.set(visit.id, { ...visit, superseded: [] });
     }
   }
 
-  existing.forEach(hold);
-  for (const exported of incoming) {
-    const visit = { ...exported, superseded: [] };
-    const seenBefore = find(visit, visit.id);
-    const sameDay = find(visit, visit.day);
-    if (seenBefore) hold(addUnseenTakeaways(seenBefore, visit));
-    else if (sameDay) hold(combine(sameDay, visit));
-    else hold(latest.has(visit.id) ? { ...visit, id: randomId(), superseded: [visit.id] } : visit);
-  }
-
+  // Days are compared last, since the file may have moved a visit off a day that another now has.
+  const visits = oneVisitADay(byId.values());
   const untouched = new Set(existing);
-  const changed = [...latest.values()].filter((visit) => !untouched.has(visit));
-  const added = latest.size - existing.length;
-  return { changed, added, merged: changed.length - added };
+  const keptIds = new Set(visits.map(({ id }) => id));
+  const changed = visits.filter((visit) => !untouched.has(visit));
+  const removedIds = existing.map(({ id }) => id).filter((id) => !keptIds.has(id));
+  const added = visits.length - existing.length + removedIds.length;
+  return { changed, removedIds, added };
 }

@@ -9,6 +9,7 @@ import {
   takeawaysOf,
   tidyTakeaway,
 } from '../../utils/takeaways.js';
+import { CHOICES } from './mergeVisits.js';
 
 const FORMAT = 'historic-places-atlas-passport';
 const VERSION = 1;
@@ -31,6 +32,7 @@ const name = text.max(LONGEST_NAME, 'is too long');
 const takeaway = text
   .overwrite(tidyTakeaway)
   .refine((words) => !takeawayProblem(words), `is over ${TAKEAWAY_LIMIT} characters`);
+const time = z.iso.datetime({ offset: true, error: 'is not a time like 2024-03-04T20:00:00Z' });
 const oneOf = (choices) => z.enum(choices, "is not on the app's list").nullable().default(null);
 
 const exportedVisit = z.object(
@@ -39,22 +41,26 @@ const exportedVisit = z.object(
     placeId: name.min(1, 'is empty'),
     placeName: name.min(1, 'is empty'),
     locality: name,
-    visitedAt: z.iso.datetime({ offset: true, error: 'is not a time like 2024-03-04T20:00:00Z' }),
+    visitedAt: time,
     day: z.iso.date('is not a date like 2024-03-04'),
     takeaway,
     otherTakeaways: z.array(takeaway, 'is not a list').default([]),
     style: oneOf(STYLES),
     era: oneOf(ERAS),
+    editedAt: z.partialRecord(z.enum(CHOICES), time, 'is not a set of times').default({}),
   },
   'is not a visit',
 );
+
+const toExported = ({ superseded, editedAt, ...visit }) =>
+  Object.keys(editedAt).length > 0 ? { ...visit, editedAt } : visit;
 
 export function writePassportFile(visits, now) {
   const passport = {
     format: FORMAT,
     version: VERSION,
     exportedAt: now.toISOString(),
-    visits: visits.map(({ superseded, ...exported }) => exported),
+    visits: visits.map(toExported),
   };
   return `${JSON.stringify(passport, null, 2)}\n`;
 }

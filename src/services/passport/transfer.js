@@ -4,7 +4,7 @@ import { changeUserDatabase } from '../storage/userDatabase.js';
 import { mergeVisits } from './mergeVisits.js';
 import { readPassportFile, writePassportFile } from './passportFile.js';
 import { listVisits } from './visits.js';
-import { selectVisits, writeVisits } from './visitTable.js';
+import { removeVisits, selectVisits, writeVisits } from './visitTable.js';
 
 export async function exportPassport(now = new Date()) {
   await shareJsonFile(`passport-${localDay(now)}.json`, writePassportFile(await listVisits(), now));
@@ -15,8 +15,9 @@ export async function importPassport() {
   const incoming = await readPickedFile(readPassportFile);
   if (!incoming) return null;
   return changeUserDatabase(async (database) => {
-    const { changed, added, merged } = mergeVisits(await selectVisits(database), incoming);
+    const { changed, removedIds, added } = mergeVisits(await selectVisits(database), incoming);
+    await removeVisits(database, removedIds);
     await writeVisits(database, changed);
-    return { added, merged };
+    return { added, merged: changed.length - added };
   });
 }

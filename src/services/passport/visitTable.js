@@ -1,8 +1,7 @@
-// The only file that knows how a visit is laid out in the user database. Its takeaways are the
-// lines of one column, and its `superseded` list, which few visits have, is a row of Setting.
-import { takeawayFields, takeawaysOf } from '../../utils/takeaways.js';
+// The only file that knows how a visit is laid out in the user database.
+// Visits cross the bridge to SQLite as one JSON text, since each statement and row has a cost.
 
-const COLUMNS = [
+const TEXT_COLUMNS = [
   'id',
   'placeId',
   'placeName',
@@ -13,51 +12,35 @@ const COLUMNS = [
   'style',
   'era',
 ];
-const SUPERSEDED = 'superseded:';
+const JSON_COLUMNS = ['otherTakeaways', 'superseded', 'editedAt'];
+const COLUMNS = [...TEXT_COLUMNS, ...JSON_COLUMNS];
 
-// Visits cross the bridge to SQLite as one JSON text, since each statement and row has a cost.
 const AS_JSON = `json_object(
-  ${COLUMNS.map((column) => `'${column}', ${column}`)},
-  'superseded', json(coalesce((SELECT json FROM Setting WHERE name = '${SUPERSEDED}' || id), '[]'))
+  ${TEXT_COLUMNS.map((column) => `'${column}', ${column}`)},
+  ${JSON_COLUMNS.map((column) => `'${column}', json(${column})`)}
 )`;
 const WRITE_VISITS = `INSERT OR REPLACE INTO Visit (${COLUMNS})
   SELECT ${COLUMNS.map((column) => `value ->> '${column}'`)} FROM json_each(?)`;
-const WRITE_SUPERSEDED = `INSERT OR REPLACE INTO Setting
-  SELECT '${SUPERSEDED}' || (value ->> 0), value -> 1 FROM json_each(?)`;
-const DROP_ORPHANS = `DELETE FROM Setting WHERE name GLOB '${SUPERSEDED}*'
-  AND substr(name, ${SUPERSEDED.length + 1}) NOT IN (SELECT id FROM Visit)`;
-
-const toRow = (visit) => ({ ...visit, takeaway: takeawaysOf(visit).join('\n') });
-const fromRow = (row) => Object.assign(row, takeawayFields(row.takeaway.split('\n')));
 
 /** Visits, latest first, that meet an SQL condition. */
-export async function selectVisits(
-  database,
-  { where = '1', params = [], limit = -1, offset = 0 } = {},
-) {
+export async function selectVisits(database, { where = '1', params = [], limit = -1 } = {}) {
   const { visits } = await database.getFirstAsync(
     `SELECT json_group_array(${AS_JSON}) AS visits FROM (
-       SELECT * FROM Visit WHERE ${where}
-       ORDER BY day DESC, visitedAt DESC, placeId DESC LIMIT ? OFFSET ?
+       SELECT * FROM Visit WHERE ${where} ORDER BY day DESC, visitedAt DESC, placeId DESC LIMIT ?
      )`,
-    [...params, limit, offset],
+    [...params, limit],
   );
-  return JSON.parse(visits).map(fromRow);
+  return JSON.parse(visits);
 }
 
 /** Each visit replaces any other with its id, or with its place and day: merge those first. */
-export async function writeVisits(database, visits) {
-  const lists = visits
-    .filter(({ superseded }) => superseded.length > 0)
-    .map(({ id, superseded }) => [id, superseded]);
-  await database.runAsync(WRITE_VISITS, [JSON.stringify(visits.map(toRow))]);
-  await database.runAsync(WRITE_SUPERSEDED, [JSON.stringify(lists)]);
-}
+export const writeVisits = (database, visits) =>
+  database.runAsync(WRITE_VISITS, [JSON.stringify(visits)]);
 
-export async function removeVisit(database, id) {
-  await database.runAsync('DELETE FROM Visit WHERE id = ?', [id]);
-  await database.runAsync(DROP_ORPHANS);
-}
+export const removeVisits = (database, ids) =>
+  database.runAsync('DELETE FROM Visit WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(ids),
+  ]);
 
 export const countVisits = (database) =>
   database.getFirstAsync(

@@ -1,11 +1,10 @@
-import { parseISO } from 'date-fns/parseISO';
 import { v4 as randomId } from 'uuid';
 import { localDay } from '../../utils/days.js';
 import { localityOf } from '../../utils/placeText.js';
 import { eraOf, styleOf } from '../../utils/styleAndEra.js';
 import { changeUserDatabase, userDatabase } from '../storage/userDatabase.js';
-import { applyEdit, combine } from './mergeVisits.js';
-import { countVisits, removeVisit, selectVisits, writeVisits } from './visitTable.js';
+import { applyEdit, catchUp, combine } from './mergeVisits.js';
+import { countVisits, removeVisits, selectVisits, writeVisits } from './visitTable.js';
 
 async function firstVisit(database, where, ...params) {
   const [visit = null] = await selectVisits(database, { where, params, limit: 1 });
@@ -19,7 +18,9 @@ const visitOnDay = (database, placeId, day) =>
 
 export const findVisit = async (id) => visitWithId(await userDatabase(), id);
 export const findLastVisit = async (placeId) => lastVisitTo(await userDatabase(), placeId);
-export const listVisits = async (page) => selectVisits(await userDatabase(), page);
+
+/** The latest visits: `limit` of them, or all. */
+export const listVisits = async (limit) => selectVisits(await userDatabase(), { limit });
 
 /** `{ visits, places, styles, eras }`: the last three count distinct values. */
 export const countPassport = async () => countVisits(await userDatabase());
@@ -37,6 +38,7 @@ function newVisit(place, day, earlier) {
     style: earlier ? earlier.style : styleOf(place),
     era: earlier ? earlier.era : eraOf(place),
     superseded: [],
+    editedAt: {},
   };
 }
 
@@ -52,14 +54,16 @@ export function markVisited(place, now = new Date()) {
 }
 
 /** Saves the `changes` of `readDraft`. Moved onto another visit's day, the two become one. */
-export function editVisit(visit, changes) {
-  const edited = applyEdit(visit, changes);
-  if (edited.day !== visit.day) edited.visitedAt = parseISO(`${edited.day}T12:00`).toISOString();
+export function editVisit(visit, changes, now = new Date()) {
   return changeUserDatabase(async (database) => {
+    // An import may have finished since the form read its visit.
+    const stored = (await visitWithId(database, visit.id)) ?? visit;
+    const { superseded } = stored;
+    const edited = catchUp(applyEdit({ ...visit, superseded }, changes, now), stored);
     const sameDay = await visitOnDay(database, edited.placeId, edited.day);
     const meetsAnother = sameDay && sameDay.id !== edited.id;
     await writeVisits(database, [meetsAnother ? combine(edited, sameDay) : edited]);
   });
 }
 
-export const deleteVisit = (id) => changeUserDatabase((database) => removeVisit(database, id));
+export const deleteVisit = (id) => changeUserDatabase((database) => removeVisits(database, [id]));

@@ -51,4 +51,19 @@ export const MIGRATIONS = [
      createdAt TEXT NOT NULL
    );
    CREATE TABLE Setting (name TEXT PRIMARY KEY, json TEXT NOT NULL);`,
+
+  // Format 1 held a visit's takeaways as the lines of one column, and its merge history in Setting.
+  // A backslash is respelt before the split, so that a typed "\n" is not taken for a line break.
+  String.raw`ALTER TABLE Visit ADD otherTakeaways TEXT NOT NULL DEFAULT '[]'; -- JSON, as are the next two
+   ALTER TABLE Visit ADD superseded TEXT NOT NULL DEFAULT '[]';
+   ALTER TABLE Visit ADD editedAt TEXT NOT NULL DEFAULT '{}';
+   UPDATE Visit SET
+     takeaway = substr(takeaway, 1, instr(takeaway, char(10)) - 1),
+     otherTakeaways = '[' || replace(
+       replace(json_quote(substr(takeaway, instr(takeaway, char(10)) + 1)), '\\', '\u005c'),
+       '\n', '","') || ']'
+   WHERE instr(takeaway, char(10));
+   UPDATE Visit SET superseded = json FROM Setting WHERE name = 'superseded:' || id;
+   DELETE FROM Setting WHERE name GLOB 'superseded:*';
+   CREATE INDEX VisitByDate ON Visit (day, visitedAt, placeId);`,
 ];
