@@ -19,7 +19,7 @@ import { openSampleRegister } from '../support/registers.js';
 import { renderApp, setOnline } from '../support/renderApp.js';
 import { startStandIn } from '../support/standIn.js';
 import { ANSWER, FACT, NOMINATION, QUOTE, REF_NUMBER } from './answers.js';
-import { fact } from './wardMill.js';
+import { fact, inference } from './wardMill.js';
 
 const GUIDE = `/place/${REF_NUMBER}/guide/events`;
 const press = async (testID) => void fireEvent.press(await screen.findByTestId(testID));
@@ -65,6 +65,22 @@ test('writes only the open view, shows what passes the check, and leads to the s
   expect(screen.getByText(`“${QUOTE}”`)).toBeOnTheScreen();
   await press('read-in-nomination');
   await within(await screen.findByTestId('nomination-screen')).findByText(QUOTE);
+});
+
+test('shows a claim’s chips in order, and ends by leading to the next view', async () => {
+  const { ai } = await setUp();
+  const towers = inference('The towers were probably costly.', ['N1', 'N2']);
+  ai.answerWith({ claims: [fact(FACT, 'N2', QUOTE), towers] });
+  await renderApp(`/place/${REF_NUMBER}/guide/neighbourhood`);
+  const chips = within(await screen.findByTestId('claim-inference')).getAllByRole('link');
+  expect(chips.map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Source 1: Nomination, page 2',
+    'Source 2: Nomination, page 1',
+  ]);
+
+  await press('guide-next');
+  await screen.findByText('Documents and pictures');
+  expect(screen.queryByTestId('guide-next')).toBeNull();
 });
 
 test('runs once however often it is opened, and finishes after the screen is left', async () => {

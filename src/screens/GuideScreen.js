@@ -12,10 +12,11 @@ function GuideScreen({ place }) {
   const navigation = useNavigation();
   const { view = VIEW_IDS[0] } = useRoute().params;
   if (!VIEW_IDS.includes(view)) return <NotFound title="The guide has no such view" />;
+  const choose = (chosen) => navigation.setParams({ view: chosen });
   return (
     <Screen title={place.name} subtitle={localityOf(place)} testID="guide-screen">
-      <ViewTabs view={view} onChoose={(chosen) => navigation.setParams({ view: chosen })} />
-      <GuideView key={view} place={place} view={view} />
+      <ViewTabs view={view} onChoose={choose} />
+      <GuideView key={view} place={place} view={view} onChoose={choose} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { radius, space } from '../theme/sizes.js';
+import { border, radius, space } from '../theme/sizes.js';
 import { themedStyles } from '../theme/useTheme.js';
 
 const CHIP = 26;
@@ -13,7 +13,9 @@ export const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radius.round,
-    backgroundColor: colors.accentTint,
+    borderWidth: border.thin,
+    borderColor: colors.accent,
+    backgroundColor: colors.card,
   },
   number: { letterSpacing: 0 },
   title: { flex: 1 },

@@ -6,6 +6,10 @@ import { localityOf } from './placeText.js';
 export const numberCitations = ({ citations }) =>
   new Map(citations.map((citation, index) => [citation.id, { ...citation, number: index + 1 }]));
 
+/** The citations that a claim rests on, in the order of their numbers. */
+export const citationsOf = ({ sourceIds }, citations) =>
+  [...citations.values()].filter(({ id }) => sourceIds.includes(id));
+
 export function sectionsOf({ claims }) {
   return [...new Set(claims.map(({ heading }) => heading))].map((heading) => ({
     heading,
@@ -56,10 +60,11 @@ export const provenanceNotes = ({ read, dropped, model, createdAt }) => ({
 export function reportAsText(place, view, report) {
   const citations = numberCitations(report);
   const mark = (id) => `[${citations.get(id).number}]`;
-  const claimText = ({ kind, text, sourceIds, quotes }) =>
+  const marksOf = (claim) => citationsOf(claim, citations).map(({ id }) => mark(id));
+  const claimText = (claim) =>
     [
-      `${CLAIM_KINDS[kind]}: ${text} ${sourceIds.map(mark).join('')}`,
-      ...quotes.map((quote) => `    “${quote.text}” ${mark(quote.sourceId)}`),
+      `${CLAIM_KINDS[claim.kind]}: ${claim.text} ${marksOf(claim).join('')}`,
+      ...claim.quotes.map((quote) => `    “${quote.text}” ${mark(quote.sourceId)}`),
     ].join('\n');
   return [
     `${place.name}, ${localityOf(place)}\n${GUIDE_VIEWS[view].title}`,

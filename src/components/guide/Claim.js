@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { CLAIM_KINDS } from '../../data/guideViews.js';
 import { useStyles } from '../../styles/Claim_styles.js';
+import { citationsOf } from '../../utils/guideText.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 import Tappable from '../common/Tappable.js';
@@ -17,7 +18,8 @@ const LOOKS = {
 };
 
 /** One claim, with its chips in the margin. Tapping one that has quotes unfolds them beneath it. */
-export default function Claim({ refNumber, claim: { kind, text, sourceIds, quotes }, citations }) {
+export default function Claim({ refNumber, claim, citations }) {
+  const { kind, text, quotes } = claim;
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
   const { variant, labelColor } = LOOKS[kind];
@@ -60,8 +62,8 @@ export default function Claim({ refNumber, claim: { kind, text, sourceIds, quote
           <View style={styles.words}>{words}</View>
         )}
         <View>
-          {sourceIds.map((id) => (
-            <CitationLink key={id} citation={citations.get(id)} />
+          {citationsOf(claim, citations).map((citation) => (
+            <CitationLink key={citation.id} citation={citation} />
           ))}
         </View>
       </View>

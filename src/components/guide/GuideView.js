@@ -1,8 +1,10 @@
+import PropTypes from 'prop-types';
 import { useRef } from 'react';
-import { GUIDE_VIEWS } from '../../data/guideViews.js';
+import { GUIDE_VIEWS, VIEW_IDS } from '../../data/guideViews.js';
 import { useGuideView } from '../../hooks/useGuideView.js';
 import { reportAsText } from '../../utils/guideText.js';
 import AppText from '../common/AppText.js';
+import Button from '../common/Button.js';
 import Page from '../common/Page.js';
 import { placeShape } from '../place/placeShape.js';
 import { viewShape } from './guideShapes.js';
@@ -11,10 +13,11 @@ import Report from './Report.js';
 import ReportActions from './ReportActions.js';
 import ViewStatus from './ViewStatus.js';
 
-export default function GuideView({ place, view }) {
+export default function GuideView({ place, view, onChoose }) {
   const guide = useGuideView(place, view);
   const { report, job, availability, isLoading } = guide;
   const page = useRef(null);
+  const next = VIEW_IDS[VIEW_IDS.indexOf(view) + 1];
 
   function regenerate() {
     guide.write();
@@ -37,6 +40,13 @@ export default function GuideView({ place, view }) {
             isWriting={Boolean(job)}
             onRegenerate={regenerate}
           />
+          {next && (
+            <Button
+              label={`Next: ${GUIDE_VIEWS[next].title}`}
+              onPress={() => onChoose(next)}
+              testID="guide-next"
+            />
+          )}
         </>
       )}
       {!isLoading && !report && <KindsKey />}
@@ -44,4 +54,8 @@ export default function GuideView({ place, view }) {
   );
 }
 
-GuideView.propTypes = { place: placeShape.isRequired, view: viewShape.isRequired };
+GuideView.propTypes = {
+  place: placeShape.isRequired,
+  view: viewShape.isRequired,
+  onChoose: PropTypes.func.isRequired,
+};
