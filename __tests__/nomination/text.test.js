@@ -95,6 +95,12 @@ test('the form is told apart from what was written on it', () => {
   expect(kinds).toEqual(['aside', 'aside', 'aside', 'heading', 'prose']);
 });
 
+test('stamps above the prose are set aside, but not the end of the page before', () => {
+  const page = `eee\n\nRECEIVED 413)\n\nand so it closed.\n\n${DESCRIPTION}\n\nIt is in OHIO.`;
+  const kinds = classifyLines(page).map(({ kind }) => kind);
+  expect(kinds).toEqual(['aside', 'aside', 'prose', 'prose', 'prose']);
+});
+
 test.each([
   ['"THE PEOPLE\'S  lantern"', ['the people’s lantern']],
   ['cafe (mill', ['Café\nMill']],

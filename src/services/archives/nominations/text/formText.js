@@ -32,13 +32,19 @@ const LONGEST_LETTERHEAD = 12;
 const SECTION_HEADING = /^\d{1,2}\. [A-Z][a-z]+(?:[ /][A-Za-z]+){0,6}(?: \/ Page \d+)?$/;
 const SUBHEADING = /^[A-Z\d].{5,100}[^.,:;!?”"]$/;
 const SPECKS = /^.{1,4}(?:\n\n?.{1,4}$)+/gm;
+// Above a page's prose, these are stamps, running heads and what the scanner made of them.
+const STAMP = /[A-Z]{4}|^.{1,8}(?<![.!?])$/;
 const HAS_WORD_OR_NUMBER = /[A-Za-z]{3}|\d{2}|N\/A/;
 
-function kindOf(line, { lines, isBeforeNarrative, isLetterhead, isNarrativePage }) {
+function kindOf(
+  line,
+  { lines, isBeforeNarrative, isLetterhead, isAboveNarrative, isNarrativePage },
+) {
   if (isNarrative(line)) return 'prose';
   if (SECTION_HEADING.test(line)) return 'heading';
   if (isLetterhead || INSTRUCTIONS.test(line) || !HAS_WORD_OR_NUMBER.test(line)) return 'aside';
   if (lines.length === 1 && isBeforeNarrative && SUBHEADING.test(line)) return 'heading';
+  if (isNarrativePage && isAboveNarrative && STAMP.test(line)) return 'aside';
   return isNarrativePage ? 'prose' : 'form';
 }
 
@@ -53,12 +59,14 @@ export function classifyLines(pageText) {
   const hasNarrative = paragraphs.map((lines) => lines.some(isNarrative));
   let end = 0;
   return paragraphs.flatMap((lines, index) => {
+    const isAboveNarrative = !hasNarrative.slice(0, index + 1).includes(true);
     const context = {
       lines,
+      isAboveNarrative,
       isBeforeNarrative: hasNarrative[index + 1],
       isNarrativePage: hasNarrative.includes(true),
       isLetterhead:
-        !hasNarrative.slice(0, index + 1).includes(true) &&
+        isAboveNarrative &&
         lines.length <= LONGEST_LETTERHEAD &&
         lines.some((line) => LETTERHEAD.test(line)),
     };
