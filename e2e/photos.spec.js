@@ -1,7 +1,7 @@
 import { RIGHTS, startLibrary, surveyOf } from '../__tests__/standIns/library.js';
 import { findPlace } from '../src/services/register/places.js';
 import { enlargeTextOnSmallPhone, expectAccessible } from './support/accessibility.js';
-import { expect, test } from './support/test.js';
+import { expect, shown, test } from './support/test.js';
 
 test('after Retry, a photo opens, zooms and reopens offline', async ({
   page,
@@ -31,4 +31,39 @@ test('after Retry, a photo opens, zooms and reopens offline', async ({
   await expectAccessible(page);
   await enlargeTextOnSmallPhone(page);
   await expectAccessible(page);
+});
+
+test('offline, failed, blocked and none found are each explained accessibly', async ({
+  page,
+  context,
+  connect,
+}) => {
+  const library = await connect(startLibrary());
+  async function expectState(testId, text) {
+    const state = shown(page.getByTestId(testId));
+    await expect(state).toContainText(text);
+    await state.scrollIntoViewIfNeeded();
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      await expectAccessible(page);
+    }
+  }
+
+  library.fail('unavailable');
+  await page.goto('/place/85002934');
+  await enlargeTextOnSmallPhone(page);
+  await expectState('photos-failure', 'is not answering');
+
+  await context.setOffline(true);
+  await page.getByTestId('photos-retry').click();
+  await expectState('photos-offline', 'Photos need a connection');
+
+  library.recover();
+  await context.setOffline(false);
+  await expectState('photos-none', 'No photographs');
+
+  library.fail('tooMany');
+  await page.goto('/place/66000523');
+  await enlargeTextOnSmallPhone(page);
+  await expectState('photos-failure', 'the atlas waits until');
 });
