@@ -28,8 +28,10 @@ const INDEXES = `
     cellKey INTEGER NOT NULL,
     PRIMARY KEY (style, cellKey)
   ) WITHOUT ROWID;
+  CREATE INDEX OnlyForThisJoin ON MapPoint (rank);
   INSERT INTO MapStyle
-    SELECT value, cellKey FROM PlaceTag JOIN MapPoint ON rank = placeRank WHERE field = 'style';
+    SELECT value, cellKey FROM PlaceTag CROSS JOIN MapPoint ON rank = placeRank WHERE field = 'style';
+  DROP INDEX OnlyForThisJoin;
 `;
 
 /** What lets a filtered view be counted without reading every place in it. */
