@@ -1,12 +1,6 @@
+import { LEFT_OUT_LABELS } from '../src/data/aboutText.js';
 import { countOf, formatCount } from '../src/utils/format.js';
 import { countEach } from './collections.js';
-
-const LEFT_OUT = {
-  withheld: 'withheld by the Park Service',
-  notListed: 'with a status other than Listed',
-  elsewhere: 'outside the states and territories',
-  unnamed: 'with no name',
-};
 
 const GAPS = {
   noPosition: 'with no pin: the layers give no position',
@@ -16,6 +10,8 @@ const GAPS = {
 };
 
 const MAX_CAUSES = 10;
+
+const lowerFirst = (text) => text[0].toLowerCase() + text.slice(1);
 
 function describeCauses(causes) {
   const counts = [...countEach(causes.filter(Boolean))].sort((a, b) => b[1] - a[1]);
@@ -30,7 +26,7 @@ function section(title, wordings, causesOf) {
   const lines = Object.entries(wordings).flatMap(([key, wording]) => {
     const causes = causesOf(key);
     return causes.length > 0
-      ? `  ${formatCount(causes.length)} ${wording}${describeCauses(causes)}`
+      ? `  ${formatCount(causes.length)} ${lowerFirst(wording)}${describeCauses(causes)}`
       : [];
   });
   return lines.length > 0 ? [title, ...lines] : [];
@@ -45,7 +41,7 @@ export function describeBuild({ places, reasons, snapshot, counts }) {
     `${countOf(counts.places, 'place')} in ${regions}`,
     `  ${countOf(counts.landmarks, 'landmark')}, ${countOf(counts.districts, 'district')}`,
     `  ${countOf(counts.mapped, 'pin')}, ${countOf(counts.outlines, 'outline')}`,
-    ...section('Left out', LEFT_OUT, (reason) => reasons[reason]),
+    ...section('Left out', LEFT_OUT_LABELS, (reason) => reasons[reason]),
     ...section('Listed', GAPS, (key) => places.filter(({ gap }) => gap === key).map(() => '')),
   ].join('\n');
 }

@@ -13,7 +13,9 @@ export function withoutPaperwork(name) {
     .replace(/[ ,]+$/, '');
 }
 
-export const isAmendment = (name) => BOUNDARY_CHANGE.test(name) || withoutPaperwork(name) !== name;
+export const changesBoundary = (name) => BOUNDARY_CHANGE.test(name);
+export const isPaperwork = (name) => withoutPaperwork(name) !== name;
+export const isAmendment = (name) => changesBoundary(name) || isPaperwork(name);
 
 /** The name of the listing that an amendment changes. Any other name is its own. */
 export function amendedName(name) {

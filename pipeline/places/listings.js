@@ -1,9 +1,9 @@
+import { LEFT_OUT_LABELS } from '../../src/data/aboutText.js';
 import { groupBy } from '../collections.js';
-import { withoutPaperwork } from './amendments.js';
+import { isPaperwork } from './amendments.js';
 import { toStateCode } from './stateCodes.js';
 
 const isBlank = (value) => value === null || value.length === 0;
-const isPaperwork = ({ name }) => withoutPaperwork(name) !== name;
 const earliest = (dates) => dates.filter(Boolean).sort()[0] ?? null;
 
 /** The original listing's row, with its gaps filled from the later rows for the same number. */
@@ -11,7 +11,7 @@ function mergeRows(rows) {
   if (rows.length === 1) return rows[0];
   const dateOf = ({ listedDate }) => listedDate ?? '9999';
   const [original, ...later] = rows.toSorted(
-    (a, b) => isPaperwork(a) - isPaperwork(b) || dateOf(a).localeCompare(dateOf(b)),
+    (a, b) => isPaperwork(a.name) - isPaperwork(b.name) || dateOf(a).localeCompare(dateOf(b)),
   );
   const filled = Object.entries(original).map(([field, value]) => [
     field,
@@ -23,7 +23,7 @@ function mergeRows(rows) {
 /** One listing for each reference number that belongs in the atlas, and why the others do not. */
 export function selectListings(rows, withheldIds) {
   const listings = [];
-  const reasons = { withheld: [], notListed: [], elsewhere: [], unnamed: [] };
+  const reasons = Object.fromEntries(Object.keys(LEFT_OUT_LABELS).map((reason) => [reason, []]));
   for (const [id, sameNumber] of groupBy(rows, (row) => row.id)) {
     const listed = sameNumber.filter(({ status }) => status === 'listed');
     const listing = listed.length > 0 && mergeRows(listed);

@@ -1,4 +1,4 @@
-/** Why a listing is not in the atlas, by the register's `leftOut` reasons. */
+/** Why a listing is not in the atlas, in About the data and in the build's report. */
 export const LEFT_OUT_LABELS = {
   withheld: 'Withheld',
   notListed: 'Removed or not listed',
