@@ -16,11 +16,11 @@ const WRITERS = [writePlaces, writeAbout, writeSearchIndex, writeMapTables, writ
 
 async function loadSource(sourceDir) {
   const { snapshot, ...records } = await readSource(sourceDir);
-  const { places, reasons } = assemblePlaces(records);
+  const { places, reasons, withheldRows } = assemblePlaces(records);
   if (places.length === 0) {
     throw new InputError(`The sheet in ${sourceDir} has no listed place in a state or territory.`);
   }
-  return { sourceDir, snapshot, places, reasons, records };
+  return { sourceDir, snapshot, places, reasons, withheldRows };
 }
 
 /** Builds beside `outFile` and renames at the end, so a failure leaves the old database as it was. */

@@ -20,10 +20,9 @@ const surveyNamed = (name, meters) => ({
 function build(json, places, withheldRows = []) {
   const sourceDir = mkdtempSync(join(tmpdir(), 'surveys-'));
   const database = new Database(':memory:');
-  const records = { rows: withheldRows, features: [], details: [] };
   try {
     writeFileSync(join(sourceDir, 'surveys.json'), json);
-    writeSurveys(database, { sourceDir, places, records });
+    writeSurveys(database, { sourceDir, places, withheldRows });
     const rows = database.prepare('SELECT * FROM PlaceSurvey').raw().all();
     return Object.fromEntries(rows.map(([id, surveyIds]) => [id, JSON.parse(surveyIds)]));
   } finally {
@@ -52,10 +51,10 @@ describe('when the register is built', () => {
 
   test('a survey that names a withheld site is left out, and its place is not searched for', () => {
     const file = fileOf(surveyNamed('Marsh Park, Otter Terrace', 10));
-    const site = { id: '2', name: 'Otter Terrace', state: 'OHIO', county: 'Pike' };
+    const site = { name: 'Otter Terrace', otherNames: '', state: 'OHIO', county: 'Pike' };
     const places = [placeNamed('Marsh Park')];
     expect(build(file, places)).toEqual({ 1: ['oh0001'] });
-    expect(build(file, places, [{ ...site, isRestricted: true }])).toEqual({ 1: [] });
+    expect(build(file, places, [site])).toEqual({ 1: [] });
   });
 
   test.each(['{"oh0001": {"id', '[]', '{"a": 1}'])('the file %s is refused', (json) => {

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { classify } from '../../pipeline/places/kinds.js';
 import { locate } from '../../pipeline/places/locate.js';
 import { showName } from '../../pipeline/places/names.js';
+import { mergeTowns, readTown } from '../../pipeline/places/towns.js';
 import { outlineContains } from '../../src/utils/geo.js';
 import { build } from './sources.js';
 
@@ -18,6 +19,11 @@ test.each([
   ['Oak, Ira and Elm, Ann B., Houses', 'Ira Oak and Ann B. Elm Houses'],
   ['Oak, Ira, House and Elm, Ann, House', 'Ira Oak House and Ann Elm House'],
   ['Oak, Ira B. House', 'Ira B. Oak House'],
+  ['Oak, Ira, Jr. House', 'Ira Oak Jr. House'],
+  ['Oak, Dr., Office', 'Dr. Oak Office'],
+  ['Oak, Ira, Ann, and Eve, House', 'Ira, Ann, and Eve Oak House'],
+  ['Elm Lodge (Oak, Ira, Home)', 'Elm Lodge (Ira Oak Home)'],
+  ['Trading Post and Oak, Ira B., House', 'Trading Post and Ira B. Oak House'],
   ['Grove, The, Historic District (Additional Documentation)', 'The Grove Historic District'],
 ])('shows %s as %s', (listed, shown) => expect(showName(listed)).toBe(shown));
 
@@ -49,6 +55,48 @@ test('merges the spellings of a town', async () => {
     '',
   ]);
   expect(places.map(({ isVicinity }) => isVicinity)).toEqual([0, 0, 0, 0, 1, 0, 0]);
+});
+
+test("tells partners from one person's firm by the register's own given names", async () => {
+  const names = ['Elm, Ira, House', 'Oak, Ira, and Company', 'Oak, Pruitt, and Company'];
+  const rows = names.map((name, index) => ({ 'Ref#': index + 1, 'Property Name': name }));
+  expect((await build({ rows })).places.map(({ name }) => name)).toEqual([
+    'Ira Elm House',
+    'Ira Oak and Company',
+    'Oak, Pruitt, and Company',
+  ]);
+});
+
+test.each([
+  ['Hallowel', 'Saline', 'Hallowell'],
+  ['Halolwell', 'Saline', 'Hallowell'],
+  ['City of Hallowell', 'Saline', 'Hallowell'],
+  ['Hallowell and', 'Rice', 'Hallowell'],
+  ['NE of Hallowell', 'Rice', 'Hallowell'],
+  ['Hallowel', 'Rice', 'Hallowel'],
+  ['Hallowell City', 'Rice', 'Hallowell City'],
+  ['Callowell', 'Saline', 'Callowell'],
+  ['Hallowell Township', 'Saline', 'Hallowell Township'],
+])('beside Hallowell in Saline County, "%s" in %s County is %s', (cell, county, shown) => {
+  const placeIn = (town, name) => ({ stateCode: 'KS', county: name, city: readTown(town).city });
+  const places = Array.from({ length: 5 }, () => placeIn('Hallowell', 'Saline'));
+  places.push(placeIn(cell, county));
+  mergeTowns(places);
+  expect(places.map(({ city }) => city)).toEqual([...Array(5).fill('Hallowell'), shown]);
+});
+
+test("drops details that are places, topics or each other, and keeps the sheet's", async () => {
+  const details = `Ref#,Architect,Style,Year Built,Source URL
+1,Ira Oak; Kansas; Salina,Germany; Dutch people; Second Empire; WPA,,
+2,Ira Oak; Sod house,Ira Oak; Sod house; Sarasota School of Architecture,,
+3,,Texas,,https://en.wikipedia.org/wiki/Town_Hall
+`;
+  const rows = [{ 'Ref#': 1 }, { 'Ref#': 2 }, { 'Ref#': 3, Architect: 'Kansas' }];
+  expect((await build({ rows, files: { 'details.csv': details } })).places).toMatchObject([
+    { architect: 'Ira Oak', style: 'Second Empire; WPA', detailsFields: 'architect; style' },
+    { architect: 'Ira Oak', style: 'Sod house; Sarasota School of Architecture' },
+    { architect: 'Kansas', style: null, detailsFields: null, detailsUrl: null },
+  ]);
 });
 
 describe('positions and outlines', () => {

@@ -64,6 +64,26 @@ test('refuses a file over the size limit', async () => {
   await expect(buildFolder(dir)).rejects.toThrow('over the limit');
 });
 
+test('removes tags and footnote marks, and keeps other brackets', async () => {
+  const row = {
+    'Property Name': '<i>Osprey</i><br/>&lt;b&gt;Wharf&lt;/b&gt; <unnamed>',
+    'Street & Number': '1 Main St.[6] [now Elm St.]',
+  };
+  expect((await build({ rows: [row] })).places).toMatchObject([
+    { name: 'Osprey Wharf <unnamed>', address: '1 Main St. [now Elm St.]' },
+  ]);
+});
+
+test.each([
+  'https://en.wikipedia.org/wiki/Town_Hall_(Salina,_Kansas)',
+  'https://en.wikipedia.org/wiki/Other',
+  'https://example.org/Town_Hall?from=https://en.wikipedia.org/wiki/',
+])('gives back the details link %s', async (link) => {
+  const details = `Ref#,Architect,Style,Year Built,Source URL\n70000001,,,1890,"${link}"\n`;
+  const { places } = await build({ files: { 'details.csv': details } });
+  expect(places).toMatchObject([{ detailsUrl: link, detailsFields: 'yearBuilt' }]);
+});
+
 test('names exactly the fields that came from details.csv', async () => {
   const details = `Ref#,Architect,Style,Year Built,Source URL
 70000001,Someone Else,Neoclassicism,,https://en.wikipedia.org/wiki/Town_hall\n`;

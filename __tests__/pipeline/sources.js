@@ -4,6 +4,9 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { buildRegister } from '../../pipeline/buildRegister.js';
 
+// The backdrop is the same for every source, and cutting it would take most of each build.
+jest.mock('../../pipeline/map/writeTiles.js', () => ({ writeTiles: () => {} }));
+
 const folders = [];
 afterAll(() => folders.forEach((dir) => rmSync(dir, { recursive: true })));
 

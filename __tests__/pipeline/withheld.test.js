@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import Database from 'better-sqlite3';
 import { build, feature } from './sources.js';
 
 const ID = '71234567';
@@ -18,11 +19,18 @@ test.each([
     { rows: [{ ...SECRET, 'Restricted Address': flag }] },
   ]),
   ["the sheet's address", { rows: [{ ...SECRET, 'Street & Number': 'RESTRICTED' }] }],
+  ["the sheet's town", { rows: [{ ...SECRET, 'City ': 'Redacted' }] }],
   ['another row of any status', { rows: [SECRET, { ...FLAGGED, Status: 'Returned' }] }],
   ["a point's address", { rows: [SECRET], points: [pointOf(ID, RESTRICTED)] }],
   ["a polygon's address", { rows: [SECRET], polygons: [feature(ID, 'Polygon', [], RESTRICTED)] }],
 ])('a place withheld by %s leaves no trace in the file', async (name, source) => {
-  const rows = [{ 'Other Names': `See Also:${ID}` }, ...source.rows];
+  const rows = [
+    {
+      'Other Names': `See Also:${ID};Zanvale Green; Quixwood Mound`,
+      'Street & Number': '1 Main St.;See Also:Quixwood Mound',
+    },
+    ...source.rows,
+  ];
   const { file, places } = await build({ points: [pointOf(ID)], ...source, rows });
   const latitude = Buffer.alloc(8);
   latitude.writeDoubleBE(38.54321);
@@ -40,4 +48,54 @@ test('the original keeps its pin where only the amendment is withheld', async ()
   const rows = [SECRET, { ...AMENDMENT, 'Restricted Address': 'TRUE' }];
   const { places } = await build({ rows, points: [pointOf(ID)] });
   expect(places).toMatchObject([{ id: ID, lat: 38.54321 }]);
+});
+
+const pinOf = async (...rows) =>
+  (await build({ rows, points: [pointOf('90000001')] })).places.find(({ id }) => id === '90000001')
+    .lat;
+const amendmentNamed = (name, cells) => ({
+  ...AMENDMENT,
+  'Property Name': `${name} (Boundary Increase)`,
+  ...cells,
+});
+
+test.each([
+  ['a longer name', FLAGGED, amendmentNamed('Quixwood Mound-Elm Creek District')],
+  ['a shorter name', FLAGGED, amendmentNamed('Quixwood Site')],
+  ["the site's other name", { ...FLAGGED, 'Other Names': 'Big Hill' }, amendmentNamed('Big Hill')],
+  ['its own other name', FLAGGED, amendmentNamed('Big Hill', { 'Other Names': 'Quixwood Mound' })],
+  ['a reference', FLAGGED, amendmentNamed('Big Hill', { 'Other Names': `See Also:${ID}` })],
+])('an amendment tied to a withheld place by %s has no pin', async (name, ...rows) => {
+  expect(await pinOf(...rows)).toBeNull();
+});
+
+test.each([
+  [
+    'lies in another county',
+    [{ ...FLAGGED, County: 'Saline' }, amendmentNamed('Quixwood Mound Park', { County: 'Rice' })],
+  ],
+  [
+    'amends a public place',
+    [FLAGGED, { 'Property Name': 'Quixwood Mound Park' }, amendmentNamed('Quixwood Mound Park')],
+  ],
+  [
+    'is the original, with more paperwork',
+    [
+      { ...FLAGGED, 'Property Name': 'Quixwood Mound (Boundary Increase)' },
+      { ...AMENDMENT, 'Property Name': 'Quixwood Mound (Additional Documentation)' },
+    ],
+  ],
+])('a listing named like a withheld one keeps its pin if it %s', async (name, rows) => {
+  expect(await pinOf(...rows)).toBe(38.54321);
+});
+
+test('the Library is never searched for an amendment to a withheld place', async () => {
+  const { file } = await build({
+    rows: [FLAGGED, amendmentNamed('Quixwood Mound-Elm Creek District')],
+  });
+  const database = new Database(file);
+  expect(database.prepare('SELECT * FROM PlaceSurvey').all()).toEqual([
+    { placeId: '90000001', surveyIds: '[]' },
+  ]);
+  database.close();
 });

@@ -2,9 +2,11 @@ import { groupBy } from '../collections.js';
 import { describePlace } from './describe.js';
 import { selectListings } from './listings.js';
 import { locate } from './locate.js';
+import { learnGivenNames } from './personNames.js';
+import { dropStrayDetails } from './strayDetails.js';
 import { mergeTerms } from './terms.js';
 import { mergeTowns } from './towns.js';
-import { findRevealingIds, findWithheldIds } from './withheld.js';
+import { findWithheld } from './withheld.js';
 
 const CONCEALED = { address: null, gap: 'concealed' };
 
@@ -16,21 +18,25 @@ const byRank = (a, b) =>
  * leave a listing out, one entry a listing.
  */
 export function assemblePlaces({ rows, features, details }) {
-  const withheldIds = findWithheldIds([...rows, ...features, ...details]);
-  const revealingIds = findRevealingIds(rows, withheldIds);
-  const { listings, reasons } = selectListings(rows, withheldIds);
+  const withheld = findWithheld({ rows, features, details });
+  const { listings, reasons } = selectListings(rows, withheld.ids);
+  const context = { isWithheldName: withheld.isWithheldName, isGivenName: learnGivenNames(rows) };
   const featuresById = groupBy(features, ({ id }) => id);
   const detailsById = groupBy(details, ({ id }) => id);
 
   const places = listings.map((listing) => {
     const own = featuresById.get(listing.id) ?? [];
-    const place = describePlace(listing, own, detailsById.get(listing.id)?.[0]);
+    const place = describePlace(listing, own, detailsById.get(listing.id)?.[0], context);
     const geometries = own.map(({ geometry }) => geometry);
-    return Object.assign(place, revealingIds.has(place.id) ? CONCEALED : locate(place, geometries));
+    return Object.assign(
+      place,
+      withheld.revealingIds.has(place.id) ? CONCEALED : locate(place, geometries),
+    );
   });
   mergeTowns(places);
+  dropStrayDetails(places);
   mergeTerms(places, 'architect');
   mergeTerms(places, 'style');
   places.sort(byRank).forEach((place, index) => (place.rank = index + 1));
-  return { places, reasons };
+  return { places, reasons, withheldRows: withheld.rows };
 }

@@ -1,21 +1,24 @@
 import { STATE_NAMES } from '../../src/data/states.js';
 import { isAllowedUrl } from '../../src/utils/isAllowedUrl.js';
 import { withoutPaperwork } from './amendments.js';
+import { ownNamesIn, withoutCrossReferences } from './crossReferences.js';
 import { classify } from './kinds.js';
 import { showName } from './names.js';
 import { toStateCode } from './stateCodes.js';
-import { joinTerms, showArea, showStyle } from './terms.js';
+import { joinTerms, showArchitect, showArea, showStyle } from './terms.js';
 import { readTown } from './towns.js';
 
-// "See Also:78001427" is not a name, and may point to a withheld place.
-const CROSS_REFERENCE = /^see\b|\b\d{8,9}\b/i;
+// An address taken from Wikipedia may keep its footnote: "4165 Main St.[6]".
+const FOOTNOTE = /\[\d+\]/g;
+
+const showAddress = (address = '') => withoutCrossReferences(address).replace(FOOTNOTE, '') || null;
 
 export const DETAIL_FIELDS = ['architect', 'style', 'yearBuilt'];
 
 /** The fields that details.csv fills where the federal record is silent. */
 function addDetails(place, detail) {
   const offered = {
-    architect: joinTerms(detail.architects),
+    architect: joinTerms(detail.architects, showArchitect),
     style: joinTerms(detail.styles, showStyle),
     yearBuilt: detail.yearBuilt,
   };
@@ -27,10 +30,10 @@ function addDetails(place, detail) {
 }
 
 /** Everything about a place but where it is, from its sheet row, its features and its details. */
-export function describePlace(listing, features, detail) {
+export function describePlace(listing, features, detail, { isWithheldName, isGivenName }) {
   const records = [listing, ...features];
   const listedName = withoutPaperwork(listing.name) || listing.name;
-  const name = showName(listedName);
+  const name = showName(listedName, isGivenName);
   const stateCode = toStateCode(listing.state);
   const { city, isVicinity } = readTown(listing.city);
   const { kind, isDistrict } = classify(
@@ -43,7 +46,9 @@ export function describePlace(listing, features, detail) {
     id: listing.id,
     name,
     listedName: name === listedName ? null : listedName,
-    otherNames: joinTerms(listing.otherNames.filter((other) => !CROSS_REFERENCE.test(other))),
+    otherNames: joinTerms(
+      ownNamesIn(listing.otherNames).filter((other) => !isWithheldName(stateCode, other)),
+    ),
     kind,
     isDistrict,
     state: STATE_NAMES[stateCode],
@@ -51,7 +56,7 @@ export function describePlace(listing, features, detail) {
     county: listing.county || null,
     city,
     isVicinity: city !== '' && (isVicinity || features.some((feature) => feature.isVicinity)),
-    address: records.find(({ address }) => address)?.address ?? null,
+    address: showAddress(records.find(({ address }) => address)?.address),
     listedDate: listing.listedDate,
     isLandmark: Boolean(listing.landmarkDate) || features.some(({ isLandmark }) => isLandmark),
     landmarkDate: listing.landmarkDate,

@@ -12,24 +12,28 @@ const MISCASED_NUMERAL = /\b(?:Ii|Iii|Iv|Vi|Vii|Viii)\b(?=[),/]| [Aa]nd |$)/g;
 const withMiddleWordFirst = (all, start, word, end) =>
   `${word} ${start}${/\d$/.test(start) ? ',' : ''} ${end}`.trim();
 
-function inNaturalOrder(name) {
+function inNaturalOrder(name, isGivenName) {
+  if (!/,|--/.test(name)) return name;
   const [, rest, leading] = name.match(LEADING_WORD) ?? [];
-  if (rest) return `${leading} ${inNaturalOrder(rest)}`;
+  if (rest) return `${leading} ${inNaturalOrder(rest, isGivenName)}`;
   return name
     .split(/ ?-{2,} ?/)
     .map((part) => part.replace(MIDDLE_WORD, withMiddleWordFirst))
-    .map((part, index, parts) => personFirst(part, index < parts.length - 1))
+    .map((part, index, parts) => personFirst(part, isGivenName, index < parts.length - 1))
     .map((part) => (part.split(',').length === 2 ? part.replace(STRAY_COMMA, ' $1') : part))
     .join('–');
 }
 
 /** A listed name as people say it: "Twain, Mark, House" becomes "Mark Twain House". */
-export function showName(listedName) {
+export function showName(listedName, isGivenName = () => true) {
   const name = (withoutPaperwork(listedName) || listedName)
     .replace(/ \(The\)$/, ', The')
     .replace(/ ,/g, ',');
   const [, main, remarks] = name.match(TRAILING_REMARKS);
-  return `${inNaturalOrder(main)} ${remarks.replace(/ ?-{2,} ?/g, '–')}`
+  const shownRemarks = remarks
+    .replace(/[^()]+/g, (remark) => personFirst(remark, isGivenName))
+    .replace(/ ?-{2,} ?/g, '–');
+  return `${inNaturalOrder(main, isGivenName)} ${shownRemarks}`
     .replace(MISCASED_NUMERAL, (numeral) => numeral.toUpperCase())
     .trim();
 }

@@ -20,6 +20,7 @@ const THING = new RegExp(
 // "Chicago, Rock Island, and Pacific Railroad Depot" has the commas of a person, but lists towns.
 const RAILROAD = /\b(?:Rail(?:road|way)|R\.? ?R|Depot|Pacific|Santa Fe|Locomotive|Freight)\b/;
 const FIRM = /^(?:and|&) (?:Co\b|Company|Sons?\b|Bro(?:ther)?s?\b|Associates|Family)/i;
+const COMPANY = /\b(?:Co\b|Company|Corporation|Inc\b)/;
 const WITH_PARTNER = /^and [^,]+,? (?:House|Farm(?:stead)?)\b/;
 const INITIAL_OR_TITLE = /\b[A-Z][a-z]{0,3}\.|^(?:Judge|Captain|Colonel|General|Major|Governor)\b/;
 const SUFFIX = /,? (Jr|Sr|II|III|IV|Ii|Iii|Esq|(?<=, [^,]+, )M\. ?D)\.?(?=,|$| )/;
@@ -35,7 +36,13 @@ const isNameLike = (text, maxWords) => {
   return parts.length <= maxWords && parts.every((word) => NAME_WORD.test(word));
 };
 
-function isPerson(surname, given, rest) {
+/** "Teich, Curt, and Company" is one man's firm, and "Greve, Buhrlage, and Company" has partners. */
+function isPartnership(given, rest, isGivenName) {
+  const mayBeFirm = COMPANY.test(rest) || / (?:and|&) /.test(given);
+  return mayBeFirm && !INITIAL_OR_TITLE.test(given) && !given.split(' ').some(isGivenName);
+}
+
+function isPerson(surname, given, rest, isGivenName) {
   if (!isNameLike(surname, 3) || !isNameLike(given, 8) || /^(?:and|&) /i.test(given)) return false;
   if (!SIMPLE_SURNAME.test(surname) && THING.test(surname)) return false;
   if (/\b(?:Houses?|Farm|Buildings?)\b/.test(given) || /^(?:Old|The|Former)$/.test(given)) {
@@ -43,6 +50,7 @@ function isPerson(surname, given, rest) {
   }
   if (HOME.test(rest)) return true;
   if (WITH_PARTNER.test(rest) && !RAILROAD.test(rest) && !THING.test(given)) return true;
+  if (isPartnership(given, rest, isGivenName)) return false;
   if (THING.test(given.split(' ')[0]) && !INITIAL_OR_TITLE.test(given)) return false;
   if (INITIAL_OR_TITLE.test(given.replace(/\b(?:St|Ste|Ft|Mt|No)\./, '')) || FIRM.test(rest)) {
     return true;
@@ -65,7 +73,8 @@ function splitLonePart(surname, part, mayEndAtName) {
 function splitParts(text) {
   return text
     .replace(new RegExp(SUFFIX, 'g'), (found) => found.replace(',', ''))
-    .replace(/^([^,]+, (?:Capt|Col|Dr|Gen|Rev|Maj|Gov)\.?),/, '$1')
+    .replace(/^([^,]+, [^,]+ (?:Jr\.|Sr\.|III)) (?=[A-Z][a-z][^,]*$)/, '$1, ')
+    .replace(/^([^,]+, (?:Capt|Col|Dr|Gen|Rev|Maj|Gov)\.?),(?=.*,)/, '$1')
     .replace(/^([^,]+, [^,]+), ([A-Z]\.,)/, '$1 $2')
     .replace(/^([^,]+, [^,]+), (and \p{L}+(?: [A-Z]\.)?,)/u, (all, start, spouse) =>
       FIRM.test(spouse) || THING.test(spouse) ? all : `${start} ${spouse}`,
@@ -82,16 +91,17 @@ function fullName(surname, given) {
 }
 
 /** "House and Cleaves, Perley, House" holds a second person. */
-function withSecondPerson(rest) {
-  const [, first, second] = rest.match(/^([^,]*?,? ?(?:\band|&) )([^,]+,.+,.+)$/) ?? [];
-  return second ? first + personFirst(second) : rest;
+function withSecondPerson(rest, isGivenName) {
+  const [, first, second] =
+    rest.match(/^([^,]*?,? ?(?:\band |& |(?<=Farm|House)-))([^,]+,.+,.+)$/) ?? [];
+  return second ? first + personFirst(second, isGivenName) : rest;
 }
 
 /**
  * "Twain, Mark, House" as "Mark Twain House"; what is not a person is left alone. With
  * `mayEndAtName`, "McCoun, Joseph" counts too, as it does before a dash.
  */
-export function personFirst(text, mayEndAtName = false) {
+export function personFirst(text, isGivenName, mayEndAtName = false) {
   if (!text.includes(',')) return text;
   const [surname, ...parts] = splitParts(text);
   const [given, ...tail] =
@@ -103,10 +113,29 @@ export function personFirst(text, mayEndAtName = false) {
   const [partnerGiven, ...shared] = tail;
   if (partner && shared.length > 0 && !THING.test(partnerGiven) && !HOME.test(partnerGiven)) {
     const both = `${fullName(surname, firstGiven)} and ${fullName(partner, partnerGiven)}`;
-    if (isPerson(partner, partnerGiven, shared[0])) return `${both} ${shared.join(', ')}`;
+    if (isPerson(partner, partnerGiven, shared[0], isGivenName))
+      return `${both} ${shared.join(', ')}`;
   }
 
-  const rest = tail.join(', ');
-  if (!isPerson(surname, given, rest)) return text;
-  return `${fullName(surname, given)} ${withSecondPerson(rest)}`.trim();
+  // "Duncan, John, Harriet, and Eliza, House" is the home of one family.
+  const relatives = tail.slice(0, -1);
+  const isFamily =
+    HOME.test(tail.at(-1)) &&
+    / and /.test(relatives.join(', ')) &&
+    relatives.every((part) => isNameLike(part, 5) && !THING.test(part) && !HOME.test(part)) &&
+    relatives.some((part) => isGivenName(part.replace(/^and /, '').split(' ')[0]));
+  const people = isFamily ? [given, ...relatives].join(', ') : given;
+  const rest = isFamily ? tail.at(-1) : tail.join(', ');
+  if (!isPerson(surname, given, rest, isGivenName)) return withSecondPerson(text, isGivenName);
+  return `${fullName(surname, people)} ${withSecondPerson(rest, isGivenName)}`.trim();
+}
+
+/** Gives `isGivenName(word)`, from the names such as "Twain, Mark, House" that leave no doubt. */
+export function learnGivenNames(rows) {
+  const givenNames = new Set();
+  for (const { name } of rows) {
+    const [, given, rest] = name.match(/^[^,]+, (\p{L}+)[^,]*, (.+)/u) ?? [];
+    if (given && HOME.test(rest)) givenNames.add(given);
+  }
+  return (word) => givenNames.has(word);
 }

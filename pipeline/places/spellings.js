@@ -1,4 +1,4 @@
-import { countEach, groupBy } from '../collections.js';
+import { groupBy } from '../collections.js';
 
 const SMALL_WORDS = /(?<= )(?:And|Of|The|On|In|De|Del)(?= )/g;
 
@@ -12,19 +12,22 @@ export function inTitleCase(text) {
 }
 
 const hasAccent = (text) => /[^ -~]/.test(text);
+const lengthOf = (text) => text.replaceAll(' ', '').length;
+// "La Harpe" is likelier than "Laharpe".
+const capitalsIn = (text) => text.match(/[A-Z][a-z]/g)?.length ?? 0;
 const hasRemark = (text) => text.includes('(');
 
 /**
- * Maps each of `spellings` to the one chosen for all that share its key: the commonest, except
+ * Maps each spelling in `counts` to the one chosen for all that share its key: the commonest, except
  * that accents were more likely lost than added, and a remark in brackets is no part of a name.
  */
-export function chooseSpellings(spellings, keyOf) {
-  const counts = countEach(spellings);
+export function chooseSpellings(counts, keyOf) {
   const bestFirst = (a, b) =>
     hasRemark(a) - hasRemark(b) ||
     hasAccent(b) - hasAccent(a) ||
     counts.get(b) - counts.get(a) ||
-    a.length - b.length ||
+    lengthOf(a) - lengthOf(b) ||
+    capitalsIn(b) - capitalsIn(a) ||
     (a < b ? -1 : 1);
   const groups = groupBy([...counts.keys()].sort(bestFirst), keyOf);
   return new Map([...groups.values()].flatMap((group) => group.map((each) => [each, group[0]])));

@@ -1,6 +1,6 @@
 import { foldText } from '../../src/utils/fold.js';
 import { itemsOf } from '../../src/utils/placeText.js';
-import { memoize } from '../collections.js';
+import { countEach, memoize } from '../collections.js';
 import { chooseSpellings, inTitleCase } from './spellings.js';
 
 const AREA_NAMES = new Map([
@@ -26,7 +26,7 @@ const STYLE_SYNONYMS = {
   Colonial: ['American colonial', 'Colonial history of the United States', 'Colonialism'],
   'Dutch Colonial': ['Dutch colonization of the Americas'],
   Eastlake: ['Eastlake Movement'],
-  Eclectic: ['Eclecticism', 'Eclecticism in'],
+  Eclectic: ['Eclecticism', 'Eclecticism in architecture', 'Eclecticism in'],
   'Gothic Revival': ['Neo-Gothic', 'Neo-Gothic Revival'],
   Italianate: ['Italianate Revival'],
   Octagon: ['Octagon house', 'Octagon Mode', 'List of octagonal buildings and structures'],
@@ -52,9 +52,13 @@ export const showArea = memoize((area) => {
 });
 
 export const showStyle = memoize((style) => {
-  const plain = style.replace(/ (?:style|architecture|architectural)$/i, '');
-  return STYLE_NAMES.get(foldText(plain)) ?? inTitleCase(plain);
+  const plain = style.replace(/(?<! of| and) (?:style|architecture|architectural)$/i, '');
+  return (
+    STYLE_NAMES.get(foldText(plain)) ?? (/^[A-Z]{2,4}$/.test(plain) ? plain : inTitleCase(plain))
+  );
 });
+
+export const showArchitect = (architect) => architect.replace(/^Architects of the /, '');
 
 /** A list as the register stores it, or null where no item says anything. */
 export function joinTerms(terms, show = (term) => term) {
@@ -67,7 +71,7 @@ export function joinTerms(terms, show = (term) => term) {
 export function mergeTerms(places, field) {
   const filled = places.filter((place) => place[field]);
   const chosen = chooseSpellings(
-    filled.flatMap((place) => itemsOf(place[field])),
+    countEach(filled.flatMap((place) => itemsOf(place[field]))),
     (term) => foldText(term).replaceAll(' ', ''),
   );
   for (const place of filled) {

@@ -1,22 +1,27 @@
+import { distance } from 'fastest-levenshtein';
 import { foldText } from '../../src/utils/fold.js';
-import { groupBy, memoize } from '../collections.js';
+import { countEach, groupBy, memoize } from '../collections.js';
 import { chooseSpellings, inTitleCase } from './spellings.js';
 
-const AND_AROUND = /,? (?:and|&) vicinity\b.*$/i;
+const AND_AROUND = /,? (?:and|&)(?: vicinity\b.*)?$/i;
 const NEAR_AFTER = /,? ?\(?\b(?:vicini?ty|vic\.)(?: of)?\)?\.?(?=,|$).*$/i;
-const NEAR_BEFORE = /^(?:.*\bnear|(?:in the )?vicinity of|[\d./ ]+ ?mi(?:les?|\.)? .*?\bof) /i;
+const NEAR_BEFORE =
+  /^(?:.*\bnear|(?:in the )?vicinity of|[\d./ ]+ ?mi(?:les?|\.)? .*?\bof|(?:[NSEW]{1,3}\.?|(?:north|south|east|west){1,2}) of) /i;
 const REMARK = / ?\([^)]*\)?/g;
 const INDEPENDENT_CITY = / ?\((?:independent|ind\.?) city\)/i;
 const WIDER_AREA =
-  /, (?:[^,]*\b(?:County|Parish|Township|Island|National Park|Village of)\b[^,]*|[A-Z]\.?[A-Z]\.?)$/;
+  /, (?:[^,]*\b(?:County|Parish|Township|Island|National Park|Village of)\b[^,]*|[A-Z]\.?[A-Z]\.?)$| D\.?C\.?$/;
 const NO_TOWN = /^(?:multiple|various|unspecified|unknown|none|not applicable)\b/i;
 const SEVERAL = /[,;/&]| and |\(also in /i;
 const ONE_TOWN_WITH_AND =
   /^(?:King and Queen|Lewis and Clark|Peapack and Gladstone|Town and Country|Cut and Shoot)\b/i;
 
-// Cities that the register lists both with "City" and without. Elsewhere the word makes another town.
-const OPTIONAL_CITY =
-  /^(st louis|baltimore|new york|alexandria|richmond|norfolk|roanoke|fairfax|hampton|lynchburg) city$/;
+// These are their own counties, or span several, so no county can vouch for the longer form.
+const OPTIONAL_CITY = /^(st louis|baltimore|new york) city$/;
+const OPTIONAL_TITLE = /^(?:the )?(?:city|borough|village) of | (?:city|borough)$/;
+const SHORTEST_MISSPELT_TOWN = 6;
+// A spelling is taken for a slip only where it is used once, and the other at least this often.
+const FEWEST_RIGHT_SPELLINGS = 5;
 const ABBREVIATIONS = { saint: 'st', sainte: 'ste', mount: 'mt', fort: 'ft', township: 'twp' };
 
 /** A City cell as `{ city, isVicinity }`. The city is blank for no town or several. */
@@ -38,13 +43,43 @@ const townKey = (city) =>
     .replace(OPTIONAL_CITY, '$1')
     .replaceAll(' ', '');
 
+const sortedLetters = (text) => [...text].sort().join('');
+
+/** One letter wrong or two swapped, but not the first: Bedford lies near Medford. */
+function isSlipFor(typed, meant) {
+  if (meant.length < SHORTEST_MISSPELT_TOWN || typed[0] !== meant[0] || /\d/.test(typed))
+    return false;
+  const edits = distance(typed, meant);
+  return edits === 1 || (edits === 2 && sortedLetters(typed) === sortedLetters(meant));
+}
+
+function respell(places, keyOf, uses) {
+  const towns = new Set(places.map(({ city }) => city));
+  const chosen = chooseSpellings(new Map([...towns].map((city) => [city, uses.get(city)])), keyOf);
+  for (const place of places) place.city = chosen.get(place.city);
+}
+
+const usesIn = (places) => countEach(places.map(({ city }) => city));
+
+/** Within one county "Barre City" is Barre and "Phialdelphia" is Philadelphia; elsewhere, who knows. */
+function countyKeyFor(places, usesInState) {
+  const common = [...new Set(places.map(({ city }) => city))].filter(
+    (city) => usesInState.get(city) >= FEWEST_RIGHT_SPELLINGS,
+  );
+  return (city) => {
+    const meant = usesInState.get(city) === 1 && common.find((other) => isSlipFor(city, other));
+    return foldText(meant || city).replace(OPTIONAL_TITLE, '');
+  };
+}
+
 /** Gives the places of each town one spelling of it, within their state. */
 export function mergeTowns(places) {
-  for (const inState of groupBy(places, ({ stateCode }) => stateCode).values()) {
-    const chosen = chooseSpellings(
-      inState.map(({ city }) => city),
-      townKey,
-    );
-    for (const place of inState) place.city = chosen.get(place.city);
+  const inTowns = places.filter(({ city }) => city);
+  for (const inState of groupBy(inTowns, ({ stateCode }) => stateCode).values()) {
+    respell(inState, townKey, usesIn(inState));
+    const uses = usesIn(inState);
+    for (const [county, inCounty] of groupBy(inState, (place) => place.county)) {
+      if (county) respell(inCounty, countyKeyFor(inCounty, uses), uses);
+    }
   }
 }

@@ -1,51 +1,95 @@
 import { foldText } from '../../src/utils/fold.js';
-import { amendedName, isAmendment } from './amendments.js';
+import { groupBy } from '../collections.js';
+import { amendedName, changesBoundary, isAmendment } from './amendments.js';
+import { ownNamesIn } from './crossReferences.js';
 import { showName } from './names.js';
 import { toStateCode } from './stateCodes.js';
 
 // Wider than the agency's "Address Restricted": a place hidden by mistake is the lesser harm.
-const SAYS_RESTRICTED = /restrict|withheld/i;
+const SAYS_RESTRICTED = /restrict|withheld|redacted|not for publication/i;
 const GENERIC_WORDS =
   /\b(?:the|sites?|district|historic(?:al)?|archa?eological|national|landmark)\b/g;
 
 /** The reference numbers that any row or feature flags, whatever its status. */
-export function findWithheldIds(records) {
+function findWithheldIds(records) {
   const isWithheld = ({ isRestricted, address, city = '' }) =>
     isRestricted || SAYS_RESTRICTED.test(address) || SAYS_RESTRICTED.test(city);
   return new Set(records.filter(isWithheld).map(({ id }) => id));
 }
 
-/** An amendment has its own number, so only its name and state tie it to what it amends. */
-function subjectOf({ name, state }) {
+/** The words that tell a listing from others, less any that mark it as an amendment. */
+function tellingWords(name) {
   const folded = foldText(showName(amendedName(name) || name).replace(/\(.*/, ''));
-  const words = folded.replace(GENERIC_WORDS, '').split(' ').filter(Boolean);
-  return `${toStateCode(state)} ${words.sort().join(' ')}`;
+  return folded.replace(GENERIC_WORDS, '').split(' ').filter(Boolean);
 }
 
-/** The amendments that stay listed, but whose position or address would give a withheld site away. */
-export function findRevealingIds(rows, withheldIds) {
-  const named = rows.filter(({ name }) => name);
-  const hidden = named.filter(({ id }) => withheldIds.has(id));
-  const hiddenSubjects = new Set(hidden.map(subjectOf));
-  const suspects = named.filter(
-    (row) =>
-      !withheldIds.has(row.id) && isAmendment(row.name) && hiddenSubjects.has(subjectOf(row)),
-  );
-  const hiddenOriginals = new Set(hidden.filter(({ name }) => !isAmendment(name)).map(subjectOf));
+const subjectOf = ({ name }) => tellingWords(name).sort().join(' ');
 
-  // Where only another amendment is withheld and the original is public, there is nothing to hide.
-  const suspectStates = new Set(suspects.map(({ state }) => state));
-  const publicOriginals = new Set(
-    named
-      .filter(
-        ({ id, name, state }) =>
-          suspectStates.has(state) && !withheldIds.has(id) && !isAmendment(name),
-      )
-      .map(subjectOf),
-  );
+const toClues = (row) => ({
+  row,
+  subject: subjectOf(row),
+  names: [row.name, ...ownNamesIn(row.otherNames)]
+    .map(tellingWords)
+    .filter((words) => words.length > 0),
+  counties: row.county.split(/[,;]/).map(foldText).filter(Boolean),
+});
+
+const holds = (words, part) => part.every((word) => words.includes(word));
+const refersTo = (a, b) => a.row.otherNames.includes(b.row.id);
+const areApart = ({ counties: a }, { counties: b }) =>
+  a.length > 0 && b.length > 0 && !a.some((county) => b.includes(county));
+
+/** A listing may be renamed as it grows: "Oak Mound" becomes "Oak Mound-Elm Creek District". */
+function mayBeOneListing(a, b) {
+  if (a.subject === b.subject || refersTo(a, b) || refersTo(b, a)) return true;
+  const isNested = (words) => b.names.some((other) => holds(words, other) || holds(other, words));
+  return !areApart(a, b) && a.names.some(isNested);
+}
+
+function revealingInState(rows, withheldIds) {
+  const hidden = rows.filter(({ id }) => withheldIds.has(id)).map(toClues);
+  const shown = rows.filter(({ id }) => !withheldIds.has(id));
+  const suspects = shown
+    .filter(({ name }) => isAmendment(name))
+    .map(toClues)
+    .filter((amendment) => hidden.some((site) => mayBeOneListing(amendment, site)));
+  if (suspects.length === 0) return [];
+
+  // An amendment whose own original is public shows nothing that the original does not.
+  const originalsOf = (all) =>
+    new Set(all.filter(({ name }) => !changesBoundary(name)).map(subjectOf));
+  const hiddenOriginals = originalsOf(hidden.map(({ row }) => row));
+  const publicOriginals = originalsOf(shown);
+  return suspects
+    .filter(({ subject }) => hiddenOriginals.has(subject) || !publicOriginals.has(subject))
+    .map(({ row }) => row.id);
+}
+
+/**
+ * The amendments that stay listed, but whose position or address would give a withheld site away.
+ * An amendment has its own number, so its names, county and references must tie it to the site.
+ */
+function findRevealingIds(rows, withheldIds) {
+  const named = rows.filter(({ name }) => name);
+  const byState = groupBy(named, ({ state }) => toStateCode(state));
   return new Set(
-    suspects
-      .filter((row) => hiddenOriginals.has(subjectOf(row)) || !publicOriginals.has(subjectOf(row)))
-      .map(({ id }) => id),
+    [...byState.values()].flatMap((inState) => revealingInState(inState, withheldIds)),
   );
+}
+
+/**
+ * What must stay out of the register: the withheld `ids` and their `rows`, the `revealingIds` of
+ * their amendments, and `isWithheldName(stateCode, name)`.
+ */
+export function findWithheld({ rows, features, details }) {
+  const ids = findWithheldIds([...rows, ...features, ...details]);
+  const named = rows.filter(({ id, name }) => name && ids.has(id));
+  const keyOf = (stateCode, name) => `${stateCode} ${foldText(showName(name))}`;
+  const names = new Set(named.map(({ state, name }) => keyOf(toStateCode(state), name)));
+  return {
+    ids,
+    rows: named,
+    revealingIds: findRevealingIds(rows, ids),
+    isWithheldName: (stateCode, name) => names.has(keyOf(stateCode, name)),
+  };
 }

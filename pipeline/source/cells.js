@@ -10,16 +10,21 @@ const YES = new Set(['true', 't', 'yes', 'y', 'x', '1', '-1', '1.0', 'wahr', 'vr
 const NO = new Set(['false', 'f', 'no', 'n', '', '0', '0.0', 'falsch', 'faux', 'falso']);
 
 const NEEDS_CLEANING = /[^ -~]|[&<]|^ | $| {2}/;
+// Only the tags of formatted text, so that "<unnamed> Mill" stays whole.
+const BLOCK_TAG = /<\/?(?:br|p|div)(?: [^<>]*=[^<>]*)? ?\/?>/gi;
+const INLINE_TAG = /<\/?(?:a|b|i|u|em|strong|span|font|su[bp])(?: [^<>]*=[^<>]*)?>/gi;
 const NO_ITEMS = Object.freeze([]);
 
 const cleaned = (text) =>
   decodeHTMLStrict(text)
+    .replace(BLOCK_TAG, ' ')
+    .replace(INLINE_TAG, '')
     .replace(/[\u200b\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize();
 
-/** A cell as one trimmed line with its HTML entities decoded. An empty cell gives ''. */
+/** A cell as one trimmed line with its HTML entities decoded and its tags removed. An empty cell gives ''. */
 export function toText(cell) {
   if (cell === null || cell === undefined || cell === '') return '';
   const raw = cell instanceof Date ? cell.toISOString() : String(cell);

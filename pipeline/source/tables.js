@@ -32,7 +32,7 @@ const SHEET_COLUMNS = {
   acreage: optional(['Acreage of Property'], { createReader: createNumberReader }),
   areas: optional(['Area of Significance', 'Areas of Significance'], { read: toList }),
   link: optional(['External Link'], { read: toLink }),
-  otherNames: optional(['Other Names'], { read: toList }),
+  otherNames: optional(['Other Names']),
   parkName: optional(['Park Name']),
   architects: ARCHITECTS,
   styles: STYLES,

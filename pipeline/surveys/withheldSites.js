@@ -2,22 +2,18 @@ import { hasNamesakeAmong } from '../../src/utils/libraryMatch.js';
 import { readName } from '../../src/utils/nameAgreement.js';
 import { groupBy } from '../collections.js';
 import { amendedName } from '../places/amendments.js';
+import { ownNamesIn } from '../places/crossReferences.js';
 import { showName } from '../places/names.js';
 import { toStateCode } from '../places/stateCodes.js';
-import { findWithheldIds } from '../places/withheld.js';
 
 /** The names of the withheld sites, to keep their surveys out. They are never written. */
-export function withheldSites({ rows, features, details }) {
-  const withheldIds = findWithheldIds([...rows, ...features, ...details]);
-  return rows
-    .filter(({ id, name }) => name && withheldIds.has(id))
-    .map(({ name, otherNames, state, county }) => ({
-      name: showName(amendedName(name) || name),
-      otherNames: otherNames?.join('; '),
-      stateCode: toStateCode(state),
-      county: county?.split(/[,;]/)[0],
-    }));
-}
+export const withheldSites = (rows) =>
+  rows.map(({ name, otherNames, state, county }) => ({
+    name: showName(amendedName(name) || name),
+    otherNames: ownNamesIn(otherNames).join('; '),
+    stateCode: toStateCode(state),
+    county: county.split(/[,;]/)[0],
+  }));
 
 /** The places for which a search of the Library, by name, could turn up a withheld site. */
 export function placesLikeWithheld(places, withheld) {
@@ -30,6 +26,6 @@ export function placesLikeWithheld(places, withheld) {
   );
   return places.filter((place) => {
     const names = namesByCounty.get(countyOf(place));
-    return place.isConcealed || (names && hasNamesakeAmong(place, names));
+    return place.gap === 'concealed' || (names && hasNamesakeAmong(place, names));
   });
 }

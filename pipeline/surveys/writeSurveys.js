@@ -12,8 +12,8 @@ const SCHEMA = `
     surveyIds TEXT NOT NULL  -- JSON, best first. A place with a row is never searched for by name
   ) WITHOUT ROWID`;
 
-export function writeSurveys(database, { sourceDir, places, records }) {
-  const withheld = withheldSites(records);
+export function writeSurveys(database, { sourceDir, places, withheldRows }) {
+  const withheld = withheldSites(withheldRows);
   const surveyIds = new Map([
     ...placesLikeWithheld(places, withheld).map(({ id }) => [id, []]),
     ...matchSurveys({ surveys: readSurveys(sourceDir), places, withheld }),

@@ -70,7 +70,6 @@ const DERIVED = `
   INSERT INTO RegionCount SELECT stateCode, NULL, count(*) FROM Place GROUP BY stateCode;
   INSERT INTO RegionCount SELECT stateCode, city, count(*) FROM Place GROUP BY stateCode, city;
   CREATE INDEX RegionCountByState ON RegionCount (stateCode);
-  CREATE INDEX RegionCountOfStates ON RegionCount (city) WHERE city IS NULL;
 `;
 
 const TAG_FIELDS = ['style', 'architect'];
