@@ -9,7 +9,7 @@ import { writeTiles } from './writeTiles.js';
 export function writeMapTables(database, { places }) {
   const points = places
     .filter(({ lat }) => Number.isFinite(lat))
-    .map((place) => ({ ...project(place), place }));
+    .map((place) => ({ place, ...project(place) }));
   const { layers, stateRings } = readOutlines();
 
   writeClusters(database, points);

@@ -1,6 +1,7 @@
 import polylabel from 'polylabel';
 import { boxOfPoints, scaleAt } from '../../src/utils/map/mercator.js';
 import { encodePath, rescaleLines } from '../../src/utils/map/paths.js';
+import { groupBy } from '../collections.js';
 
 const SCHEMA = `
   CREATE TABLE MapState (
@@ -31,16 +32,6 @@ const OUTLINE_STEP = 4;
 const TOWN_CELL = 100;
 const [FIRST_TOWN_ZOOM, LAST_TOWN_ZOOM] = [5, 13];
 
-function groupBy(points, keyOf) {
-  const groups = new Map();
-  for (const point of points) {
-    const key = keyOf(point.place);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(point);
-  }
-  return groups;
-}
-
 const median = (numbers) => numbers.sort((a, b) => a - b)[numbers.length >> 1];
 
 function roomiestSpot(rings, precision) {
@@ -51,7 +42,7 @@ function roomiestSpot(rings, precision) {
 
 function writeStates(database, points, stateRings) {
   const insert = database.prepare('INSERT INTO MapState VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)');
-  const pointsByState = groupBy(points, ({ stateCode }) => stateCode);
+  const pointsByState = groupBy(points, ({ place }) => place.stateCode);
   for (const [stateCode, rings] of Object.entries(stateRings)) {
     // The Minor Outlying Islands have no outline, only places.
     const positions = (pointsByState.get(stateCode) ?? []).map(({ x, y }) => [x, y]);
@@ -69,7 +60,7 @@ function writeStates(database, points, stateRings) {
 /** Each town at the middle of its places, leaving out those only near it if it has others. */
 function townsOf(points) {
   const named = points.filter(({ place }) => place.city);
-  return [...groupBy(named, ({ stateCode, city }) => stateCode + city).values()].map((all) => {
+  return [...groupBy(named, ({ place }) => place.stateCode + place.city).values()].map((all) => {
     const within = all.filter(({ place }) => !place.isVicinity);
     const central = within.length > 0 ? within : all;
     const [x, y] = ['x', 'y'].map((axis) => median(central.map((point) => point[axis])));

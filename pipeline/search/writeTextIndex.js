@@ -8,6 +8,7 @@ import {
   wordsOf,
 } from '../../src/services/register/search/words.js';
 import { itemsOf } from '../../src/utils/placeText.js';
+import { memoize } from '../collections.js';
 
 // A term's first letter is its field, so each prefix is one longer than the start it serves.
 const PREFIXES = Array.from({ length: LONGEST_INDEXED_START }, (_, index) => index + 2);
@@ -35,10 +36,13 @@ const AFTERWORD = /\s*\([^)]*\)$/;
 function spellingsOf(text, source) {
   const isAddress = source === SOURCE.address;
   const words = indexedWords(text, { isAddress });
-  const spellings = [words, joinInitials(words)];
+  if (words.length === 0) return [];
+  const joined = joinInitials(words);
+  const spellings = joined.length < words.length ? [words, joined] : [words];
   if (isAddress) return spellings;
   if (NAMES_A_STREET.test(text)) spellings.push(indexedWords(text, { isAddress: true }));
-  if (words[0] === 'the') spellings.push(indexedWords(text.replace(/^\W*the/i, '')));
+  if (words[0] === 'the' && words.length > 1)
+    spellings.push(indexedWords(text.replace(/^\W*the/i, '')));
   return spellings;
 }
 
@@ -55,39 +59,48 @@ function textsOf({ name, listedName, otherNames, address }) {
   ].filter(([text]) => text);
 }
 
+/** What a text adds to the index: its `terms` in a field, and its words for the `vocabulary`. */
+function entriesOf(field, text, words) {
+  // "St. Patrick's" is found by "patrick" too.
+  const owners = text.match(POSSESSIVE) ? indexedWords(text.replace(POSSESSIVE, '')) : [];
+  const all = words.concat(owners);
+  return {
+    terms: all.filter((word) => !isFiller(word)).map((word) => field + word),
+    // A slip is made in a word as it is spelled, not as it is indexed.
+    vocabulary: all.concat(wordsOf(text)),
+  };
+}
+
 export function writeTextIndex(database, places) {
   database.exec(SCHEMA);
   const insertTerms = database.prepare('INSERT INTO SearchIndex (rowid, terms) VALUES (?, ?)');
   const insertKey = database.prepare('INSERT OR IGNORE INTO SearchKey VALUES (?, ?, ?, ?)');
   const insertWord = database.prepare('INSERT INTO SearchWord VALUES (?, ?)');
+  const localityEntries = memoize((text) => entriesOf(FIELD.locality, text, indexedWords(text)));
+  const countyTerms = memoize((text) => indexedWords(text).map((word) => FIELD.county + word));
   const uses = new Map();
 
   for (const place of places) {
-    const terms = new Set([lengthTerm(wordsOf(place.name))]);
-    const vocabulary = new Set();
-    const addTerms = (field, text, words) => {
-      // "St. Patrick's" is found by "patrick" too.
-      const owners = text.match(POSSESSIVE) ? indexedWords(text.replace(POSSESSIVE, '')) : [];
-      for (const word of [...words, ...owners]) {
-        if (!isFiller(word)) terms.add(field + word);
-        vocabulary.add(word);
-      }
-      // A slip is made in a word as it is spelled, not as it is indexed.
-      wordsOf(text).forEach((word) => vocabulary.add(word));
+    const stateCode = place.stateCode.toLowerCase();
+    const terms = new Set(countyTerms(place.county ?? ''));
+    terms.add(lengthTerm(wordsOf(place.name))).add(FIELD.locality + stateCode);
+    const vocabulary = new Set([stateCode]);
+    const add = (entries) => {
+      for (const term of entries.terms) terms.add(term);
+      for (const word of entries.vocabulary) vocabulary.add(word);
     };
 
     for (const [text, source] of textsOf(place)) {
-      const spellings = spellingsOf(text, source).filter((words) => words.length > 0);
+      const spellings = spellingsOf(text, source);
       for (const { key, breaks } of spellings.map(keyOf)) {
         insertKey.run(key, place.rank, source, breaks);
       }
-      addTerms(source === SOURCE.address ? FIELD.address : FIELD.name, text, spellings.flat());
+      const field = source === SOURCE.address ? FIELD.address : FIELD.name;
+      add(entriesOf(field, text, [].concat(...spellings)));
     }
-    const locality = `${place.city} ${place.state}`;
-    addTerms(FIELD.locality, locality, [...indexedWords(locality), place.stateCode.toLowerCase()]);
-    indexedWords(place.county ?? '').forEach((word) => terms.add(FIELD.county + word));
+    add(localityEntries(`${place.city} ${place.state}`));
     insertTerms.run(place.rank, [...terms].join(' '));
-    vocabulary.forEach((word) => uses.set(word, (uses.get(word) ?? 0) + 1));
+    for (const word of vocabulary) uses.set(word, (uses.get(word) ?? 0) + 1);
   }
 
   uses.forEach((count, word) => insertWord.run(word, count));
