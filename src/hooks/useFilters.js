@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { hasFilters } from '../services/register/filters.js';
 import { filterOptions } from '../services/register/tags.js';
 import { useFilterStore } from '../store/filterStore.js';
@@ -10,7 +9,11 @@ export function useFilters() {
   return { ...store, isFiltered: hasFilters(store.filters) };
 }
 
+// Nearly every screen shows the chips, so their hundreds of options are read only once.
+const optionsByRegister = new WeakMap();
+
 export function useFilterOptions() {
   const register = useRegister();
-  return useMemo(() => filterOptions(register), [register]);
+  if (!optionsByRegister.has(register)) optionsByRegister.set(register, filterOptions(register));
+  return optionsByRegister.get(register);
 }
