@@ -3,16 +3,13 @@ import Screen from '../components/common/Screen.js';
 import LocationGate from '../components/identify/LocationGate.js';
 import Viewfinder from '../components/identify/Viewfinder.js';
 import { useCamera } from '../hooks/useCamera.js';
-import { useOnReturn } from '../hooks/useOnReturn.js';
 import { usePosition } from '../hooks/usePosition.js';
-import { usePositionStore } from '../store/positionStore.js';
 
 const PURPOSE = 'Identify uses the camera to name the listed place in front of you.';
 
 export default function IdentifyScreen() {
   const camera = useCamera();
-  const location = usePosition();
-  useOnReturn(usePositionStore(({ locate }) => locate));
+  const location = usePosition({ follows: true });
   return (
     <Screen title="Identify" isRoot testID="identify-screen">
       <CameraGate camera={camera} purpose={PURPOSE}>

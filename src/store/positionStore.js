@@ -1,29 +1,38 @@
 import { create } from 'zustand';
-import { findPosition, locationPermission } from '../services/device/position.js';
+import { findPosition, locationPermission, watchPosition } from '../services/device/position.js';
+
+// Fixes overlap, and a slow one must not undo what has been learned since it began.
+let latestTurn = 0;
 
 /**
  * The user's position, shared by every screen and kept in memory only.
  * `status` is 'unasked', 'denied', 'locating', 'found' or 'failed'.
  */
-export const usePositionStore = create((set) => ({
-  status: 'unasked',
-  position: null,
+export const usePositionStore = create((set) => {
+  function update(change) {
+    set(change);
+    latestTurn += 1;
+    return latestTurn;
+  }
 
-  /** Takes a fresh fix and returns it, or null. Only `ask: true` can show the system's prompt. */
-  async locate({ ask = false } = {}) {
-    try {
-      const permission = await locationPermission({ ask });
+  return {
+    status: 'unasked',
+    position: null,
+
+    /** Takes a fresh fix and returns it, or null. Only `ask: true` can show the system's prompt. */
+    async locate({ ask = false } = {}) {
+      const permission = await locationPermission({ ask }).catch(() => 'failed');
       if (permission !== 'granted') {
-        set({ status: permission, position: null });
+        update({ status: permission, position: null });
         return null;
       }
-      set({ status: 'locating' });
-      const position = await findPosition();
-      set({ status: 'found', position });
+      const turn = update({ status: 'locating' });
+      const position = await findPosition().catch(() => null);
+      if (turn === latestTurn) update({ status: position ? 'found' : 'failed', position });
       return position;
-    } catch {
-      set({ status: 'failed', position: null });
-      return null;
-    }
-  },
-}));
+    },
+
+    /** Keeps the position fresh. Returns a function that stops it. */
+    follow: () => watchPosition((position) => update({ status: 'found', position })),
+  };
+});

@@ -1,7 +1,24 @@
 import * as Location from 'expo-location';
 import { permissionReader } from './permission.js';
+import { watchFixes } from './watchFixes';
 
-const FIX_TIMEOUT_MS = 20000;
+// With no signal a phone must read the satellites' orbits from the sky, which takes half a minute.
+const FIX_TIMEOUT_MS = 45000;
+const SMALLEST_MOVE_METERS = 15;
+
+const FIX_OPTIONS = {
+  accuracy: Location.Accuracy.High,
+  // Without this, browsers answer with an old fix.
+  maximumAge: 0,
+  // Android would raise Google's location dialog unasked, and again on every return to the app.
+  mayShowUserSettingsDialog: false,
+};
+
+const positionOf = ({ coords }) => ({
+  lat: coords.latitude,
+  lon: coords.longitude,
+  accuracyMeters: coords.accuracy,
+});
 
 export const locationPermission = permissionReader({
   read: () => Location.getForegroundPermissionsAsync(),
@@ -14,13 +31,14 @@ export async function findPosition() {
   const timeout = new Promise((_, reject) => {
     timer = setTimeout(() => reject(new Error('No position in time.')), FIX_TIMEOUT_MS);
   });
-  const fix = Location.getCurrentPositionAsync({
-    accuracy: Location.Accuracy.High,
-    // Without this, browsers answer with an old fix.
-    maximumAge: 0,
-    // Android would raise Google's location dialog unasked, and again on every return to the app.
-    mayShowUserSettingsDialog: false,
-  });
-  const { coords } = await Promise.race([fix, timeout]).finally(() => clearTimeout(timer));
-  return { lat: coords.latitude, lon: coords.longitude, accuracyMeters: coords.accuracy };
+  const fix = Location.getCurrentPositionAsync(FIX_OPTIONS);
+  return positionOf(await Promise.race([fix, timeout]).finally(() => clearTimeout(timer)));
+}
+
+/** Reports each new position as the user moves. Returns a function that stops it. */
+export function watchPosition(onPosition) {
+  const options = { ...FIX_OPTIONS, distanceInterval: SMALLEST_MOVE_METERS };
+  // If it cannot start, `findPosition` fails too, and that is what the user is told.
+  const starting = watchFixes(options, (fix) => onPosition(positionOf(fix))).catch(() => null);
+  return () => void starting.then((watch) => watch?.remove());
 }

@@ -1,0 +1,1 @@
+export { watchPositionAsync as watchFixes } from 'expo-location';
