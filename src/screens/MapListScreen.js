@@ -1,16 +1,11 @@
 import PropTypes from 'prop-types';
 import { useMemo } from 'react';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import EmptyState from '../components/common/EmptyState.js';
-import List from '../components/common/List';
 import NotFound from '../components/common/NotFound.js';
 import Screen from '../components/common/Screen.js';
-import PlaceRow from '../components/place/PlaceRow.js';
+import PlaceList from '../components/place/PlaceList.js';
 import { useCountInBox, usePlacesInBox } from '../hooks/useMapQueries.js';
 import { countOf } from '../utils/format.js';
-
-const renderPlace = ({ item }) => <PlaceRow place={item} />;
-const keyOf = ({ refNumber }) => refNumber;
 
 function parseBox(text = '') {
   if (!/^-?\d{1,12}(,-?\d{1,12}){3}$/.test(text)) return null;
@@ -19,17 +14,13 @@ function parseBox(text = '') {
 }
 
 function AreaList({ box }) {
-  const insets = useSafeAreaInsets();
   const count = useCountInBox(box);
   const { places, showMore } = usePlacesInBox(box);
   return (
     <Screen title="Places here" subtitle={countOf(count, 'place')} testID="map-list-screen">
-      <List
-        data={places}
-        renderItem={renderPlace}
-        keyExtractor={keyOf}
+      <PlaceList
+        places={places}
         onEndReached={showMore}
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
         ListEmptyComponent={
           <EmptyState
             icon="map-outline"

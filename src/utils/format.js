@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-const METERS_PER_FOOT = 0.3048;
-const FEET_PER_MILE = 5280;
+export const METERS_PER_FOOT = 0.3048;
+export const FEET_PER_MILE = 5280;
 const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
 const BYTES_PER_KB = 1000;
 

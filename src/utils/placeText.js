@@ -1,5 +1,5 @@
 import { KINDS } from '../data/kinds.js';
-import { countOf } from './format.js';
+import { compassPoint, countOf, formatDistance } from './format.js';
 
 /** "Albany, New York", "near Taos, New Mexico", or the state alone. */
 export function localityOf({ city, state, isVicinity }) {
@@ -21,3 +21,6 @@ export const placeTotalOf = (regions) =>
 export function kindAndYearOf({ kind, listedDate }) {
   return listedDate ? `${KINDS[kind].label} · Listed ${listedDate.slice(0, 4)}` : KINDS[kind].label;
 }
+
+/** "350 ft NE". */
+export const wayTo = ({ meters, bearing }) => `${formatDistance(meters)} ${compassPoint(bearing)}`;

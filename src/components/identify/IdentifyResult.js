@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { useStyles } from '../../styles/Identify_styles.js';
-import { compassPoint, formatDistance } from '../../utils/format.js';
+import { wayTo } from '../../utils/placeText.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';
@@ -31,7 +31,7 @@ function Places({ title, detail, matches }) {
           <PlaceRow
             key={place.refNumber}
             place={place}
-            detail={`${formatDistance(place.meters)} ${compassPoint(place.bearing)}`}
+            detail={wayTo(place)}
             value={confidence === undefined ? undefined : percent(confidence)}
           />
         ))}

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { ScrollView, View } from 'react-native';
-import { KINDS } from '../../data/kinds.js';
 import { useStyles } from '../../styles/ChosenCard_styles.js';
-import { localityOf } from '../../utils/placeText.js';
+import { kindAndYearOf, localityOf } from '../../utils/placeText.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 import IconButton from '../common/IconButton.js';
@@ -16,11 +15,6 @@ import { placeShape } from '../place/placeShape.js';
 export default function ChosenCard({ place, onClose }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const facts = [
-    KINDS[place.kind].label,
-    place.listedDate && `Listed ${place.listedDate.slice(0, 4)}`,
-    place.boundary && 'Approximate outline',
-  ];
   return (
     <View style={styles.frame} aria-live="polite">
       <View style={styles.card}>
@@ -40,7 +34,8 @@ export default function ChosenCard({ place, onClose }) {
               <View style={styles.grows}>
                 <Wrap>
                   <AppText variant="caption" color="accent">
-                    {facts.filter(Boolean).join(' · ')}
+                    {kindAndYearOf(place)}
+                    {place.boundary && ' · Approximate outline'}
                   </AppText>
                   {place.isLandmark && <LandmarkBadge />}
                 </Wrap>

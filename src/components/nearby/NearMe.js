@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useNearby } from '../../hooks/useNearby.js';
+import { wayTo } from '../../utils/placeText.js';
 import AppText from '../common/AppText.js';
 import ListRow from '../common/ListRow.js';
-import { wayTo } from './wayTo.js';
 
 const WITHOUT_POSITION = {
   unasked: 'See the places around you. Your position stays on this device.',

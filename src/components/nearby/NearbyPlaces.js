@@ -1,13 +1,13 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { styles } from '../../styles/NearbyPlaces_styles.js';
+import { wayTo } from '../../utils/placeText.js';
 import AppText from '../common/AppText.js';
 import EmptyState from '../common/EmptyState.js';
 import ClearFiltersButton from '../filters/ClearFiltersButton.js';
+import PlaceList from '../place/PlaceList.js';
 import PlaceRow from '../place/PlaceRow.js';
 import { placeShape } from '../place/placeShape.js';
-import PlaceList from '../search/PlaceList.js';
-import { wayTo } from './wayTo.js';
 
 const heading = (text) => (
   <AppText variant="overline" color="accent" role="heading" aria-level={2} style={styles.inset}>

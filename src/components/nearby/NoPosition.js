@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useLinks } from '../../hooks/useLinks.js';
+import SystemSettingsButton from '../camera/SystemSettingsButton.js';
 import Button from '../common/Button.js';
 import EmptyState from '../common/EmptyState.js';
 import Page from '../common/Page.js';
@@ -19,21 +19,20 @@ const STATES = {
   denied: {
     title: 'Location is off for this app',
     detail: 'Allow it in the system settings to see what is near you.',
-    action: 'Open system settings',
   },
 };
 
 export default function NoPosition({ status, onRequest }) {
-  const { openSystemSettings } = useLinks();
   const state = STATES[status];
   return (
     <Page>
       {state ? (
         <EmptyState icon="navigate-outline" title={state.title} detail={state.detail}>
-          <Button
-            label={state.action}
-            onPress={status === 'denied' ? openSystemSettings : onRequest}
-          />
+          {state.action ? (
+            <Button label={state.action} onPress={onRequest} />
+          ) : (
+            <SystemSettingsButton />
+          )}
         </EmptyState>
       ) : (
         <Progress label="Finding your position" />

@@ -1,9 +1,8 @@
-import { formatCount } from '../format.js';
+import { FEET_PER_MILE, formatCount, METERS_PER_FOOT } from '../format.js';
 import { EARTH_RADIUS_METERS, toRadians } from '../geo.js';
 import { scaleAt, unproject, WORLD } from './mercator.js';
 
-const EQUATOR_FEET = (2 * Math.PI * EARTH_RADIUS_METERS) / 0.3048;
-const FEET_PER_MILE = 5280;
+const EQUATOR_FEET = (2 * Math.PI * EARTH_RADIUS_METERS) / METERS_PER_FOOT;
 
 /** The largest of 1, 2, 5, 10, 20, 50... that is at most `amount`. */
 function roundDown(amount) {

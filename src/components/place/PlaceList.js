@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import List from '../common/List';
-import PlaceRow from '../place/PlaceRow.js';
-import { placeShape } from '../place/placeShape.js';
+import PlaceRow from './PlaceRow.js';
+import { placeShape } from './placeShape.js';
 
 /** Places from top to bottom of a screen that has no bottom bar. `valueFor` fills a row's right. */
 export default function PlaceList({ places, valueFor, ...listProps }) {
