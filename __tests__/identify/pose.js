@@ -11,7 +11,7 @@ function turned(vector, a, b, degrees) {
 }
 
 /**
- * What Android's sensors read when the camera faces a magnetic `heading`, is tilted up by `tilt`
+ * The way `up` and the magnetic `field` as a phone sees them when the camera faces a magnetic `heading`, is tilted up by `tilt`
  * and is rolled about its own axis, where the field dips by `dip`. Face up on a table with its top
  * to the north, a phone's x, y and z are east, north and up.
  */

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Camera, cameraState, resetCamera } from 'expo-camera';
+import { Camera, cameraState } from 'expo-camera';
 import { Paths } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
 import { locationState, watchHeadingAsync } from 'expo-location';
@@ -28,15 +28,16 @@ const returnToApp = () =>
   act(async () => AppState.addEventListener.mock.calls.forEach(([, listen]) => listen('active')));
 
 /** Points the camera, tilted up at a building, where magnetic north is 13 degrees west of true. */
-function face(degrees, { accuracy = 3, declination = -13 } = {}) {
+function face(degrees, { accuracy = 3, declination = -13, roll = 0 } = {}) {
   const magnetic = degrees - declination;
-  const { up, field } = sensorReadings({ heading: magnetic, tilt: 20 });
-  const magHeading = (magnetic + (Platform.OS === 'android' ? 180 : 0)) % 360;
+  const { up, field } = sensorReadings({ heading: magnetic, tilt: 20, roll });
+  // The system's heading is the top edge's, and so points elsewhere.
+  const magHeading = (magnetic + 180 - roll) % 360;
   const trueHeading = declination === 0 ? -1 : magHeading + declination;
   return act(async () => {
     watchHeadingAsync.mock.lastCall[0]({ magHeading, trueHeading, accuracy });
     for (let sample = 0; sample < 12; sample += 1) {
-      Accelerometer.emit(up);
+      Accelerometer.emit(Platform.OS === 'ios' ? { x: -up.x, y: -up.y, z: -up.z } : up);
       Magnetometer.emit(field);
     }
   });
@@ -66,7 +67,6 @@ beforeEach(() => {
   placesWithin.mockImplementation(actual.placesWithin);
   AppState.addEventListener.mockClear();
 });
-afterEach(resetCamera);
 
 describe('permissions', () => {
   test('are asked for only on a tap', async () => {
@@ -115,6 +115,22 @@ describe('the heading', () => {
     expect(screen.getByTestId('heading')).toHaveTextContent('90° E');
   });
 
+  test('holds with the phone on its side', async () => {
+    await openFacing(0);
+    await face(45, { roll: 90 });
+    expect(screen.getByTestId('heading')).toHaveTextContent('45° NE');
+  });
+
+  test('asks for a figure-eight while there is no magnetic field to read', async () => {
+    await renderApp('/identify');
+    await screen.findByText('Hold the phone upright');
+    await act(async () => {
+      Accelerometer.emit({ x: 0, y: 1, z: 0 });
+      Magnetometer.emit({ x: 0, y: 0, z: 0 });
+    });
+    expect(screen.getByText(/figure-eight/)).toBeOnTheScreen();
+  });
+
   test('asks for a figure-eight while the compass is uncalibrated', async () => {
     await openFacing(0);
     await face(0, { accuracy: 1 });
@@ -155,6 +171,15 @@ describe('without the provider', () => {
     await openFacing(0);
     await screen.findByText(/Add your key in Settings/);
     await waitFor(() => expect(screen.getByTestId('identify')).toBeDisabled());
+  });
+
+  test('the nearest place ahead is named, and opens', async () => {
+    await openFacing(180);
+    expect(screen.queryByTestId('nearest-ahead')).toBeNull();
+    await face(0);
+    expect(await screen.findByTestId('nearest-ahead')).toHaveTextContent(/Flatiron.*\d+ ft N/);
+    await press(`place-row-${FLATIRON}`);
+    expect(await screen.findByTestId('mark-visited')).toBeOnTheScreen();
   });
 
   test('a place ahead needs a connection', async () => {
@@ -244,6 +269,16 @@ describe('with a key', () => {
     await screen.findByText(/could not take a picture/);
     expect(ai.requests).toHaveLength(1);
     expect(await stored()).toEqual([]);
+  });
+
+  test('two taps in one moment pay for one request', async () => {
+    const ai = await startWithKey();
+    ai.answerWith(matches([[FLATIRON, 0.8]]));
+    await waitFor(() => expect(screen.getByTestId('identify')).toBeEnabled());
+    const button = screen.getByTestId('identify');
+    act(() => [button, button].forEach((each) => fireEvent.press(each)));
+    await screen.findByText('80%');
+    expect(ai.requests).toHaveLength(1);
   });
 
   test('a slow answer can be cancelled', async () => {

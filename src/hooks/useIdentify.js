@@ -32,12 +32,14 @@ export function useIdentify({ camera, heading, location: { position } }) {
       }),
   });
 
-  // To say that nothing lies ahead takes neither a key nor a connection.
-  const canAnswer = () =>
-    availability === 'ready' || candidatesAhead(inReach, heading).length === 0;
+  const [nearestAhead] =
+    availability !== 'ready' && heading !== null ? candidatesAhead(inReach, heading) : [];
   return {
     availability,
-    canStart: camera.isReady && heading !== null && canAnswer(),
+    // What the register alone can say, with no key or no connection.
+    nearestAhead,
+    // To say that nothing lies ahead takes neither.
+    canStart: camera.isReady && heading !== null && !nearestAhead,
     start() {
       // A second tap can land before the button is disabled, and each request is paid for.
       if (!queryClient.isMutating(UNDER_WAY)) attempt.mutate(new AbortController());

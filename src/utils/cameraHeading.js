@@ -16,8 +16,8 @@ function unit({ x, y, z }) {
 
 /**
  * Where the back camera points, clockwise from magnetic north, or null if at the ground or sky.
- * Both vectors are in Android's device axes (x right, y to the top edge, z out of the screen):
- * `up` is what the accelerometer reads at rest, and `field` is the magnetometer's reading.
+ * Both vectors are in the device's axes (x right, y to the top edge, z out of the screen):
+ * `up` points at the sky, and `field` is the magnetometer's reading.
  */
 export function cameraHeading(up, field) {
   const east = unit(cross(field, up));

@@ -4,11 +4,13 @@ import { useHeading } from '../../hooks/useHeading.js';
 import { useIdentify } from '../../hooks/useIdentify.js';
 import { useStyles } from '../../styles/Identify_styles.js';
 import { compassPoint } from '../../utils/format.js';
+import { wayTo } from '../../utils/placeText.js';
 import LiveCamera from '../camera/LiveCamera.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Page from '../common/Page.js';
 import Progress from '../common/Progress.js';
+import PlaceRow from '../place/PlaceRow.js';
 import HeadingPicker from './HeadingPicker.js';
 import IdentifyNotices from './IdentifyNotices.js';
 import IdentifyResult from './IdentifyResult.js';
@@ -32,6 +34,14 @@ export default function Viewfinder({ camera, location }) {
           {readout(degrees)}
         </AppText>
       </View>
+      {identify.nearestAhead && (
+        <View style={[styles.rows, styles.ahead]} testID="nearest-ahead">
+          <PlaceRow
+            place={identify.nearestAhead}
+            detail={`Nearest listed place ahead, ${wayTo(identify.nearestAhead)}`}
+          />
+        </View>
+      )}
     </LiveCamera>
   );
   return (

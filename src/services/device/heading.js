@@ -20,15 +20,17 @@ function smoothed(previous, sample) {
   return { x: blend('x'), y: blend('y'), z: blend('z') };
 }
 
-/** Android's own heading follows the top edge, which flips when the camera tilts up. */
-function watchCameraAxis(onMagneticHeading, onNoCompass) {
+// At rest, iOS's accelerometer points at the ground and Android's at the sky.
+const skyward = ({ x, y, z }) => (Platform.OS === 'ios' ? { x: -x, y: -y, z: -z } : { x, y, z });
+
+function watchSensors(onReadings, onMissing) {
   const vectors = {};
-  return Object.entries({ up: Accelerometer, field: Magnetometer }).map(([name, sensor]) => {
-    sensor.isAvailableAsync().then((isAvailable) => isAvailable || onNoCompass());
+  return Object.entries({ gravity: Accelerometer, field: Magnetometer }).map(([name, sensor]) => {
+    sensor.isAvailableAsync().then((isAvailable) => isAvailable || onMissing());
     sensor.setUpdateInterval(SENSOR_INTERVAL_MS);
     return sensor.addListener((sample) => {
       vectors[name] = smoothed(vectors[name], sample);
-      if (vectors.up && vectors.field) onMagneticHeading(cameraHeading(vectors.up, vectors.field));
+      if (vectors.gravity && vectors.field) onReadings(skyward(vectors.gravity), vectors.field);
     });
   });
 }
@@ -36,23 +38,27 @@ function watchCameraAxis(onMagneticHeading, onNoCompass) {
 /**
  * Reports where the camera points, in whole degrees from true north (null while it points at the
  * ground), as `onHeading({ degrees, isCalibrated })`. Returns a function that stops it.
+ *
+ * The system's heading follows the phone's top edge, which is not where the camera points once the
+ * phone is tilted or on its side. It gives only the declination and the accuracy.
  */
 export function watchHeading(onHeading, onNoCompass) {
-  const usesSensors = Platform.OS === 'android';
   let compass = null;
 
-  function report(magnetic) {
+  function report(up, field) {
+    const magnetic = cameraHeading(up, field);
     const declination = compass ? declinationOf(compass) : 0;
+    // iOS reports no field at all until its compass has been calibrated.
+    const hasField = Math.hypot(field.x, field.y, field.z) > 0;
     onHeading({
       degrees: magnetic === null ? null : wrapDegrees(Math.round(magnetic + declination)),
-      isCalibrated: !compass || compass.accuracy >= CALIBRATED,
+      isCalibrated: hasField && (!compass || compass.accuracy >= CALIBRATED),
     });
   }
 
-  const sensorWatches = usesSensors ? watchCameraAxis(report, onNoCompass) : [];
+  const sensorWatches = watchSensors(report, onNoCompass);
   const compassWatch = watchHeadingAsync((reading) => {
     compass = reading;
-    if (!usesSensors) report(reading.magHeading);
   }, onNoCompass).catch(() => void onNoCompass());
 
   return () => {
