@@ -17,6 +17,24 @@ test('shows the record, with the name as listed and added details set apart', as
   expect(screen.getByText('Listed does not mean open to the public')).toBeOnTheScreen();
 });
 
+test('the address is at the top, and the header takes the name once it has scrolled away', async () => {
+  await renderApp('/place/66000884');
+  expect(screen.getByTestId('place-address')).toHaveTextContent(/351 Farmington Ave/);
+  const title = () => screen.getAllByRole('heading')[0];
+  const scrollTo = (y) =>
+    fireEvent.scroll(screen.getByTestId('place-page'), { nativeEvent: { contentOffset: { y } } });
+  fireEvent(screen.getByTestId('place-name'), 'layout', {
+    nativeEvent: { layout: { y: 0, height: 70 } },
+  });
+  scrollTo(60);
+  expect(title()).toHaveTextContent('Building');
+  scrollTo(80);
+  expect(title()).toHaveTextContent('Mark Twain House');
+  expect(title()).toHaveProp('numberOfLines', 1);
+  scrollTo(0);
+  expect(title()).toHaveTextContent('Building');
+});
+
 test('leaves out what the record lacks, and offers no directions without a position', async () => {
   await renderApp('/place/78000607');
   expect([field('address'), field('listedDate'), field('architect')]).toEqual([null, null, null]);

@@ -7,5 +7,5 @@ export const useStyles = themedStyles((colors) => ({
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
   },
-  content: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xl },
+  content: { ...column, gap: space.xs, paddingHorizontal: space.lg, paddingBottom: space.xl },
 }));
