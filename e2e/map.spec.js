@@ -1,5 +1,6 @@
 import { enlargeTextOnSmallPhone, expectAccessible } from './support/accessibility.js';
 import { expect, shown, test } from './support/test.js';
+import { fingersOn } from './support/touch.js';
 
 test('the wheel and a double tap zoom, and a drag from a pin does not press it', async ({
   page,
@@ -23,12 +24,58 @@ test('the wheel and a double tap zoom, and a drag from a pin does not press it',
   await expect(scale).toHaveText('500 ft');
 });
 
+for (const [gesture, from, to] of [
+  ['a long drag', [[150, 160]], [[150, 760]]],
+  [
+    'a wide pinch',
+    [
+      [30, 450],
+      [310, 450],
+    ],
+    [
+      [150, 450],
+      [200, 450],
+    ],
+  ],
+]) {
+  test(`${gesture} is drawn before the fingers lift`, async ({ page }) => {
+    await page.goto('/map/show?state=PA');
+    const map = page.getByTestId('bundled-map');
+    const screen = await map.boundingBox();
+    const subtitle = page.getByText(/places? in view/);
+    const count = await subtitle.textContent();
+    await (await fingersOn(page)).slide(from, to);
+    await expect(subtitle).not.toHaveText(count);
+    await expect(async () => {
+      const drawing = await map.locator('svg').boundingBox();
+      expect(drawing.y).toBeLessThanOrEqual(screen.y);
+      expect(drawing.y + drawing.height).toBeGreaterThanOrEqual(screen.y + screen.height);
+    }).toPass({ timeout: 20_000 });
+  });
+}
+
+test('a pin low on the screen moves clear of its card', async ({ page }) => {
+  await page.goto('/map/show?place=66000523');
+  await page.getByTestId('map-card-close').click();
+  await page.mouse.move(150, 200);
+  await page.mouse.down();
+  await page.mouse.move(150, 480, { steps: 8 });
+  // Coming to rest first, so that the map does not coast.
+  await page.mouse.move(150, 481, { steps: 30 });
+  await page.mouse.up();
+  const pin = page.getByTestId('map-pin-66000523');
+  await pin.click();
+  const card = await page.getByTestId('map-card').boundingBox();
+  await expect.poll(async () => (await pin.boundingBox()).y + 44).toBeLessThan(card.y);
+});
+
 test('the map, its card and its list are accessible', async ({ page }) => {
   await page.goto('/map/show?place=66000277');
   await expect(page.getByTestId('map-card')).toContainText('Approximate outline');
   await expectAccessible(page);
   await enlargeTextOnSmallPhone(page);
   await expectAccessible(page);
+  await page.getByTestId('map-zoom-out').click();
   await page.getByTestId('map-list').click();
   await expect(shown(page.getByTestId('place-row-66000277'))).toBeVisible();
   await expectAccessible(page);

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Constants from 'expo-constants';
-import { locationState } from 'expo-location';
+import { locationState, watchPositionAsync } from 'expo-location';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { googleState } from 'react-native-maps';
@@ -35,6 +35,7 @@ test('clusters, buttons and regions move the map, and the list holds what is in 
   press('map-zoom-out');
   expect(scale()).toBe(countryScale);
 
+  for (let step = 0; step < 4; step += 1) press('map-zoom-in');
   press('map-region-GU');
   expect(await screen.findByText('1 place in view')).toBeOnTheScreen();
   press('map-list');
@@ -65,6 +66,30 @@ test('a drag moves the map when it ends', async () => {
   await openMap('/map/show?state=GU');
   await perform('map-pan', [{ translationX: 0 }, { translationX: 1 }, { translationX: 900 }]);
   expect(await screen.findByText(/No places in view/)).toBeOnTheScreen();
+});
+
+test('a chosen place inside a cluster rings it, and stays chosen when it is opened', async () => {
+  await openMap(BRIDGE);
+  expect(screen.getByTestId('map-chosen', DRAWN)).toBeTruthy();
+  for (let step = 0; step < 6; step += 1) press('map-zoom-out');
+  expect(screen.queryByTestId('map-chosen', DRAWN)).toBeNull();
+  fireEvent.press(screen.getByTestId('map-chosen-cluster'));
+  expect(screen.getByTestId('map-card')).toHaveTextContent(/Brooklyn Bridge/);
+});
+
+test('the dot follows the user only while the map shows', async () => {
+  const remove = jest.fn();
+  watchPositionAsync.mockClear().mockResolvedValueOnce({ remove });
+  locationState.status = 'granted';
+  await openMap(BRIDGE);
+  await waitFor(() => expect(watchPositionAsync).toHaveBeenCalled());
+  expect(screen.queryByTestId('map-user')).toBeNull();
+  const coords = { latitude: 40.706, longitude: -73.996, accuracy: 5 };
+  await act(async () => watchPositionAsync.mock.lastCall[1]({ coords }));
+  expect(screen.getByTestId('map-user')).toBeOnTheScreen();
+
+  press('map-card');
+  await waitFor(() => expect(remove).toHaveBeenCalled());
 });
 
 test('My position shows the user, or says why it cannot', async () => {

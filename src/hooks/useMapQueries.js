@@ -2,6 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { CANVAS_OVERSCAN, MARKER_OVERSCAN, OUTLYING_REGIONS } from '../data/map.js';
 import { countInArea, placesInArea } from '../services/register/map/area.js';
 import { backdropInView } from '../services/register/map/backdrop.js';
+import { findCellKey } from '../services/register/map/chosen.js';
 import { placesInView } from '../services/register/map/placesInView.js';
 import { findFocus, findRegionBoxes } from '../services/register/map/regions.js';
 import { useFilterStore } from '../store/filterStore.js';
@@ -39,6 +40,15 @@ export function useBackdrop(camera, size, places) {
   return useMemo(
     () => ({ ...view, ...backdropInView(register, view, places) }),
     [register, view, places],
+  );
+}
+
+export function useCellKey(refNumber) {
+  const register = useRegister();
+  const selection = useMapSelection();
+  return useMemo(
+    () => refNumber && findCellKey(register, refNumber, selection),
+    [register, refNumber, selection],
   );
 }
 

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { MAX_ZOOM, STREET_ZOOM } from '../data/map.js';
 import { boxOfCluster } from '../services/register/map/area.js';
-import { boxInView, fitBox, fitRegion, zoomAbout } from '../utils/map/camera.js';
-import { project } from '../utils/map/mercator.js';
-import { useMapSelection } from './useMapQueries.js';
+import { clusterHolds } from '../services/register/map/chosen.js';
+import { boxInView, fitBox, fitRegion, panBy, zoomAbout } from '../utils/map/camera.js';
+import { project, scaleAt } from '../utils/map/mercator.js';
+import { useCellKey, useMapSelection } from './useMapQueries.js';
 import { usePlace } from './usePlace.js';
 import { useRegister } from './useRegister.js';
 import { useViewSize } from './useViewSize.js';
@@ -13,6 +14,8 @@ const CLUSTER_PADDING = 64;
 // Places less than about three metres apart share a spot, which no zoom would part.
 const ONE_SPOT = 100;
 const NEIGHBOURHOOD_ZOOM = 14;
+// The card and the chips above it cover up to this much of the map's height.
+const SHARE_UNDER_CARD = 0.4;
 
 /** One map's camera and chosen place, and the ways to change them. `focus` is where it opens. */
 export function useMapView(focus) {
@@ -23,18 +26,26 @@ export function useMapView(focus) {
   const [moved, moveTo] = useState(null);
   const [chosenNumber, choose] = useState(focus.refNumber ?? null);
   const chosen = usePlace(chosenNumber);
+  const chosenKey = useCellKey(chosenNumber);
+  const holdsChosen = (cluster) => clusterHolds(cluster, chosenKey);
 
   const camera = useMemo(
-    () => size && (moved ?? fitRegion(focus.box, size)),
-    [size, moved, focus.box],
+    () => size && (moved ?? fitRegion(focus.box, size, focus.maxZoom)),
+    [size, moved, focus],
   );
   const box = useMemo(() => camera && boxInView(camera, size), [camera, size]);
   const openList = (listed) => navigation.push('MapList', { box: listed.join() });
 
+  function choosePin({ refNumber, y }) {
+    choose(refNumber);
+    const covered = (y - camera.y) * scaleAt(camera.zoom) - size.height * (0.5 - SHARE_UNDER_CARD);
+    if (covered > 0) moveTo(panBy(camera, 0, -covered));
+  }
+
   function openCluster(cluster) {
     const members = boxOfCluster(register, cluster, selection);
     const isOneSpot = Math.max(members[2] - members[0], members[3] - members[1]) < ONE_SPOT;
-    choose(null);
+    if (!holdsChosen(cluster)) choose(null);
     if (isOneSpot || camera.zoom >= MAX_ZOOM) return openList(members);
     const minZoom = Math.min(MAX_ZOOM, camera.zoom + 1);
     const maxZoom = camera.zoom < STREET_ZOOM - 1 ? STREET_ZOOM : MAX_ZOOM;
@@ -47,7 +58,9 @@ export function useMapView(focus) {
     camera,
     box,
     chosen,
+    holdsChosen,
     choose,
+    choosePin,
     moveTo,
     openCluster,
     listArea: () => openList(box),

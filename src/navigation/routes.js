@@ -59,11 +59,7 @@ export const STACK_ROUTES = [
     path: 'tagged/:field/:value',
     load: () => require('../screens/TaggedScreen.js'),
   },
-  {
-    name: 'MapFocus',
-    path: 'map/show',
-    load: () => ({ default: require('../screens/MapScreen.js').MapFocusScreen }),
-  },
+  { name: 'MapFocus', path: 'map/show', load: () => require('../screens/MapFocusScreen.js') },
   { name: 'MapList', path: 'map/list', load: () => require('../screens/MapListScreen.js') },
   { name: 'Visit', path: 'visit/:id', load: () => require('../screens/VisitScreen.js') },
   { name: 'Settings', path: 'settings', load: () => require('../screens/SettingsScreen.js') },

@@ -1,6 +1,6 @@
 import { border, radius, TOUCH_TARGET } from '../theme/sizes.js';
 import { themedMapStyles } from '../theme/useMapTheme.js';
-import { PIN_SIZE } from '../utils/map/markers.js';
+import { CHOSEN_PIN_SIZE, CHOSEN_RING, PIN_SIZE } from '../utils/map/markers.js';
 
 export const ICON_SIZES = { pin: 14, chosen: 18, star: 9 };
 
@@ -32,12 +32,12 @@ export const useStyles = themedMapStyles((map, colors) => ({
   },
   landmark: { backgroundColor: map.landmarkPin, borderColor: map.onLandmarkPin },
   chosen: {
-    ...square(38),
+    ...square(CHOSEN_PIN_SIZE),
     backgroundColor: map.marker,
     borderWidth: border.thick,
     borderColor: map.markerRim,
-    boxShadow: `0 0 0 6px ${colors.shapeFill}`,
   },
+  ringed: { boxShadow: `0 0 0 ${CHOSEN_RING}px ${map.chosenRing}` },
   star: {
     ...square(14),
     position: 'absolute',

@@ -59,7 +59,7 @@ export default function BundledMap({ map, places, position }) {
   function pressMarker(marker) {
     if (hasDragged.get()) return;
     if (marker.count) map.openCluster(marker);
-    else map.choose(marker.refNumber);
+    else map.choosePin(marker);
   }
 
   function tapGround(point) {

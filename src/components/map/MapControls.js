@@ -3,32 +3,28 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { MAX_ZOOM, MIN_ZOOM } from '../../data/map.js';
 import { styles } from '../../styles/MapControls_styles.js';
-import { boxHolds, MAINLAND_BOX } from '../../utils/map/camera.js';
-import Chip from '../common/Chip.js';
+import { MAINLAND_BOX } from '../../utils/map/camera.js';
 import IconButton from '../common/IconButton.js';
 import FilterBar from '../filters/FilterBar.js';
+import AreaChips from './AreaChips.js';
 import ChosenCard from './ChosenCard.js';
 import LayersSheet from './LayersSheet.js';
 import MapNotice from './MapNotice.js';
 import { mapShape } from './mapShapes.js';
-import RegionChips from './RegionChips.js';
 import ScaleBar from './ScaleBar.js';
-
-// Closer than this on the mainland, the user is busy there, and the far regions make way.
-const LAST_REGIONS_ZOOM = 5;
 
 const Round = (buttonProps) => <IconButton floating {...buttonProps} />;
 
 /** Everything that floats over either map. */
-export default function MapControls({ map, streets, location, bottomInset }) {
+export default function MapControls({ map, streets, location, offersRegions, bottomInset }) {
   const [isChoosingLayers, setIsChoosingLayers] = useState(false);
   const [hasLocateFailed, setHasLocateFailed] = useState(false);
   const { camera, chosen } = map;
-  const offersRegions = camera.zoom < LAST_REGIONS_ZOOM || !boxHolds(MAINLAND_BOX, camera);
 
   async function locate() {
     setHasLocateFailed(false);
-    const position = await location.requestPosition();
+    const position =
+      location.status === 'found' ? location.position : await location.requestPosition();
     if (position) map.showPosition(position);
     else setHasLocateFailed(true);
   }
@@ -45,16 +41,7 @@ export default function MapControls({ map, streets, location, bottomInset }) {
               isStreetsLost={streets.isWanted && !streets.isShown}
             />
           </View>
-          <View style={styles.corner}>
-            <ScaleBar camera={camera} />
-            <Chip
-              icon="list"
-              label="List this area"
-              selected
-              onPress={map.listArea}
-              testID="map-list"
-            />
-          </View>
+          <ScaleBar camera={camera} />
         </View>
         <View style={styles.right}>
           <View style={styles.buttons}>
@@ -107,8 +94,8 @@ export default function MapControls({ map, streets, location, bottomInset }) {
           </View>
         </View>
       </View>
+      <AreaChips map={map} offersRegions={offersRegions} />
       {chosen && <ChosenCard place={chosen} onClose={() => map.choose(null)} />}
-      {!chosen && offersRegions && <RegionChips onChoose={map.showRegion} />}
       {isChoosingLayers && <LayersSheet onClose={() => setIsChoosingLayers(false)} />}
     </View>
   );
@@ -127,5 +114,6 @@ MapControls.propTypes = {
     position: PropTypes.object,
     requestPosition: PropTypes.func,
   }).isRequired,
+  offersRegions: PropTypes.bool,
   bottomInset: PropTypes.number.isRequired,
 };

@@ -12,9 +12,9 @@ import StreetsMap from './StreetsMap';
 const GOOGLE_LOGO_HEIGHT = 28;
 
 /** The bundled map or Streets, with the same places, camera and controls on both. */
-export default function MapExplorer({ map, bottomInset }) {
+export default function MapExplorer({ map, offersRegions, bottomInset }) {
   const places = usePlacesInView(map.camera, map.size);
-  const location = usePosition();
+  const location = usePosition({ follows: true });
   const streets = useStreets();
   const Surface = streets.isShown ? StreetsMap : BundledMap;
   return (
@@ -24,6 +24,7 @@ export default function MapExplorer({ map, bottomInset }) {
         map={map}
         streets={streets}
         location={location}
+        offersRegions={offersRegions}
         bottomInset={bottomInset + (streets.isShown ? GOOGLE_LOGO_HEIGHT : 0)}
       />
       {streets.isAsking && (
@@ -39,4 +40,8 @@ export default function MapExplorer({ map, bottomInset }) {
   );
 }
 
-MapExplorer.propTypes = { map: mapShape.isRequired, bottomInset: PropTypes.number.isRequired };
+MapExplorer.propTypes = {
+  map: mapShape.isRequired,
+  offersRegions: PropTypes.bool,
+  bottomInset: PropTypes.number.isRequired,
+};

@@ -11,11 +11,19 @@ import Tappable from '../common/Tappable.js';
 // A map's symbols keep their size with large text; "List this area" is the way that grows.
 const FIXED_SIZE = { allowFontScaling: false };
 
-function Bubble({ count }) {
+function Bubble({ count, isChosen }) {
   const styles = useStyles();
   const size = clusterSize(count);
   return (
-    <View style={[styles.disc, styles.cluster, { width: size, height: size }]}>
+    <View
+      style={[
+        styles.disc,
+        styles.cluster,
+        isChosen && styles.ringed,
+        { width: size, height: size },
+      ]}
+      testID={isChosen ? 'map-chosen-cluster' : undefined}
+    >
       <Text style={styles.count} {...FIXED_SIZE}>
         {shortCount(count)}
       </Text>
@@ -23,7 +31,7 @@ function Bubble({ count }) {
   );
 }
 
-Bubble.propTypes = { count: PropTypes.number.isRequired };
+Bubble.propTypes = { count: PropTypes.number.isRequired, isChosen: PropTypes.bool };
 
 /** A disc with its kind's icon; a landmark's is gold and carries a star. */
 export function Pin({ kind, isLandmark, isChosen }) {
@@ -32,7 +40,12 @@ export function Pin({ kind, isLandmark, isChosen }) {
   const restingColor = isLandmark ? colors.onLandmarkPin : colors.onPin;
   return (
     <View
-      style={[styles.disc, styles.pin, isLandmark && styles.landmark, isChosen && styles.chosen]}
+      style={[
+        styles.disc,
+        styles.pin,
+        isLandmark && styles.landmark,
+        isChosen && [styles.chosen, styles.ringed],
+      ]}
     >
       <Ionicons
         name={KINDS[kind].icon}
@@ -56,7 +69,8 @@ Pin.propTypes = {
 };
 
 /** A cluster, if it has a `count`, or a pin. Props are plain values, so a pan redraws few markers. */
-function Marker({ id, left, top, isOnScreen, onPress, count, refNumber, name, kind, isLandmark }) {
+function Marker({ id, left, top, isOnScreen, isChosen, onPress, ...marker }) {
+  const { count, refNumber, name, kind, isLandmark } = marker;
   const styles = useStyles();
   return (
     <Tappable
@@ -67,7 +81,11 @@ function Marker({ id, left, top, isOnScreen, onPress, count, refNumber, name, ki
       onPress={() => onPress(id)}
       testID={count ? 'map-cluster' : `map-pin-${refNumber}`}
     >
-      {count ? <Bubble count={count} /> : <Pin kind={kind} isLandmark={isLandmark} />}
+      {count ? (
+        <Bubble count={count} isChosen={isChosen} />
+      ) : (
+        <Pin kind={kind} isLandmark={isLandmark} />
+      )}
     </Tappable>
   );
 }
@@ -77,6 +95,7 @@ Marker.propTypes = {
   left: PropTypes.number.isRequired,
   top: PropTypes.number.isRequired,
   isOnScreen: PropTypes.bool.isRequired,
+  isChosen: PropTypes.bool.isRequired,
   onPress: PropTypes.func.isRequired,
   count: PropTypes.number,
   refNumber: PropTypes.string,

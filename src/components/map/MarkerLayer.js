@@ -26,6 +26,8 @@ export default function MarkerLayer({ map, places, position, offsetOf, onPress }
   const styles = useStyles();
   const { camera, size, chosen } = map;
   const markers = [...places.clusters, ...places.pins];
+  // A chosen place inside a cluster is shown by a ring round that: a pin would cover its count.
+  const chosenCluster = places.clusters.find(map.holdsChosen);
 
   const latestPress = useRef(null);
   useLayoutEffect(() => {
@@ -45,12 +47,13 @@ export default function MarkerLayer({ map, places, position, offsetOf, onPress }
           key={key}
           id={key}
           isOnScreen={boxHolds(screen, { x, y })}
+          isChosen={key === chosenCluster?.key}
           onPress={press}
           {...offsetOf({ x, y })}
           {...details}
         />
       ))}
-      {choice && boxHolds(surroundings, choice) && (
+      {choice && !chosenCluster && boxHolds(surroundings, choice) && (
         <ChosenPin place={chosen} style={offsetOf(choice)} />
       )}
       {user && boxHolds(surroundings, user) && (

@@ -48,6 +48,7 @@ ImageMarker.propTypes = { name: PropTypes.string.isRequired, at: PropTypes.objec
 /** The same places on Google's streets. Google draws tiles, and is asked for nothing else. */
 export default function StreetsMap({ map, places, position }) {
   const { camera, chosen } = map;
+  const chosenCluster = places.clusters.find(map.holdsChosen);
   const { district } = useMapColors();
   const { shapeFill } = useColors();
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
@@ -111,6 +112,7 @@ export default function StreetsMap({ map, places, position }) {
           key={cluster.key}
           name={clusterImageName(cluster.count)}
           at={unproject(cluster)}
+          zIndex={1}
           accessibilityLabel={describeCluster(cluster)}
           onPress={() => map.openCluster(cluster)}
           testID="map-cluster"
@@ -123,11 +125,18 @@ export default function StreetsMap({ map, places, position }) {
           at={unproject(pin)}
           zIndex={1}
           accessibilityLabel={describePin(pin)}
-          onPress={() => map.choose(pin.refNumber)}
+          onPress={() => map.choosePin(pin)}
           testID={`map-pin-${pin.refNumber}`}
         />
       ))}
-      {chosen && <ImageMarker name="chosen" at={chosen} zIndex={0} testID="map-chosen" />}
+      {chosen && (
+        <ImageMarker
+          name="chosen"
+          at={chosenCluster ? unproject(chosenCluster) : chosen}
+          zIndex={0}
+          testID="map-chosen"
+        />
+      )}
       {position && (
         <ImageMarker
           name="user"

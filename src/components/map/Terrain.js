@@ -10,6 +10,9 @@ import { canvasShape } from './mapShapes.js';
 /** From 0 at one zoom to 1 at another. */
 const ramp = (zoom, from, to) => clamp((zoom - from) / (to - from), 0, 1);
 
+// About 600 m, in units: the width of the land that is drawn under a building.
+const FOOTING = 20000;
+
 function strokesAt(zoom, colors) {
   return {
     shallows: { layer: 'land', stroke: colors.shallows, width: 3 + zoom },
@@ -45,7 +48,7 @@ function TileLayer({ tiles, layer, fill = 'none', stroke, width }) {
 
 const Outlines = memo(function Outlines({ canvas, width, height }) {
   const colors = useMapColors();
-  const { box, zoom, tiles } = canvas;
+  const { box, zoom, tiles, footings } = canvas;
   // Shores and boundaries are only good to about a kilometre. Among the streets they would put
   // pins in the sea, so they fade into squared paper.
   const paper = ramp(zoom, 11.5, 14);
@@ -56,6 +59,15 @@ const Outlines = memo(function Outlines({ canvas, width, height }) {
         Object.entries(strokesAt(zoom, colors)).map(([name, stroke]) => (
           <G key={name} testID={`map-layer-${name}`}>
             <TileLayer tiles={tiles} {...stroke} />
+            {name === 'land' && footings ? (
+              <Path
+                d={footings}
+                stroke={colors.land}
+                strokeWidth={FOOTING * scaleAt(zoom)}
+                strokeLinecap="round"
+                testID="map-footings"
+              />
+            ) : null}
           </G>
         ))}
       {paper > 0 && (

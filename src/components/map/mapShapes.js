@@ -4,14 +4,15 @@ const numbers = (...names) =>
   Object.fromEntries(names.map((name) => [name, PropTypes.number.isRequired]));
 
 export const cameraShape = PropTypes.shape(numbers('x', 'y', 'zoom'));
-export const sizeShape = PropTypes.shape(numbers('width', 'height'));
 
 /** What `useMapView` gives. */
 export const mapShape = PropTypes.shape({
   camera: cameraShape,
-  size: sizeShape,
+  size: PropTypes.shape(numbers('width', 'height')),
   box: PropTypes.array,
   chosen: PropTypes.object,
+  holdsChosen: PropTypes.func.isRequired,
+  choosePin: PropTypes.func.isRequired,
   choose: PropTypes.func.isRequired,
   moveTo: PropTypes.func.isRequired,
   zoomBy: PropTypes.func.isRequired,
@@ -26,4 +27,5 @@ export const canvasShape = PropTypes.shape({
   box: PropTypes.arrayOf(PropTypes.number).isRequired,
   zoom: PropTypes.number.isRequired,
   tiles: PropTypes.array.isRequired,
+  footings: PropTypes.string,
 });

@@ -60,9 +60,9 @@ export function fitBox(box, size, { padding, minZoom = MIN_ZOOM, maxZoom = MAX_Z
 }
 
 /** The camera for a place, a town or a state. The mainland needs all of a phone's width. */
-export function fitRegion(box, size) {
+export function fitRegion(box, size, maxZoom = STREET_ZOOM) {
   const padding = box === MAINLAND_BOX ? MAINLAND_PADDING : REGION_PADDING;
-  return fitBox(box, size, { padding, maxZoom: STREET_ZOOM });
+  return fitBox(box, size, { padding, maxZoom });
 }
 
 /** Whether a screen at `camera` shows more than was `drawn`, with `margin`, or over twice its size. */

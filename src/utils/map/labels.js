@@ -1,6 +1,6 @@
 import { OUTLYING_REGIONS } from '../../data/map.js';
 import { STATE_NAMES } from '../../data/states.js';
-import { clusterSize, PIN_SIZE } from './markers.js';
+import { CHOSEN_PIN_SIZE, CHOSEN_RING, clusterSize, PIN_SIZE } from './markers.js';
 import { scaleAt } from './mercator.js';
 
 // Text is not measured: `letter` is a generous width for one character of each kind of label.
@@ -25,7 +25,7 @@ const beside = (away) => [
 ];
 const around = (away) => [[0, 1, away], [0, -1, away], ...beside(away)];
 const ON_THE_SPOT = [[0, 0, 0], ...[8, 17, FARTHEST].flatMap(around)];
-const PAST_A_PIN = PIN_SIZE / 2 + 2 * GAP;
+const PAST_A_PIN = CHOSEN_PIN_SIZE / 2 + CHOSEN_RING + GAP;
 const BESIDE_A_PIN = [...beside(PAST_A_PIN), [0, 1, PAST_A_PIN], [0, -1, PAST_A_PIN]];
 
 function measured(kind, text, spot, tries) {

@@ -1,6 +1,8 @@
 import { KINDS } from '../../data/kinds.js';
 
 export const PIN_SIZE = 28;
+export const CHOSEN_PIN_SIZE = 34;
+export const CHOSEN_RING = 3;
 
 /** A cluster's diameter in points. The largest is smaller than the space between markers. */
 export const clusterSize = (count) => Math.min(42, 26 + 4 * String(count).length);

@@ -14,22 +14,33 @@ const TOWNS = `
   WHERE fromZoom IN (SELECT value FROM json_each(?)) AND ${IN_BOX}
   ORDER BY count DESC, x LIMIT ${MOST_TOWNS}`;
 
-/** A dot for each place inside a cluster, as one SVG path. Close up, they trace the streets. */
-function findDots(register, view, clusters) {
-  if (view.zoom < FIRST_DOT_ZOOM) return '';
+const pointsSql = (from) => `
+  SELECT coalesce(group_concat(dot, ''), '') AS places,
+    coalesce(group_concat(dot, '') FILTER (WHERE kind = 'building'), '') AS buildings
+  FROM (
+    SELECT Place.kind,
+      'M' || CAST((x - ?) * ? AS INTEGER) || ',' || CAST((y - ?) * ? AS INTEGER) || 'h.1' AS dot
+    ${from})`;
+
+/**
+ * Two SVG paths of points. `dots` has each place inside a cluster: close up, they trace the streets.
+ * `footings` has each building, since there is land there, whatever the coarse shores say.
+ */
+function findPoints(register, view, { clusters, pins }) {
+  if (view.zoom < FIRST_DOT_ZOOM) return { dots: '', footings: '' };
   const [left, top] = view.box;
   const scale = scaleAt(view.zoom);
-  const { sql, params } = pointsInRuns(
-    clusters.flatMap(({ runs }) => runs),
-    selectionOf(view),
-  );
-  const dot = `'M' || CAST((x - ?) * ? AS INTEGER) || ',' || CAST((y - ?) * ? AS INTEGER) || 'h.1'`;
-  const select = `SELECT coalesce(group_concat(${dot}, ''), '') AS path ${sql}`;
-  return register.get(select, [left, scale, top, scale, ...params]).path;
+  const pathsOf = (runs) => {
+    const { sql, params } = pointsInRuns(runs, selectionOf(view));
+    return register.get(pointsSql(sql), [left, scale, top, scale, ...params]);
+  };
+  const clustered = pathsOf(clusters.flatMap(({ runs }) => runs));
+  const alone = pathsOf(pins.map(({ key }) => [key, key]));
+  return { dots: clustered.places, footings: clustered.buildings + alone.buildings };
 }
 
 /**
- * What the bundled map draws beneath the markers from `placesInView`: `{ tiles, dots, labels }`,
+ * What the bundled map draws beneath the markers from `placesInView`: `{ tiles, dots, footings, labels }`,
  * all in points from the corner of the view's box.
  */
 export function backdropInView(register, view, markers) {
@@ -39,7 +50,7 @@ export function backdropInView(register, view, markers) {
   const towns = register.all(TOWNS, [JSON.stringify(zooms), ...box]);
   return {
     tiles: tilesInView(register, view),
-    dots: findDots(register, view, markers.clusters),
+    ...findPoints(register, view, markers),
     labels: layOutLabels(view, { ...markers, states, towns }),
   };
 }

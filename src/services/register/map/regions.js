@@ -2,6 +2,7 @@ import { NO_TOWN_LABEL, STATE_NAMES } from '../../../data/states.js';
 import { boxOfPoints, project, projectRings } from '../../../utils/map/mercator.js';
 import { decodePath } from '../../../utils/map/paths.js';
 import { findPlace } from '../places.js';
+import { zoomWithOwnPin } from './chosen.js';
 
 const TOWN_POSITIONS = `
   SELECT lat, lon FROM Place WHERE stateCode = ? AND city = ? AND lat IS NOT NULL`;
@@ -25,7 +26,12 @@ function focusOnPlace(register, refNumber) {
   if (place.lat === null) return { problem: `${place.name} has no position on the map` };
   const { x, y } = project(place);
   const outline = place.boundary ? projectRings(place.boundary).flat() : [];
-  return { title: place.name, box: boxOfPoints([[x, y], ...outline]), refNumber: place.refNumber };
+  return {
+    title: place.name,
+    box: boxOfPoints([[x, y], ...outline]),
+    refNumber: place.refNumber,
+    maxZoom: zoomWithOwnPin(register, place.refNumber, { x, y }),
+  };
 }
 
 function focusOnTown(register, stateCode, town) {
@@ -40,7 +46,7 @@ function focusOnTown(register, stateCode, town) {
 
 /**
  * Where to open the map for a `place`, a `state`, or a `state` and `town`:
- * `{ title, box, refNumber? }`, or `{ problem }`.
+ * `{ title, box, refNumber?, maxZoom? }`, or `{ problem }`.
  */
 export function findFocus(register, { place, state, town }) {
   if (place) return focusOnPlace(register, place);
