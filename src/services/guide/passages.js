@@ -1,39 +1,23 @@
+import { cutText } from '../../utils/cutText.js';
 import { entriesOf } from './entries.js';
 
-const LONGEST_PASSAGE = 1400;
-const SHORTEST_CUT = 500;
-// From the best place to cut down to the worst.
-const BREAKS = ['\n\n', '.\n', '. ', '\n', ' '];
+const PASSAGE_LENGTHS = { shortest: 500, longest: 1400 };
 const HAS_WORDS = /[a-z]{4}/i;
-
-function endOfPassage(text, start) {
-  if (text.length - start <= LONGEST_PASSAGE) return text.length;
-  const from = start + SHORTEST_CUT;
-  const tail = text.slice(from, start + LONGEST_PASSAGE);
-  const mark = BREAKS.find((candidate) => tail.includes(candidate));
-  return from + (mark ? tail.lastIndexOf(mark) + mark.length : tail.length);
-}
 
 /**
  * A nomination's pages as numbered passages, `{ id, type, page, end, text, neighbour }`. None
  * crosses a page, or runs from one property's entry into another's.
  */
 export function cutIntoPassages(pages, place) {
-  const passages = [];
-  for (const { page, offset, text, neighbour } of entriesOf(pages, place)) {
-    for (let start = 0, end; start < text.length; start = end) {
-      end = endOfPassage(text, start);
-      const words = text.slice(start, end).trim();
-      if (!HAS_WORDS.test(words)) continue;
-      passages.push({
-        id: `N${passages.length + 1}`,
-        type: 'passage',
+  return entriesOf(pages, place)
+    .flatMap(({ page, offset, text: entry, neighbour }) =>
+      cutText(entry, PASSAGE_LENGTHS).map(({ text, end }) => ({
         page,
         end: offset + end,
-        text: words,
+        text,
         neighbour,
-      });
-    }
-  }
-  return passages;
+      })),
+    )
+    .filter(({ text }) => HAS_WORDS.test(text))
+    .map((passage, index) => ({ id: `N${index + 1}`, type: 'passage', ...passage }));
 }

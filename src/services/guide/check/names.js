@@ -1,8 +1,8 @@
-import { isContentWord, isMisprintOf } from './words.js';
+import { isContentWord, isDeed, isMisprintOf } from './words.js';
 
 const CAPITALISED = /^[A-ZÀ-Þ]./;
 const POSSESSIVE = /['’]s$/;
-const DEED = /^(?:\w{3,}ed|built|drew|bought|sold|made|was|had|and)$/;
+const AFTER_A_NAME = ['was', 'had', 'and'];
 const COMMON_NOUN = /(?:ship|tion|ment|ing|ity|ance|ence|ers|ors|ants|ents|ly|ed|work)$/;
 
 const bare = (word) => (POSSESSIVE.test(word.raw) ? { ...word, key: word.key.slice(0, -1) } : word);
@@ -10,7 +10,12 @@ const bare = (word) => (POSSESSIVE.test(word.raw) ? { ...word, key: word.key.sli
 /** Any word can open a sentence with a capital, so there it must also behave like a name. */
 function opensAsName(word, next) {
   if (!next || COMMON_NOUN.test(word.key)) return false;
-  return POSSESSIVE.test(word.raw) || /^[A-Z]/.test(next.raw) || DEED.test(next.key);
+  return (
+    POSSESSIVE.test(word.raw) ||
+    /^[A-Z]/.test(next.raw) ||
+    isDeed(next) ||
+    AFTER_A_NAME.includes(next.key)
+  );
 }
 
 /** The proper names in some words, each as a list of words, less any initials. */

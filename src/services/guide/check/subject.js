@@ -27,13 +27,11 @@ export function isOnSubject(claimWords, quotes, identityWords) {
 
 /** Whether only names and figures tie a deed to its quotes: "burned in 1871", "built in 1871". */
 export function tellsAnotherStory(claimWords, quotes, identityWords) {
-  if (!claimWords.some(isDeed)) return false;
+  const deeds = stemsOf(claimWords.filter(isDeed));
+  if (deeds.size === 0) return false;
   const figures = claimWords.filter(({ key }) => /^\d/.test(key));
   const labels = [...identityWords, ...namesIn(claimWords).flat(), ...figures].map(stemOf);
-  const story = [
-    ...without(stemsOf(claimWords), new Set(labels)),
-    ...claimWords.filter(isDeed).map(stemOf),
-  ];
+  const story = [...without(stemsOf(claimWords), new Set(labels)), ...deeds];
   const told = sourceStemsOf(quotes.flatMap(({ nearby }) => nearby));
   return !story.some((stem) => told.has(stem));
 }

@@ -39,7 +39,7 @@ export function wordsOf(text) {
 export const isContentWord = ({ key }) =>
   !/^[a-z]$/.test(key) && !FUNCTION_WORDS.has(key) && !FRAMING_WORDS.has(key);
 
-export const isDeed = (word) => PAST_TENSE.test(word.raw) && isContentWord(word);
+export const isDeed = ({ raw }) => PAST_TENSE.test(raw);
 
 /** Crude, but enough to match "carved" with "carving". */
 export const stemOf = ({ key }) =>
