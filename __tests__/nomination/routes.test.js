@@ -91,10 +91,16 @@ describe('a place with an archives link', () => {
     expect((await fetchFor(LINKED_MILL)).fileUrl).toMatch(/^https:\/\/catalog\.archives\.gov\//);
   });
 
-  test.each(['webPage', 'emptyList', 'unavailable'])('goes on after a %s reply', async (search) => {
-    await serve({ entry: { text: TEXT }, failures: { search } });
-    expect(await fetchFor(LINKED_MILL)).toMatchObject({ fileUrl: FILE_URL, hasPageNumbers: true });
-  });
+  test.each(['webPage', 'emptyList', 'unavailable', 'anotherRecord'])(
+    'goes on after a %s reply',
+    async (search) => {
+      await serve({ entry: { text: TEXT }, failures: { search } });
+      expect(await fetchFor(LINKED_MILL)).toMatchObject({
+        fileUrl: FILE_URL,
+        hasPageNumbers: true,
+      });
+    },
+  );
 
   test.each([
     [{}, 'https://s3.amazonaws.com/NARAprodstorage/'],

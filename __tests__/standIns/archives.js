@@ -40,6 +40,12 @@ const FAILURES = {
   unknownNumber: (response) =>
     send(response, 'image/png', Buffer.concat([Buffer.from(PNG_SIGNATURE)], 1600)),
   emptyList: (response) => sendJson(response, { page: 1, limit: 1, total: 1, digitalObjects: [] }),
+  anotherRecord: (response) =>
+    send(
+      response,
+      'application/json',
+      searchReply(1, { refNumber: '1', text: 'Elsewhere. '.repeat(30) }),
+    ),
   enormous: (response) => response.writeHead(200, { 'content-length': 5e8 }).write('%PDF-'),
   undeclaredLength: (response, body) => response.writeHead(200).end(body),
 };

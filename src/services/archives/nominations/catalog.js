@@ -16,7 +16,10 @@ const digitalObject = z.object({
   extractedText: z.string().nullish(),
   otherExtractedText: z.union([contribution, z.array(contribution)]).nullish(),
 });
-const record = z.object({ digitalObjects: z.array(digitalObject).default([]) });
+const record = z.object({
+  naId: z.coerce.string().optional(),
+  digitalObjects: z.array(digitalObject).default([]),
+});
 // An empty list is one of the ways in which these routes fail; it never means "no text".
 const searchReply = z.object({
   body: z.object({
@@ -51,9 +54,10 @@ export const archivesIdOf = ({ nominationUrl }) =>
 export async function fetchCatalogFile(archivesId, { signal }) {
   const path = `records/search?naId=${archivesId}&includeExtractedText=true`;
   const { body } = await askCatalog(path, searchReply, signal);
-  const file = body.hits.hits[0]._source.record.digitalObjects.find(({ objectUrl }) =>
-    /\.pdf$/i.test(objectUrl),
-  );
+  const { naId, digitalObjects } = body.hits.hits[0]._source.record;
+  // It is a search, and another record's text would be checked and shown as this place's.
+  if (naId && naId !== archivesId) throw new NominationError('unavailable');
+  const file = digitalObjects.find(({ objectUrl }) => /\.pdf$/i.test(objectUrl));
   if (!file) return null;
   // The address is shown as a link, so it is held to the archives' hosts even if never fetched.
   const fileUrl = isAllowedUrl(file.objectUrl) ? file.objectUrl : null;
