@@ -50,6 +50,9 @@ test('a quote deep in a long paragraph is brought into view', async ({ page, con
   await expectAccessible(page);
 
   await enlargeTextOnSmallPhone(page);
+  const title = page.getByRole('heading', { name: 'Nomination', exact: true });
+  const lineHeight = await title.evaluate((text) => parseFloat(getComputedStyle(text).lineHeight));
+  expect((await title.boundingBox()).height).toBeLessThan(lineHeight * 2);
   await page.getByTestId('find-next').click();
   await expect(page.getByText('Page 6 of 7')).toBeVisible();
   await expect(page.getByTestId('current-match')).toBeInViewport();

@@ -67,3 +67,15 @@ test('offline, failed, blocked and none found are each explained accessibly', as
   await enlargeTextOnSmallPhone(page);
   await expectState('photos-failure', 'the atlas waits until');
 });
+
+test.describe('with the camera', () => {
+  test.use({ permissions: ['camera'] });
+
+  test('a place with no photos offers the device’s own at once', async ({ page, connect }) => {
+    await connect(startLibrary());
+    await page.goto('/place/85002934/then-and-now');
+    await expect(shown(page.getByTestId('photos-none'))).toBeVisible();
+    await expect(page.getByTestId('pick-photo')).toBeInViewport({ ratio: 1 });
+    await expectAccessible(page);
+  });
+});

@@ -1,11 +1,13 @@
 import Slider from '@react-native-community/slider';
 import PropTypes from 'prop-types';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { styles } from '../../styles/OpacitySlider_styles.js';
 import { useColors } from '../../theme/useTheme.js';
 import AppText from '../common/AppText.js';
 
-export default function OpacitySlider({ initialValue, value, onChange }) {
+export default function OpacitySlider({ value, onChange }) {
+  const [initialValue] = useState(value);
   const colors = useColors();
   return (
     <View>
@@ -37,7 +39,6 @@ export default function OpacitySlider({ initialValue, value, onChange }) {
 }
 
 OpacitySlider.propTypes = {
-  initialValue: PropTypes.number.isRequired,
   value: PropTypes.number.isRequired,
   onChange: PropTypes.func.isRequired,
 };

@@ -55,14 +55,19 @@ export default function ThenAndNowView({ place, photoId, camera }) {
         <AppText variant="caption" color="muted" style={styles.hint}>
           {photo ? 'Pinch and drag to line up the photo.' : 'Choose an old photo below.'}
         </AppText>
-        <OpacitySlider initialValue={FIRST_OPACITY} value={opacity} onChange={setOpacity} />
-        <CompareAction
-          hasBothPictures={Boolean(file.uri) && camera.isReady}
-          isComparing={isComparing}
-          error={error}
-          onCompare={compareNow}
-          onCancel={cancel}
-        />
+        {/* Most places have no photo at the Library, and the way to choose one must stay in view. */}
+        {photo && (
+          <>
+            <OpacitySlider value={opacity} onChange={setOpacity} />
+            <CompareAction
+              hasBothPictures={Boolean(file.uri) && camera.isReady}
+              isComparing={isComparing}
+              error={error}
+              onCompare={compareNow}
+              onCancel={cancel}
+            />
+          </>
+        )}
       </View>
       <PhotoChoice place={place} choice={choice} />
       {comparison && (
