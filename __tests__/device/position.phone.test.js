@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { AppState } from 'react-native';
 import { findPosition } from '../../src/services/device/position.js';
@@ -29,6 +29,17 @@ test('Near me fills in on return from the system settings', async () => {
   locationState.status = 'granted';
   await act(async () => AppState.addEventListener.mock.calls.forEach(([, hear]) => hear('active')));
   expect(await screen.findByText('Nearest places')).toBeOnTheScreen();
+});
+
+test('Near me says so while its list is from the last position', async () => {
+  await renderApp('/nearby');
+  await screen.findByText('Nearest places');
+  await screen.findByText('Nearest first, as the crow flies');
+  const held = holdNextFix();
+  fireEvent.press(screen.getByTestId('nearby-refresh'));
+  expect(await screen.findByText('Updating your position…')).toBeOnTheScreen();
+  await act(async () => (await held).resolve({ coords: { latitude: 40, longitude: -74 } }));
+  expect(screen.queryByText('Updating your position…')).toBeNull();
 });
 
 test('an older fix that fails late does not take away a newer position', async () => {

@@ -165,6 +165,8 @@ describe('without the provider', () => {
     await setOnline(false);
     await identify();
     expect(await screen.findByText('No listed places in that direction')).toBeOnTheScreen();
+    await face(0);
+    expect(screen.queryByText('No listed places in that direction')).toBeNull();
   });
 
   test('a place ahead needs a key', async () => {

@@ -93,7 +93,8 @@ test('the dot follows the user only while the map shows', async () => {
 });
 
 test('My position shows the user, or says why it cannot', async () => {
-  await openMap('/map/show?state=NY&town=Albany');
+  await openMap('/map/show?state=ny&town=albany');
+  expect(screen.getByText('Albany, New York')).toBeOnTheScreen();
   press('map-locate');
   expect(await screen.findByText('Your position could not be found')).toBeOnTheScreen();
   locationState.position = { lat: 32.07, lon: -81.09 };

@@ -7,17 +7,18 @@ import { useNearby } from '../hooks/useNearby.js';
 
 export default function NearbyScreen() {
   const { status, nearby, requestPosition } = useNearby();
+  const isStale = Boolean(nearby) && status === 'locating';
   return (
     <Screen
       title="Near me"
-      subtitle="Nearest first, as the crow flies"
+      subtitle={isStale ? 'Updating your position…' : 'Nearest first, as the crow flies'}
       actions={
         nearby && (
           <IconButton
             icon="refresh"
             label="Update my position"
             color="onHeader"
-            disabled={status === 'locating'}
+            disabled={isStale}
             onPress={requestPosition}
             testID="nearby-refresh"
           />

@@ -10,10 +10,10 @@ const ROUGH_FIX_METERS = 150;
 
 /** What came of the last attempt, and whatever stands in the way of the next. */
 export default function IdentifyNotices({ identify, isCalibrated, accuracyMeters }) {
-  const { outcome, error, availability, canStart, start } = identify;
+  const { outcome, error, availability, nearestAhead, canStart, start } = identify;
   return (
     <>
-      {outcome?.candidates.length === 0 && (
+      {outcome?.candidates.length === 0 && !nearestAhead && (
         <Notice
           title="No listed places in that direction"
           detail={`Nothing listed lies close by to the ${compassPoint(outcome.heading)}. Turn, or walk nearer.`}

@@ -1,7 +1,8 @@
-import { NO_TOWN_LABEL, STATE_NAMES } from '../../../data/states.js';
+import { STATE_NAMES } from '../../../data/states.js';
 import { boxOfPoints, project, projectRings } from '../../../utils/map/mercator.js';
 import { decodePath } from '../../../utils/map/paths.js';
 import { findPlace } from '../places.js';
+import { findCity } from '../regions.js';
 import { zoomWithOwnPin } from './chosen.js';
 
 const TOWN_POSITIONS = `
@@ -35,9 +36,9 @@ function focusOnPlace(register, refNumber) {
 }
 
 function focusOnTown(register, stateCode, town) {
-  const city = town === NO_TOWN_LABEL ? '' : town;
+  const city = findCity(register, stateCode, town);
   const points = register.all(TOWN_POSITIONS, [stateCode, city]).map(project);
-  const title = `${town}, ${STATE_NAMES[stateCode]}`;
+  const title = `${city || town}, ${STATE_NAMES[stateCode]}`;
   if (points.length === 0) return { problem: `The map has no listed place in ${title}` };
   const strays = Math.floor(points.length * STRAYS);
   const [xs, ys] = ['x', 'y'].map((axis) => points.map((each) => each[axis]).sort((a, b) => a - b));
