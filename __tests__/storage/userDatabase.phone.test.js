@@ -48,3 +48,11 @@ test.each([
   await expect(writeSetting('a', 1)).rejects.toMatchObject({ name: 'StorageError', kind });
   expect(file().md5).toBe(before);
 });
+
+test('a damaged database is not mistaken for a full disk', async () => {
+  await writeSetting('kept', true);
+  await closeUserDatabase();
+  const AFTER_THE_SCHEMA = 4096;
+  file().write((await file().bytes()).fill(0xff, AFTER_THE_SCHEMA));
+  await expect(writeSetting('a', 1)).rejects.toMatchObject({ kind: 'unreadable' });
+});

@@ -50,7 +50,7 @@ CREATE TABLE Identification (
   createdAt TEXT NOT NULL
 );
 CREATE TABLE Setting (name TEXT PRIMARY KEY, json TEXT NOT NULL);
-CREATE INDEX VisitByDate ON Visit (day, visitedAt, placeId);
+CREATE INDEX VisitByDate ON Visit (day, visitedAt, placeId, style, era);
 INSERT INTO Visit VALUES ('5d1f0c52-7a0e-4c43-9a55-0f6f3f1f7a01', '66000523', 'Brooklyn Bridge', 'New York, New York', '2027-01-02T20:00:00.000Z', '2027-01-02', 'Walked it at "dusk", twice 🌉', 'Gothic Revival', NULL, '["Kept from a merged visit"]', '["5d1f0c52-7a0e-4c43-9a55-0f6f3f1f7a05"]', '{"style":"2027-01-03T09:00:00.000Z"}');
 INSERT INTO GuideReport VALUES ('5d1f0c52-7a0e-4c43-9a55-0f6f3f1f7a02', '66000523', 'events', '2027-01-02T21:00:00.000Z', 'ready', '[{"kind":"question","text":"Who built it?","sourceIds":["R"]}]', NULL, '{"provider":"anthropic"}');
 INSERT INTO Comparison VALUES ('5d1f0c52-7a0e-4c43-9a55-0f6f3f1f7a03', '66000523', 'device', 50, 0, 0, 1, '["The ferry"]', '["Both towers"]', '[]', '2027-01-02T20:10:00.000Z');

@@ -65,5 +65,6 @@ export const MIGRATIONS = [
    WHERE instr(takeaway, char(10));
    UPDATE Visit SET superseded = json FROM Setting WHERE name = 'superseded:' || id;
    DELETE FROM Setting WHERE name GLOB 'superseded:*';
-   CREATE INDEX VisitByDate ON Visit (day, visitedAt, placeId);`,
+   -- Gives the list its order, and the counters all that they read.
+   CREATE INDEX VisitByDate ON Visit (day, visitedAt, placeId, style, era);`,
 ];

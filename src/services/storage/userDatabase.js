@@ -4,6 +4,15 @@ import { StorageError } from './StorageError.js';
 
 export const USER_DATABASE_NAME = 'user.db';
 
+// The first that fits a message of SQLite's, or of the browser's, names the fault.
+const FAULTS = {
+  otherTab: /NoModificationAllowed|Access Handle|Invalid VFS state/i,
+  unreadable: /malformed/i,
+  // SQLite rolls back by itself on a full disk, and the second rollback is what fails.
+  notSaved: /disk|readonly|quota|cannot rollback/i,
+};
+const faultOf = (error) => Object.keys(FAULTS).find((kind) => FAULTS[kind].test(error.message));
+
 let opening = null;
 let lastWrite = Promise.resolve();
 
@@ -29,10 +38,7 @@ async function openAndMigrate() {
     opening = null;
     await database?.closeAsync();
     if (error instanceof StorageError) throw error;
-    const isLockedByTab = /NoModificationAllowed|Access Handle|Invalid VFS state/i.test(
-      error.message,
-    );
-    throw new StorageError(isLockedByTab ? 'otherTab' : 'unreadable', error);
+    throw new StorageError(faultOf(error) ?? 'unreadable', error);
   }
 }
 
@@ -55,9 +61,8 @@ export function changeUserDatabase(change) {
         result = await change(database);
       });
     } catch (error) {
-      // SQLite rolls back by itself on a full disk, and the second rollback is what fails.
-      const isDiskFault = /disk|readonly|quota|cannot rollback/i.test(error.message);
-      throw isDiskFault ? new StorageError('notSaved', error) : error;
+      const fault = faultOf(error);
+      throw fault ? new StorageError(fault, error) : error;
     }
     return result;
   });
