@@ -125,15 +125,33 @@ describe('importing', () => {
     expect(await listVisits()).toMatchObject(visits);
   });
 
+  test.each([
+    ['accents in two parts', (file) => file.normalize('NFD')],
+    ['curly quotes and fixed spaces', (file) => file.replace("It's a", 'It’s\u00a0a')],
+    ['padded values', (file) => file.replace(/"(10000001|2010-01-02)"/g, '" $1 "')],
+    ['times in another form', (file) => file.replace('T20:00:00.000Z', ' 15:00:00-0500')],
+    ['blanks for nulls', (file) => file.replace('null', '""')],
+    ['its version as text', (file) => file.replace('"version":1', '"version":"1"')],
+  ])('a file saved again with %s holds the same visit', async (_, saveAgain) => {
+    const visit = exportedVisit(1, { takeaway: "It's a café", style: 'Châteauesque', era: null });
+    const file = passportJson([visit]);
+    expect(saveAgain(file)).not.toBe(file);
+    await importFile(saveAgain(file));
+    expect(await importFile(file)).toEqual(NOTHING);
+    const { placeId, visitedAt, day, style, era } = visit;
+    expect(await listVisits()).toMatchObject([{ placeId, visitedAt, day, style, era }]);
+  });
+
   const withSecond = (fields) => passportJson([exportedVisit(1), exportedVisit(2, fields)]);
   test.each([
     ['cut off', withSecond().slice(0, -40), /cut off/],
-    ['not UTF-8', Buffer.from(withSecond(), 'latin1'), /not UTF-8/],
+    ['not UTF-8', Buffer.from(withSecond(), 'latin1'), /UTF-8/],
+    ['UTF-16', Buffer.from(`\ufeff${withSecond()}`, 'utf16le'), /UTF-8/],
     ['empty', '', /not a passport/],
     ['a spreadsheet', 'name,date\nMill,2024-03-04', /not a passport/],
     ["another app's JSON", '{"visits":[]}', /not a passport/],
     ['null', 'null', /not a passport/],
-    ['without visits', passportJson(undefined), /damaged/],
+    ['without visits', passportJson(undefined), /cut off/],
     ['from a newer release', passportJson([], { version: 2 }), /newer release/],
     ['oversized', ' '.repeat(MAX_FILE_BYTES + 1), /too large.*25\.0 MB/],
     ['wrong in a date', withSecond({ day: '2023-02-29' }), /"day" of entry 2 .* not a date/],

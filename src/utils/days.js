@@ -2,7 +2,7 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parse } from 'date-fns/parse';
 import { foldText } from './fold.js';
 
-export const EARLIEST_YEAR = 1900;
+const EARLIEST_YEAR = 1900;
 
 // The first that fits wins, so 3/4/2024 is in March and 25/12/2024 in December.
 const SPELLINGS = ['yyyy M d', 'yyyy MMMM d'].concat(

@@ -5,7 +5,7 @@ export const TAKEAWAY_LIMIT = 280;
 // With the u flag, the last range matches only half of an emoji, which SQLite cannot store.
 const NOT_ON_ONE_LINE = /[\0-\x1f\ud800-\udfff]+/gu;
 
-export const tidyTakeaway = (text) => text.replace(NOT_ON_ONE_LINE, ' ').trim();
+export const tidyLine = (text) => text.replace(NOT_ON_ONE_LINE, ' ').trim();
 
 /** Counts code points: `length` would count an emoji as two. */
 export const takeawayLength = (text) => [...text].length;
@@ -20,8 +20,18 @@ export function takeawayProblem(text) {
 /** A visit has one takeaway, and also those of any visits that were merged into it. */
 export const takeawaysOf = (visit) => [visit.takeaway, ...visit.otherTakeaways].filter(Boolean);
 
+/** What is left the same by an editor that changes quote marks, spaces and the form of accents. */
+export const wordingOf = (text) =>
+  text.normalize().replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/\s+/g, ' ');
+
+function withoutRepeats(texts) {
+  if (texts.length < 2) return texts;
+  const seen = new Set();
+  return texts.filter((text) => !seen.has(wordingOf(text)) && seen.add(wordingOf(text)));
+}
+
 /** The reverse of `takeawaysOf`, leaving out blanks and repeats. */
 export function takeawayFields(texts) {
-  const [takeaway = '', ...otherTakeaways] = new Set(texts.filter(Boolean));
+  const [takeaway = '', ...otherTakeaways] = withoutRepeats(texts.filter(Boolean));
   return { takeaway, otherTakeaways };
 }

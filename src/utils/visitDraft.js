@@ -1,6 +1,6 @@
 import { localDay, parseDay } from './days.js';
 import { formatDate } from './format.js';
-import { takeawayFields, takeawayProblem, tidyTakeaway } from './takeaways.js';
+import { takeawayFields, takeawayProblem, tidyLine } from './takeaways.js';
 
 /** A visit as its form holds it. */
 export const draftOf = ({ day, takeaway, otherTakeaways, style, era }) => ({
@@ -20,7 +20,7 @@ function dateProblem(day, visit, now) {
 /** What a form would change in its visit, and the problems that stop it from being saved. */
 export function readDraft(draft, visit, now = new Date()) {
   const day = draft.date === formatDate(visit.day) ? visit.day : parseDay(draft.date, now);
-  const takeaways = draft.takeaways.map(tidyTakeaway);
+  const takeaways = draft.takeaways.map(tidyLine);
   const problems = {
     date: dateProblem(day, visit, now),
     takeaways: takeaways.map(takeawayProblem),

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 import { v4 as randomId, v5 as hashedId } from 'uuid';
-import { takeawayFields, takeawaysOf } from '../../utils/takeaways.js';
+import { takeawayFields, takeawaysOf, wordingOf } from '../../utils/takeaways.js';
 
 // A visit carries its history, so that an older copy undoes nothing and a newer one is not ignored.
 // `superseded` lists the ids of visits merged into it and fingerprints of rewritten takeaways.
@@ -57,9 +57,10 @@ export function combine(visit, other) {
 /** A visit with what is new in another copy of it, or the same object if nothing is. */
 export function catchUp(visit, copy) {
   const held = takeawaysOf(visit);
-  const unseen = takeawaysOf(copy).filter(
-    (takeaway) => !held.includes(takeaway) && !visit.superseded.includes(fingerprint(takeaway)),
-  );
+  const unseen = takeawaysOf(copy)
+    .filter((takeaway) => !held.includes(takeaway))
+    .filter((takeaway) => !held.map(wordingOf).includes(wordingOf(takeaway)))
+    .filter((takeaway) => !visit.superseded.includes(fingerprint(takeaway)));
   const fuller = unseen.length > 0 ? { ...visit, ...takeawayFields([...held, ...unseen]) } : visit;
   return withLaterChoices(fuller, copy);
 }

@@ -7,33 +7,44 @@ import {
   takeawayFields,
   takeawayProblem,
   takeawaysOf,
-  tidyTakeaway,
+  tidyLine,
 } from '../../utils/takeaways.js';
 import { CHOICES } from './mergeVisits.js';
 
 const FORMAT = 'historic-places-atlas-passport';
 const VERSION = 1;
 export const MAX_FILE_BYTES = 25_000_000;
-const OPENING_BYTES = 200;
+const OPENING_BYTES = 400;
 const LONGEST_NAME = 500;
 
 /** A file that cannot be imported, with a message fit to show. */
-export class PassportFileError extends Error {
+class PassportFileError extends Error {
   name = 'PassportFileError';
 }
 
 const FOREIGN = 'This file is not a passport exported from Historic Places Atlas.';
 const DAMAGED =
-  'This passport file is cut off or damaged, or is not UTF-8. Export or copy it again.';
+  'This passport file is cut off, or is no longer plain JSON in UTF-8. Export or copy it again.';
 const NEWER = 'This passport comes from a newer release. Update the app, then import it again.';
 
-const text = z.string('is missing or is not text');
+const text = z.string('is missing or is not text').overwrite(tidyLine);
 const name = text.max(LONGEST_NAME, 'is too long');
-const takeaway = text
-  .overwrite(tidyTakeaway)
-  .refine((words) => !takeawayProblem(words), `is over ${TAKEAWAY_LIMIT} characters`);
-const time = z.iso.datetime({ offset: true, error: 'is not a time like 2024-03-04T20:00:00Z' });
-const oneOf = (choices) => z.enum(choices, "is not on the app's list").nullable().default(null);
+const takeaway = text.refine(
+  (words) => !takeawayProblem(words),
+  `is over ${TAKEAWAY_LIMIT} characters`,
+);
+
+// Other programs write a space for the T, and leave the colon out of the offset.
+const time = text
+  .overwrite((typed) => typed.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .check(z.iso.datetime({ offset: true, error: 'is not a time like 2024-03-04T20:00:00Z' }))
+  .transform((iso) => new Date(iso).toISOString());
+
+const oneOf = (choices) =>
+  z.preprocess(
+    (value) => (typeof value === 'string' ? value.normalize().trim() : value) || null,
+    z.enum(choices, "is not on the app's list").nullable(),
+  );
 
 const exportedVisit = z.object(
   {
@@ -42,7 +53,7 @@ const exportedVisit = z.object(
     placeName: name.min(1, 'is empty'),
     locality: name,
     visitedAt: time,
-    day: z.iso.date('is not a date like 2024-03-04'),
+    day: text.check(z.iso.date('is not a date like 2024-03-04')),
     takeaway,
     otherTakeaways: z.array(takeaway, 'is not a list').default([]),
     style: oneOf(STYLES),
@@ -69,7 +80,7 @@ function parseJson(bytes) {
   try {
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch {
-    const opening = String.fromCharCode(...bytes.subarray(0, OPENING_BYTES));
+    const opening = String.fromCharCode(...bytes.subarray(0, OPENING_BYTES).filter(Boolean));
     throw new PassportFileError(opening.includes(FORMAT) ? DAMAGED : FOREIGN);
   }
 }
@@ -98,8 +109,9 @@ export async function readPassportFile(file) {
   }
   const passport = parseJson(await file.bytes());
   if (passport?.format !== FORMAT) throw new PassportFileError(FOREIGN);
-  if (passport.version > VERSION) throw new PassportFileError(NEWER);
-  if (passport.version !== VERSION || !Array.isArray(passport.visits)) {
+  const version = Number(passport.version);
+  if (version > VERSION) throw new PassportFileError(NEWER);
+  if (version !== VERSION || !Array.isArray(passport.visits)) {
     throw new PassportFileError(DAMAGED);
   }
   return readVisits(passport.visits);
