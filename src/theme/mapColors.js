@@ -36,7 +36,7 @@ export const darkMapColors = {
   district: '#F4A6B3',
   marker: '#B23450',
   markerRim: '#F4ECE6',
-  chosenRing: '#F4A6B3',
+  chosenRing: '#FFFFFF',
   pin: '#251D1E',
   onPin: '#F4A6B3',
   user: '#62A4FF',
