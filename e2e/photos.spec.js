@@ -40,9 +40,9 @@ test('offline, failed, blocked and none found are each explained accessibly', as
 }) => {
   const library = await connect(startLibrary());
   async function expectState(testId, text) {
-    const state = shown(page.getByTestId(testId));
-    await expect(state).toContainText(text);
-    await state.scrollIntoViewIfNeeded();
+    await expect(shown(page.getByTestId(testId))).toContainText(text);
+    // Further down, the header repeats the place's name and shortens it on purpose.
+    await page.getByTestId('place-sentence').evaluate((sentence) => sentence.scrollIntoView(false));
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });
       await expectAccessible(page);
