@@ -20,8 +20,13 @@ function fingerprint(sourceDir) {
 export function ensureBuilt(sourceDir, outFile) {
   const manifestFile = join(dirname(outFile), 'manifest.json');
   const inputs = existsSync(sourceDir) && fingerprint(sourceDir);
+  // The database may have been built over by hand, and the app refuses one unlike its manifest.
+  const manifestOfFile = () => {
+    const content = readFileSync(outFile);
+    return JSON.stringify({ md5: md5(content), bytes: content.length, inputs });
+  };
   const isBuilt = existsSync(outFile) && existsSync(manifestFile);
-  if (isBuilt && JSON.parse(readFileSync(manifestFile)).inputs === inputs) return;
+  if (isBuilt && readFileSync(manifestFile, 'utf8') === manifestOfFile()) return;
 
   run(process.execPath, [
     fromRoot('pipeline/cli.js'),
@@ -31,6 +36,5 @@ export function ensureBuilt(sourceDir, outFile) {
     '--out',
     outFile,
   ]);
-  const content = readFileSync(outFile);
-  writeFileSync(manifestFile, JSON.stringify({ md5: md5(content), bytes: content.length, inputs }));
+  writeFileSync(manifestFile, manifestOfFile());
 }

@@ -1,0 +1,22 @@
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { ensureBuilt } from '../../scripts/lib/ensureBuilt.js';
+import { SAMPLE_SOURCE } from '../../scripts/lib/paths.js';
+import { run } from '../../scripts/lib/run.js';
+
+jest.mock('../../scripts/lib/run.js');
+
+test('builds once, and again when the database is not the one in its manifest', () => {
+  const dir = mkdtempSync(join(tmpdir(), 'built-'));
+  const file = join(dir, 'register.db');
+  run.mockImplementation(() => writeFileSync(file, 'built'));
+  ensureBuilt(SAMPLE_SOURCE, file);
+  ensureBuilt(SAMPLE_SOURCE, file);
+  expect(run).toHaveBeenCalledTimes(1);
+
+  writeFileSync(file, 'other');
+  ensureBuilt(SAMPLE_SOURCE, file);
+  expect(readFileSync(file, 'utf8')).toBe('built');
+  rmSync(dir, { recursive: true });
+});
