@@ -1,10 +1,10 @@
-import { mkdirSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
+import { statSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { formatBytes } from '../src/utils/format.js';
 import { InputError } from './InputError.js';
 import { writeMapTables } from './map/writeMapTables.js';
 import { assemblePlaces } from './places/assemblePlaces.js';
+import { replaceFile } from './replaceFile.js';
 import { writeSearchIndex } from './search/writeSearchIndex.js';
 import { readSource } from './source/readSource.js';
 import { writeSurveys } from './surveys/writeSurveys.js';
@@ -23,26 +23,24 @@ async function loadSource(sourceDir) {
   return { sourceDir, snapshot, places, reasons, withheldRows };
 }
 
-/** Builds beside `outFile` and renames at the end, so a failure leaves the old database as it was. */
+/** The database's bytes and the report's lines. In memory, no index outgrows the page cache. */
+function writeDatabase(source) {
+  const database = new Database(':memory:');
+  try {
+    const report = database.transaction(() => WRITERS.map((write) => write(database, source)))();
+    database.exec('ANALYZE; VACUUM');
+    return { bytes: database.serialize(), report: report.filter(Boolean) };
+  } finally {
+    database.close();
+  }
+}
+
+/** Resolves to the build's report. A failure leaves the old database as it was. */
 export async function buildRegister(sourceDir, outFile) {
   if (statSync(outFile, { throwIfNoEntry: false })?.isFile() === false) {
     throw new InputError(`${outFile} is not a file.`);
   }
-  const source = await loadSource(sourceDir);
-  const draftFile = `${outFile}.${process.pid}.draft`;
-  mkdirSync(dirname(outFile), { recursive: true });
-  writeFileSync(draftFile, '');
-  const database = new Database(draftFile);
-  try {
-    database.pragma('synchronous = OFF');
-    const report = database.transaction(() => WRITERS.map((write) => write(database, source)))();
-    database.exec('ANALYZE; VACUUM');
-    database.close();
-    renameSync(draftFile, outFile);
-    const written = `Wrote ${outFile} (${formatBytes(statSync(outFile).size)})`;
-    return [...report.filter(Boolean), written].join('\n');
-  } finally {
-    database.close();
-    rmSync(draftFile, { force: true });
-  }
+  const { bytes, report } = writeDatabase(await loadSource(sourceDir));
+  replaceFile(outFile, bytes);
+  return [...report, `Wrote ${outFile} (${formatBytes(bytes.length)})`].join('\n');
 }
