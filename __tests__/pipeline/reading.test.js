@@ -1,11 +1,11 @@
 import { readFileSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
-import { buildRegister } from '../../pipeline/buildRegister.js';
+import writeWorkbook from 'write-excel-file/node';
 import { createDateReader } from '../../pipeline/source/dates.js';
 import { createNumberReader } from '../../pipeline/source/numbers.js';
 import { sharedPath } from '../../scripts/lib/paths.js';
 import { describeWithSharedData, openRealRegister } from '../support/registers.js';
-import { build, buildFolder, makeSource, toCsv } from './sources.js';
+import { build, buildFolder, feature, makeSource, toCsv, toGrid } from './sources.js';
 
 const ROWS = [{ 'Ref#': '00000006' }, { 'Property Name': 'Mill &amp; Store' }];
 const CLEAN = toCsv(ROWS);
@@ -24,6 +24,25 @@ test.each([
     { id: '00000006', state: 'Kansas', city: 'Salina', listedDate: '1970-03-04' },
     { id: '70000001', name: 'Mill & Store' },
   ]);
+});
+
+test('finds the sheet behind a cover sheet', async () => {
+  const sheets = [
+    { sheet: 'Notes', data: [['Read this first']] },
+    { sheet: 'Listed', data: toGrid([{}]) },
+  ];
+  const files = { 'listed.csv': null, 'listed.xlsx': await writeWorkbook(sheets).toBuffer() };
+  expect((await build({ files })).places).toMatchObject([{ name: 'Town Hall' }]);
+});
+
+test('reads coordinates written as text', async () => {
+  const points = [feature('70000001', 'Point', ['-97.6', '38.8'])];
+  expect((await build({ points })).places).toMatchObject([{ lat: 38.8, lon: -97.6 }]);
+});
+
+test('a snapshot with a blank title gets the usual one', async () => {
+  const { about } = await build({ files: { 'snapshot.json': '{"title": " "}' } });
+  expect(about.title).toBe('National Register of Historic Places');
 });
 
 test.each(['12/19/60', '19.12.1960', '22269', '19-Dec-60', 'December 19, 1960', '1960/12/19 0:00'])(
@@ -51,10 +70,11 @@ test.each([
   ['no listed place', { rows: [{ Status: 'Removed' }] }],
   ['points.geojson is missing', { files: { 'points.geojson': null } }],
   ['polygons.geojson is cut off', { files: { 'polygons.geojson': '{"features":[' } }],
+  ['Export it in WGS 84', { points: [feature('70000001', 'Point', [-10864000, 4693000])] }],
   ['surveys.json is cut off', { files: { 'surveys.json': '{' } }],
 ])('says "%s" and keeps the previous database', async (message, source) => {
   const dir = makeSource({ ...source, files: { ...source.files, 'old.db': 'previous' } });
-  await expect(buildRegister(dir, join(dir, 'old.db'))).rejects.toThrow(message);
+  await expect(buildFolder(dir, join(dir, 'old.db'))).rejects.toThrow(message);
   expect(readFileSync(join(dir, 'old.db'), 'utf8')).toBe('previous');
 });
 

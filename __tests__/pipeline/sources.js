@@ -56,8 +56,7 @@ export const makeSource = ({ rows = [{}], points = [], polygons = [], files }) =
     ...files,
   });
 
-export async function buildFolder(dir) {
-  const file = join(makeFolder(), 'register.db');
+export async function buildFolder(dir, file = join(makeFolder(), 'register.db')) {
   const report = await buildRegister(dir, file);
   const database = new Database(file);
   const places = database.prepare('SELECT * FROM Place ORDER BY id').all();

@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { isCorner } from '../geometry/corners.js';
 import { InputError } from '../InputError.js';
 import { toLink, toRefNumber, toText } from './cells.js';
 import { readJson } from './readFile.js';
 
 // Coordinates are checked where they are used: one bad shape costs its outline, not the build.
-export const LAYER = z.object({
+const LAYER = z.object({
   features: z.array(
     z.object({
       properties: z.custom((value) => value === null || typeof value === 'object').optional(),
@@ -13,6 +14,21 @@ export const LAYER = z.object({
   ),
   exceededTransferLimit: z.literal(false, 'this is one page of a longer layer').optional(),
 });
+
+/** Some converters write coordinates as text. */
+function toNumbers(value) {
+  if (Array.isArray(value)) return value.map(toNumbers);
+  return typeof value === 'string' && value.trim() ? Number(value) : value;
+}
+
+const firstCorner = (value) => (Array.isArray(value?.[0]) ? firstCorner(value[0]) : value);
+
+/** One bad shape is dropped, but a layer with no good one was saved in another projection. */
+function isProjected(records) {
+  const corners = records.map(({ geometry }) => firstCorner(geometry?.coordinates));
+  const isOffGlobe = (corner) => Math.abs(corner?.[0]) > 180 || Math.abs(corner?.[1]) > 90;
+  return !corners.some(isCorner) && corners.some(isOffGlobe);
+}
 
 function toRecord({ properties, geometry }, file) {
   const fields = new Map(
@@ -24,14 +40,13 @@ function toRecord({ properties, geometry }, file) {
   try {
     return {
       id: toRefNumber(fields.get('nris_refnum')),
-      name: text('resname'),
       address: text('address'),
       city: text('city'),
       category: text('restype').toLowerCase(),
       link: toLink(fields.get('nara_url')),
       isLandmark: /^x$/i.test(text('is_nhl')),
       isVicinity: /^(?:true|x)$/i.test(text('vicinity')),
-      geometry,
+      geometry: geometry && { type: geometry.type, coordinates: toNumbers(geometry.coordinates) },
     };
   } catch (error) {
     throw new InputError(`${file}: ${error.message}.`);
@@ -44,6 +59,9 @@ export function readLayer(file) {
   const records = features.flatMap((feature) => toRecord(feature, file));
   if (features.length > 0 && records.length === 0) {
     throw new InputError(`${file} has no NRIS_Refnum field.`);
+  }
+  if (isProjected(records)) {
+    throw new InputError(`${file} does not give longitude, then latitude. Export it in WGS 84.`);
   }
   return records;
 }

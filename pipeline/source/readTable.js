@@ -1,5 +1,5 @@
 import { parse } from 'csv-parse/sync';
-import { readSheet } from 'read-excel-file/node';
+import readWorkbook from 'read-excel-file/node';
 import { foldText } from '../../src/utils/fold.js';
 import { InputError } from '../InputError.js';
 import { toText } from './cells.js';
@@ -13,10 +13,12 @@ const headingKey = (cell) => foldText(toText(cell)).replaceAll(' ', '');
 const isNamedBy = (column, cell) => column.headings.map(headingKey).includes(headingKey(cell));
 const isFilled = (cell) => toText(cell) !== '';
 
-async function readWorkbookGrid(file) {
+/** The first sheet with the header, as a cover or notes may come before it. */
+async function readWorkbookGrid(file, isHeader) {
   const bytes = readBytes(file, MAX_WORKBOOK_BYTES);
   try {
-    return await readSheet(bytes);
+    const grids = (await readWorkbook(bytes)).map(({ data }) => data);
+    return grids.find((grid) => grid.slice(0, MAX_TITLE_ROWS).some(isHeader)) ?? [];
   } catch (error) {
     throw new InputError(`${file} is cut off or is not an xlsx workbook (${error.message}).`);
   }
@@ -69,7 +71,9 @@ function findColumns(file, header, columns) {
  */
 export async function readTable(file, columns) {
   const isHeader = (cells) => cells.some((cell) => isNamedBy(columns.id, cell));
-  const grid = /\.xlsx$/i.test(file) ? await readWorkbookGrid(file) : readCsvGrid(file, isHeader);
+  const grid = /\.xlsx$/i.test(file)
+    ? await readWorkbookGrid(file, isHeader)
+    : readCsvGrid(file, isHeader);
   const headerIndex = grid.slice(0, MAX_TITLE_ROWS).findIndex(isHeader);
   if (headerIndex < 0) throw new InputError(`${file} has no "${columns.id.headings[0]}" column.`);
   const header = grid[headerIndex];

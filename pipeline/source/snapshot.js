@@ -10,7 +10,11 @@ const DOWNLOADED_FILES = ['sheet', 'points', 'polygons', 'surveys'].map((key) =>
 const CHANGED_NOTE = 'These files are not exactly those of a complete official download.';
 
 const SNAPSHOT = z.object({
-  title: z.string().default('National Register of Historic Places'),
+  title: z
+    .string()
+    .trim()
+    .nullish()
+    .transform((title) => title || 'National Register of Historic Places'),
   asOf: z.coerce.string().default('an unknown date'),
   official: z.boolean().default(false),
   sample: z.boolean().default(false),
