@@ -11,7 +11,7 @@ export const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.xs,
     paddingVertical: space.sm,
   },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingRight: space.sm },
   rootTitles: { paddingLeft: space.md, paddingVertical: space.xs },
   toolbar: { ...column, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
 }));
