@@ -9,13 +9,10 @@ const requestFrame = (draw) => setTimeout(() => act(() => void draw(performance.
 // react-native-worklets assigns a function of its own as it loads.
 Object.defineProperty(globalThis, 'requestAnimationFrame', { get: () => requestFrame, set() {} });
 
-// A query's five-minute clean-up timer must not keep Jest waiting after the last test.
+// No test lasts until a query's five-minute clean-up, whose timer would keep the whole app in memory.
+const CLEAN_UP_MS = 300_000;
 timeoutManager.setTimeoutProvider({
-  setTimeout(callback, delay) {
-    const timer = setTimeout(callback, delay);
-    timer.unref?.();
-    return timer;
-  },
+  setTimeout: (callback, delay) => (delay < CLEAN_UP_MS ? setTimeout(callback, delay) : undefined),
   clearTimeout: (timer) => clearTimeout(timer),
   setInterval: (callback, delay) => setInterval(callback, delay),
   clearInterval: (timer) => clearInterval(timer),
