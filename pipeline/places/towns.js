@@ -61,7 +61,7 @@ function respell(places, keyOf, uses) {
 
 const usesIn = (places) => countEach(places.map(({ city }) => city));
 
-/** Within one county "Barre City" is Barre and "Phialdelphia" is Philadelphia; elsewhere, who knows. */
+/** Within one county "Barre City" is Barre and "Phialdelphia" is Philadelphia. */
 function countyKeyFor(places, usesInState) {
   const common = [...new Set(places.map(({ city }) => city))].filter(
     (city) => usesInState.get(city) >= FEWEST_RIGHT_SPELLINGS,
