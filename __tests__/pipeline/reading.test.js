@@ -1,5 +1,6 @@
 import { readFileSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/node';
 import { createDateReader } from '../../pipeline/source/dates.js';
 import { createNumberReader } from '../../pipeline/source/numbers.js';
@@ -33,6 +34,15 @@ test('finds the sheet behind a cover sheet', async () => {
   ];
   const files = { 'listed.csv': null, 'listed.xlsx': await writeWorkbook(sheets).toBuffer() };
   expect((await build({ files })).places).toMatchObject([{ name: 'Town Hall' }]);
+});
+
+test('an error cell in a workbook is never taken for "not restricted"', async () => {
+  const data = toGrid([{ 'Restricted Address': 12345 }]);
+  const parts = unzipSync(await writeWorkbook(data).toBuffer());
+  const name = 'xl/worksheets/sheet1.xml';
+  parts[name] = strToU8(strFromU8(parts[name]).replace('><v>12345<', ' t="e"><v>#N/A<'));
+  const files = { 'listed.csv': null, 'listed.xlsx': zipSync(parts) };
+  await expect(build({ files })).rejects.toThrow('"#N/A" is neither yes nor no');
 });
 
 test('reads coordinates written as text', async () => {

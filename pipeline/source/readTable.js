@@ -1,11 +1,10 @@
 import { parse } from 'csv-parse/sync';
-import readWorkbook from 'read-excel-file/node';
 import { foldText } from '../../src/utils/fold.js';
 import { InputError } from '../InputError.js';
 import { toText } from './cells.js';
-import { readBytes, readText } from './readFile.js';
+import { readText } from './readFile.js';
+import { readWorkbook } from './readWorkbook.js';
 
-const MAX_WORKBOOK_BYTES = 100_000_000;
 const MAX_TITLE_ROWS = 50;
 const SEPARATORS = [',', ';', '\t', '|'];
 
@@ -15,13 +14,8 @@ const isFilled = (cell) => toText(cell) !== '';
 
 /** The first sheet with the header, as a cover or notes may come before it. */
 async function readWorkbookGrid(file, isHeader) {
-  const bytes = readBytes(file, MAX_WORKBOOK_BYTES);
-  try {
-    const grids = (await readWorkbook(bytes)).map(({ data }) => data);
-    return grids.find((grid) => grid.slice(0, MAX_TITLE_ROWS).some(isHeader)) ?? [];
-  } catch (error) {
-    throw new InputError(`${file} is cut off or is not an xlsx workbook (${error.message}).`);
-  }
+  const grids = await readWorkbook(file);
+  return grids.find((grid) => grid.slice(0, MAX_TITLE_ROWS).some(isHeader)) ?? [];
 }
 
 function readCsvGrid(file, isHeader) {
