@@ -57,10 +57,10 @@ export function combine(visit, other) {
 /** A visit with what is new in another copy of it, or the same object if nothing is. */
 export function catchUp(visit, copy) {
   const held = takeawaysOf(visit);
-  const unseen = takeawaysOf(copy)
-    .filter((takeaway) => !held.includes(takeaway))
-    .filter((takeaway) => !held.map(wordingOf).includes(wordingOf(takeaway)))
-    .filter((takeaway) => !visit.superseded.includes(fingerprint(takeaway)));
+  const isSeen = (takeaway) =>
+    held.some((other) => other === takeaway || wordingOf(other) === wordingOf(takeaway)) ||
+    visit.superseded.includes(fingerprint(takeaway));
+  const unseen = takeawaysOf(copy).filter((takeaway) => !isSeen(takeaway));
   const fuller = unseen.length > 0 ? { ...visit, ...takeawayFields([...held, ...unseen]) } : visit;
   return withLaterChoices(fuller, copy);
 }
