@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { startTransition, useEffect, useState } from 'react';
 import { hasFilters } from '../services/register/filters.js';
 import { filterOptions } from '../services/register/tags.js';
 import { useFilterStore } from '../store/filterStore.js';
@@ -5,7 +7,17 @@ import { useRegister } from './useRegister.js';
 
 /** The shared filters, the ways to change them, and whether any is on. */
 export function useFilters() {
-  const store = useFilterStore();
+  const navigation = useNavigation();
+  const [store, setStore] = useState(useFilterStore.getState);
+  useEffect(
+    () =>
+      useFilterStore.subscribe((changed) => {
+        // Covered screens catch up once the one in view has been drawn.
+        if (navigation.isFocused()) setStore(changed);
+        else startTransition(() => setStore(changed));
+      }),
+    [navigation],
+  );
   return { ...store, isFiltered: hasFilters(store.filters) };
 }
 
