@@ -1,6 +1,6 @@
 import * as Location from 'expo-location';
+import { takeFix, watchFixes } from './fixes';
 import { permissionReader } from './permission.js';
-import { watchFixes } from './watchFixes';
 
 // With no signal a phone must read the satellites' orbits from the sky, which takes half a minute.
 const FIX_TIMEOUT_MS = 45000;
@@ -31,7 +31,7 @@ export async function findPosition() {
   const timeout = new Promise((_, reject) => {
     timer = setTimeout(() => reject(new Error('No position in time.')), FIX_TIMEOUT_MS);
   });
-  const fix = Location.getCurrentPositionAsync(FIX_OPTIONS);
+  const fix = takeFix(FIX_OPTIONS);
   return positionOf(await Promise.race([fix, timeout]).finally(() => clearTimeout(timer)));
 }
 

@@ -1,0 +1,4 @@
+export {
+  getCurrentPositionAsync as takeFix,
+  watchPositionAsync as watchFixes,
+} from 'expo-location';

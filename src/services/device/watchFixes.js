@@ -1,1 +1,0 @@
-export { watchPositionAsync as watchFixes } from 'expo-location';
