@@ -40,6 +40,7 @@ test('typing narrows the list, and a dead end offers the whole list back', async
 
   fireEvent.changeText(screen.getByTestId('narrow-field'), 'ontario');
   fireEvent.press(screen.getByRole('button', { name: 'Show the whole list' }));
+  await act(async () => {});
   expect(screen.getByTestId('state-row-AL')).toBeOnTheScreen();
 });
 

@@ -76,7 +76,8 @@ describe('permissions', () => {
     await screen.findByText('This needs the camera');
     expect(Camera.requestCameraPermissionsAsync).not.toHaveBeenCalled();
     await press('start-camera');
-    await press('identify-allow-location');
+    const allow = await screen.findByTestId('identify-allow-location');
+    await act(async () => fireEvent.press(allow));
     expect(await screen.findByTestId('live-camera')).toBeOnTheScreen();
   });
 
