@@ -5,16 +5,16 @@ import { backdropInView } from '../services/register/map/backdrop.js';
 import { findCellKey } from '../services/register/map/chosen.js';
 import { placesInView } from '../services/register/map/placesInView.js';
 import { findFocus, findRegionBoxes } from '../services/register/map/regions.js';
-import { useFilterStore } from '../store/filterStore.js';
 import { useMapStore } from '../store/mapStore.js';
 import { boxInView } from '../utils/map/camera.js';
+import { useFilters } from './useFilters.js';
 import { useRegister } from './useRegister.js';
 
 const PAGE_SIZE = 100;
 
 /** The filters and layer switches, which every count on the map obeys. */
 export function useMapSelection() {
-  const filters = useFilterStore((state) => state.filters);
+  const { filters } = useFilters();
   const layers = useMapStore((state) => state.layers);
   return useMemo(() => ({ filters, layers }), [filters, layers]);
 }
