@@ -65,6 +65,15 @@ test.each([
   ["the site's other name", { ...FLAGGED, 'Other Names': 'Big Hill' }, amendmentNamed('Big Hill')],
   ['its own other name', FLAGGED, amendmentNamed('Big Hill', { 'Other Names': 'Quixwood Mound' })],
   ['a reference', FLAGGED, amendmentNamed('Big Hill', { 'Other Names': `See Also:${ID}` })],
+  [
+    'a reference, though it only adds paperwork',
+    FLAGGED,
+    {
+      ...AMENDMENT,
+      'Property Name': 'Big Hill (Additional Documentation)',
+      'Other Names': `See Also:${ID}`,
+    },
+  ],
 ])('an amendment tied to a withheld place by %s has no pin', async (name, ...rows) => {
   expect(await pinOf(...rows)).toBeNull();
 });

@@ -59,7 +59,10 @@ function revealingInState(rows, withheldIds) {
   const originalsOf = (all) =>
     new Set(all.filter(({ name }) => !changesBoundary(name)).map(subjectOf));
   const hiddenOriginals = originalsOf(hidden.map(({ row }) => row));
-  const publicOriginals = originalsOf(shown);
+  // More paperwork under a new name may be for the withheld site, so it vouches for nothing.
+  const isOriginal = (row) =>
+    !isAmendment(row.name) || hidden.some(({ subject }) => subject === subjectOf(row));
+  const publicOriginals = originalsOf(shown.filter(isOriginal));
   return suspects
     .filter(({ subject }) => hiddenOriginals.has(subject) || !publicOriginals.has(subject))
     .map(({ row }) => row.id);
