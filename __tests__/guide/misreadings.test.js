@@ -25,6 +25,9 @@ describe('who did it', () => {
     ['dropped', SALE, 'Josiah Crane sold the tower to Orrin Pell.'],
     ['fact', SALE, 'The tower was sold to Josiah Crane.'],
     ['dropped', 'It was designed in 1880 by the architect Pell for Crane.', 'Crane designed it.'],
+    ['dropped', 'It was designed by the noted Pell and built by Crane.', 'Crane designed it.'],
+    ['fact', 'It was designed by the noted Pell and built by Crane.', 'Crane built it.'],
+    ['fact', 'The tower was designed by Pell and by Crane.', 'Crane designed the tower.'],
     ['fact', 'The tower was designed by Pell, Crane and Lind.', 'Lind designed the tower.'],
     ['fact', 'Orrin Pell of Dayton designed the tower.', 'Pell designed the tower.'],
     ['fact', 'Pell, a mason from Dayton designed the tower.', 'Pell designed the tower.'],
@@ -35,6 +38,8 @@ describe('numbers', () => {
   const TWO_YEARS = 'The tower was raised in 1871. Its mason died in 1868.';
   checks([
     ['dropped', 'The flour won twelve medals.', 'The flour won 40 medals.'],
+    ['dropped', 'The mill employed river workers.', 'The mill employed 40 river workers.'],
+    ['fact', 'The mill employed river workers.', 'The mill at 40 River St. employed workers.'],
     ['dropped', TWO_YEARS, 'The tower was raised in 1868.', 'The tower was raised'],
     ['dropped', TWO_YEARS, 'The tower was raised in 1868.'],
     ['fact', TWO_YEARS, 'The mason died in 1868, and the tower was raised in 1871.'],

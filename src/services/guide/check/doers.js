@@ -9,7 +9,10 @@ const ENDS_DOERS = ['for', 'to'];
 function byPhraseOf(rest) {
   const by = rest.slice(0, REACH).findIndex(({ key }) => key === 'by');
   if (by < 0) return null;
-  const end = rest.findIndex(({ key }, index) => index > by && ENDS_DOERS.includes(key));
+  // A second "by" belongs to another deed, unless it reads "by Pell and by Crane".
+  const endsDoers = ({ key }, index) =>
+    ENDS_DOERS.includes(key) || (key === 'by' && rest[index - 1].key !== 'and');
+  const end = rest.findIndex((word, index) => index > by && endsDoers(word, index));
   return rest.slice(by + 1, end < 0 ? undefined : end);
 }
 

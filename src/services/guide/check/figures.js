@@ -5,6 +5,7 @@ const ROUGHLY = /^(?:c|ca|circa|about|around|approximately|roughly|nearly|almost
 const WRONG_SIDES = { before: ['in', 'after'], after: ['in', 'before', 'by'] };
 
 const keysOf = (words) => words.map(({ key }) => key);
+const isCapitalised = ({ raw }) => /^[^a-z]/.test(raw);
 const isOnSubject = (number) => number.isOnSubject;
 const isSameKind = (one, other) => isYear(one.value) === isYear(other.value);
 
@@ -14,7 +15,7 @@ const isInNameOrAddress = ({ value, previous, next }, identityWords) =>
     (own) =>
       own.value === value &&
       ((previous && own.previous?.key === previous.key) ||
-        keysOf(own.next).some((key) => keysOf(next).includes(key))),
+        keysOf(own.next).some((key) => keysOf(next.filter(isCapitalised)).includes(key))),
   );
 
 const isDecadeOf = ({ value, next }, year) =>
