@@ -18,7 +18,7 @@ export function applyEdit(visit, changes, now) {
   const edited = {
     ...visit,
     ...changes,
-    superseded: union(visit.superseded, rewritten.map(fingerprint)),
+    superseded: union(visit.superseded, rewritten.map(wordingOf).map(fingerprint)),
     editedAt: { ...visit.editedAt },
   };
   for (const choice of CHOICES.filter((name) => edited[name] !== visit[name])) {
@@ -44,11 +44,12 @@ function withLaterChoices(visit, other) {
 
 /** Two visits to one place on one day as one, which has the first's id and every takeaway. */
 export function combine(visit, other) {
+  const keptOrFilled = (choice) => visit[choice] ?? (visit.editedAt[choice] ? null : other[choice]);
   const both = {
     ...visit,
     ...takeawayFields([...takeawaysOf(visit), ...takeawaysOf(other)]),
-    style: visit.style ?? other.style,
-    era: visit.era ?? other.era,
+    style: keptOrFilled('style'),
+    era: keptOrFilled('era'),
     superseded: union(visit.superseded, other.superseded, other.id),
   };
   return withLaterChoices(both, other);
@@ -59,11 +60,21 @@ export function catchUp(visit, copy) {
   const held = takeawaysOf(visit);
   const isSeen = (takeaway) =>
     held.some((other) => other === takeaway || wordingOf(other) === wordingOf(takeaway)) ||
-    visit.superseded.includes(fingerprint(takeaway));
+    // Format 1 took fingerprints of the text as typed.
+    [wordingOf(takeaway), takeaway].some((text) => visit.superseded.includes(fingerprint(text)));
   const unseen = takeawaysOf(copy).filter((takeaway) => !isSeen(takeaway));
   const fuller = unseen.length > 0 ? { ...visit, ...takeawayFields([...held, ...unseen]) } : visit;
   return withLaterChoices(fuller, copy);
 }
+
+/** Whether a visit that was once merged into `known` has since been given a day of its own. */
+const hasMovedOut = (visit, known) =>
+  visit.day !== known.day && editTime(visit, 'day') > editTime(known, 'day');
+
+const withoutMerged = (visit, id) => ({
+  ...visit,
+  superseded: visit.superseded.filter((each) => each !== id),
+});
 
 function oneVisitADay(visits) {
   const byDay = new Map();
@@ -80,19 +91,24 @@ function oneVisitADay(visits) {
  */
 export function mergeVisits(existing, incoming) {
   const byId = new Map(existing.map((visit) => [visit.id, visit]));
-  const idHere = new Map(
+  const mergedInto = new Map(
     existing.flatMap(({ id, placeId, superseded }) =>
-      [id, ...superseded].map((known) => [`${placeId} ${known}`, id]),
+      superseded.map((merged) => [`${placeId} ${merged}`, id]),
     ),
   );
   for (const visit of incoming) {
-    const knownId = idHere.get(`${visit.placeId} ${visit.id}`);
-    if (knownId) {
-      byId.set(knownId, catchUp(byId.get(knownId), visit));
-    } else if (byId.has(visit.id)) {
+    const namesake = byId.get(visit.id);
+    const known =
+      namesake?.placeId === visit.placeId
+        ? namesake
+        : byId.get(mergedInto.get(`${visit.placeId} ${visit.id}`));
+    if (known && (namesake || !hasMovedOut(visit, known))) {
+      byId.set(known.id, catchUp(known, visit));
+    } else if (namesake) {
       const id = randomId();
       byId.set(id, { ...visit, id, superseded: [visit.id] });
     } else {
+      if (known) byId.set(known.id, withoutMerged(known, visit.id));
       byId.set(visit.id, { ...visit, superseded: [] });
     }
   }
