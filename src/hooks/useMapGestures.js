@@ -3,7 +3,8 @@ import { Gesture } from 'react-native-gesture-handler';
 import { Easing, useAnimatedReaction, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { MARKER_OVERSCAN } from '../data/map.js';
-import { approachTo, clamp, hasOutrun, panBy, zoomAbout } from '../utils/map/camera.js';
+import { clamp } from '../utils/clamp.js';
+import { approachTo, hasOutrun, panBy, zoomAbout } from '../utils/map/camera.js';
 
 const GLIDE = { duration: 280, easing: Easing.out(Easing.cubic) };
 // A flick coasts for this long at its last speed, but no farther than the land is drawn.

@@ -5,7 +5,7 @@ export const border = { thin: 1, thick: 2 };
 export const opacity = { pressed: 0.6, disabled: 0.45 };
 
 export const TOUCH_TARGET = 44;
-export const CONTENT_WIDTH = 720;
+const CONTENT_WIDTH = 720;
 
 /** Centres content and keeps its lines readable on a tablet. */
 export const column = { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' };

@@ -5,7 +5,7 @@ import { darkColors, lightColors } from './colors.js';
 /** The system's colour scheme. It is watched once, at the root, and not by every piece of text. */
 export const ColorSchemeContext = createContext('light');
 
-const useIsDark = () => use(ColorSchemeContext) === 'dark';
+export const useIsDark = () => use(ColorSchemeContext) === 'dark';
 
 export function useColors() {
   return useIsDark() ? darkColors : lightColors;

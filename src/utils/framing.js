@@ -1,12 +1,9 @@
+import { clamp } from './clamp.js';
+
 // A framing is `{ scale, x, y }`: how a picture is scaled about the centre of its view, and then
 // moved, in points. These run on the UI thread.
 
 export const UNMOVED = { scale: 1, x: 0, y: 0 };
-
-function clamp(value, least, most) {
-  'worklet';
-  return Math.min(Math.max(value, least), most);
-}
 
 /** `overhang` is how many half-views the picture's edge may come in from the view's edge. */
 export function moveFraming({ scale, x, y }, change, { width, height, overhang }) {

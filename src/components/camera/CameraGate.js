@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import Button from '../common/Button.js';
 import EmptyState from '../common/EmptyState.js';
 import Page from '../common/Page.js';
-import SystemSettingsButton from './SystemSettingsButton.js';
+import SystemSettingsButton from '../common/SystemSettingsButton.js';
 
 const OBSTACLES = {
   unasked: { title: 'This needs the camera', action: 'Allow camera' },

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import SystemSettingsButton from '../camera/SystemSettingsButton.js';
+import SystemSettingsButton from '../common/SystemSettingsButton.js';
 import Button from '../common/Button.js';
 import EmptyState from '../common/EmptyState.js';
 import Page from '../common/Page.js';

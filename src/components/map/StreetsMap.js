@@ -1,12 +1,11 @@
 import PropTypes from 'prop-types';
 import { useEffect, useRef, useState } from 'react';
-import { useColorScheme } from 'react-native';
 import MapView, { Marker, Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
 import { MARKER_IMAGES } from '../../../assets/map/index.js';
 import { MAX_ZOOM, MIN_ZOOM } from '../../data/map.js';
 import { styles } from '../../styles/StreetsMap_styles.js';
 import { useMapColors } from '../../theme/useMapTheme.js';
-import { useColors } from '../../theme/useTheme.js';
+import { useColors, useIsDark } from '../../theme/useTheme.js';
 import { polygonsOf } from '../../utils/geo.js';
 import { isSameCamera } from '../../utils/map/camera.js';
 import {
@@ -51,7 +50,7 @@ export default function StreetsMap({ map, places, position }) {
   const chosenCluster = places.clusters.find(map.holdsChosen);
   const { district } = useMapColors();
   const { shapeFill } = useColors();
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useIsDark() ? 'dark' : 'light';
   const view = useRef(null);
   const shown = useRef(camera);
   const [isReady, setIsReady] = useState(false);

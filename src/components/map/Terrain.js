@@ -2,7 +2,7 @@ import PropTypes from 'prop-types';
 import { memo } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { useMapColors } from '../../theme/useMapTheme.js';
-import { clamp } from '../../utils/map/camera.js';
+import { clamp } from '../../utils/clamp.js';
 import { scaleAt } from '../../utils/map/mercator.js';
 import { gridPath } from '../../utils/map/paths.js';
 import { canvasShape } from './mapShapes.js';

@@ -4,7 +4,7 @@ import { permissionReader } from './permission.js';
 import { discardTemporaryFile } from './temporaryFiles';
 
 /** A picture that could not be taken, with a message fit to show. */
-export class CameraError extends Error {
+class CameraError extends Error {
   name = 'CameraError';
 
   constructor(cause) {

@@ -1,4 +1,5 @@
 import { MAINLAND_BOUNDS, MAX_ZOOM, MIN_ZOOM, STREET_ZOOM } from '../../data/map.js';
+import { clamp } from '../clamp.js';
 import { boxOfBounds, scaleAt, WORLD, zoomToSpan } from './mercator.js';
 
 // A camera is the `{ x, y }` at the middle of the screen, and a `zoom`.
@@ -6,11 +7,6 @@ import { boxOfBounds, scaleAt, WORLD, zoomToSpan } from './mercator.js';
 export const MAINLAND_BOX = boxOfBounds(MAINLAND_BOUNDS);
 const REGION_PADDING = 36;
 const MAINLAND_PADDING = 8;
-
-export function clamp(value, lowest, highest) {
-  'worklet';
-  return Math.max(lowest, Math.min(highest, value));
-}
 
 /** Moves the map under the finger by a distance in points. */
 export function panBy({ x, y, zoom }, right, down) {

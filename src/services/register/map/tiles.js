@@ -1,5 +1,5 @@
 import { FILLED_LAYERS, TILE_EXTENT, TILE_LAYERS, TILE_LEVELS } from '../../../data/map.js';
-import { clamp } from '../../../utils/map/camera.js';
+import { clamp } from '../../../utils/clamp.js';
 import { scaleAt, WORLD } from '../../../utils/map/mercator.js';
 import { clipLines, decodePath, encodePath, rescaleLines } from '../../../utils/map/paths.js';
 

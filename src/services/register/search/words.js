@@ -31,7 +31,7 @@ function spellOrdinal(word) {
 }
 
 /** The one spelling under which a word is indexed wherever it stands. */
-export function standardWord(word) {
+function standardWord(word) {
   const meanings = ABBREVIATIONS.get(word);
   return meanings?.length === 1 ? meanings[0] : spellOrdinal(word);
 }

@@ -1,5 +1,5 @@
 import { useLinks } from '../../hooks/useLinks.js';
-import Button from '../common/Button.js';
+import Button from './Button.js';
 
 /** The way to undo a refused permission. */
 export default function SystemSettingsButton() {

@@ -1,0 +1,4 @@
+export function clamp(value, lowest, highest) {
+  'worklet';
+  return Math.max(lowest, Math.min(highest, value));
+}
