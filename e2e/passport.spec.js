@@ -76,6 +76,17 @@ test('a second tab says that the atlas is open in the first', async ({ page, con
   await expect(second.getByText('The atlas is open in another tab')).toBeVisible();
 });
 
+test('losing the signal before the database’s engine arrives ends in a message', async ({
+  page,
+}) => {
+  await page.route('**/worker-*.js', (route) => route.abort('internetdisconnected'));
+  await page.clock.install();
+  await page.goto('/passport');
+  await expect(page.getByText('Opening your passport')).toBeVisible();
+  await page.clock.fastForward('01:00');
+  await expect(page.getByText('Your saved data took too long to open')).toBeVisible();
+});
+
 for (const size of ['usual', 'largest']) {
   test(`every state is accessible at the ${size} text size`, async ({ page }) => {
     await page.goto('/passport');

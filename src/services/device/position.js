@@ -1,4 +1,5 @@
 import * as Location from 'expo-location';
+import { withinTime } from '../../utils/withinTime.js';
 import { takeFix, watchFixes } from './fixes';
 import { permissionReader } from './permission.js';
 
@@ -27,12 +28,8 @@ export const locationPermission = permissionReader({
 
 /** A fresh `{ lat, lon, accuracyMeters }`. Rejects if there is no fix in time. */
 export async function findPosition() {
-  let timer;
-  const timeout = new Promise((_, reject) => {
-    timer = setTimeout(() => reject(new Error('No position in time.')), FIX_TIMEOUT_MS);
-  });
   const fix = takeFix(FIX_OPTIONS);
-  return positionOf(await Promise.race([fix, timeout]).finally(() => clearTimeout(timer)));
+  return positionOf(await withinTime(fix, FIX_TIMEOUT_MS, new Error('No position in time.')));
 }
 
 /** Reports each new position as the user moves. Returns a function that stops it. */

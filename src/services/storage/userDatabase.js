@@ -1,8 +1,12 @@
 import { openDatabaseAsync } from 'expo-sqlite';
+import { withinTime } from '../../utils/withinTime.js';
 import { MIGRATIONS } from './migrations.js';
 import { StorageError } from './StorageError.js';
 
 export const USER_DATABASE_NAME = 'user.db';
+
+// On the web, opening never settles if SQLite's worker cannot be fetched.
+const OPEN_TIMEOUT_MS = 30_000;
 
 // The first that fits a message of SQLite's, or of the browser's, names the fault.
 const FAULTS = {
@@ -29,7 +33,8 @@ async function migrate(database) {
 async function openAndMigrate() {
   let database;
   try {
-    database = await openDatabaseAsync(USER_DATABASE_NAME);
+    const connecting = openDatabaseAsync(USER_DATABASE_NAME);
+    database = await withinTime(connecting, OPEN_TIMEOUT_MS, new StorageError('late'));
     // Removed identifications hold positions, which must not linger in the file.
     await database.execAsync('PRAGMA secure_delete = ON');
     await migrate(database);
