@@ -100,6 +100,15 @@ test.each([
   expect(pieces.filter(({ isMatch }) => isMatch).map((piece) => piece.text)).toEqual(words);
 });
 
+test('a typed word that the name has whole does not also highlight a piece of itself', () => {
+  const { places, readings } = searchPlaces(register, 'brooklyn bridge');
+  const { name } = explainMatch({ ...places[0], name: 'Brook Road Brooklyn Bridge' }, readings);
+  expect(name).toEqual([
+    { text: 'Brook Road ', isMatch: false },
+    { text: 'Brooklyn Bridge', isMatch: true },
+  ]);
+});
+
 test('no text makes search throw', () => {
   const awkward = fc.constantFrom(
     ...'" \' * ^ : ( ) - + & . AND OR NOT NEAR the and an st n u s 5th 1 no2 house hous constructor'.split(

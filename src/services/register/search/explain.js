@@ -13,27 +13,34 @@ function isMatch(shown, { text, forms, isOpen }) {
   return forms.some((form) => overlap(form.split(' '), meanings));
 }
 
-/** Whether typed words run together into `shown`, or one of them begins or ends with it. */
-function isRespaced(shown, words) {
+/** Whether typed words run together into `shown`, or an unmatched one begins or ends with it. */
+function isRespaced(shown, words, matched) {
   if (shown.length < SHORTEST_PART) return false;
   return words.some(
-    ({ text }, index) =>
-      (words[index + 1] && shown.startsWith(text + words[index + 1].text)) ||
-      (text.length >= shown.length + SHORTEST_PART &&
-        (text.startsWith(shown) || text.endsWith(shown))),
+    (word, index) =>
+      (words[index + 1] && shown.startsWith(word.text + words[index + 1].text)) ||
+      (!matched.has(word) &&
+        word.text.length >= shown.length + SHORTEST_PART &&
+        (word.text.startsWith(shown) || word.text.endsWith(shown))),
   );
 }
 
 /** A text as `{ text, isMatch }` pieces, and the typed words that it accounts for. */
 function mark(text, words) {
-  const matched = new Set();
+  const compared = text
+    .split(BETWEEN_WORDS)
+    .filter(Boolean)
+    .map((piece) => {
+      const parts = wordsOf(piece);
+      const joined = parts.join('');
+      const shown = [...parts, joined].filter(Boolean);
+      const hits = words.filter((word) => shown.some((each) => isMatch(each, word)));
+      return { piece, joined, hits };
+    });
+  const matched = new Set(compared.flatMap(({ hits }) => hits));
   const pieces = [];
-  for (const piece of text.split(BETWEEN_WORDS).filter(Boolean)) {
-    const parts = wordsOf(piece);
-    const shown = [...parts, parts.join('')].filter(Boolean);
-    const hits = words.filter((word) => shown.some((each) => isMatch(each, word)));
-    hits.forEach((word) => matched.add(word));
-    const isHit = hits.length > 0 || isRespaced(parts.join(''), words);
+  for (const { piece, joined, hits } of compared) {
+    const isHit = hits.length > 0 || isRespaced(joined, words, matched);
     // Neighbouring matches are highlighted as one.
     if (isHit && pieces[pieces.length - 1]?.text === ' ' && pieces.length > 1) {
       const space = pieces.pop();
