@@ -7,15 +7,22 @@ import globals from 'globals';
 
 const inSrc = (folders) => folders.map((folder) => `./src/${folder}`);
 const VIEWS = ['screens', 'components', 'navigation', 'styles'];
-const STATE = ['hooks', 'store'];
+const STATE = ['hooks', 'store', 'jobs'];
 
-// Imports point one way: screens > hooks > services > utils and data.
+// Imports point one way: screens > hooks > services > domain > utils and data.
 const LAYERS = [
-  { target: inSrc(VIEWS), from: inSrc(['services']), message: 'Reach services through a hook.' },
+  { target: inSrc(VIEWS), from: inSrc(['services', 'jobs']), message: 'Reach it through a hook.' },
   { target: inSrc(['components']), from: inSrc(['screens']) },
   { target: inSrc(STATE), from: inSrc(VIEWS) },
   { target: inSrc(['services']), from: inSrc([...VIEWS, ...STATE]) },
-  { target: inSrc(['utils', 'data']), from: inSrc([...VIEWS, ...STATE, 'services']) },
+  { target: inSrc(['services/ai']), from: inSrc(['services/guide']) },
+  { target: inSrc(['domain']), from: inSrc([...VIEWS, ...STATE, 'services']) },
+  { target: inSrc(['utils', 'data']), from: inSrc([...VIEWS, ...STATE, 'services', 'domain']) },
+  {
+    target: inSrc(['utils']),
+    from: inSrc(['data']),
+    message: 'Helpers know nothing of the product.',
+  },
   { target: './src', from: ['./pipeline', './scripts', './bench', './__tests__'] },
 ];
 

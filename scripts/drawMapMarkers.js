@@ -10,7 +10,7 @@ import {
   clusterSize,
   PIN_SIZE,
   pinImageName,
-} from '../src/utils/map/markers.js';
+} from '../src/domain/map/markers.js';
 import { findBrowser } from './lib/findBrowser.js';
 import { fromRoot } from './lib/paths.js';
 

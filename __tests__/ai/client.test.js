@@ -1,6 +1,6 @@
 import { PROVIDER_HOSTS } from '../../src/data/hosts.js';
 import { PROVIDER_IDS, PROVIDERS } from '../../src/data/providers.js';
-import { guideTask } from '../../src/services/guide/guideTask.js';
+import { guideTask } from '../../src/services/ai/tasks/guideTask.js';
 import { startProviders, VALID_KEYS } from '../standIns/providers.js';
 import { connect } from '../support/network.js';
 import { clientOf, FRAME, LISTS, PHOTO, PLACE } from './fixtures.js';

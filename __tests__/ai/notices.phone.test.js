@@ -2,7 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, render, renderHook, screen, waitFor } from '@testing-library/react-native';
 import AddKeyNotice from '../../src/components/ai/AddKeyNotice.js';
 import AiFailureNotice from '../../src/components/ai/AiFailureNotice.js';
-import { useAiAvailability } from '../../src/hooks/useAiAvailability.js';
+import { useAiAvailability } from '../../src/hooks/ai/useAiAvailability.js';
 import { AiFailure } from '../../src/services/ai/AiFailure.js';
 import { saveAiKey } from '../support/aiKey.js';
 import { setOnline } from '../support/renderApp.js';

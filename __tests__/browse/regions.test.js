@@ -1,6 +1,6 @@
 import { NO_FILTERS } from '../../src/data/filters.js';
 import { listStates, listTownPlaces, listTowns } from '../../src/services/register/regions.js';
-import { indexByName } from '../../src/utils/nameList.js';
+import { indexByName } from '../../src/domain/browse/nameList.js';
 import {
   describeWithSharedData,
   openRealRegister,

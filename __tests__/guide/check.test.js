@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { numbersIn } from '../../src/services/guide/check/numbers.js';
-import { wordsOf } from '../../src/services/guide/check/words.js';
-import { guideTask } from '../../src/services/guide/guideTask.js';
+import { numbersIn } from '../../src/domain/guide/check/numbers.js';
+import { locateWords } from '../../src/domain/guide/check/words.js';
+import { guideTask } from '../../src/services/ai/tasks/guideTask.js';
 import {
   fact,
   inference,
@@ -165,7 +165,7 @@ test.each([
   ['the nineteenth or 19th century', [19, 19]],
   ['in 1920 three mills, 1925/26', [1920, 3, 1925, 1926]],
 ])('reads the numbers in "%s"', (text, numbers) => {
-  expect(numbersIn(wordsOf(text)).map(({ value }) => value)).toEqual(numbers);
+  expect(numbersIn(locateWords(text)).map(({ value }) => value)).toEqual(numbers);
 });
 
 test.each([['prose'], [null], [{}], [{ claims: 'none' }]])('refuses the reply %j', (reply) => {

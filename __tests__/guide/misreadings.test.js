@@ -1,4 +1,4 @@
-import { guideTask } from '../../src/services/guide/guideTask.js';
+import { guideTask } from '../../src/services/ai/tasks/guideTask.js';
 import { fact, nominationOf, WARD_MILL } from './wardMill.js';
 
 // Each claim here has a real quote, and only the words around it tell whether it is true.

@@ -1,4 +1,4 @@
-import { guideTask } from '../../src/services/guide/guideTask.js';
+import { guideTask } from '../../src/services/ai/tasks/guideTask.js';
 import { readPdf } from '../../src/services/archives/nominations/pdf/readPdf.js';
 import { findPlace } from '../../src/services/register/places.js';
 import { readRealPdf, REAL_NOMINATIONS } from '../standIns/archives.js';

@@ -1,6 +1,6 @@
-import { VIEW_IDS } from '../../src/data/guideViews.js';
-import { BUDGET } from '../../src/services/guide/choosePassages.js';
-import { guideTask } from '../../src/services/guide/guideTask.js';
+import { VIEW_IDS } from '../../src/domain/guide/guideViews.js';
+import { BUDGET } from '../../src/domain/guide/choosePassages.js';
+import { guideTask } from '../../src/services/ai/tasks/guideTask.js';
 import { fact, MILL_PAGES, MILL_PHOTO, nominationOf, question, WARD_MILL } from './wardMill.js';
 
 const textOf = ({ parts }) => parts.map(({ text }) => text ?? '').join('');

@@ -1,4 +1,4 @@
-import { BUDGET } from '../../src/services/guide/choosePassages.js';
+import { BUDGET } from '../../src/domain/guide/choosePassages.js';
 import { describeWithSharedData, openRealRegister } from '../support/registers.js';
 import { FALSEHOODS, realTasks, RETYPINGS, sentencesOf } from './plantedClaims.js';
 import { fact } from './wardMill.js';

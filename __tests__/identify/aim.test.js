@@ -1,6 +1,6 @@
 import { candidatesAhead, placesInReach } from '../../src/services/identify/candidates.js';
 import { findPlace } from '../../src/services/register/places.js';
-import { cameraHeading } from '../../src/utils/cameraHeading.js';
+import { cameraHeading } from '../../src/domain/identify/cameraHeading.js';
 import { degreesBetween, EARTH_RADIUS_METERS, toDegrees } from '../../src/utils/geo.js';
 import { openSampleRegister } from '../support/registers.js';
 import { sensorReadings } from './pose.js';

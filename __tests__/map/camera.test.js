@@ -1,5 +1,5 @@
-import { hasOutrun, panBy } from '../../src/utils/map/camera.js';
-import { project } from '../../src/utils/map/mercator.js';
+import { hasOutrun, panBy } from '../../src/domain/map/camera.js';
+import { project } from '../../src/domain/map/mercator.js';
 
 const PHONE = { width: 390, height: 700 };
 const DRAWN = { ...project({ lat: 40, lon: -100 }), zoom: 10 };

@@ -3,8 +3,8 @@ import { clusterHolds, findCellKey } from '../../src/services/register/map/chose
 import { placesInView } from '../../src/services/register/map/placesInView.js';
 import { findFocus } from '../../src/services/register/map/regions.js';
 import { findPlace } from '../../src/services/register/places.js';
-import { boxInView, fitRegion } from '../../src/utils/map/camera.js';
-import { project } from '../../src/utils/map/mercator.js';
+import { boxInView, fitRegion } from '../../src/domain/map/camera.js';
+import { project } from '../../src/domain/map/mercator.js';
 import {
   describeWithSharedData,
   openRealRegister,

@@ -7,9 +7,9 @@ import { backdropInView } from '../../src/services/register/map/backdrop.js';
 import { districtsContaining } from '../../src/services/register/map/districts.js';
 import { placesInView } from '../../src/services/register/map/placesInView.js';
 import { polygonsOf } from '../../src/utils/geo.js';
-import { boxHolds, boxInView } from '../../src/utils/map/camera.js';
-import { project, scaleAt } from '../../src/utils/map/mercator.js';
-import { itemsOf } from '../../src/utils/placeText.js';
+import { boxHolds, boxInView } from '../../src/domain/map/camera.js';
+import { project, scaleAt } from '../../src/domain/map/mercator.js';
+import { itemsOf } from '../../src/domain/place/placeText.js';
 import {
   describeWithSharedData,
   openRealRegister,

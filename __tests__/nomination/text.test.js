@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { layOutText } from '../../src/services/archives/nominations/pdf/layOutText.js';
 import { readPdf } from '../../src/services/archives/nominations/pdf/readPdf.js';
-import { findInPages } from '../../src/services/archives/nominations/text/findInPages.js';
-import { findSections } from '../../src/services/archives/nominations/text/findSections.js';
-import { classifyLines } from '../../src/services/archives/nominations/text/formText.js';
-import { createMender } from '../../src/services/archives/nominations/text/mendText.js';
-import { readPlainText } from '../../src/services/archives/nominations/text/readPlainText.js';
+import { findInPages } from '../../src/domain/nomination/findInPages.js';
+import { findSections } from '../../src/domain/nomination/findSections.js';
+import { classifyLines } from '../../src/domain/nomination/formText.js';
+import { createMender } from '../../src/domain/nomination/mendText.js';
+import { readPlainText } from '../../src/domain/nomination/readPlainText.js';
 import { readRealPdf, REAL_NOMINATIONS } from '../standIns/archives.js';
 import { describeWithSharedData } from '../support/registers.js';
 import { DESCRIPTION, SIGNIFICANCE } from './support.js';

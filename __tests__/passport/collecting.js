@@ -9,8 +9,8 @@ import {
   listVisits,
   markVisited,
 } from '../../src/services/passport/visits.js';
-import { takeawaysOf } from '../../src/utils/takeaways.js';
-import { draftOf, readDraft } from '../../src/utils/visitDraft.js';
+import { takeawaysOf } from '../../src/domain/passport/takeaways.js';
+import { draftOf, readDraft } from '../../src/domain/passport/visitDraft.js';
 
 export const MILL = {
   refNumber: '00000123',

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { applyEdit, mergeVisits } from '../../src/services/passport/mergeVisits.js';
-import { takeawaysOf } from '../../src/utils/takeaways.js';
+import { applyEdit, mergeVisits } from '../../src/domain/passport/mergeVisits.js';
+import { takeawaysOf } from '../../src/domain/passport/takeaways.js';
 
 const time = fc.constantFrom('2024-04-01T00:00:00Z', '2024-04-02T00:00:00Z');
 const visit = fc.record({

@@ -1,8 +1,8 @@
-import { ERAS } from '../../src/data/visitEras.js';
-import { OTHER_STYLE, STYLES } from '../../src/data/visitStyles.js';
+import { ERAS } from '../../src/domain/passport/visitEras.js';
+import { OTHER_STYLE, STYLES } from '../../src/domain/passport/visitStyles.js';
 import { parseDay } from '../../src/utils/days.js';
-import { eraOf, styleOf } from '../../src/utils/styleAndEra.js';
-import { draftOf, readDraft } from '../../src/utils/visitDraft.js';
+import { eraOf, styleOf } from '../../src/domain/passport/styleAndEra.js';
+import { draftOf, readDraft } from '../../src/domain/passport/visitDraft.js';
 import { describeWithSharedData, openRealRegister } from '../support/registers.js';
 import { exportedVisit } from './support.js';
 

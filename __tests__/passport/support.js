@@ -1,5 +1,5 @@
-import { ERAS } from '../../src/data/visitEras.js';
-import { STYLES } from '../../src/data/visitStyles.js';
+import { ERAS } from '../../src/domain/passport/visitEras.js';
+import { STYLES } from '../../src/domain/passport/visitStyles.js';
 
 const DAY_MS = 86_400_000;
 const FIRST_VISIT = Date.UTC(2010, 0, 1, 20);

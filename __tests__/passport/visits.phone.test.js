@@ -1,5 +1,5 @@
 import { Paths } from 'expo-file-system';
-import { MAX_FILE_BYTES } from '../../src/services/passport/passportFile.js';
+import { MAX_FILE_BYTES } from '../../src/domain/passport/passportFile.js';
 import { importPassport } from '../../src/services/passport/transfer.js';
 import {
   countPassport,

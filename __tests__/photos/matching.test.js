@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { InputError } from '../../pipeline/InputError.js';
 import { writeSurveys } from '../../pipeline/surveys/writeSurveys.js';
-import { recordsShowing } from '../../src/utils/libraryMatch.js';
+import { recordsShowing } from '../../src/domain/photos/libraryMatch.js';
 import { describeWithSharedData, openRealRegister } from '../support/registers.js';
 
 const TOWN = { city: 'Alder', county: 'Pike', state: 'Ohio', stateCode: 'OH', lat: 40, lon: -83 };

@@ -1,4 +1,4 @@
-import { placeSentence } from '../../src/utils/placeSentence.js';
+import { placeSentence } from '../../src/domain/place/placeSentence.js';
 
 const bare = { kind: 'site', city: '', state: 'Guam', isVicinity: false, isLandmark: false };
 

@@ -1,7 +1,7 @@
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { ensureBuilt } from '../../scripts/lib/ensureBuilt.js';
+import { codeFrom, ensureBuilt } from '../../scripts/lib/ensureBuilt.js';
 import { SAMPLE_SOURCE } from '../../scripts/lib/paths.js';
 import { run } from '../../scripts/lib/run.js';
 
@@ -19,4 +19,10 @@ test('builds once, and again when the database is not the one in its manifest', 
   ensureBuilt(SAMPLE_SOURCE, file);
   expect(readFileSync(file, 'utf8')).toBe('built');
   rmSync(dir, { recursive: true });
+});
+
+test('the register depends on the rules that its build imports, and on no prompt', () => {
+  const files = [...codeFrom('pipeline/buildRegister.js').keys()];
+  expect(files).toContain(join('src', 'utils', 'fold.js'));
+  expect(files).not.toContain(join('src', 'domain', 'guide', 'guideBriefs.js'));
 });

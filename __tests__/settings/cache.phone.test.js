@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook, screen, waitFor, within } from '@testing-library/react-native';
-import { useCache } from '../../src/hooks/useCache.js';
+import { useCache } from '../../src/hooks/settings/useCache.js';
 import { readAiSettings } from '../../src/services/settings/aiSettings.js';
 import { readDownload, saveDownload } from '../../src/services/storage/downloads.js';
 import { userDatabase } from '../../src/services/storage/userDatabase.js';

@@ -1,5 +1,5 @@
 import { REF_NUMBER } from '../../__tests__/guide/answers.js';
-import { VIEW_IDS } from '../../src/data/guideViews.js';
+import { VIEW_IDS } from '../../src/domain/guide/guideViews.js';
 import { expectAccessible } from '../support/accessibility.js';
 import { watchRequests } from '../support/guide.js';
 import { expect, test } from '../support/test.js';

@@ -1,5 +1,5 @@
 import { exportedVisit, passportJson } from '../../__tests__/passport/support.js';
-import { MAX_FILE_BYTES } from '../../src/services/passport/passportFile.js';
+import { MAX_FILE_BYTES } from '../../src/domain/passport/passportFile.js';
 import { countersOf, exportPassport, importPassport } from '../support/passport.js';
 import { expect, test } from '../support/test.js';
 

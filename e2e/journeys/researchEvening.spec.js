@@ -3,7 +3,7 @@ import { MILL_PAGES } from '../../__tests__/nomination/support.js';
 import { startArchives } from '../../__tests__/standIns/archives.js';
 import { RIGHTS, startLibrary, surveyOf } from '../../__tests__/standIns/library.js';
 import { startProviders, VALID_KEYS } from '../../__tests__/standIns/providers.js';
-import { GUIDE_VIEWS } from '../../src/data/guideViews.js';
+import { GUIDE_VIEWS } from '../../src/domain/guide/guideViews.js';
 import { findPlace } from '../../src/services/register/places.js';
 import { cameraRunning } from '../support/camera.js';
 import { watchRequests } from '../support/guide.js';

@@ -1,6 +1,6 @@
 import { placesInView } from '../../src/services/register/map/placesInView.js';
-import { zoomToFit } from '../../src/utils/map/camera.js';
-import { boxOfBounds } from '../../src/utils/map/mercator.js';
+import { zoomToFit } from '../../src/domain/map/camera.js';
+import { boxOfBounds } from '../../src/domain/map/mercator.js';
 import { InputError } from '../InputError.js';
 
 const PHONE_SIZE = [390, 700];

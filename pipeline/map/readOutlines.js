@@ -1,7 +1,7 @@
 import { feature, mesh } from 'topojson-client';
 import { STATE_NAMES } from '../../src/data/states.js';
 import { degreesBetween, polygonsOf, wrapDegrees } from '../../src/utils/geo.js';
-import { latToUnits, lonToUnits, WORLD } from '../../src/utils/map/mercator.js';
+import { latToUnits, lonToUnits, WORLD } from '../../src/domain/map/mercator.js';
 import atlases from './atlases.cjs';
 
 const { census, world, coarseWorld, waters } = atlases;

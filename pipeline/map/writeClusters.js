@@ -1,5 +1,5 @@
-import { LAST_LEVEL, mergeCrowded, spacingAt } from '../../src/utils/map/clustering.js';
-import { WORLD } from '../../src/utils/map/mercator.js';
+import { LAST_LEVEL, mergeCrowded, spacingAt } from '../../src/domain/map/clustering.js';
+import { WORLD } from '../../src/domain/map/mercator.js';
 
 const SCHEMA = `
   -- Cell keys follow the tree of clusters, so the places of any cluster are one run of keys.

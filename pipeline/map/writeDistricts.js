@@ -1,5 +1,5 @@
-import { MAX_ZOOM, SMALLEST_DISTRICT } from '../../src/data/map.js';
-import { boxOfPoints, projectRings, zoomToSpan } from '../../src/utils/map/mercator.js';
+import { MAX_ZOOM, SMALLEST_DISTRICT } from '../../src/domain/map/settings.js';
+import { boxOfPoints, projectRings, zoomToSpan } from '../../src/domain/map/mercator.js';
 
 // Districts with one `fromZoom` are of one size within a factor of two, so those that can reach
 // into a view are a short run of `minX`. That stands in for the R*Tree that phones lack.

@@ -1,4 +1,4 @@
-import { TALLIED_FROM } from '../../src/data/map.js';
+import { TALLIED_FROM } from '../../src/domain/map/settings.js';
 
 const INDEXES = `
   -- The places of each large cluster, summed by what the filters and layers can tell apart.

@@ -1,4 +1,4 @@
-import { project } from '../../src/utils/map/mercator.js';
+import { project } from '../../src/domain/map/mercator.js';
 import { readOutlines } from './readOutlines.js';
 import { writeClusters } from './writeClusters.js';
 import { writeDistricts } from './writeDistricts.js';

@@ -1,6 +1,6 @@
 import polylabel from 'polylabel';
-import { boxOfPoints, scaleAt } from '../../src/utils/map/mercator.js';
-import { encodePath, rescaleLines } from '../../src/utils/map/paths.js';
+import { boxOfPoints, scaleAt } from '../../src/domain/map/mercator.js';
+import { encodePath, rescaleLines } from '../../src/domain/map/paths.js';
 import { groupBy } from '../collections.js';
 
 const SCHEMA = `

@@ -1,6 +1,11 @@
-import { FILLED_LAYERS, TILE_EXTENT, TILE_LAYERS, TILE_LEVELS } from '../../src/data/map.js';
-import { boxOfPoints, WORLD } from '../../src/utils/map/mercator.js';
-import { clipLines, encodePath, rescaleLines } from '../../src/utils/map/paths.js';
+import {
+  FILLED_LAYERS,
+  TILE_EXTENT,
+  TILE_LAYERS,
+  TILE_LEVELS,
+} from '../../src/domain/map/settings.js';
+import { boxOfPoints, WORLD } from '../../src/domain/map/mercator.js';
+import { clipLines, encodePath, rescaleLines } from '../../src/domain/map/paths.js';
 
 const SCHEMA = `
   CREATE TABLE MapTile (

@@ -1,5 +1,5 @@
 import { STATE_NAMES } from '../../src/data/states.js';
-import { isAllowedUrl } from '../../src/utils/isAllowedUrl.js';
+import { isAllowedUrl } from '../../src/domain/privacy/isAllowedUrl.js';
 import { withoutPaperwork } from './amendments.js';
 import { ownNamesIn, withoutCrossReferences } from './crossReferences.js';
 import { classify } from './kinds.js';

@@ -1,5 +1,5 @@
 import { STATE_NAMES } from '../../src/data/states.js';
-import { itemsOf } from '../../src/utils/placeText.js';
+import { itemsOf } from '../../src/domain/place/placeText.js';
 import { countEach } from '../collections.js';
 
 // Wikipedia's details are the titles of linked articles, so "[[Germany|German]] Gothic" left "Germany".

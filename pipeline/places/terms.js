@@ -1,5 +1,5 @@
 import { foldText } from '../../src/utils/fold.js';
-import { itemsOf } from '../../src/utils/placeText.js';
+import { itemsOf } from '../../src/domain/place/placeText.js';
 import { countEach, memoize } from '../collections.js';
 import { chooseSpellings, inTitleCase } from './spellings.js';
 

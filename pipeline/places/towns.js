@@ -1,5 +1,6 @@
-import { distance } from 'fastest-levenshtein';
+import { spelledOut } from '../../src/domain/words/abbreviations.js';
 import { foldText } from '../../src/utils/fold.js';
+import { areOneSlipApart } from '../../src/utils/spelling.js';
 import { countEach, groupBy, memoize } from '../collections.js';
 import { chooseSpellings, inTitleCase } from './spellings.js';
 
@@ -17,12 +18,11 @@ const ONE_TOWN_WITH_AND =
   /^(?:King and Queen|Lewis and Clark|Peapack and Gladstone|Town and Country|Cut and Shoot)\b/i;
 
 // These are their own counties, or span several, so no county can vouch for the longer form.
-const OPTIONAL_CITY = /^(st louis|baltimore|new york) city$/;
+const OPTIONAL_CITY = /^(saint louis|baltimore|new york) city$/;
 const OPTIONAL_TITLE = /^(?:the )?(?:city|borough|village) of | (?:city|borough)$/;
 const SHORTEST_MISSPELT_TOWN = 6;
 // A spelling is taken for a slip only where it is used once, and the other at least this often.
 const FEWEST_RIGHT_SPELLINGS = 5;
-const ABBREVIATIONS = { saint: 'st', sainte: 'ste', mount: 'mt', fort: 'ft', township: 'twp' };
 
 /** A City cell as `{ city, isVicinity }`. The city is blank for no town or several. */
 export const readTown = memoize((cell) => {
@@ -38,20 +38,17 @@ export const readTown = memoize((cell) => {
 const townKey = (city) =>
   foldText(city.replace(REMARK, ''))
     .split(' ')
-    .map((word) => (Object.hasOwn(ABBREVIATIONS, word) ? ABBREVIATIONS[word] : word))
+    .map(spelledOut)
     .join(' ')
     .replace(OPTIONAL_CITY, '$1')
     .replaceAll(' ', '');
 
-const sortedLetters = (text) => [...text].sort().join('');
-
 /** One letter wrong or two swapped, but not the first: Bedford lies near Medford. */
-function isSlipFor(typed, meant) {
-  if (meant.length < SHORTEST_MISSPELT_TOWN || typed[0] !== meant[0] || /\d/.test(typed))
-    return false;
-  const edits = distance(typed, meant);
-  return edits === 1 || (edits === 2 && sortedLetters(typed) === sortedLetters(meant));
-}
+const isSlipFor = (typed, meant) =>
+  meant.length >= SHORTEST_MISSPELT_TOWN &&
+  typed[0] === meant[0] &&
+  !/\d/.test(typed) &&
+  areOneSlipApart(typed, meant, { shortest: SHORTEST_MISSPELT_TOWN - 1, swaps: true });
 
 function respell(places, keyOf, uses) {
   const towns = new Set(places.map(({ city }) => city));

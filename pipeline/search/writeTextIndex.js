@@ -1,13 +1,8 @@
 import { keyOf, SOURCE } from '../../src/services/register/search/keys.js';
 import { FIELD, lengthTerm } from '../../src/services/register/search/terms.js';
 import { LONGEST_INDEXED_START } from '../../src/services/register/search/vocabulary.js';
-import {
-  indexedWords,
-  isFiller,
-  joinInitials,
-  wordsOf,
-} from '../../src/services/register/search/words.js';
-import { itemsOf } from '../../src/utils/placeText.js';
+import { indexedWords, isFiller, joinInitials, wordsOf } from '../../src/domain/search/words.js';
+import { itemsOf } from '../../src/domain/place/placeText.js';
 import { memoize } from '../collections.js';
 
 // A term's first letter is its field, so each prefix is one longer than the start it serves.

@@ -5,9 +5,9 @@ import {
   isWithinReach,
   matchByPosition,
   nameAgreements,
-} from '../../src/utils/libraryMatch.js';
-import { readPlace, readRecord } from '../../src/utils/libraryRecords.js';
-import { wordsOf } from '../../src/utils/nameAgreement.js';
+} from '../../src/domain/photos/libraryMatch.js';
+import { readPlace, readRecord } from '../../src/domain/photos/libraryRecords.js';
+import { tellingWordsOf } from '../../src/domain/photos/nameAgreement.js';
 import { groupBy } from '../collections.js';
 
 /** Gives `entriesFor(place)`: the surveys in its state that share a word with one of its names. */
@@ -22,7 +22,7 @@ function indexByWord(entries) {
   }
   return function entriesFor({ name, otherNames, stateCode }) {
     const found = new Set();
-    for (const word of wordsOf(`${name} ${otherNames ?? ''}`)) {
+    for (const word of tellingWordsOf(`${name} ${otherNames ?? ''}`)) {
       states
         .get(stateCode)
         ?.get(word)

@@ -1,5 +1,5 @@
-import { hasNamesakeAmong } from '../../src/utils/libraryMatch.js';
-import { readName } from '../../src/utils/nameAgreement.js';
+import { hasNamesakeAmong } from '../../src/domain/photos/libraryMatch.js';
+import { readName } from '../../src/domain/photos/nameAgreement.js';
 import { groupBy } from '../collections.js';
 import { amendedName } from '../places/amendments.js';
 import { ownNamesIn } from '../places/crossReferences.js';

@@ -1,10 +1,10 @@
+import { MOST_SURVEYS } from '../../src/domain/photos/libraryMatch.js';
 import { countOf } from '../../src/utils/format.js';
 import { matchSurveys } from './matchSurveys.js';
 import { readSurveys } from './readSurveys.js';
 import { placesLikeWithheld, withheldSites } from './withheldSites.js';
 
 // The app reads at most three surveys of a place; the rest would only take up room.
-const MOST_SURVEYS = 3;
 
 const SCHEMA = `
   CREATE TABLE PlaceSurvey (

@@ -1,5 +1,5 @@
 import { STATE_NAMES } from '../../src/data/states.js';
-import { itemsOf } from '../../src/utils/placeText.js';
+import { itemsOf } from '../../src/domain/place/placeText.js';
 import { DETAIL_FIELDS } from '../places/describe.js';
 
 // What repeats from row to row is stored short and spelled out by a generated column.

@@ -4,16 +4,26 @@ import { dirname, join } from 'node:path';
 import { fromRoot } from './paths.js';
 import { run } from './run.js';
 
-// The pipeline folds text and measures geometry with the app's own code.
-const CODE_FOLDERS = ['pipeline', 'src/data', 'src/utils', 'src/services/register'];
+const RELATIVE_IMPORT = /(?:from |import\(?|require\()\s*'(\.[^']+\.c?js)'/g;
 
 const md5 = (content) => createHash('md5').update(content).digest('hex');
 
+/** A file's code and that of every file it imports, by path. */
+export function codeFrom(file, found = new Map()) {
+  if (found.has(file)) return found;
+  found.set(file, readFileSync(file, 'utf8'));
+  for (const [, imported] of found.get(file).matchAll(RELATIVE_IMPORT)) {
+    codeFrom(join(dirname(file), imported), found);
+  }
+  return found;
+}
+
+/** Changes with the source folder or with the code that the build runs, and with nothing else. */
 function fingerprint(sourceDir) {
-  const files = [sourceDir, ...CODE_FOLDERS.map((folder) => fromRoot(folder))].flatMap((folder) =>
-    readdirSync(folder, { recursive: true }).map((name) => join(folder, name)),
-  );
-  return md5(files.map((file) => `${file} ${statSync(file).mtimeMs}`).join('\n'));
+  const sources = readdirSync(sourceDir, { recursive: true })
+    .map((name) => join(sourceDir, name))
+    .map((file) => `${file} ${statSync(file).mtimeMs}`);
+  return md5([...sources, ...codeFrom(fromRoot('pipeline/buildRegister.js')).values()].join('\n'));
 }
 
 /** Builds `outFile` if it is missing or stale, and writes the manifest that the app checks it by. */

@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ScreenBoundary from '../components/startup/ScreenBoundary.js';
-import { useUserDatabaseOpened } from '../hooks/useUserDatabaseOpened.js';
+import { useUserDatabaseOpened } from '../hooks/startup/useUserDatabaseOpened.js';
 import { useColors } from '../theme/useTheme.js';
 import { createBottomTabs } from './createBottomTabs.js';
 import { linking } from './linking.js';

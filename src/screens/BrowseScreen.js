@@ -3,8 +3,8 @@ import BrowseList from '../components/browse/BrowseList.js';
 import RegionRow from '../components/browse/RegionRow.js';
 import RegisterNotice from '../components/browse/RegisterNotice.js';
 import NearMe from '../components/nearby/NearMe.js';
-import { useStates } from '../hooks/useRegions.js';
-import { placeTotalOf } from '../utils/placeText.js';
+import { useStates } from '../hooks/browse/useRegions.js';
+import { placeTotalOf } from '../domain/place/placeText.js';
 
 export default function BrowseScreen() {
   const navigation = useNavigation();

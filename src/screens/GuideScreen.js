@@ -5,8 +5,8 @@ import GuideView from '../components/guide/GuideView.js';
 import ViewTabs from '../components/guide/ViewTabs.js';
 import { placeShape } from '../components/place/placeShape.js';
 import { withPlace } from '../components/place/withPlace.js';
-import { VIEW_IDS } from '../data/guideViews.js';
-import { localityOf } from '../utils/placeText.js';
+import { VIEW_IDS } from '../domain/guide/guideViews.js';
+import { localityOf } from '../domain/place/placeText.js';
 
 function GuideScreen({ place }) {
   const navigation = useNavigation();

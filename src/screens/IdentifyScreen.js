@@ -2,8 +2,8 @@ import CameraGate from '../components/camera/CameraGate.js';
 import Screen from '../components/common/Screen.js';
 import LocationGate from '../components/identify/LocationGate.js';
 import Viewfinder from '../components/identify/Viewfinder.js';
-import { useCamera } from '../hooks/useCamera.js';
-import { usePosition } from '../hooks/usePosition.js';
+import { useCamera } from '../hooks/camera/useCamera.js';
+import { usePosition } from '../hooks/nearby/usePosition.js';
 
 const PURPOSE = 'Identify uses the camera to name the listed place in front of you.';
 

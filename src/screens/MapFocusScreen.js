@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import NotFound from '../components/common/NotFound.js';
 import MapPage from '../components/map/MapPage.js';
-import { useMapFocus } from '../hooks/useMapQueries.js';
+import { useMapFocus } from '../hooks/map/useMapQueries.js';
 
 /** The map opened on a place, a town or a state. */
 export default function MapFocusScreen({ route }) {

@@ -4,7 +4,7 @@ import EmptyState from '../components/common/EmptyState.js';
 import NotFound from '../components/common/NotFound.js';
 import Screen from '../components/common/Screen.js';
 import PlaceList from '../components/place/PlaceList.js';
-import { useCountInBox, usePlacesInBox } from '../hooks/useMapQueries.js';
+import { useCountInBox, usePlacesInBox } from '../hooks/map/useMapQueries.js';
 import { countOf } from '../utils/format.js';
 
 function parseBox(text = '') {

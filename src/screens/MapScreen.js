@@ -1,5 +1,5 @@
 import MapPage from '../components/map/MapPage.js';
-import { MAINLAND_BOX } from '../utils/map/camera.js';
+import { MAINLAND_BOX } from '../domain/map/camera.js';
 
 const WHOLE_COUNTRY = { title: 'Map', box: MAINLAND_BOX };
 

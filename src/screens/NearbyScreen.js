@@ -3,7 +3,7 @@ import Screen from '../components/common/Screen.js';
 import FilterBar from '../components/filters/FilterBar.js';
 import NearbyPlaces from '../components/nearby/NearbyPlaces.js';
 import NoPosition from '../components/nearby/NoPosition.js';
-import { useNearby } from '../hooks/useNearby.js';
+import { useNearby } from '../hooks/nearby/useNearby.js';
 
 export default function NearbyScreen() {
   const { status, nearby, requestPosition } = useNearby();

@@ -11,8 +11,8 @@ import NominationMissing from '../components/nomination/NominationMissing.js';
 import Reader from '../components/nomination/Reader.js';
 import { placeShape } from '../components/place/placeShape.js';
 import { withPlace } from '../components/place/withPlace.js';
-import { useNomination } from '../hooks/useNomination.js';
-import { useNominationReader } from '../hooks/useNominationReader.js';
+import { useNomination } from '../hooks/nomination/useNomination.js';
+import { useNominationReader } from '../hooks/nomination/useNominationReader.js';
 
 function NominationScreen({ place }) {
   const { nomination, progress, failure, ...loading } = useNomination(place);

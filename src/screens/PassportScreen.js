@@ -6,7 +6,7 @@ import Counters from '../components/passport/Counters.js';
 import PassportStatus from '../components/passport/PassportStatus.js';
 import Transfer from '../components/passport/Transfer.js';
 import VisitRow from '../components/passport/VisitRow.js';
-import { usePassport } from '../hooks/usePassport.js';
+import { usePassport } from '../hooks/passport/usePassport.js';
 import { useStyles } from '../styles/Passport_styles.js';
 import { countOf } from '../utils/format.js';
 

@@ -7,7 +7,7 @@ import PhotoSearchState from '../components/photos/PhotoSearchState.js';
 import PhotoViewer from '../components/photos/PhotoViewer.js';
 import { placeShape } from '../components/place/placeShape.js';
 import { withPlace } from '../components/place/withPlace.js';
-import { usePhotos } from '../hooks/usePhotos.js';
+import { usePhotos } from '../hooks/photos/usePhotos.js';
 
 function PhotoScreen({ place }) {
   const navigation = useNavigation();

@@ -9,7 +9,7 @@ import PlacePage from '../components/place/PlacePage.js';
 import { placeShape } from '../components/place/placeShape.js';
 import RecordCard from '../components/place/RecordCard.js';
 import { withPlace } from '../components/place/withPlace.js';
-import { placeSentence } from '../utils/placeSentence.js';
+import { placeSentence } from '../domain/place/placeSentence.js';
 
 function PlaceScreen({ place }) {
   return (

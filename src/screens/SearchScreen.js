@@ -3,9 +3,9 @@ import SearchField from '../components/common/SearchField.js';
 import FilterBar from '../components/filters/FilterBar.js';
 import SearchIdeas from '../components/search/SearchIdeas.js';
 import SearchResults from '../components/search/SearchResults.js';
-import { usePosition } from '../hooks/usePosition.js';
-import { useSearch } from '../hooks/useSearch.js';
-import { useSearchText } from '../hooks/useSearchText.js';
+import { usePosition } from '../hooks/nearby/usePosition.js';
+import { useSearch } from '../hooks/search/useSearch.js';
+import { useSearchText } from '../hooks/search/useSearchText.js';
 
 export default function SearchScreen() {
   const [text, setText] = useSearchText();

@@ -7,7 +7,7 @@ import CacheCard from '../components/settings/CacheCard.js';
 import CreditsCard from '../components/settings/CreditsCard.js';
 import PrivacyCard from '../components/settings/PrivacyCard.js';
 import ProviderCard from '../components/settings/ProviderCard.js';
-import { useAiSettings } from '../hooks/useAiSettings.js';
+import { useAiSettings } from '../hooks/settings/useAiSettings.js';
 
 export default function SettingsScreen() {
   const settings = useAiSettings();

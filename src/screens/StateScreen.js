@@ -4,8 +4,8 @@ import RegionRow from '../components/browse/RegionRow.js';
 import ShowOnMapButton from '../components/browse/ShowOnMapButton.js';
 import NotFound from '../components/common/NotFound.js';
 import { STATE_NAMES } from '../data/states.js';
-import { useTowns } from '../hooks/useRegions.js';
-import { placeTotalOf } from '../utils/placeText.js';
+import { useTowns } from '../hooks/browse/useRegions.js';
+import { placeTotalOf } from '../domain/place/placeText.js';
 
 export default function StateScreen() {
   const navigation = useNavigation();

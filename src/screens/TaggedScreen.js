@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import NotFound from '../components/common/NotFound.js';
 import Screen from '../components/common/Screen.js';
 import PlaceList from '../components/place/PlaceList.js';
-import { useTaggedPlaces } from '../hooks/useTaggedPlaces.js';
+import { useTaggedPlaces } from '../hooks/place/useTaggedPlaces.js';
 import { countOf } from '../utils/format.js';
 
 const RELATIONS = { architect: 'by this architect or builder', style: 'in this style' };

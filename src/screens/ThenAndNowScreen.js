@@ -4,7 +4,7 @@ import Screen from '../components/common/Screen.js';
 import { placeShape } from '../components/place/placeShape.js';
 import { withPlace } from '../components/place/withPlace.js';
 import ThenAndNowView from '../components/thenAndNow/ThenAndNowView.js';
-import { useCamera } from '../hooks/useCamera.js';
+import { useCamera } from '../hooks/camera/useCamera.js';
 
 function ThenAndNowScreen({ place }) {
   const { photoId } = useRoute().params;

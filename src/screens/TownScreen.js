@@ -4,9 +4,9 @@ import ShowOnMapButton from '../components/browse/ShowOnMapButton.js';
 import NotFound from '../components/common/NotFound.js';
 import PlaceRow from '../components/place/PlaceRow.js';
 import { NO_TOWN_LABEL, STATE_NAMES } from '../data/states.js';
-import { useTown } from '../hooks/useRegions.js';
+import { useTown } from '../hooks/browse/useRegions.js';
 import { countOf } from '../utils/format.js';
-import { kindAndYearOf } from '../utils/placeText.js';
+import { kindAndYearOf } from '../domain/place/placeText.js';
 
 const renderPlace = ({ item }) => <PlaceRow place={item} detail={kindAndYearOf(item)} />;
 

@@ -3,7 +3,7 @@ import NotFound from '../components/common/NotFound.js';
 import Screen from '../components/common/Screen.js';
 import PassportStatus from '../components/passport/PassportStatus.js';
 import VisitForm from '../components/passport/VisitForm.js';
-import { useVisit } from '../hooks/usePassport.js';
+import { useVisit } from '../hooks/passport/usePassport.js';
 
 export default function VisitScreen() {
   const { data: visit, error, refetch } = useVisit(useRoute().params.id);

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import { ALL_LAYERS } from '../data/map.js';
+import { ALL_LAYERS } from '../domain/map/settings.js';
 
 /** What every map shows. Streets is off again at each start, so Google is never reached unasked. */
 export const useMapStore = create((set) => ({

@@ -1,5 +1,5 @@
 import { themedMapStyles } from '../theme/useMapTheme.js';
-import { LABEL_METRICS } from '../utils/map/labels.js';
+import { LABEL_METRICS } from '../domain/map/labels.js';
 
 const sized = (kind) => ({
   fontSize: LABEL_METRICS[kind].size,

@@ -1,6 +1,6 @@
 import { border, radius, TOUCH_TARGET } from '../theme/sizes.js';
 import { themedMapStyles } from '../theme/useMapTheme.js';
-import { CHOSEN_PIN_SIZE, CHOSEN_RING, PIN_SIZE } from '../utils/map/markers.js';
+import { CHOSEN_PIN_SIZE, CHOSEN_RING, PIN_SIZE } from '../domain/map/markers.js';
 
 export const ICON_SIZES = { pin: 14, chosen: 18, star: 9 };
 

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useNarrowedList } from '../../hooks/useNarrowedList.js';
+import { useNarrowedList } from '../../hooks/browse/useNarrowedList.js';
 import Button from '../common/Button.js';
 import EmptyState from '../common/EmptyState.js';
 import List from '../common/List';

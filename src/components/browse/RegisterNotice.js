@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useAboutRegister } from '../../hooks/useAboutRegister.js';
+import { useAboutRegister } from '../../hooks/settings/useAboutRegister.js';
 import { styles } from '../../styles/RegisterNotice_styles.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';

@@ -1,4 +1,4 @@
-import { useLinks } from '../../hooks/useLinks.js';
+import { useLinks } from '../../hooks/common/useLinks.js';
 import Button from './Button.js';
 
 /** The way to undo a refused permission. */

@@ -1,4 +1,4 @@
-import { useFilters } from '../../hooks/useFilters.js';
+import { useFilters } from '../../hooks/filters/useFilters.js';
 import Button from '../common/Button.js';
 
 /** The way out of a list that the filters have emptied. With none on, it shows nothing. */

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Keyboard, ScrollView } from 'react-native';
 import { KINDS } from '../../data/kinds.js';
-import { useFilterOptions, useFilters } from '../../hooks/useFilters.js';
+import { useFilterOptions, useFilters } from '../../hooks/filters/useFilters.js';
 import { styles } from '../../styles/FilterBar_styles.js';
 import Chip from '../common/Chip.js';
 import OptionSheet from './OptionSheet.js';

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { useLinks } from '../../hooks/useLinks.js';
+import { useLinks } from '../../hooks/common/useLinks.js';
 import { useStyles } from '../../styles/CitationLink_styles.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';

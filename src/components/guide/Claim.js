@@ -1,9 +1,9 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { CLAIM_KINDS } from '../../data/guideViews.js';
+import { CLAIM_KINDS } from '../../domain/guide/guideViews.js';
 import { useStyles } from '../../styles/Claim_styles.js';
-import { citationsOf } from '../../utils/guideText.js';
+import { citationsOf } from '../../domain/guide/guideText.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 import Tappable from '../common/Tappable.js';

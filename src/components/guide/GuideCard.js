@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { GUIDE_VIEWS, VIEW_IDS } from '../../data/guideViews.js';
-import { useGuideViews } from '../../hooks/useGuideViews.js';
+import { GUIDE_VIEWS, VIEW_IDS } from '../../domain/guide/guideViews.js';
+import { useGuideViews } from '../../hooks/guide/useGuideViews.js';
 import { useStyles } from '../../styles/GuideCard_styles.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';

@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { useRef } from 'react';
-import { GUIDE_VIEWS, VIEW_IDS } from '../../data/guideViews.js';
-import { useGuideView } from '../../hooks/useGuideView.js';
-import { reportAsText } from '../../utils/guideText.js';
+import { GUIDE_VIEWS, VIEW_IDS } from '../../domain/guide/guideViews.js';
+import { useGuideView } from '../../hooks/guide/useGuideView.js';
+import { reportAsText } from '../../domain/guide/guideText.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Page from '../common/Page.js';

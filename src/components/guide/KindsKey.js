@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { CLAIM_KINDS } from '../../data/guideViews.js';
+import { CLAIM_KINDS } from '../../domain/guide/guideViews.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 

@@ -6,7 +6,7 @@ import {
   numberCitations,
   provenanceNotes,
   sectionsOf,
-} from '../../utils/guideText.js';
+} from '../../domain/guide/guideText.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 import Icon from '../common/Icon.js';

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useShareText } from '../../hooks/useShareText.js';
+import { useShareText } from '../../hooks/common/useShareText.js';
 import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';
 import Wrap from '../common/Wrap.js';

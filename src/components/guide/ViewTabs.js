@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { GUIDE_VIEWS } from '../../data/guideViews.js';
+import { GUIDE_VIEWS } from '../../domain/guide/guideViews.js';
 import { TAB_LEAD_IN, useStyles } from '../../styles/ViewTabs_styles.js';
 import AppText from '../common/AppText.js';
 import Tappable from '../common/Tappable.js';

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { CLAIM_KINDS, VIEW_IDS } from '../../data/guideViews.js';
+import { CLAIM_KINDS, VIEW_IDS } from '../../domain/guide/guideViews.js';
 
 export const viewShape = PropTypes.oneOf(VIEW_IDS);
 

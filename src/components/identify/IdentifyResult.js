@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { useStyles } from '../../styles/Identify_styles.js';
-import { wayTo } from '../../utils/placeText.js';
+import { wayTo } from '../../domain/place/placeText.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';

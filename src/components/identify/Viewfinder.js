@@ -1,10 +1,10 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { useHeading } from '../../hooks/useHeading.js';
-import { useIdentify } from '../../hooks/useIdentify.js';
+import { useHeading } from '../../hooks/identify/useHeading.js';
+import { useIdentify } from '../../hooks/identify/useIdentify.js';
 import { useStyles } from '../../styles/Identify_styles.js';
 import { compassPoint } from '../../utils/format.js';
-import { wayTo } from '../../utils/placeText.js';
+import { wayTo } from '../../domain/place/placeText.js';
 import LiveCamera from '../camera/LiveCamera.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { ScrollView } from 'react-native';
 import { STATE_NAMES } from '../../data/states.js';
-import { useOutlyingRegions } from '../../hooks/useMapQueries.js';
+import { useOutlyingRegions } from '../../hooks/map/useMapQueries.js';
 import { styles } from '../../styles/MapControls_styles.js';
 import Chip from '../common/Chip.js';
 import { mapShape } from './mapShapes.js';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { ScrollView, View } from 'react-native';
 import { useStyles } from '../../styles/ChosenCard_styles.js';
-import { kindAndYearOf, localityOf } from '../../utils/placeText.js';
+import { kindAndYearOf, localityOf } from '../../domain/place/placeText.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 import IconButton from '../common/IconButton.js';

@@ -4,7 +4,7 @@ import { Text, View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { useStyles } from '../../styles/MapCanvas_styles.js';
 import { useMapColors } from '../../theme/useMapTheme.js';
-import { projectRings } from '../../utils/map/mercator.js';
+import { projectRings } from '../../domain/map/mercator.js';
 import Shape from './Shape.js';
 import Terrain from './Terrain.js';
 

@@ -1,9 +1,9 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { MAX_ZOOM, MIN_ZOOM } from '../../data/map.js';
+import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/settings.js';
 import { styles } from '../../styles/MapControls_styles.js';
-import { MAINLAND_BOX } from '../../utils/map/camera.js';
+import { MAINLAND_BOX } from '../../domain/map/camera.js';
 import IconButton from '../common/IconButton.js';
 import FilterBar from '../filters/FilterBar.js';
 import AreaChips from './AreaChips.js';

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
-import { usePlacesInView } from '../../hooks/useMapQueries.js';
-import { usePosition } from '../../hooks/usePosition.js';
-import { useStreets } from '../../hooks/useStreets.js';
+import { usePlacesInView } from '../../hooks/map/useMapQueries.js';
+import { usePosition } from '../../hooks/nearby/usePosition.js';
+import { useStreets } from '../../hooks/map/useStreets.js';
 import ConfirmSheet from '../common/ConfirmSheet.js';
 import BundledMap from './BundledMap.js';
 import MapControls from './MapControls.js';

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useLinks } from '../../hooks/useLinks.js';
+import { useLinks } from '../../hooks/common/useLinks.js';
 import { useMapStore } from '../../store/mapStore.js';
 import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';

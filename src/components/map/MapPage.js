@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCountInBox } from '../../hooks/useMapQueries.js';
-import { useMapView } from '../../hooks/useMapView.js';
+import { useCountInBox } from '../../hooks/map/useMapQueries.js';
+import { useMapView } from '../../hooks/map/useMapView.js';
 import { styles } from '../../styles/MapPage_styles.js';
 import { countOf } from '../../utils/format.js';
 import Screen from '../common/Screen.js';

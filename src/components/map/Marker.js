@@ -5,7 +5,7 @@ import { Text, View } from 'react-native';
 import { KINDS } from '../../data/kinds.js';
 import { ICON_SIZES, useStyles } from '../../styles/Marker_styles.js';
 import { useMapColors } from '../../theme/useMapTheme.js';
-import { clusterSize, describeCluster, describePin, shortCount } from '../../utils/map/markers.js';
+import { clusterSize, describeCluster, describePin, shortCount } from '../../domain/map/markers.js';
 import Tappable from '../common/Tappable.js';
 
 // A map's symbols keep their size with large text; "List this area" is the way that grows.

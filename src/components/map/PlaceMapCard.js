@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { usePlaceLocator } from '../../hooks/usePlaceLocator.js';
-import { useViewSize } from '../../hooks/useViewSize.js';
+import { usePlaceLocator } from '../../hooks/map/usePlaceLocator.js';
+import { useViewSize } from '../../hooks/common/useViewSize.js';
 import { useStyles } from '../../styles/PlaceMapCard_styles.js';
-import { project, scaleAt } from '../../utils/map/mercator.js';
+import { project, scaleAt } from '../../domain/map/mercator.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 import Tappable from '../common/Tappable.js';

@@ -1,6 +1,6 @@
 import { Text, View } from 'react-native';
 import { useStyles } from '../../styles/ScaleBar_styles.js';
-import { scaleBarFor } from '../../utils/map/scaleBar.js';
+import { scaleBarFor } from '../../domain/map/scaleBar.js';
 import { cameraShape } from './mapShapes.js';
 
 const WIDEST = 90;

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { Path } from 'react-native-svg';
 import { useMapColors } from '../../theme/useMapTheme.js';
-import { ringsOnCanvas } from '../../utils/map/paths.js';
+import { ringsOnCanvas } from '../../domain/map/paths.js';
 import { canvasShape } from './mapShapes.js';
 
 const LOOKS = {

@@ -2,19 +2,19 @@ import PropTypes from 'prop-types';
 import { useEffect, useRef, useState } from 'react';
 import MapView, { Marker, Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
 import { MARKER_IMAGES } from '../../../assets/map/index.js';
-import { MAX_ZOOM, MIN_ZOOM } from '../../data/map.js';
+import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/settings.js';
 import { styles } from '../../styles/StreetsMap_styles.js';
 import { useMapColors } from '../../theme/useMapTheme.js';
 import { useColors, useIsDark } from '../../theme/useTheme.js';
 import { polygonsOf } from '../../utils/geo.js';
-import { isSameCamera } from '../../utils/map/camera.js';
+import { isSameCamera } from '../../domain/map/camera.js';
 import {
   clusterImageName,
   describeCluster,
   describePin,
   pinImageName,
-} from '../../utils/map/markers.js';
-import { project, unproject } from '../../utils/map/mercator.js';
+} from '../../domain/map/markers.js';
+import { project, unproject } from '../../domain/map/mercator.js';
 import { mapShape } from './mapShapes.js';
 
 const CENTRE = { x: 0.5, y: 0.5 };

@@ -3,8 +3,8 @@ import { memo } from 'react';
 import Svg, { G, Path, Rect } from 'react-native-svg';
 import { useMapColors } from '../../theme/useMapTheme.js';
 import { clamp } from '../../utils/clamp.js';
-import { scaleAt } from '../../utils/map/mercator.js';
-import { gridPath } from '../../utils/map/paths.js';
+import { scaleAt } from '../../domain/map/mercator.js';
+import { gridPath } from '../../domain/map/paths.js';
 import { canvasShape } from './mapShapes.js';
 
 /** From 0 at one zoom to 1 at another. */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useNearby } from '../../hooks/useNearby.js';
-import { wayTo } from '../../utils/placeText.js';
+import { useNearby } from '../../hooks/nearby/useNearby.js';
+import { wayTo } from '../../domain/place/placeText.js';
 import AppText from '../common/AppText.js';
 import ListRow from '../common/ListRow.js';
 

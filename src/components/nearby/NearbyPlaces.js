@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { styles } from '../../styles/NearbyPlaces_styles.js';
-import { wayTo } from '../../utils/placeText.js';
+import { wayTo } from '../../domain/place/placeText.js';
 import AppText from '../common/AppText.js';
 import EmptyState from '../common/EmptyState.js';
 import ClearFiltersButton from '../filters/ClearFiltersButton.js';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useIsNominationSaved } from '../../hooks/useNomination.js';
+import { useIsNominationSaved } from '../../hooks/nomination/useNomination.js';
 import { styles } from '../../styles/NominationCard_styles.js';
-import { recordPageUrl } from '../../utils/recordLinks.js';
+import { recordPageUrl } from '../../domain/place/recordLinks.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useIsOnline } from '../../hooks/common/useIsOnline.js';
 import { countOf, formatBytes } from '../../utils/format.js';
-import { recordPageUrl } from '../../utils/recordLinks.js';
+import { recordPageUrl } from '../../domain/place/recordLinks.js';
 import Button from '../common/Button.js';
 import EmptyState from '../common/EmptyState.js';
 import Page from '../common/Page.js';

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useLinks } from '../../hooks/useLinks.js';
+import { useLinks } from '../../hooks/common/useLinks.js';
 import Button from '../common/Button.js';
 
 export default function OriginalLink({ url, ...buttonProps }) {

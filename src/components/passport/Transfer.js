@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useExportPassport, useImportPassport } from '../../hooks/usePassport.js';
+import { useExportPassport, useImportPassport } from '../../hooks/passport/usePassport.js';
 import { useStyles } from '../../styles/Passport_styles.js';
 import { countOf } from '../../utils/format.js';
 import Button from '../common/Button.js';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { useLastVisit, useMarkVisited } from '../../hooks/usePassport.js';
-import { useToday } from '../../hooks/useToday.js';
+import { useLastVisit, useMarkVisited } from '../../hooks/passport/usePassport.js';
+import { useToday } from '../../hooks/common/useToday.js';
 import { useStyles } from '../../styles/Passport_styles.js';
 import { formatDate } from '../../utils/format.js';
 import Button from '../common/Button.js';

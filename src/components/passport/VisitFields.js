@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
-import { ERAS } from '../../data/visitEras.js';
-import { STYLES } from '../../data/visitStyles.js';
+import { ERAS } from '../../domain/passport/visitEras.js';
+import { STYLES } from '../../domain/passport/visitStyles.js';
 import { formatDate } from '../../utils/format.js';
-import { TAKEAWAY_LIMIT, takeawayLength } from '../../utils/takeaways.js';
+import { TAKEAWAY_LIMIT, takeawayLength } from '../../domain/passport/takeaways.js';
 import TextField from '../common/TextField.js';
 import ChoiceField from './ChoiceField.js';
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useVisitForm } from '../../hooks/useVisitForm.js';
+import { useVisitForm } from '../../hooks/passport/useVisitForm.js';
 import { formatDate } from '../../utils/format.js';
 import Button from '../common/Button.js';
 import ConfirmSheet from '../common/ConfirmSheet.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { formatDate } from '../../utils/format.js';
-import { takeawaysOf } from '../../utils/takeaways.js';
+import { takeawaysOf } from '../../domain/passport/takeaways.js';
 import AppText from '../common/AppText.js';
 import ListRow from '../common/ListRow.js';
 import { visitShape } from './visitShape.js';

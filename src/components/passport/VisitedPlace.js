@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { usePlace } from '../../hooks/usePlace.js';
+import { usePlace } from '../../hooks/place/usePlace.js';
 import { useStyles } from '../../styles/Passport_styles.js';
 import Notice from '../common/Notice.js';
 import PlaceRow from '../place/PlaceRow.js';

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
-import { useLinks } from '../../hooks/useLinks.js';
-import { librarySearchUrl } from '../../utils/libraryLinks.js';
+import { useLinks } from '../../hooks/common/useLinks.js';
+import { librarySearchUrl } from '../../domain/photos/libraryLinks.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Progress from '../common/Progress.js';

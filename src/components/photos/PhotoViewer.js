@@ -1,8 +1,8 @@
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFraming } from '../../hooks/useFraming.js';
-import { useLinks } from '../../hooks/useLinks.js';
-import { useFullPhoto } from '../../hooks/usePhotos.js';
+import { useFraming } from '../../hooks/photos/useFraming.js';
+import { useLinks } from '../../hooks/common/useLinks.js';
+import { useFullPhoto } from '../../hooks/photos/usePhotos.js';
 import { useStyles } from '../../styles/PhotoViewer_styles.js';
 import { useColors } from '../../theme/useTheme.js';
 import AppText from '../common/AppText.js';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { usePhotos } from '../../hooks/usePhotos.js';
+import { usePhotos } from '../../hooks/photos/usePhotos.js';
 import { countOf } from '../../utils/format.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';

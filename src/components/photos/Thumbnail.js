@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { ActivityIndicator } from 'react-native';
-import { usePhotoFile } from '../../hooks/usePhotos.js';
+import { usePhotoFile } from '../../hooks/photos/usePhotos.js';
 import { useStyles } from '../../styles/Thumbnail_styles.js';
 import { useColors } from '../../theme/useTheme.js';
 import AppText from '../common/AppText.js';

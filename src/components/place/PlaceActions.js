@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useLinks } from '../../hooks/useLinks.js';
+import { useLinks } from '../../hooks/common/useLinks.js';
 import { styles } from '../../styles/PlaceActions_styles.js';
 import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { useStyles } from '../../styles/PlaceHero_styles.js';
-import { localityOf } from '../../utils/placeText.js';
+import { localityOf } from '../../domain/place/placeText.js';
 import AppText from '../common/AppText.js';
 import Wrap from '../common/Wrap.js';
 import LandmarkBadge from './LandmarkBadge.js';

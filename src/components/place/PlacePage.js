@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { KINDS } from '../../data/kinds.js';
-import { useScrolledPast } from '../../hooks/useScrolledPast.js';
+import { useScrolledPast } from '../../hooks/common/useScrolledPast.js';
 import Page from '../common/Page.js';
 import Screen from '../common/Screen.js';
 import PlaceHero from './PlaceHero.js';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { KINDS } from '../../data/kinds.js';
-import { localityOf } from '../../utils/placeText.js';
+import { localityOf } from '../../domain/place/placeText.js';
 import AppText from '../common/AppText.js';
 import ListRow from '../common/ListRow.js';
 import Wrap from '../common/Wrap.js';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { useLinks } from '../../hooks/useLinks.js';
+import { useLinks } from '../../hooks/common/useLinks.js';
 import { styles } from '../../styles/RecordCard_styles.js';
-import { itemsOf } from '../../utils/placeText.js';
-import { recordFields } from '../../utils/recordFields.js';
+import { itemsOf } from '../../domain/place/placeText.js';
+import { recordFields } from '../../domain/place/recordFields.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';

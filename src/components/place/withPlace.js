@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { usePlace } from '../../hooks/usePlace.js';
+import { usePlace } from '../../hooks/place/usePlace.js';
 import NotFound from '../common/NotFound.js';
 
 /** Gives a screen the `place` that its link names, or says that the register has no such place. */

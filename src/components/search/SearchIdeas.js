@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
-import { useFilterOptions } from '../../hooks/useFilters.js';
+import { useFilterOptions } from '../../hooks/filters/useFilters.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 import Chip from '../common/Chip.js';

@@ -1,5 +1,5 @@
 import { LEFT_OUT_LABELS } from '../../data/aboutText.js';
-import { useAboutRegister } from '../../hooks/useAboutRegister.js';
+import { useAboutRegister } from '../../hooks/settings/useAboutRegister.js';
 import { formatCount, formatDate } from '../../utils/format.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useCache } from '../../hooks/useCache.js';
+import { useCache } from '../../hooks/settings/useCache.js';
 import { formatBytes, formatCount } from '../../utils/format.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';

@@ -1,5 +1,5 @@
 import { APP_CREDITS } from '../../data/aboutText.js';
-import { useAboutRegister } from '../../hooks/useAboutRegister.js';
+import { useAboutRegister } from '../../hooks/settings/useAboutRegister.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 

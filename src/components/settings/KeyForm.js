@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import { PROVIDERS } from '../../data/providers.js';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
-import { useKeyForm } from '../../hooks/useKeyForm.js';
-import { useLinks } from '../../hooks/useLinks.js';
+import { useIsOnline } from '../../hooks/common/useIsOnline.js';
+import { useKeyForm } from '../../hooks/settings/useKeyForm.js';
+import { useLinks } from '../../hooks/common/useLinks.js';
 import NeedsConnectionNotice from '../ai/NeedsConnectionNotice.js';
 import Button from '../common/Button.js';
 import ConfirmSheet from '../common/ConfirmSheet.js';

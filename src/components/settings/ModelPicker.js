@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useIsOnline } from '../../hooks/useIsOnline.js';
+import { useIsOnline } from '../../hooks/common/useIsOnline.js';
 import { useStyles } from '../../styles/Settings_styles.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';

@@ -1,8 +1,8 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { PROVIDERS } from '../../data/providers.js';
-import { useAiChoices } from '../../hooks/useAiSettings.js';
-import { useModels } from '../../hooks/useModels.js';
+import { useAiChoices } from '../../hooks/settings/useAiSettings.js';
+import { useModels } from '../../hooks/settings/useModels.js';
 import { useStyles } from '../../styles/Settings_styles.js';
 import AiFailureNotice from '../ai/AiFailureNotice.js';
 import AppText from '../common/AppText.js';

@@ -1,5 +1,5 @@
 import { PROVIDER_IDS, PROVIDERS } from '../../data/providers.js';
-import { useAiChoices } from '../../hooks/useAiSettings.js';
+import { useAiChoices } from '../../hooks/settings/useAiSettings.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 import Chip from '../common/Chip.js';

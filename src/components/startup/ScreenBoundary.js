@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { ErrorBoundary } from 'react-error-boundary';
-import { useRepairRegister } from '../../hooks/useRegister.js';
+import { useRepairRegister } from '../../hooks/common/useRegister.js';
 import Button from '../common/Button.js';
 import EmptyState from '../common/EmptyState.js';
 import Page from '../common/Page.js';

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useAiAvailability } from '../../hooks/useAiAvailability.js';
+import { useAiAvailability } from '../../hooks/ai/useAiAvailability.js';
 import AddKeyNotice from '../ai/AddKeyNotice.js';
 import AiFailureNotice from '../ai/AiFailureNotice.js';
 import NeedsConnectionNotice from '../ai/NeedsConnectionNotice.js';

@@ -1,9 +1,9 @@
 import PropTypes from 'prop-types';
 import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useComparison } from '../../hooks/useComparison.js';
-import { useFraming } from '../../hooks/useFraming.js';
-import { useOldPhoto } from '../../hooks/useOldPhoto.js';
+import { useComparison } from '../../hooks/thenAndNow/useComparison.js';
+import { useFraming } from '../../hooks/photos/useFraming.js';
+import { useOldPhoto } from '../../hooks/thenAndNow/useOldPhoto.js';
 import { styles, viewHeight } from '../../styles/ThenAndNowView_styles.js';
 import LiveCamera from '../camera/LiveCamera.js';
 import AppText from '../common/AppText.js';

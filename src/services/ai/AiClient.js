@@ -1,5 +1,5 @@
 import { PROVIDERS } from '../../data/providers.js';
-import { guideTask } from '../guide/guideTask.js';
+import { guideTask } from './tasks/guideTask.js';
 import { callProvider } from './callProvider.js';
 import { anthropic } from './strategies/anthropic.js';
 import { gemini } from './strategies/gemini.js';

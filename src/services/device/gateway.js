@@ -1,4 +1,4 @@
-import { isAllowedUrl } from '../../utils/isAllowedUrl.js';
+import { isAllowedUrl } from '../../domain/privacy/isAllowedUrl.js';
 
 const DEFAULT_TIMEOUT_MS = 30000;
 const DEFAULT_MAX_BYTES = 10_000_000;

@@ -1,7 +1,7 @@
 import { watchHeadingAsync } from 'expo-location';
 import { Accelerometer, Magnetometer } from 'expo-sensors';
 import { Platform } from 'react-native';
-import { cameraHeading } from '../../utils/cameraHeading.js';
+import { cameraHeading } from '../../domain/identify/cameraHeading.js';
 import { wrapDegrees } from '../../utils/geo.js';
 
 // Accuracy 2 is within 35 degrees, which is also how far Identify looks to either side.

@@ -1,5 +1,5 @@
 import * as Location from 'expo-location';
-import { withinTime } from '../../utils/withinTime.js';
+import pTimeout from 'p-timeout';
 import { takeFix, watchFixes } from './fixes';
 import { permissionReader } from './permission.js';
 
@@ -29,7 +29,7 @@ export const locationPermission = permissionReader({
 /** A fresh `{ lat, lon, accuracyMeters }`. Rejects if there is no fix in time. */
 export async function findPosition() {
   const fix = takeFix(FIX_OPTIONS);
-  return positionOf(await withinTime(fix, FIX_TIMEOUT_MS, new Error('No position in time.')));
+  return positionOf(await pTimeout(fix, { milliseconds: FIX_TIMEOUT_MS }));
 }
 
 /** Reports each new position as the user moves. Returns a function that stops it. */

@@ -1,5 +1,5 @@
 import { fromByteArray } from 'base64-js';
-import { askUser } from '../../utils/askUser.js';
+import { askUser } from '../jobs/askUser.js';
 import { countOf, formatBytes } from '../../utils/format.js';
 import { loadNomination, loadNominationFile } from '../archives/nominations/loadNomination.js';
 

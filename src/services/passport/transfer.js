@@ -1,8 +1,8 @@
 import { localDay } from '../../utils/days.js';
 import { readPickedFile, shareJsonFile } from '../device/userFiles';
 import { changeUserDatabase } from '../storage/userDatabase.js';
-import { mergeVisits } from './mergeVisits.js';
-import { readPassportFile, writePassportFile } from './passportFile.js';
+import { mergeVisits } from '../../domain/passport/mergeVisits.js';
+import { readPassportFile, writePassportFile } from '../../domain/passport/passportFile.js';
 import { listVisits } from './visits.js';
 import { removeVisits, selectVisits, writeVisits } from './visitTable.js';
 

@@ -1,9 +1,9 @@
 import { v4 as randomId } from 'uuid';
 import { localDay } from '../../utils/days.js';
-import { localityOf } from '../../utils/placeText.js';
-import { eraOf, styleOf } from '../../utils/styleAndEra.js';
+import { localityOf } from '../../domain/place/placeText.js';
+import { eraOf, styleOf } from '../../domain/passport/styleAndEra.js';
 import { changeUserDatabase, userDatabase } from '../storage/userDatabase.js';
-import { applyEdit, catchUp, combine } from './mergeVisits.js';
+import { applyEdit, catchUp, combine } from '../../domain/passport/mergeVisits.js';
 import { countVisits, removeVisits, selectVisits, writeVisits } from './visitTable.js';
 
 async function firstVisit(database, where, ...params) {

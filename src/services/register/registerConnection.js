@@ -1,3 +1,5 @@
+import QuickLRU from 'quick-lru';
+
 const STATEMENT_CACHE_SIZE = 100;
 
 export const READ_PRAGMAS = `
@@ -16,19 +18,11 @@ export const READ_PRAGMAS = `
  * `prepare(sql)` gives `{ all(params), finalize() }`, with rows as objects.
  */
 export function connectRegister(prepare) {
-  const statements = new Map();
-
-  function statementFor(sql) {
-    const statement = statements.get(sql) ?? prepare(sql);
-    statements.delete(sql);
-    statements.set(sql, statement);
-    if (statements.size > STATEMENT_CACHE_SIZE) {
-      const [oldestSql, oldest] = statements.entries().next().value;
-      statements.delete(oldestSql);
-      oldest.finalize();
-    }
-    return statement;
-  }
+  const statements = new QuickLRU({
+    maxSize: STATEMENT_CACHE_SIZE,
+    onEviction: (_sql, statement) => statement.finalize(),
+  });
+  const statementFor = (sql) => statements.get(sql) ?? statements.set(sql, prepare(sql)).get(sql);
 
   const all = (sql, params = []) => statementFor(sql).all(params);
   return { all, get: (sql, params) => all(sql, params)[0] ?? null };

@@ -1,6 +1,6 @@
 import { foldText } from '../../utils/fold.js';
-import { hasNamesakeAmong } from '../../utils/libraryMatch.js';
-import { readName, wordsOf } from '../../utils/nameAgreement.js';
+import { hasNamesakeAmong } from '../../domain/photos/libraryMatch.js';
+import { readName, tellingWordsOf } from '../../domain/photos/nameAgreement.js';
 
 /**
  * The Library's ids of the surveys that were matched to a place when the register was built, best
@@ -15,7 +15,7 @@ export function surveyIdsOf(register, { refNumber }) {
 /** The longest word that is matched just as it is spelt: what a namesake is sure to contain. */
 function keywordOf(name) {
   const spellings = foldText(name);
-  const [longest = ''] = wordsOf(name)
+  const [longest = ''] = tellingWordsOf(name)
     .filter((word) => spellings.includes(word))
     .sort((a, b) => b.length - a.length);
   return longest;

@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
-import { withinTime } from '../../utils/withinTime.js';
+import PQueue from 'p-queue';
+import pTimeout from 'p-timeout';
 import { MIGRATIONS } from './migrations.js';
 import { StorageError } from './StorageError.js';
 
@@ -18,7 +19,7 @@ const FAULTS = {
 const faultOf = (error) => Object.keys(FAULTS).find((kind) => FAULTS[kind].test(error.message));
 
 let opening = null;
-let lastWrite = Promise.resolve();
+const writes = new PQueue({ concurrency: 1 });
 
 async function migrate(database) {
   const { user_version: version } = await database.getFirstAsync('PRAGMA user_version');
@@ -34,7 +35,10 @@ async function openAndMigrate() {
   let database;
   try {
     const connecting = openDatabaseAsync(USER_DATABASE_NAME);
-    database = await withinTime(connecting, OPEN_TIMEOUT_MS, new StorageError('late'));
+    database = await pTimeout(connecting, {
+      milliseconds: OPEN_TIMEOUT_MS,
+      message: new StorageError('late'),
+    });
     // Removed identifications hold positions, which must not linger in the file.
     await database.execAsync('PRAGMA secure_delete = ON');
     await migrate(database);
@@ -58,7 +62,7 @@ export function userDatabase() {
  * since a connection has one transaction at a time, so `change` must not call this again.
  */
 export function changeUserDatabase(change) {
-  const write = lastWrite.then(async () => {
+  return writes.add(async () => {
     const database = await userDatabase();
     let result;
     try {
@@ -71,12 +75,10 @@ export function changeUserDatabase(change) {
     }
     return result;
   });
-  lastWrite = write.catch(() => {});
-  return write;
 }
 
 export async function closeUserDatabase() {
-  await lastWrite;
+  await writes.onIdle();
   const database = await opening?.catch(() => null);
   opening = null;
   await database?.closeAsync();

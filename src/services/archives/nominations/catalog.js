@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { isAllowedUrl } from '../../../utils/isAllowedUrl.js';
+import { isAllowedUrl } from '../../../domain/privacy/isAllowedUrl.js';
 import { askArchives } from './askArchives.js';
 import { NominationError } from './NominationError.js';
 

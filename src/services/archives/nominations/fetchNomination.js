@@ -1,4 +1,4 @@
-import { recordPageUrl } from '../../../utils/recordLinks.js';
+import { recordPageUrl } from '../../../domain/place/recordLinks.js';
 import { archivesIdOf } from './catalog.js';
 import { NominationError } from './NominationError.js';
 import { readArchivesText, readFileAt, readNpGalleryFile, usualArchivesUrl } from './routes.js';

@@ -1,4 +1,4 @@
-import { askUser } from '../../../utils/askUser.js';
+import { askUser } from '../../jobs/askUser.js';
 import { shareWork } from '../shareWork.js';
 import { downloadPdf } from './downloadPdf.js';
 import { fetchNomination } from './fetchNomination.js';

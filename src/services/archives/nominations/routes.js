@@ -2,7 +2,7 @@ import { archivesIdOf, fetchCatalogFile, fetchCatalogText } from './catalog.js';
 import { downloadPdf } from './downloadPdf.js';
 import { loadPdfJs } from './pdf/openPdf.js';
 import { readPdf } from './pdf/readPdf.js';
-import { readPlainText } from './text/readPlainText.js';
+import { readPlainText } from '../../../domain/nomination/readPlainText.js';
 
 // A route resolves to `{ nomination, bytes? }`, or to null where it truly has nothing.
 

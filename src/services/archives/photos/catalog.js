@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { itemPageUrl, LIBRARY, searchWords } from '../../../utils/libraryLinks.js';
+import { itemPageUrl, LIBRARY, searchWords } from '../../../domain/photos/libraryLinks.js';
 import { askCatalog } from './askLibrary.js';
 import { photoOfHit, photosOfSurvey } from './toPhotos.js';
 

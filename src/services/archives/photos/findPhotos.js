@@ -1,11 +1,10 @@
-import { recordsShowing } from '../../../utils/libraryMatch.js';
+import { MOST_SURVEYS, recordsShowing } from '../../../domain/photos/libraryMatch.js';
 import { isOnline } from '../../device/connection.js';
 import { hasNamesakeInTown, surveyIdsOf } from '../../register/surveys.js';
 import { readJsonDownload, saveJsonDownload } from '../../storage/downloads.js';
 import { shareWork } from '../shareWork.js';
 import { fetchSurveyPhotos, searchPictures, searchSurveys } from './catalog.js';
 
-const MOST_SURVEYS = 3;
 const ENOUGH_PHOTOS = 4;
 const MOST_PHOTOS = 40;
 // The Library keeps digitizing, so "none" is asked again after a while.

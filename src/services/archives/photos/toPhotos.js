@@ -1,5 +1,5 @@
 import { LIBRARY_HOSTS } from '../../../data/hosts.js';
-import { itemPageUrl } from '../../../utils/libraryLinks.js';
+import { itemPageUrl } from '../../../domain/photos/libraryLinks.js';
 
 // Long sides in pixels. The Library's own 150-pixel thumbnails are a blur on a phone.
 const SMALLEST_THUMBNAIL = 300;

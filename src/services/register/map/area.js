@@ -1,8 +1,8 @@
 import { summariesOf } from '../summaries.js';
 import { markersAtLevel } from './markers.js';
 import { POINT_IN_BOX, pointsInRuns, selectionOf } from './selection.js';
-import { levelAt } from '../../../utils/map/clustering.js';
-import { splitAtEdge, zoomToSpan } from '../../../utils/map/mercator.js';
+import { levelAt } from '../../../domain/map/clustering.js';
+import { splitAtEdge, zoomToSpan } from '../../../domain/map/mercator.js';
 
 // An area is a view's `box`, with its `filters` and `layers`.
 

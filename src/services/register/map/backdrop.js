@@ -1,5 +1,5 @@
-import { scaleAt } from '../../../utils/map/mercator.js';
-import { layOutLabels } from '../../../utils/map/labels.js';
+import { scaleAt } from '../../../domain/map/mercator.js';
+import { layOutLabels } from '../../../domain/map/labels.js';
 import { pointsInRuns, selectionOf } from './selection.js';
 import { tilesInView } from './tiles.js';
 

@@ -1,5 +1,5 @@
-import { MAX_ZOOM, STREET_ZOOM } from '../../../data/map.js';
-import { boxInView } from '../../../utils/map/camera.js';
+import { MAX_ZOOM, STREET_ZOOM } from '../../../domain/map/settings.js';
+import { boxInView } from '../../../domain/map/camera.js';
 import { findMarkers } from './markers.js';
 import { selectionOf } from './selection.js';
 

@@ -1,7 +1,11 @@
-import { MAX_DISTRICT_VERTICES, MAX_ZOOM, SMALLEST_DISTRICT } from '../../../data/map.js';
+import {
+  MAX_DISTRICT_VERTICES,
+  MAX_ZOOM,
+  SMALLEST_DISTRICT,
+} from '../../../domain/map/settings.js';
 import { outlineContains } from '../../../utils/geo.js';
-import { project, projectRings, scaleAt, splitAtEdge } from '../../../utils/map/mercator.js';
-import { clipLines } from '../../../utils/map/paths.js';
+import { project, projectRings, scaleAt, splitAtEdge } from '../../../domain/map/mercator.js';
+import { clipLines } from '../../../domain/map/paths.js';
 import { SUMMARY_COLUMNS, toSummary } from '../places.js';
 
 const WIDEST_AT_ZOOM_0 = Math.ceil(SMALLEST_DISTRICT / scaleAt(0));

@@ -1,6 +1,6 @@
-import { MAX_MARKERS, TALLIED_FROM } from '../../../data/map.js';
-import { levelAt, mergeCrowded, spacingAt } from '../../../utils/map/clustering.js';
-import { splitAtEdge } from '../../../utils/map/mercator.js';
+import { MAX_MARKERS, TALLIED_FROM } from '../../../domain/map/settings.js';
+import { levelAt, mergeCrowded, spacingAt } from '../../../domain/map/clustering.js';
+import { splitAtEdge } from '../../../domain/map/mercator.js';
 import { POINT_IN_BOX } from './selection.js';
 
 // Walks down the tree, opening each cluster that reaches into the box and is open at this level.

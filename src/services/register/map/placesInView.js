@@ -1,4 +1,4 @@
-import { MAX_ZOOM } from '../../../data/map.js';
+import { MAX_ZOOM } from '../../../domain/map/settings.js';
 import { findShapes } from './districts.js';
 import { findMarkers } from './markers.js';
 import { selectionOf } from './selection.js';

@@ -1,6 +1,6 @@
 import { STATE_NAMES } from '../../../data/states.js';
-import { boxOfPoints, project, projectRings } from '../../../utils/map/mercator.js';
-import { decodePath } from '../../../utils/map/paths.js';
+import { boxOfPoints, project, projectRings } from '../../../domain/map/mercator.js';
+import { decodePath } from '../../../domain/map/paths.js';
 import { findPlace } from '../places.js';
 import { findCity } from '../regions.js';
 import { zoomWithOwnPin } from './chosen.js';

@@ -1,5 +1,5 @@
 import { NO_FILTERS } from '../../../data/filters.js';
-import { ALL_LAYERS } from '../../../data/map.js';
+import { ALL_LAYERS } from '../../../domain/map/settings.js';
 import { filterCondition, hasFilters } from '../filters.js';
 
 const IN_RUN = 'cellKey BETWEEN Run.value ->> 0 AND Run.value ->> 1';

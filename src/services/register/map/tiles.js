@@ -1,7 +1,12 @@
-import { FILLED_LAYERS, TILE_EXTENT, TILE_LAYERS, TILE_LEVELS } from '../../../data/map.js';
+import {
+  FILLED_LAYERS,
+  TILE_EXTENT,
+  TILE_LAYERS,
+  TILE_LEVELS,
+} from '../../../domain/map/settings.js';
 import { clamp } from '../../../utils/clamp.js';
-import { scaleAt, WORLD } from '../../../utils/map/mercator.js';
-import { clipLines, decodePath, encodePath, rescaleLines } from '../../../utils/map/paths.js';
+import { scaleAt, WORLD } from '../../../domain/map/mercator.js';
+import { clipLines, decodePath, encodePath, rescaleLines } from '../../../domain/map/paths.js';
 
 const TILES = `
   SELECT * FROM MapTile

@@ -1,5 +1,5 @@
-import { itemsOf } from '../../../utils/placeText.js';
-import { formsOf, isFiller, wordsOf } from './words.js';
+import { itemsOf } from '../../../domain/place/placeText.js';
+import { formsOf, isFiller, wordsOf } from '../../../domain/search/words.js';
 
 const BETWEEN_WORDS = /([\s\-–—,;:/()"“”]+)/;
 const SHORTEST_PART = 3;

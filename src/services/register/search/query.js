@@ -1,5 +1,5 @@
 import { breaksBefore, keyOf } from './keys.js';
-import { completionsOf, formsOf, joinInitials, wordsOf } from './words.js';
+import { completionsOf, formsOf, joinInitials, wordsOf } from '../../../domain/search/words.js';
 
 const SHORTEST_TEXT = 2;
 // Longer than any name or address together with its town.

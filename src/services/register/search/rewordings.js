@@ -1,7 +1,7 @@
 import { openWord, replaced, wholeWord } from './query.js';
 import { TIERS } from './tiers.js';
 import { beginsAWord, COMMON_WORD_USES, knownAmong, usesOf } from './vocabulary.js';
-import { formsOf, hasDigit, isInitial } from './words.js';
+import { formsOf, hasDigit, isInitial } from '../../../domain/search/words.js';
 
 // Each generator here yields rounds of repairs, as `repairsOf` does.
 

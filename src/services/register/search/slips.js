@@ -7,7 +7,7 @@ import {
   wordsOneSlipFrom,
   wordsTwoSlipsFrom,
 } from './vocabulary.js';
-import { formsOf, hasDigit } from './words.js';
+import { formsOf, hasDigit } from '../../../domain/search/words.js';
 
 // Each generator here yields rounds of repairs, as `repairsOf` does.
 

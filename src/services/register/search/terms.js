@@ -1,4 +1,4 @@
-import { formsOf, isFiller, isInitial } from './words.js';
+import { formsOf, isFiller, isInitial } from '../../../domain/search/words.js';
 
 /**
  * A term of the FTS index is a word behind a letter that says where it stands. FTS columns would

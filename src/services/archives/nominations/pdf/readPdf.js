@@ -1,6 +1,6 @@
 import { NominationError } from '../NominationError.js';
-import { findSections } from '../text/findSections.js';
-import { createMender } from '../text/mendText.js';
+import { findSections } from '../../../../domain/nomination/findSections.js';
+import { createMender } from '../../../../domain/nomination/mendText.js';
 import { layOutText } from './layOutText.js';
 import { withOpenPdf } from './openPdf.js';
 

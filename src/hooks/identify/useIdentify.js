@@ -1,0 +1,55 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { candidatesAhead, placesInReach } from '../../services/identify/candidates.js';
+import { identifyPlace } from '../../services/identify/identify.js';
+import { usePositionStore } from '../../store/positionStore.js';
+import { useAiAvailability } from '../ai/useAiAvailability.js';
+import { useRegister } from '../common/useRegister.js';
+
+const UNDER_WAY = {
+  mutationKey: ['identify'],
+  predicate: ({ state }) => !state.variables.signal.aborted,
+};
+
+/** One identification at a time, of what `camera` sees at `heading` from the user's `location`. */
+export function useIdentify({ camera, heading, location: { position } }) {
+  const register = useRegister();
+  const queryClient = useQueryClient();
+  const locate = usePositionStore((store) => store.locate);
+  const availability = useAiAvailability();
+  const inReach = useMemo(
+    () => (position ? placesInReach(register, position) : []),
+    [register, position],
+  );
+  const attempt = useMutation({
+    mutationKey: UNDER_WAY.mutationKey,
+    mutationFn: ({ signal }) =>
+      identifyPlace(register, {
+        heading,
+        captureFrame: camera.captureFrame,
+        findPosition: locate,
+        signal,
+      }),
+  });
+
+  const [nearestAhead] =
+    availability !== 'ready' && heading !== null ? candidatesAhead(inReach, heading) : [];
+  return {
+    availability,
+    // What the register alone can say, with no key or no connection.
+    nearestAhead,
+    // To say that nothing lies ahead takes neither.
+    canStart: camera.isReady && heading !== null && !nearestAhead,
+    start() {
+      // A second tap can land before the button is disabled, and each request is paid for.
+      if (!queryClient.isMutating(UNDER_WAY)) attempt.mutate(new AbortController());
+    },
+    isWorking: attempt.isPending,
+    outcome: attempt.data,
+    error: attempt.error,
+    dismiss() {
+      attempt.variables.abort();
+      attempt.reset();
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { exportPassport, importPassport } from '../../services/passport/transfer.js';
+import {
+  countPassport,
+  deleteVisit,
+  editVisit,
+  findLastVisit,
+  findVisit,
+  listVisits,
+  markVisited,
+} from '../../services/passport/visits.js';
+import { QUERY_ROOTS } from '../../store/queryKeys.js';
+
+const FIRST_VISITS = 50;
+
+/** A change stays pending until every screen that shows the passport has read it again. */
+function usePassportChange(mutationFn) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: [QUERY_ROOTS.passport] }),
+  });
+}
+
+async function readPassport(limit) {
+  const [counts, visits] = await Promise.all([countPassport(), listVisits(limit)]);
+  return { counts, visits };
+}
+
+/**
+ * The counters and the latest visits. The list doubles as it is scrolled, so that however long it
+ * has grown, one read brings it up to date after a change.
+ */
+export function usePassport() {
+  const [limit, setLimit] = useState(FIRST_VISITS);
+  const { data, error, refetch } = useQuery({
+    queryKey: [QUERY_ROOTS.passport, 'latest', limit],
+    queryFn: () => readPassport(limit),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  const mayHaveMore = data?.visits.length === limit;
+  return { ...data, error, retry: refetch, showMore: () => mayHaveMore && setLimit(limit * 2) };
+}
+
+/** Read afresh each time, since a form starts from it. */
+export const useVisit = (id) =>
+  useQuery({ queryKey: ['visit', id], queryFn: () => findVisit(id), gcTime: 0 });
+
+export const useLastVisit = (placeId) =>
+  useQuery({
+    queryKey: [QUERY_ROOTS.passport, 'last', placeId],
+    queryFn: () => findLastVisit(placeId),
+  });
+
+export const useMarkVisited = (place) => usePassportChange(() => markVisited(place));
+export const useEditVisit = (visit) => usePassportChange((changes) => editVisit(visit, changes));
+export const useDeleteVisit = (visit) => usePassportChange(() => deleteVisit(visit.id));
+export const useImportPassport = () => usePassportChange(importPassport);
+export const useExportPassport = () => useMutation({ mutationFn: () => exportPassport() });

@@ -1,8 +1,0 @@
-import { useMemo } from 'react';
-import { describeRegister } from '../services/register/about.js';
-import { useRegister } from './useRegister.js';
-
-export function useAboutRegister() {
-  const register = useRegister();
-  return useMemo(() => describeRegister(register), [register]);
-}

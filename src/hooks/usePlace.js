@@ -1,8 +1,0 @@
-import { useMemo } from 'react';
-import { findPlace } from '../services/register/places.js';
-import { useRegister } from './useRegister.js';
-
-export function usePlace(refNumber) {
-  const register = useRegister();
-  return useMemo(() => findPlace(register, refNumber), [register, refNumber]);
-}

@@ -1,0 +1,12 @@
+/** The first part of the query keys that more than one file reads or refreshes. */
+export const QUERY_ROOTS = {
+  cache: 'cache',
+  comparisons: 'comparisons',
+  guide: 'guide',
+  lists: 'lists',
+  nomination: 'nomination',
+  offline: 'offline',
+  passport: 'passport',
+  photoFile: 'photoFile',
+  photos: 'photos',
+};
