@@ -1,10 +1,5 @@
-import {
-  ABBREVIATIONS,
-  COMPASS_POINTS,
-  LEADING_MEANINGS,
-  ORDINALS,
-  SPACED_ORDINAL,
-} from '../words/abbreviations.js';
+import { ABBREVIATIONS, COMPASS_POINTS, LEADING_MEANINGS } from '../words/abbreviations.js';
+import { ORDINALS, SPACED_NUMBER } from '../words/numbers.js';
 import { foldText } from '../../utils/fold.js';
 
 const ORDINAL_IN_FIGURES = /^(\d\d?)(?:st|nd|rd|th)$|^(\d?[23])d$/;
@@ -21,7 +16,7 @@ export const hasDigit = (word) => /\d/.test(word);
 export function wordsOf(text) {
   const folded = foldText(text);
   if (!folded) return [];
-  const joined = folded.includes('ty ') ? folded.replace(SPACED_ORDINAL, '$1$2') : folded;
+  const joined = folded.includes('ty ') ? folded.replace(SPACED_NUMBER, '$1$2') : folded;
   return (joined.includes('no') ? joined.replace(JOINED_NUMBER, 'no $1') : joined).split(' ');
 }
 

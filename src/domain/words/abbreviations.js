@@ -33,17 +33,8 @@ export const COMPASS_POINTS = pairs(`
   n north, s south, e east, w west, ne northeast, nw northwest, se southeast, sw southwest
 `);
 
-const UNITS = 'first second third fourth fifth sixth seventh eighth ninth'.split(' ');
-const TEENS = `tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth
-  eighteenth nineteenth`.split(/\s+/);
-const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
-
-/** First to ninety-ninth, each as one word. */
-export const ORDINALS = [
-  ...UNITS,
-  ...TEENS,
-  ...TENS.flatMap((ten) => [ten.replace(/y$/, 'ieth'), ...UNITS.map((unit) => ten + unit)]),
+/** A word and its abbreviations, as one group: "mount mt". */
+export const withShortForms = (word) => [
+  word,
+  ...[...ABBREVIATIONS].filter(([, meanings]) => meanings.includes(word)).map(([short]) => short),
 ];
-
-/** The two halves of an ordinal such as "forty second". */
-export const SPACED_ORDINAL = new RegExp(`\\b(${TENS.join('|')}) (${UNITS.join('|')})\\b`, 'g');
