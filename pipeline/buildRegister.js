@@ -1,6 +1,7 @@
 import { statSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { formatBytes } from '../src/utils/format.js';
+import { readHighways } from './basemap/readHighways.js';
 import { InputError } from './InputError.js';
 import { writeMapTables } from './map/writeMapTables.js';
 import { assemblePlaces } from './places/assemblePlaces.js';
@@ -20,7 +21,8 @@ async function loadSource(sourceDir) {
   if (places.length === 0) {
     throw new InputError(`The sheet in ${sourceDir} has no listed place in a state or territory.`);
   }
-  return { sourceDir, snapshot, places, reasons, withheldRows };
+  const highways = await readHighways(sourceDir);
+  return { sourceDir, snapshot, places, reasons, withheldRows, highways };
 }
 
 /** The database's bytes and the report's lines. In memory, no index outgrows the page cache. */
