@@ -1,12 +1,14 @@
 import { groupBy } from '../collections.js';
 import { describePlace } from './describe.js';
+import { addDistinctions } from './distinctions.js';
 import { selectListings } from './listings.js';
 import { locate } from './locate.js';
 import { learnGivenNames } from './personNames.js';
 import { dropStrayDetails } from './strayDetails.js';
+import { toSummary } from './summaries.js';
 import { mergeTerms } from './terms.js';
 import { mergeTowns } from './towns.js';
-import { findWithheld } from './withheld.js';
+import { findWithheld } from '../withheld/findWithheld.js';
 
 const CONCEALED = { address: null, gap: 'concealed' };
 
@@ -17,26 +19,33 @@ const byRank = (a, b) =>
  * Joins what `readSource` read into places, in rank order. `reasons` holds, for each reason to
  * leave a listing out, one entry a listing.
  */
-export function assemblePlaces({ rows, features, details }) {
+export function assemblePlaces({ rows, features, details, summaries }) {
   const withheld = findWithheld({ rows, features, details });
   const { listings, reasons } = selectListings(rows, withheld.ids);
   const context = { isWithheldName: withheld.isWithheldName, isGivenName: learnGivenNames(rows) };
   const featuresById = groupBy(features, ({ id }) => id);
   const detailsById = groupBy(details, ({ id }) => id);
+  const summariesById = groupBy(
+    summaries.filter(({ text }) => text),
+    ({ id }) => id,
+  );
 
   const places = listings.map((listing) => {
     const own = featuresById.get(listing.id) ?? [];
     const place = describePlace(listing, own, detailsById.get(listing.id)?.[0], context);
+    if (withheld.revealingIds.has(place.id)) return Object.assign(place, CONCEALED);
+    const summary = summariesById.get(place.id)?.[0];
+    if (summary && !withheld.mentionsWithheld(place, `${summary.text} ${summary.link}`)) {
+      place.summary = toSummary(summary);
+    }
     const geometries = own.map(({ geometry }) => geometry);
-    return Object.assign(
-      place,
-      withheld.revealingIds.has(place.id) ? CONCEALED : locate(place, geometries),
-    );
+    return Object.assign(place, locate(place, geometries));
   });
   mergeTowns(places);
   dropStrayDetails(places);
   mergeTerms(places, 'architect');
   mergeTerms(places, 'style');
+  addDistinctions(places);
   places.sort(byRank).forEach((place, index) => (place.rank = index + 1));
   return { places, reasons, withheldRows: withheld.rows };
 }

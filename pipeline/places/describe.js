@@ -70,6 +70,8 @@ export function describePlace(listing, features, detail, { isWithheldName, isGiv
     yearBuilt: null,
     detailsFields: null,
     detailsUrl: null,
+    summary: null,
+    distinction: null,
     lat: null,
     lon: null,
     boundary: null,

@@ -4,12 +4,14 @@ import { InputError } from '../InputError.js';
 import { readLayer } from './readLayer.js';
 import { readSnapshot } from './snapshot.js';
 import { SOURCE_FILES } from './sourceFiles.js';
-import { readDetailRows, readSheetRows } from './tables.js';
+import { readDetailRows, readSheetRows, readSummaryRows } from './tables.js';
+
+const OTHER_TABLES = [SOURCE_FILES.details, SOURCE_FILES.summaries];
 
 /** listed.xlsx or listed.csv, or else the folder's only other spreadsheet, whatever its name. */
 function findSheet(dir) {
   const sheets = readdirSync(dir).filter(
-    (name) => /^[^.~].*\.(?:xlsx|csv)$/i.test(name) && name !== SOURCE_FILES.details,
+    (name) => /^[^.~].*\.(?:xlsx|csv)$/i.test(name) && !OTHER_TABLES.includes(name),
   );
   const named = sheets.filter((name) => /^listed\.\w+$/i.test(name));
   const candidates = named.length > 0 ? named : sheets;
@@ -34,5 +36,6 @@ export async function readSource(dir) {
       readLayer(join(dir, name)),
     ),
     details: await readDetailRows(join(dir, SOURCE_FILES.details)),
+    summaries: await readSummaryRows(join(dir, SOURCE_FILES.summaries)),
   };
 }

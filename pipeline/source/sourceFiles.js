@@ -4,6 +4,7 @@ export const SOURCE_FILES = {
   points: 'points.geojson',
   polygons: 'polygons.geojson',
   details: 'details.csv',
+  summaries: 'summaries.csv',
   surveys: 'surveys.json',
   snapshot: 'snapshot.json',
 };

@@ -50,5 +50,14 @@ const DETAILS_COLUMNS = {
   address: optional(ADDRESS_HEADINGS),
 };
 
+const SUMMARY_COLUMNS = {
+  id: ID,
+  text: required(['Summary']),
+  link: optional(['Source URL'], { read: toLink }),
+};
+
+const readIfPresent = (file, columns) => (existsSync(file) ? readTable(file, columns) : []);
+
 export const readSheetRows = (file) => readTable(file, SHEET_COLUMNS);
-export const readDetailRows = (file) => (existsSync(file) ? readTable(file, DETAILS_COLUMNS) : []);
+export const readDetailRows = (file) => readIfPresent(file, DETAILS_COLUMNS);
+export const readSummaryRows = (file) => readIfPresent(file, SUMMARY_COLUMNS);

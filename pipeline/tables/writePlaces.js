@@ -1,13 +1,10 @@
 import { STATE_NAMES } from '../../src/data/states.js';
 import { itemsOf } from '../../src/domain/place/placeText.js';
 import { DETAIL_FIELDS } from '../places/describe.js';
+import { ARCHIVES_LINK, ARTICLE_LINK } from './shortLinks.js';
+import { writeSummaries } from './writeSummaries.js';
 
 // What repeats from row to row is stored short and spelled out by a generated column.
-const WIKIPEDIA = 'https://en.wikipedia.org/wiki/';
-const ARCHIVES = 'https://catalog.archives.gov/id/';
-// A link never holds these two characters, so they can stand for its usual start and for the name.
-const [START, NAME] = ['<', '>'];
-
 const generated = (sql) => `TEXT GENERATED ALWAYS AS (${sql}) VIRTUAL`;
 const stateCases = Object.entries(STATE_NAMES).map(
   ([code, name]) => `WHEN '${code}' THEN '${name}'`,
@@ -25,6 +22,7 @@ const SCHEMA = `
     name TEXT NOT NULL,        -- as shown: "Mark Twain House"
     listedName TEXT,           -- as listed, where that differs: "Twain, Mark, House"
     otherNames TEXT,
+    distinction TEXT,          -- what tells it from others of its name in its town
     kind TEXT NOT NULL,
     layer ${generated("iif(isDistrict, 'district', 'individual')")},
     isDistrict INTEGER NOT NULL,
@@ -47,9 +45,9 @@ const SCHEMA = `
     acreage REAL,
     parkName TEXT,
     nominationLink TEXT,
-    nominationUrl ${generated(`replace(nominationLink, '${START}', '${ARCHIVES}')`)},
+    nominationUrl ${generated(ARCHIVES_LINK.expand('nominationLink'))},
     detailsLink TEXT,          -- the source of the fields named in detailsFields
-    detailsUrl ${generated(`replace(replace(detailsLink, '${START}', '${WIKIPEDIA}'), '${NAME}', replace(name, ' ', '_'))`)},
+    detailsUrl ${generated(ARTICLE_LINK.expand('detailsLink'))},
     detailsBits INTEGER,       -- which of architect, style and yearBuilt are not the federal record
     detailsFields ${generated(`nullif(substr(${detailCases.join(' || ')}, 3), '')`)},
     boundary TEXT              -- GeoJSON; districts only
@@ -78,9 +76,8 @@ const STORED = {
   isDistrict: ({ isDistrict }) => Number(isDistrict),
   isVicinity: ({ isVicinity }) => Number(isVicinity),
   isLandmark: ({ isLandmark }) => Number(isLandmark),
-  nominationLink: ({ nominationUrl }) => nominationUrl?.replace(ARCHIVES, START),
-  detailsLink: ({ detailsUrl, name }) =>
-    detailsUrl?.replace(name.replaceAll(' ', '_'), NAME).replace(WIKIPEDIA, START),
+  nominationLink: ({ nominationUrl }) => ARCHIVES_LINK.shorten(nominationUrl),
+  detailsLink: ({ detailsUrl, name }) => ARTICLE_LINK.shorten(detailsUrl, name),
   detailsBits: ({ detailsFields }) =>
     detailsFields?.reduce((bits, field) => bits | (1 << DETAIL_FIELDS.indexOf(field)), 0),
   boundary: ({ boundary }) => boundary && JSON.stringify(boundary),
@@ -102,4 +99,5 @@ export function writePlaces(database, { places }) {
     }
   }
   database.exec(DERIVED);
+  writeSummaries(database, places);
 }

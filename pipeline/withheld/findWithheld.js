@@ -1,14 +1,13 @@
 import { foldText } from '../../src/utils/fold.js';
 import { groupBy } from '../collections.js';
-import { amendedName, changesBoundary, isAmendment } from './amendments.js';
-import { ownNamesIn } from './crossReferences.js';
-import { showName } from './names.js';
-import { toStateCode } from './stateCodes.js';
+import { changesBoundary, isAmendment } from '../places/amendments.js';
+import { showName } from '../places/names.js';
+import { toStateCode } from '../places/stateCodes.js';
+import { createMentionFinder } from './mentions.js';
+import { namesOf, subjectOf } from './subjects.js';
 
 // Wider than the agency's "Address Restricted": a place hidden by mistake is the lesser harm.
 const SAYS_RESTRICTED = /restrict|withheld|redacted|not for publication/i;
-const GENERIC_WORDS =
-  /\b(?:the|sites?|district|historic(?:al)?|archa?eological|national|landmark)\b/g;
 
 /** The reference numbers that any row or feature flags, whatever its status. */
 function findWithheldIds(records) {
@@ -17,20 +16,10 @@ function findWithheldIds(records) {
   return new Set(records.filter(isWithheld).map(({ id }) => id));
 }
 
-/** The words that tell a listing from others, less any that mark it as an amendment. */
-function tellingWords(name) {
-  const folded = foldText(showName(amendedName(name) || name).replace(/\(.*/, ''));
-  return folded.replace(GENERIC_WORDS, '').split(' ').filter(Boolean);
-}
-
-const subjectOf = ({ name }) => tellingWords(name).sort().join(' ');
-
 const toClues = (row) => ({
   row,
   subject: subjectOf(row),
-  names: [row.name, ...ownNamesIn(row.otherNames)]
-    .map(tellingWords)
-    .filter((words) => words.length > 0),
+  names: namesOf(row),
   counties: row.county.split(/[,;]/).map(foldText).filter(Boolean),
 });
 
@@ -93,6 +82,7 @@ export function findWithheld({ rows, features, details }) {
     ids,
     rows: named,
     revealingIds: findRevealingIds(rows, ids),
+    mentionsWithheld: createMentionFinder(named.filter(({ name }) => !changesBoundary(name))),
     isWithheldName: (stateCode, name) => names.has(keyOf(stateCode, name)),
   };
 }

@@ -1,0 +1,77 @@
+import { readFileSync } from 'node:fs';
+import { openRegisterFile } from '../../pipeline/openRegisterFile.js';
+import { answerPlace } from '../../pipeline/places/answerPlace.js';
+import { firstSentence } from '../../src/domain/place/firstSentence.js';
+import { summaryOf } from '../../src/services/register/placeSummary.js';
+import { build, toCsv } from './sources.js';
+
+const ARTICLE = 'https://en.wikipedia.org/wiki/Town_Hall_(Salina,_Kansas)';
+const WITHHELD = {
+  'Ref#': '71234567',
+  'Property Name': 'Quixwood Mound Archeological Site',
+  'Other Names': 'Zanvale',
+  'Restricted Address': 'TRUE',
+};
+
+const table = (...rows) =>
+  ['Ref#,Summary,Source URL', ...rows.map((cells) => `"${cells.join('","')}"`), ''].join('\n');
+
+async function buildWith(summaries, rows = [{}], files) {
+  const built = await build({ rows, files: { 'summaries.csv': summaries, ...files } });
+  return { ...built, register: openRegisterFile(built.file) };
+}
+
+test.each([
+  [ARTICLE, ARTICLE, 'wikipedia'],
+  ['https://notwikipedia.org/hall', 'https://notwikipedia.org/hall', 'other'],
+  ['javascript:alert(1)', null, 'other'],
+])('gives back a summary from %s', async (link, url, source) => {
+  const text = 'The “Hall” – ʻāina – is 2½ storeys high.';
+  const { register } = await buildWith(table(['70000001', text, link]));
+  expect(summaryOf(register, '70000001')).toEqual({ text, url, source, page: null });
+  expect(answerPlace(register, { place: 70000001 })).toEqual({ summary: text, summaryUrl: url });
+  expect(answerPlace(register, { place: '1' })).toEqual({ summary: null, summaryUrl: null });
+});
+
+test("drops an article's footnote marks, and keeps other brackets", async () => {
+  const text = 'A hall.[citation needed] It ha[d] a [tin] roof. :2, 5 It is 1:2 in plan. [a]';
+  const { register } = await buildWith(table(['70000001', text, ARTICLE]));
+  expect(summaryOf(register, '70000001').text).toBe(
+    'A hall. It ha[d] a [tin] roof. It is 1:2 in plan.',
+  );
+});
+
+test('summaries.csv is not taken for the sheet', async () => {
+  const files = { 'listed.csv': null, 'register-2026.csv': toCsv([{}]) };
+  const { places } = await buildWith(table(['70000001', 'A hall.', '']), undefined, files);
+  expect(places).toMatchObject([{ name: 'Town Hall' }]);
+});
+
+test('a withheld place and its amendment get no summary', async () => {
+  const amendment = { 'Ref#': 9, 'Property Name': 'Quixwood Mound (Boundary Increase)' };
+  const summaries = table(['71234567', 'By the ford.', ''], ['9', 'By the ford.', '']);
+  const { register, file } = await buildWith(summaries, [WITHHELD, amendment]);
+  expect(register.all('SELECT * FROM PlaceSummary')).toEqual([]);
+  expect(readFileSync(file, 'latin1')).not.toContain('ford');
+});
+
+test.each([
+  ['A hall. The QUIXWOOD mound is behind it.', '', false],
+  ['A hall beside the Zanvale site.', '', false],
+  ['A hall beside listing 71234567.', '', false],
+  ['A hall beside a mound.', 'https://en.wikipedia.org/wiki/Quixwood_Mound', false],
+  ['A hall built by Ann Quixwood of Zanvale.', '', true],
+])('near a withheld site, "%s" %s is kept: %s', async (text, link, isKept) => {
+  const { register } = await buildWith(table(['70000001', text, link]), [{}, WITHHELD]);
+  expect(summaryOf(register, '70000001') !== null).toBe(isKept);
+});
+
+test.each([
+  ['A mill in Troy.', 'It burned.'],
+  ['St. Mark’s is at 5 N. Elm St. in Washington, D.C.', 'It was built in 1850.'],
+  ['Dr. J.B. Oak Jr. built No. 2 (c. 1850. Or later) for Mrs. Elm.', 'Ann sold it.'],
+  ['The ship was named "Osprey."', '1850 saw her launch.'],
+  ['A text with no full stop', ''],
+])('the first sentence is: %s', (first, rest) => {
+  expect(firstSentence(`${first} ${rest}`)).toBe(first);
+});

@@ -1,0 +1,12 @@
+// Plain text made from an article keeps marks such as "[citation needed]", and a footnote's page: ":5".
+const EDITORS_MARKS =
+  / ?\[(?:[a-z]+ needed|[a-z ]+\?|update|note \d+|\d+)\]|(?<=[.,]) ?\[[a-z]\](?= |$)|(?<=[.,]) :(?:Part )?\d+(?:(?:[-–]|, ?)\d+)*/gi;
+
+const isWikipedia = (url) => /(?:^|\.)wikipedia\.org$/.test(new URL(url).hostname);
+
+/** A row of summaries.csv as a place's `summary`. Its link says whom to credit. */
+export function toSummary({ text, link }) {
+  return link && isWikipedia(link)
+    ? { text: text.replace(EDITORS_MARKS, ''), url: link, source: 'wikipedia', page: null }
+    : { text, url: link, source: 'other', page: null };
+}

@@ -1,0 +1,28 @@
+import { wordSet } from '../../utils/wordTables.js';
+import { ABBREVIATIONS } from '../words/abbreviations.js';
+
+const POSSIBLE_END = /(\S*?)([.!?])["”’)]*(?=\s+["“(]?[\p{Lu}\d])/gu;
+const INITIALS = /^(?:\p{L}\.)*\p{L}$/u;
+const OTHER_SHORT_FORMS = wordSet(
+  'mr mrs ms dra messrs hon prof sen sgt adm brig inc nos ca vs mfg',
+);
+// After "Main St." or "D.C.", only a word like these shows that a new sentence has begun.
+const OPENS_SENTENCE =
+  /^\s+(?:The|It|Its|This|These|They|There|He|She|His|Her|In|On|At|As|An?|Built|Designed|Completed|Constructed|Located|Originally)\s/;
+
+function isShortForm(word) {
+  const bare = word.replace(/^.*[("“/–-]/, '').toLowerCase();
+  return INITIALS.test(bare) || ABBREVIATIONS.has(bare) || OTHER_SHORT_FORMS.has(bare);
+}
+
+/** A text up to its first full stop that does not merely close an initial or an abbreviation. */
+export function firstSentence(text) {
+  for (const { 0: ending, 1: word, 2: mark, index } of text.matchAll(POSSIBLE_END)) {
+    const end = index + ending.length;
+    const sentence = text.slice(0, end);
+    const isInBrackets = sentence.lastIndexOf('(') > sentence.lastIndexOf(')');
+    const mayGoOn = mark !== '.' || isShortForm(word);
+    if (!isInBrackets && (!mayGoOn || OPENS_SENTENCE.test(text.slice(end)))) return sentence.trim();
+  }
+  return text.trim();
+}
