@@ -11,6 +11,7 @@ import {
   markVisited,
 } from '../../services/passport/visits.js';
 import { QUERY_ROOTS } from '../../store/queryKeys.js';
+import { useVisitedStore } from '../../store/visitedStore.js';
 
 const FIRST_VISITS = 50;
 
@@ -19,7 +20,11 @@ function usePassportChange(mutationFn) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: [QUERY_ROOTS.passport] }),
+    onSuccess: () =>
+      Promise.all([
+        queryClient.invalidateQueries({ queryKey: [QUERY_ROOTS.passport] }),
+        useVisitedStore.getState().read(),
+      ]),
   });
 }
 

@@ -4,13 +4,13 @@ import { shareAsync } from 'expo-sharing';
 import { discardTemporaryFile } from './temporaryFiles';
 
 /** Offers a file to the share sheet. Another app may read it late, so it stays until the next. */
-export async function shareJsonFile(name, json) {
+export async function shareFile({ name, text, mimeType, UTI }) {
   const folder = new Directory(Paths.cache, 'shared');
   if (folder.exists) folder.delete();
   folder.create();
   const file = new File(folder, name);
-  file.write(json);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+  file.write(text);
+  await shareAsync(file.uri, { mimeType, UTI });
 }
 
 /** Resolves to `read({ size, bytes() })` of a file that the user picks, or to null. */

@@ -1,8 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { discardTemporaryFile } from './temporaryFiles';
 
-export async function shareJsonFile(name, json) {
-  const href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
+export async function shareFile({ name, text, mimeType }) {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   discardTemporaryFile(href);
 }

@@ -1,5 +1,5 @@
 import { localDay } from '../../utils/days.js';
-import { readPickedFile, shareJsonFile } from '../device/userFiles';
+import { readPickedFile, shareFile } from '../device/userFiles';
 import { changeUserDatabase } from '../storage/userDatabase.js';
 import { mergeVisits } from '../../domain/passport/mergeVisits.js';
 import { readPassportFile, writePassportFile } from '../../domain/passport/passportFile.js';
@@ -7,7 +7,12 @@ import { listVisits } from './visits.js';
 import { removeVisits, selectVisits, writeVisits } from './visitTable.js';
 
 export async function exportPassport(now = new Date()) {
-  await shareJsonFile(`passport-${localDay(now)}.json`, writePassportFile(await listVisits(), now));
+  await shareFile({
+    name: `passport-${localDay(now)}.json`,
+    text: writePassportFile(await listVisits(), now),
+    mimeType: 'application/json',
+    UTI: 'public.json',
+  });
 }
 
 /** Merges a file that the user picks, all or nothing. Resolves to counts, or null if they cancel. */

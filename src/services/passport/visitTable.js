@@ -12,7 +12,7 @@ const TEXT_COLUMNS = [
   'style',
   'era',
 ];
-const JSON_COLUMNS = ['otherTakeaways', 'superseded', 'editedAt'];
+const JSON_COLUMNS = ['otherTakeaways', 'editedAt'];
 const COLUMNS = [...TEXT_COLUMNS, ...JSON_COLUMNS];
 
 const AS_JSON = `json_object(
@@ -30,7 +30,7 @@ export async function selectVisits(database, { where = '1', params = [], limit =
      )`,
     [...params, limit],
   );
-  return JSON.parse(visits);
+  return JSON.parse(visits).map((visit) => ({ ...visit, superseded: [] }));
 }
 
 /** Each visit replaces any other with its id, or with its place and day: merge those first. */

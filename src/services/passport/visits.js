@@ -25,6 +25,14 @@ export const listVisits = async (limit) => selectVisits(await userDatabase(), { 
 /** `{ visits, places, styles, eras }`: the last three count distinct values. */
 export const countPassport = async () => countVisits(await userDatabase());
 
+export async function listVisitedIds() {
+  const database = await userDatabase();
+  const { ids } = await database.getFirstAsync(
+    'SELECT json_group_array(DISTINCT placeId) AS ids FROM Visit',
+  );
+  return JSON.parse(ids);
+}
+
 /** A return visit takes the style and era that the user settled on the time before. */
 function newVisit(place, day, earlier) {
   return {

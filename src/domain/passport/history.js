@@ -1,0 +1,25 @@
+// Visits and lists are records that say, in `editedAt`, when each of their parts last changed.
+// That is all that two phones need in order to agree: for every part, the later change wins.
+// Times are ISO texts in UTC, which compare as they sort. A part never changed has the time ''.
+
+export const later = (time = '', other = '') => (other > time ? other : time);
+
+export const lastChangeOf = ({ editedAt }) => Object.values(editedAt).reduce(later, '');
+
+/** A change is later than what it replaces, even if the other phone's clock was fast. */
+export const timeAfter = (time, now) =>
+  new Date(Math.max(now, (Date.parse(time) || 0) + 1)).toISOString();
+
+/** The record, noting that these parts of it changed now. */
+export function withChanged(record, parts, now) {
+  const time = timeAfter(lastChangeOf(record), now);
+  const editedAt = { ...record.editedAt };
+  for (const part of parts) editedAt[part] = time;
+  return { ...record, editedAt };
+}
+
+/** All that is kept of a deleted record. */
+export const deletionOf = (record, now) => ({
+  id: record.id,
+  deletedAt: timeAfter(lastChangeOf(record), now),
+});

@@ -1,0 +1,20 @@
+import { deletionOf } from '../../domain/passport/history.js';
+import { recordTable } from '../storage/recordTable.js';
+
+/** What the passport file carries, under the names that it has there. */
+export const TABLES = {
+  lists: recordTable('List', { textColumns: ['id', 'name'], jsonColumns: ['stops', 'editedAt'] }),
+  deletions: recordTable('Deletion', { textColumns: ['id', 'deletedAt'] }),
+};
+
+/** Leaves word of each deletion, so that an import does not undo it. */
+export async function deleteRecords(database, table, records, now) {
+  await table.remove(
+    database,
+    records.map(({ id }) => id),
+  );
+  await TABLES.deletions.write(
+    database,
+    records.map((record) => deletionOf(record, now)),
+  );
+}

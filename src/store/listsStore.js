@@ -1,0 +1,48 @@
+import { create } from 'zustand';
+import { inShownOrder } from '../domain/lists/listNames.js';
+import { createList, deleteList, editList, readLists } from '../services/lists/lists.js';
+
+const holding = (lists) => ({
+  lists,
+  savedIds: new Set(lists.flatMap(({ stops }) => stops.map(({ placeId }) => placeId))),
+  error: null,
+});
+
+/**
+ * The user's lists as they are stored, read once and shared, so that no row has to ask the
+ * database. `lists` is null until they have been read. A change that fails rejects.
+ */
+export const useListsStore = create((set, get) => {
+  const othersThan = (id) => get().lists.filter((list) => list.id !== id);
+
+  async function show(storing) {
+    const list = await storing;
+    if (get().lists) set(holding(inShownOrder([...othersThan(list.id), list])));
+    else await get().read();
+    return list;
+  }
+
+  return {
+    lists: null,
+    savedIds: new Set(),
+    error: null,
+    isWanted: false,
+
+    read: () =>
+      readLists().then(
+        (lists) => set(holding(lists)),
+        (error) => set({ error }),
+      ),
+    readOnce() {
+      if (get().isWanted) return;
+      set({ isWanted: true });
+      get().read();
+    },
+    create: (name, place) => show(createList(name, place)),
+    edit: (id, edit) => show(editList(id, edit)),
+    async remove(id) {
+      await deleteList(id);
+      set(holding(othersThan(id)));
+    },
+  };
+});
