@@ -1,33 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
-import BrowseList from '../components/browse/BrowseList.js';
+import RegionList from '../components/browse/RegionList.js';
 import RegionRow from '../components/browse/RegionRow.js';
 import RegisterNotice from '../components/browse/RegisterNotice.js';
 import NearMe from '../components/nearby/NearMe.js';
-import { useStates } from '../hooks/browse/useRegions.js';
-import { placeTotalOf } from '../domain/place/placeText.js';
+import { useRegions } from '../hooks/browse/useRegions.js';
+import { countOf } from '../utils/format.js';
 
 export default function BrowseScreen() {
   const navigation = useNavigation();
-  const states = useStates();
+  const { regions, counts, tally } = useRegions('state');
   return (
-    <BrowseList
+    <RegionList
       isRoot
       title="Historic Places"
-      subtitle={`${placeTotalOf(states)} on the National Register`}
+      subtitle={`${countOf(counts.count, 'place')} on the National Register`}
       findLabel="Find a state or territory"
-      items={states}
-      keyOf={({ stateCode }) => stateCode}
+      regions={regions}
+      tally={tally}
       header={
         <>
           <RegisterNotice />
           <NearMe />
         </>
       }
-      renderItem={({ item }) => (
+      renderRegion={(state) => (
         <RegionRow
-          region={item}
-          onPress={() => navigation.navigate('State', { state: item.stateCode })}
-          testID={`state-row-${item.stateCode}`}
+          region={state}
+          onPress={() => navigation.navigate('State', { state: state.stateCode })}
+          testID={`state-row-${state.stateCode}`}
         />
       )}
       testID="browse-screen"

@@ -1,32 +1,50 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import BrowseList from '../components/browse/BrowseList.js';
+import ListTabs from '../components/browse/ListTabs.js';
+import RegionList from '../components/browse/RegionList.js';
 import RegionRow from '../components/browse/RegionRow.js';
 import ShowOnMapButton from '../components/browse/ShowOnMapButton.js';
 import NotFound from '../components/common/NotFound.js';
-import { STATE_NAMES } from '../data/states.js';
-import { useTowns } from '../hooks/browse/useRegions.js';
-import { placeTotalOf } from '../domain/place/placeText.js';
+import { NO_TOWN_LABEL, STATE_NAMES } from '../data/states.js';
+import { countsText } from '../domain/browse/progress.js';
+import { useRegions } from '../hooks/browse/useRegions.js';
+
+const TABS = { town: 'Towns', county: 'Counties' };
 
 export default function StateScreen() {
   const navigation = useNavigation();
-  const state = useRoute().params.state.toUpperCase();
-  const towns = useTowns(state);
+  const { params } = useRoute();
+  const state = params.state.toUpperCase();
+  const by = params.by === 'county' ? 'county' : 'town';
+  const { regions, counts, tally } = useRegions(by, state);
   if (!STATE_NAMES[state])
     return <NotFound title={`No state or territory has the code ${state}`} />;
 
+  const open = ({ name, county }) =>
+    by === 'town'
+      ? navigation.navigate('Town', { state, town: name })
+      : navigation.navigate('County', { state, county: county || NO_TOWN_LABEL });
   return (
-    <BrowseList
+    <RegionList
       title={STATE_NAMES[state]}
-      subtitle={placeTotalOf(towns)}
+      subtitle={countsText(counts)}
       actions={<ShowOnMapButton focus={{ state }} />}
-      findLabel="Find a town"
-      items={towns}
-      keyOf={({ name }) => name}
-      renderItem={({ item }) => (
+      findLabel={`Find a ${by}`}
+      regions={regions}
+      tally={tally}
+      tabs={
+        <ListTabs
+          tabs={TABS}
+          chosen={by}
+          onChoose={(chosen) =>
+            navigation.setParams({ by: chosen === 'town' ? undefined : chosen })
+          }
+        />
+      }
+      renderRegion={(region) => (
         <RegionRow
-          region={item}
-          onPress={() => navigation.navigate('Town', { state, town: item.name })}
-          testID={`town-row-${item.name}`}
+          region={region}
+          onPress={() => open(region)}
+          testID={`${by}-row-${region.name}`}
         />
       )}
       testID="state-screen"

@@ -1,23 +1,21 @@
 import { useRoute } from '@react-navigation/native';
+import PlacesScreen from '../components/browse/PlacesScreen.js';
 import NotFound from '../components/common/NotFound.js';
-import Screen from '../components/common/Screen.js';
-import PlaceList from '../components/place/PlaceList.js';
+import { countsText } from '../domain/browse/progress.js';
 import { useTaggedPlaces } from '../hooks/place/useTaggedPlaces.js';
-import { countOf } from '../utils/format.js';
 
 const RELATIONS = { architect: 'by this architect or builder', style: 'in this style' };
 
 export default function TaggedScreen() {
   const { field, value } = useRoute().params;
-  const { count, places, showMore } = useTaggedPlaces(field, value);
-  if (count === 0) return <NotFound title="No listed place has this architect or style" />;
+  const { isKnown, ...set } = useTaggedPlaces(field, value);
+  if (!isKnown) return <NotFound title="No listed place has this architect or style" />;
   return (
-    <Screen
+    <PlacesScreen
       title={value}
-      subtitle={`${countOf(count, 'place')} ${RELATIONS[field]}`}
+      subtitle={`${countsText(set.counts)} ${RELATIONS[field]}`}
+      set={set}
       testID="tagged-screen"
-    >
-      <PlaceList places={places} onEndReached={showMore} />
-    </Screen>
+    />
   );
 }

@@ -1,9 +1,12 @@
 import { create } from 'zustand';
-import { NO_FILTERS } from '../data/filters.js';
 
-/** The filters that Browse, Search and the map share. */
+const NOTHING_CHOSEN = { landmarksOnly: false, kind: null, style: null, notVisited: false };
+
+/** The filters that Browse, Search and the map share, and the order that lists were last put in. */
 export const useFilterStore = create((set) => ({
-  filters: NO_FILTERS,
-  changeFilters: (change) => set(({ filters }) => ({ filters: { ...filters, ...change } })),
-  clearFilters: () => set({ filters: NO_FILTERS }),
+  chosen: NOTHING_CHOSEN,
+  sort: 'known',
+  changeFilters: (change) => set(({ chosen }) => ({ chosen: { ...chosen, ...change } })),
+  clearFilters: () => set({ chosen: NOTHING_CHOSEN }),
+  setSort: (sort) => set({ sort }),
 }));

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { column, space } from '../theme/sizes.js';
 
 export const styles = StyleSheet.create({
-  bar: { ...column, flexGrow: 0, flexShrink: 0 },
+  bar: { ...column, flexDirection: 'row', alignItems: 'center' },
+  clear: { paddingLeft: space.sm, paddingRight: space.lg },
   chips: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.xs },
 });

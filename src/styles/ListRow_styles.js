@@ -7,15 +7,19 @@ const NARROWEST_TEXT = '60%';
 export const useStyles = themedStyles((colors) => ({
   row: {
     ...column,
+    borderBottomWidth: border.thin,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  link: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md + space.xxs,
-    borderBottomWidth: border.thin,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
   },
+  withAction: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
+  besideAction: { flex: 1, paddingRight: 0, paddingVertical: space.md },
   icon: {
     width: ICON_WELL,
     height: ICON_WELL,
@@ -24,6 +28,7 @@ export const useStyles = themedStyles((colors) => ({
     borderRadius: radius.control,
     backgroundColor: colors.accentTint,
   },
+  ticked: { backgroundColor: colors.successTint },
   // With large text the value drops beneath the title instead of squeezing it.
   body: {
     flex: 1,

@@ -15,6 +15,4 @@ export default function ShowOnMapButton({ focus }) {
   );
 }
 
-ShowOnMapButton.propTypes = {
-  focus: PropTypes.shape({ state: PropTypes.string.isRequired, town: PropTypes.string }).isRequired,
-};
+ShowOnMapButton.propTypes = { focus: PropTypes.objectOf(PropTypes.string).isRequired };

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
-import { useRef } from 'react';
 import { FlatList, View } from 'react-native';
+import { useReturnToTop } from '../../hooks/browse/useReturnToTop.js';
 
 /** A covered screen measures every row as empty; believing that would lose the scroll position. */
 function Cell({ onLayout, style, children }) {
@@ -15,8 +15,8 @@ function Cell({ onLayout, style, children }) {
 Cell.propTypes = { onLayout: PropTypes.func, style: PropTypes.any, children: PropTypes.node };
 
 /** On the web FlashList mounts every row once another screen covers it, so FlatList stands in. */
-export default function List(listProps) {
-  const list = useRef(null);
+export default function List({ topKey, ...listProps }) {
+  const list = useReturnToTop(topKey);
   // Covered just after a scroll, the list last hears of offset 0, so it is told again when shown.
   const reportOffset = () => list.current?.getScrollableNode().dispatchEvent(new Event('scroll'));
   return (
@@ -31,3 +31,5 @@ export default function List(listProps) {
     />
   );
 }
+
+List.propTypes = { topKey: PropTypes.string };

@@ -1,39 +1,40 @@
+import PropTypes from 'prop-types';
 import { useState } from 'react';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { KINDS } from '../../data/kinds.js';
 import { useFilterOptions, useFilters } from '../../hooks/filters/useFilters.js';
 import { styles } from '../../styles/FilterBar_styles.js';
 import Chip from '../common/Chip.js';
-import OptionSheet from './OptionSheet.js';
+import FilterSheet from './FilterSheet.js';
 
 const CHOICES = [
-  { filter: 'kind', title: 'Kind', options: 'kinds', labelOf: (kind) => KINDS[kind].plural },
-  { filter: 'style', title: 'Style', options: 'styles', labelOf: (style) => style },
+  { field: 'kind', title: 'Kind', options: 'kinds', labelOf: (kind) => KINDS[kind].plural },
+  { field: 'style', title: 'Style', options: 'styles', labelOf: (style) => style },
 ];
 
-/** The chips that narrow Browse, Search and the map. A filter with no data behind it is left out. */
-export default function FilterBar() {
-  const { filters, isFiltered, changeFilters, clearFilters } = useFilters();
+/**
+ * The chips that narrow Browse, Search and the map. A filter with no data behind it is left out.
+ *
+ * `tally(filters, field)` gives the places that the list in view would hold with other filters, or
+ * rows of `{ [field], count }`. It is asked when a sheet opens; without it, a sheet shows no counts.
+ */
+export default function FilterBar({ tally }) {
+  const { filters, isFiltered, visitedIds, changeFilters, clearFilters } = useFilters();
   const options = useFilterOptions();
   const [open, setOpen] = useState(null);
+  const hidesVisited = Boolean(filters.hiddenIds);
 
   function openSheet(choice) {
     Keyboard.dismiss();
     setOpen(choice);
   }
 
-  function choose(value) {
-    changeFilters({ [open.filter]: value });
-    setOpen(null);
-  }
-
   return (
-    <>
+    <View style={styles.bar}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        style={styles.bar}
         contentContainerStyle={styles.chips}
         testID="filter-bar"
       >
@@ -47,21 +48,33 @@ export default function FilterBar() {
             testID="filter-landmarks"
           />
         )}
+        {(hidesVisited || visitedIds.size > 0) && (
+          <Chip
+            role="checkbox"
+            icon={hidesVisited ? 'checkmark' : 'footsteps-outline'}
+            label="Not visited"
+            selected={hidesVisited}
+            onPress={() => changeFilters({ notVisited: !hidesVisited })}
+            testID="filter-not-visited"
+          />
+        )}
         {CHOICES.filter((choice) => options[choice.options].length > 0).map((choice) => {
-          const chosen = filters[choice.filter] && choice.labelOf(filters[choice.filter]);
+          const chosen = filters[choice.field] && choice.labelOf(filters[choice.field]);
           return (
             <Chip
-              key={choice.filter}
+              key={choice.field}
               icon={chosen ? 'checkmark' : 'chevron-down'}
               label={chosen ?? choice.title}
               aria-label={`${choice.title}: ${chosen ?? 'any'}`}
               selected={Boolean(chosen)}
               onPress={() => openSheet(choice)}
-              testID={`filter-${choice.filter}`}
+              testID={`filter-${choice.field}`}
             />
           );
         })}
-        {isFiltered && (
+      </ScrollView>
+      {isFiltered && (
+        <View style={styles.clear}>
           <Chip
             icon="close"
             label="Clear"
@@ -69,20 +82,11 @@ export default function FilterBar() {
             onPress={clearFilters}
             testID="filter-clear"
           />
-        )}
-      </ScrollView>
-      {open && (
-        <OptionSheet
-          title={open.title}
-          options={options[open.options].map((each) => ({
-            ...each,
-            label: open.labelOf(each.value),
-          }))}
-          chosen={filters[open.filter]}
-          onChoose={choose}
-          onClose={() => setOpen(null)}
-        />
+        </View>
       )}
-    </>
+      {open && <FilterSheet choice={open} tally={tally} onClose={() => setOpen(null)} />}
+    </View>
   );
 }
+
+FilterBar.propTypes = { tally: PropTypes.func };

@@ -20,7 +20,7 @@ const optionShape = PropTypes.shape({
   count: PropTypes.number,
 });
 
-function Option({ option, isChosen, onChoose }) {
+function Option({ name, option, isChosen, onChoose }) {
   const styles = useStyles();
   return (
     <Tappable
@@ -28,14 +28,14 @@ function Option({ option, isChosen, onChoose }) {
       aria-checked={isChosen}
       onPress={() => onChoose(option.value)}
       style={styles.option}
-      testID={`filter-option-${option.value ?? 'any'}`}
+      testID={`${name}-option-${option.value ?? 'any'}`}
     >
       <Icon
         name={isChosen ? 'radio-button-on' : 'radio-button-off'}
         color={isChosen ? 'accent' : 'outline'}
       />
       <AppText style={styles.label}>{option.label}</AppText>
-      {option.count > 0 && (
+      {option.count >= 0 && (
         <AppText variant="caption" color="muted">
           {formatCount(option.count)}
         </AppText>
@@ -45,20 +45,21 @@ function Option({ option, isChosen, onChoose }) {
 }
 
 Option.propTypes = {
+  name: PropTypes.string.isRequired,
   option: optionShape.isRequired,
   isChosen: PropTypes.bool.isRequired,
   onChoose: PropTypes.func.isRequired,
 };
 
-/** Chooses one value of a filter, or none. A long list can be narrowed by typing. */
-export default function OptionSheet({ title, options, chosen, onChoose, onClose }) {
+/** Chooses one of the options. `name` starts its test ids. A long list can be narrowed by typing. */
+export default function OptionSheet({ name, title, options, chosen, onChoose, onClose }) {
   const styles = useStyles();
   const [text, setText] = useState('');
   const noun = title.toLowerCase();
-  const all = [{ value: null, label: `Any ${noun}` }, ...options];
   const renderOption = (option) => (
     <Option
       key={option.label}
+      name={name}
       option={option}
       isChosen={option.value === chosen}
       onChoose={onChoose}
@@ -67,9 +68,9 @@ export default function OptionSheet({ title, options, chosen, onChoose, onClose 
 
   if (options.length <= MOST_WITHOUT_SEARCH) {
     return (
-      <Sheet title={title} onClose={onClose} testID="filter-sheet">
+      <Sheet title={title} onClose={onClose} testID={`${name}-sheet`}>
         <View role="radiogroup" aria-label={title} style={styles.group}>
-          {all.map(renderOption)}
+          {options.map(renderOption)}
         </View>
       </Sheet>
     );
@@ -77,17 +78,18 @@ export default function OptionSheet({ title, options, chosen, onChoose, onClose 
 
   const wanted = foldText(text);
   return (
-    <Sheet title={title} onClose={onClose} scrolls={false} testID="filter-sheet">
+    <Sheet title={title} onClose={onClose} scrolls={false} testID={`${name}-sheet`}>
       <View style={styles.search}>
         <SearchField
           label={`Find a ${noun}`}
           value={text}
           onChangeText={setText}
-          testID="filter-search"
+          testID={`${name}-search`}
         />
       </View>
       <List
-        data={wanted ? options.filter(({ label }) => foldText(label).includes(wanted)) : all}
+        topKey={wanted}
+        data={wanted ? options.filter(({ label }) => foldText(label).includes(wanted)) : options}
         keyExtractor={({ label }) => label}
         renderItem={({ item }) => renderOption(item)}
         ListEmptyComponent={
@@ -99,6 +101,7 @@ export default function OptionSheet({ title, options, chosen, onChoose, onClose 
 }
 
 OptionSheet.propTypes = {
+  name: PropTypes.string.isRequired,
   title: PropTypes.string.isRequired,
   options: PropTypes.arrayOf(optionShape).isRequired,
   chosen: PropTypes.string,

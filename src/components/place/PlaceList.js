@@ -1,17 +1,25 @@
 import PropTypes from 'prop-types';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFilters } from '../../hooks/filters/useFilters.js';
 import List from '../common/List';
 import PlaceRow from './PlaceRow.js';
 import { placeShape } from './placeShape.js';
 
-/** Places from top to bottom of a screen that has no bottom bar. `valueFor` fills a row's right. */
-export default function PlaceList({ places, valueFor, ...listProps }) {
+/**
+ * Places down to the bottom of a screen. `valueFor` fills a row's right, and `detailFor` replaces
+ * its locality. It returns to its top when a filter or `topKey` changes.
+ */
+export default function PlaceList({ places, valueFor, detailFor, topKey = '', ...listProps }) {
   const insets = useSafeAreaInsets();
+  const { filtersKey } = useFilters();
   return (
     <List
+      topKey={filtersKey + topKey}
       data={places}
       keyExtractor={({ refNumber }) => refNumber}
-      renderItem={({ item }) => <PlaceRow place={item} value={valueFor?.(item)} />}
+      renderItem={({ item }) => (
+        <PlaceRow place={item} value={valueFor?.(item)} detail={detailFor?.(item)} />
+      )}
       contentContainerStyle={{ paddingBottom: insets.bottom }}
       {...listProps}
     />
@@ -21,4 +29,6 @@ export default function PlaceList({ places, valueFor, ...listProps }) {
 PlaceList.propTypes = {
   places: PropTypes.arrayOf(placeShape).isRequired,
   valueFor: PropTypes.func,
+  detailFor: PropTypes.func,
+  topKey: PropTypes.string,
 };

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
+import { memo } from 'react';
 import { KINDS } from '../../data/kinds.js';
-import { localityOf } from '../../domain/place/placeText.js';
+import { localityOf, originOf } from '../../domain/place/placeText.js';
 import AppText from '../common/AppText.js';
 import ListRow from '../common/ListRow.js';
 import Wrap from '../common/Wrap.js';
@@ -10,10 +11,12 @@ import { placeShape } from './placeShape.js';
 
 /**
  * A place in any list; it opens Place Detail. `title` and `detail` replace its name and locality,
- * children are further lines, and `value` (a distance, say) sits on the right.
+ * children are further lines, `value` (a distance, say) sits on the right, and an `action` takes
+ * the place of Save.
  */
-export default function PlaceRow({ place, title, detail, children, ...rowProps }) {
+function PlaceRow({ place, title, detail, children, ...rowProps }) {
   const navigation = useNavigation();
+  const origin = originOf(place);
   return (
     <ListRow
       icon={KINDS[place.kind].icon}
@@ -23,6 +26,12 @@ export default function PlaceRow({ place, title, detail, children, ...rowProps }
       {...rowProps}
     >
       {children}
+      {place.distinction && <AppText variant="caption">{place.distinction}</AppText>}
+      {origin !== '' && (
+        <AppText variant="caption" numberOfLines={2}>
+          {origin}
+        </AppText>
+      )}
       <Wrap>
         <AppText variant="caption" color="muted">
           {detail ?? localityOf(place)}
@@ -39,3 +48,5 @@ PlaceRow.propTypes = {
   detail: PropTypes.node,
   children: PropTypes.node,
 };
+
+export default memo(PlaceRow);

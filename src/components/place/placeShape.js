@@ -17,6 +17,7 @@ export const placeShape = PropTypes.shape({
   ...optionalText([
     'id',
     'address',
+    'distinction',
     'listedDate',
     'architect',
     'style',

@@ -1,10 +1,16 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { useMemo, useState } from 'react';
-import { indexByName } from '../../domain/browse/nameList.js';
+import { findableWords, narrowByText } from '../../domain/search/textMatcher.js';
 
-/** Items in name order, narrowed by what the user types. */
+// Worked out at the first keystroke, so that a list that is only scrolled pays nothing.
+const wordsFor = memoize(
+  (item) => findableWords(item.name, item.stateCode, item.architect, item.style),
+  { cache: new WeakMap() },
+);
+
+/** Items narrowed by what the user types: a name, a state's code, or a place's architect or style. */
 export function useNarrowedList(items) {
   const [text, setText] = useState('');
-  const narrow = useMemo(() => indexByName(items), [items]);
-  const shownItems = useMemo(() => narrow(text), [narrow, text]);
+  const shownItems = useMemo(() => narrowByText(items, wordsFor, text), [items, text]);
   return { text, setText, shownItems };
 }

@@ -1,33 +1,53 @@
 import { useMemo } from 'react';
+import { sumCounts } from '../../domain/browse/progress.js';
+import { sorted } from '../../domain/browse/sorting.js';
 import {
   findCity,
+  findCounty,
+  listCounties,
+  listRegionPlaces,
   listStates,
-  listTownPlaces,
   listTowns,
+  tallyRegion,
 } from '../../services/register/regions.js';
-import { useFilters } from '../filters/useFilters.js';
 import { useRegister } from '../common/useRegister.js';
+import { useFilteredPlaces } from '../filters/useFilteredPlaces.js';
+import { useFilters } from '../filters/useFilters.js';
 
-export function useStates() {
-  const register = useRegister();
-  const { filters } = useFilters();
-  return useMemo(() => listStates(register, filters), [register, filters]);
-}
+const LISTERS = {
+  state: (register, _stateCode, ...rest) => listStates(register, ...rest),
+  town: listTowns,
+  county: listCounties,
+};
+const FINDERS = { city: findCity, county: findCounty };
 
-export function useTowns(stateCode) {
+/**
+ * The country's states, or a state's towns or counties, by name: `regions`, their `counts`
+ * together, and the `tally` for FilterBar.
+ */
+export function useRegions(level, stateCode) {
   const register = useRegister();
-  const { filters } = useFilters();
-  return useMemo(() => listTowns(register, stateCode, filters), [register, stateCode, filters]);
-}
-
-/** `{ city, places }`, or null where the state has no such town. */
-export function useTown(stateCode, townName) {
-  const register = useRegister();
-  const { filters } = useFilters();
+  const { filters, visitedIds } = useFilters();
   return useMemo(() => {
-    const city = findCity(register, stateCode, townName);
-    return city === null
-      ? null
-      : { city, places: listTownPlaces(register, stateCode, city, filters) };
-  }, [register, stateCode, townName, filters]);
+    const all = LISTERS[level](register, stateCode, filters, [...visitedIds]);
+    return {
+      regions: sorted(all, 'name').filter(({ count }) => count > 0),
+      counts: sumCounts(all),
+      tally: (others, field) =>
+        tallyRegion(register, stateCode ? { stateCode } : {}, others, field),
+    };
+  }, [register, level, stateCode, filters, visitedIds]);
+}
+
+/**
+ * A `city` or `county`: its `name` as the register spells it, which is null where the state has
+ * none such, and what `useFilteredPlaces` gives.
+ */
+export function useRegionPlaces(stateCode, level, linkedName) {
+  const register = useRegister();
+  const { name, all } = useMemo(() => {
+    const found = FINDERS[level](register, stateCode, linkedName);
+    return { name: found, all: listRegionPlaces(register, { stateCode, [level]: found }, {}) };
+  }, [register, stateCode, level, linkedName]);
+  return { name, ...useFilteredPlaces(all) };
 }

@@ -1,5 +1,6 @@
 /** The columns that a row in a list or a card on the map needs. */
 export const SUMMARY_COLUMNS = [
+  'rank',
   'refNumber',
   'name',
   'kind',
@@ -8,6 +9,9 @@ export const SUMMARY_COLUMNS = [
   'isVicinity',
   'isLandmark',
   'listedDate',
+  'yearBuilt',
+  'style',
+  'architect',
   'lat',
   'lon',
 ]

@@ -2,18 +2,11 @@ import { SUMMARY_COLUMNS, toSummary } from './places.js';
 
 const TAGGED = `
   SELECT ${SUMMARY_COLUMNS} FROM PlaceTag CROSS JOIN Place ON Place.rank = placeRank
-  WHERE field = ? AND value = ? ORDER BY NOT isLandmark, Place.state, Place.city, Place.name
-  LIMIT ?`;
+  WHERE field = ? AND value = ?`;
 
-/** The first `limit` places with an architect or style, landmarks first and then by state and town. */
-export const placesTagged = (register, { field, value }, limit) =>
-  register.all(TAGGED, [field, value, limit]).map(toSummary);
-
-export const countTagged = (register, { field, value }) =>
-  register.get('SELECT count(*) AS count FROM PlaceTag WHERE field = ? AND value = ?', [
-    field,
-    value,
-  ]).count;
+/** The places with an architect or style. */
+export const placesTagged = (register, { field, value }) =>
+  register.all(TAGGED, [field, value]).map(toSummary);
 
 /** What can be filtered by, commonest first: `{ landmarks, kinds, styles }`, each `{ value, count }[]`. */
 export function filterOptions(register) {

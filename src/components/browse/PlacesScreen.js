@@ -1,0 +1,37 @@
+import PropTypes from 'prop-types';
+import SortablePlaceList from '../place/SortablePlaceList.js';
+import FindScreen from './FindScreen.js';
+
+/** A screen for a set of places, as `useFilteredPlaces` gives it. */
+export default function PlacesScreen({ title, set, detailFor, listActions, ...screenProps }) {
+  return (
+    <FindScreen
+      title={title}
+      findLabel="Find a place"
+      items={set.places}
+      tally={set.tally}
+      renderList={({ items, text, empty }) => (
+        <SortablePlaceList
+          title={title}
+          places={items}
+          detailFor={detailFor}
+          actions={listActions}
+          topKey={text}
+          ListEmptyComponent={empty}
+          testID="browse-list"
+        />
+      )}
+      {...screenProps}
+    />
+  );
+}
+
+PlacesScreen.propTypes = {
+  title: PropTypes.string.isRequired,
+  set: PropTypes.shape({
+    places: PropTypes.array.isRequired,
+    tally: PropTypes.func.isRequired,
+  }).isRequired,
+  detailFor: PropTypes.func,
+  listActions: PropTypes.node,
+};
