@@ -85,20 +85,6 @@ test.each([
   expect(places.map(({ city }) => city)).toEqual([...Array(5).fill('Hallowell'), shown]);
 });
 
-test("drops details that are places, topics or each other, and keeps the sheet's", async () => {
-  const details = `Ref#,Architect,Style,Year Built,Source URL
-1,Ira Oak; Kansas; Salina,Germany; Dutch people; Second Empire; WPA,,
-2,Ira Oak; Sod house,Ira Oak; Sod house; Sarasota School of Architecture,,
-3,,Texas,,https://en.wikipedia.org/wiki/Town_Hall
-`;
-  const rows = [{ 'Ref#': 1 }, { 'Ref#': 2 }, { 'Ref#': 3, Architect: 'Kansas' }];
-  expect((await build({ rows, files: { 'details.csv': details } })).places).toMatchObject([
-    { architect: 'Ira Oak', style: 'Second Empire; WPA', detailsFields: 'architect; style' },
-    { architect: 'Ira Oak', style: 'Sod house; Sarasota School of Architecture' },
-    { architect: 'Kansas', style: null, detailsFields: null, detailsUrl: null },
-  ]);
-});
-
 describe('positions and outlines', () => {
   const DISTRICT = { stateCode: 'KS', isDistrict: true, acreage: null };
   // Rings are written as pairs of steps east and north, each about 100 m.

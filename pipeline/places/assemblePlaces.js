@@ -4,7 +4,6 @@ import { addDistinctions } from './distinctions.js';
 import { selectListings } from './listings.js';
 import { locate } from './locate.js';
 import { learnGivenNames } from './personNames.js';
-import { dropStrayDetails } from './strayDetails.js';
 import { toSummary } from './summaries.js';
 import { mergeTerms } from './terms.js';
 import { mergeTowns } from './towns.js';
@@ -42,7 +41,6 @@ export function assemblePlaces({ rows, features, details, summaries }) {
     return Object.assign(place, locate(place, geometries));
   });
   mergeTowns(places);
-  dropStrayDetails(places);
   mergeTerms(places, 'architect');
   mergeTerms(places, 'style');
   addDistinctions(places);

@@ -5,7 +5,7 @@ import { ownNamesIn, withoutCrossReferences } from './crossReferences.js';
 import { classify } from './kinds.js';
 import { showName } from './names.js';
 import { toStateCode } from './stateCodes.js';
-import { joinTerms, showArchitect, showArea, showStyle } from './terms.js';
+import { joinTerms, showArea, showStyle } from './terms.js';
 import { readTown } from './towns.js';
 
 // An address taken from Wikipedia may keep its footnote: "4165 Main St.[6]".
@@ -18,7 +18,7 @@ export const DETAIL_FIELDS = ['architect', 'style', 'yearBuilt'];
 /** The fields that details.csv fills where the federal record is silent. */
 function addDetails(place, detail) {
   const offered = {
-    architect: joinTerms(detail.architects, showArchitect),
+    architect: joinTerms(detail.architects),
     style: joinTerms(detail.styles, showStyle),
     yearBuilt: detail.yearBuilt,
   };

@@ -16,25 +16,15 @@ const AREA_NAMES = new Map([
   ['historic non aboriginal', 'Historic archeology (non-aboriginal)'],
 ]);
 
+// The federal record's names for a style, and other usual ones, so that each style makes one tag.
 const STYLE_SYNONYMS = {
-  Neoclassical: ['Neoclassicism', 'Classical Revival', 'Neoclassical Revival'],
+  'American Craftsman': ['Craftsman', 'Bungalow/Craftsman'],
+  'Chicago school': ['Chicago'],
+  'Gothic Revival': ['Neo-Gothic'],
   Modern: ['Modernism', 'Modern Movement'],
-  'American Craftsman': ['Craftsman', 'Craftsman furniture', 'Bungalow/Craftsman'],
-  'Arts and Crafts': ['Arts and Crafts movement'],
-  'Chicago school': ['Chicago', 'Architecture of Chicago'],
-  'City Beautiful': ['City Beautiful movement'],
-  Colonial: ['American colonial', 'Colonial history of the United States', 'Colonialism'],
-  'Dutch Colonial': ['Dutch colonization of the Americas'],
-  Eastlake: ['Eastlake Movement'],
-  Eclectic: ['Eclecticism', 'Eclecticism in architecture', 'Eclecticism in'],
-  'Gothic Revival': ['Neo-Gothic', 'Neo-Gothic Revival'],
-  Italianate: ['Italianate Revival'],
-  Octagon: ['Octagon house', 'Octagon Mode', 'List of octagonal buildings and structures'],
+  Neoclassical: ['Neoclassicism', 'Classical Revival', 'Neoclassical Revival'],
+  Octagon: ['Octagon Mode'],
   'Prairie School': ['Prairie'],
-  'Second Empire': ['Second French Empire'],
-  'Stripped Classicism': ['Starved Classicism'],
-  Usonian: ['Usonia'],
-  Victorian: ['Victorian era', 'Queen Victoria'],
 };
 const STYLE_NAMES = new Map(
   Object.entries(STYLE_SYNONYMS).flatMap(([name, others]) =>
@@ -57,8 +47,6 @@ export const showStyle = memoize((style) => {
     STYLE_NAMES.get(foldText(plain)) ?? (/^[A-Z]{2,4}$/.test(plain) ? plain : inTitleCase(plain))
   );
 });
-
-export const showArchitect = (architect) => architect.replace(/^Architects of the /, '');
 
 /** A list as the register stores it, or null where no item says anything. */
 export function joinTerms(terms, show = (term) => term) {
