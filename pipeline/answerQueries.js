@@ -2,9 +2,15 @@ import { createInterface } from 'node:readline';
 import { InputError } from './InputError.js';
 import { answerView } from './map/answerView.js';
 import { openRegisterFile } from './openRegisterFile.js';
+import { answerPlace } from './places/answerPlace.js';
 import { answerNearest, answerSearch } from './search/answerSearch.js';
 
-const ANSWERS = { search: answerSearch, nearest: answerNearest, view: answerView };
+const ANSWERS = {
+  search: answerSearch,
+  nearest: answerNearest,
+  view: answerView,
+  place: answerPlace,
+};
 
 function parseQuery(line) {
   try {
@@ -19,7 +25,9 @@ function answerLine(register, line) {
     const query = parseQuery(line);
     const asked = Object.keys(ANSWERS).filter((name) => Object.hasOwn(query, name));
     if (asked.length !== 1) {
-      throw new InputError('A query is an object with one of "search", "nearest" and "view".');
+      throw new InputError(
+        'A query is an object with one of "search", "nearest", "view" and "place".',
+      );
     }
     const started = performance.now();
     const result = ANSWERS[asked[0]](register, query);
