@@ -61,6 +61,8 @@ export const STACK_ROUTES = [
   },
   { name: 'MapFocus', path: 'map/show', load: () => require('../screens/MapFocusScreen.js') },
   { name: 'MapList', path: 'map/list', load: () => require('../screens/MapListScreen.js') },
+  { name: 'Lists', path: 'lists', load: () => require('../screens/ListsScreen.js') },
+  { name: 'List', path: 'lists/:id', load: () => require('../screens/ListScreen.js') },
   { name: 'Visit', path: 'visit/:id', load: () => require('../screens/VisitScreen.js') },
   { name: 'Settings', path: 'settings', load: () => require('../screens/SettingsScreen.js') },
   { name: 'NotFound', path: '*', load: () => require('../components/common/NotFound.js') },

@@ -67,4 +67,41 @@ export const MIGRATIONS = [
    DELETE FROM Setting WHERE name GLOB 'superseded:*';
    -- Gives the list its order, and the counters all that they read.
    CREATE INDEX VisitByDate ON Visit (day, visitedAt, placeId, style, era);`,
+
+  // Format 2 folded the visits of one place and day into one row. Its `superseded` held their ids
+  // and the fingerprints (UUIDs of version 5) of rewritten takeaways. Each id becomes a row again,
+  // and each fingerprint an edit, older than any that has a real time.
+  `ALTER TABLE Visit RENAME TO FoldedVisit;
+   CREATE TABLE Visit (
+     id TEXT PRIMARY KEY,
+     placeId TEXT NOT NULL,
+     placeName TEXT NOT NULL,
+     locality TEXT NOT NULL,
+     visitedAt TEXT NOT NULL,
+     day TEXT NOT NULL,
+     takeaway TEXT NOT NULL,
+     style TEXT,
+     era TEXT,
+     otherTakeaways TEXT NOT NULL, -- JSON, as is the next
+     editedAt TEXT NOT NULL
+   );
+   UPDATE FoldedVisit SET editedAt = json_patch(editedAt, (
+     SELECT json_group_object(value, '1970-01-01T00:00:00.001Z') FROM json_each(superseded)
+     WHERE value GLOB '????????-????-5???-*'));
+   INSERT INTO Visit SELECT
+     id, placeId, placeName, locality, visitedAt, day, takeaway, style, era, otherTakeaways, editedAt
+   FROM FoldedVisit;
+   INSERT OR IGNORE INTO Visit SELECT
+     value, placeId, placeName, locality, visitedAt, day, '', style, era, '[]', editedAt
+   FROM FoldedVisit, json_each(superseded) WHERE value NOT GLOB '????????-????-5???-*';
+   DROP TABLE FoldedVisit;
+   CREATE INDEX VisitByDate ON Visit (day, visitedAt, placeId, style, era);
+   CREATE INDEX VisitByPlace ON Visit (placeId, day);
+   CREATE TABLE List (
+     id TEXT PRIMARY KEY,
+     name TEXT NOT NULL,
+     stops TEXT NOT NULL,        -- JSON, as is the next
+     editedAt TEXT NOT NULL
+   );
+   CREATE TABLE Deletion (id TEXT PRIMARY KEY, deletedAt TEXT NOT NULL);`,
 ];
