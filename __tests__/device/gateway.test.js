@@ -109,6 +109,41 @@ describe('replies that only one platform gives', () => {
     await expect(request(URL_OF_FILE)).rejects.toMatchObject(failsWith('cutOff'));
   });
 
+  describe('a body whose first read never settles, as on iOS after a dropped connection', () => {
+    beforeEach(() => {
+      jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(new ReadableStream()));
+    });
+
+    test('times out', async () => {
+      await expect(request(URL_OF_FILE, { timeoutMs: 50 })).rejects.toMatchObject(
+        failsWith('timeout'),
+      );
+    }, 5000);
+
+    test('can be cancelled', async () => {
+      await expect(request(URL_OF_FILE, { signal: AbortSignal.timeout(50) })).rejects.toMatchObject(
+        failsWith('cancelled'),
+      );
+    }, 5000);
+  });
+
+  test.each([
+    ['its true length', { 'content-length': '300000' }],
+    ['its compressed length', { 'content-length': '1500' }],
+    ['no length', {}],
+  ])('300 pieces under %s arrive whole, with few reports of progress', async (_, headers) => {
+    const pieces = Array.from({ length: 300 }, (__, index) => new Uint8Array(1000).fill(index));
+    const response = new Response(ReadableStream.from(pieces), { headers });
+    jest.spyOn(globalThis, 'fetch').mockResolvedValue(response);
+    jest.spyOn(Date, 'now').mockReturnValue(1e12);
+    const onProgress = jest.fn();
+
+    const { bytes } = await request(URL_OF_FILE, { onProgress });
+
+    expect(Buffer.concat(pieces).equals(bytes)).toBe(true);
+    expect(onProgress.mock.calls.map(([report]) => report.receivedBytes)).toEqual([1000, 300_000]);
+  });
+
   test('a redirect that a browser hides is refused if it ends on another host', async () => {
     jest
       .spyOn(globalThis, 'fetch')

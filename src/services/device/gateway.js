@@ -2,6 +2,7 @@ import { isAllowedUrl } from '../../domain/privacy/isAllowedUrl.js';
 
 const DEFAULT_TIMEOUT_MS = 30000;
 const DEFAULT_MAX_BYTES = 10_000_000;
+const PROGRESS_INTERVAL_MS = 200;
 const MAX_REDIRECTS = 5;
 const REDIRECTS = [301, 302, 303, 307, 308];
 
@@ -20,31 +21,29 @@ export class NetworkError extends Error {
   }
 }
 
-/** Aborts when the caller cancels, or when nothing has arrived for `timeoutMs`. */
+/** `stopped` rejects when the caller cancels, or when nothing has arrived for `timeoutMs`. */
 function createWatchdog(timeoutMs, callerSignal) {
   const controller = new AbortController();
   let timer;
+  let stop;
+  const stopped = new Promise((_, reject) => (stop = (kind) => reject(new NetworkError(kind))));
   const cancel = () => stop('cancelled');
-  const watchdog = {
+  function restart() {
+    clearTimeout(timer);
+    if (!controller.signal.aborted) timer = setTimeout(() => stop('timeout'), timeoutMs);
+  }
+  callerSignal?.addEventListener('abort', cancel);
+  restart();
+  return {
     signal: controller.signal,
-    stoppedBy: null,
-    restart() {
-      clearTimeout(timer);
-      timer = setTimeout(() => stop('timeout'), timeoutMs);
-    },
+    stopped,
+    restart,
     dispose() {
       clearTimeout(timer);
       callerSignal?.removeEventListener('abort', cancel);
       controller.abort();
     },
   };
-  function stop(kind) {
-    watchdog.stoppedBy ??= kind;
-    controller.abort();
-  }
-  callerSignal?.addEventListener('abort', cancel);
-  watchdog.restart();
-  return watchdog;
 }
 
 /**
@@ -67,30 +66,39 @@ async function fetchAllowed(url, init, hopsLeft = MAX_REDIRECTS) {
   return fetchAllowed(new URL(location, url).href, init, hopsLeft - 1);
 }
 
-async function readBody(response, { maxBytes, totalBytes, onProgress, watchdog }) {
+function enlarged(bytes, length) {
+  const larger = new Uint8Array(length);
+  larger.set(bytes);
+  return larger;
+}
+
+/** Reads straight into one array of the declared size, so that a large file is never held twice. */
+async function readBody(response, { maxBytes, onProgress, watchdog }) {
+  const totalBytes = Number(response.headers.get('content-length')) || null;
+  if (totalBytes > maxBytes) throw new NetworkError('tooLarge', totalBytes);
+
   const reader = response.body?.getReader();
-  const chunks = [];
+  let bytes = new Uint8Array(totalBytes ?? 0);
   let receivedBytes = 0;
+  let reportedAt = 0;
   while (reader) {
     watchdog.restart();
     const { done, value } = await reader.read();
-    if (watchdog.stoppedBy) throw new NetworkError(watchdog.stoppedBy);
-    if (done) break;
-    receivedBytes += value.length;
-    if (receivedBytes > maxBytes) throw new NetworkError('tooLarge');
-    chunks.push(value);
-    onProgress?.({ receivedBytes, totalBytes });
+    if (done || watchdog.signal.aborted) break;
+    const end = receivedBytes + value.length;
+    if (end > maxBytes) throw new NetworkError('tooLarge');
+    if (end > bytes.length) bytes = enlarged(bytes, Math.min(2 * end, maxBytes));
+    bytes.set(value, receivedBytes);
+    receivedBytes = end;
+    if (Date.now() - reportedAt >= PROGRESS_INTERVAL_MS) {
+      reportedAt = Date.now();
+      onProgress?.({ receivedBytes, totalBytes });
+    }
   }
   // On Android, a connection that drops before the first read looks like a complete body.
-  if (receivedBytes < totalBytes) throw new NetworkError('cutOff');
-
-  const bytes = new Uint8Array(receivedBytes);
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
+  if (receivedBytes < totalBytes || watchdog.signal.aborted) throw new NetworkError('cutOff');
+  onProgress?.({ receivedBytes, totalBytes });
+  return receivedBytes === bytes.length ? bytes : bytes.slice(0, receivedBytes);
 }
 
 /**
@@ -111,24 +119,24 @@ export async function request(
   if (signal?.aborted) throw new NetworkError('cancelled');
 
   const watchdog = createWatchdog(timeoutMs, signal);
+  // On iOS a read can stay unsettled for ever, even once aborted, so no step is simply awaited.
+  const watched = (step) => Promise.race([watchdog.stopped, step]);
   let response;
   try {
-    response = await fetchAllowed(url, {
-      ...init,
-      credentials: 'omit',
-      referrerPolicy: 'no-referrer',
-      signal: watchdog.signal,
-    });
-
+    response = await watched(
+      fetchAllowed(url, {
+        ...init,
+        credentials: 'omit',
+        referrerPolicy: 'no-referrer',
+        signal: watchdog.signal,
+      }),
+    );
     const { status, ok, headers } = response;
-    const totalBytes = Number(headers.get('content-length')) || null;
-    if (totalBytes > maxBytes) throw new NetworkError('tooLarge', totalBytes);
-
-    const bytes = await readBody(response, { maxBytes, totalBytes, onProgress, watchdog });
+    const bytes = await watched(readBody(response, { maxBytes, onProgress, watchdog }));
     return { status, ok, headers, bytes, text: () => new TextDecoder().decode(bytes) };
   } catch (error) {
     if (error instanceof NetworkError) throw error;
-    throw new NetworkError(watchdog.stoppedBy ?? (response ? 'cutOff' : 'unreachable'));
+    throw new NetworkError(response ? 'cutOff' : 'unreachable');
   } finally {
     watchdog.dispose();
   }
