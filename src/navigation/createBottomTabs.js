@@ -1,6 +1,6 @@
 import { createNavigatorFactory, TabRouter, useNavigationBuilder } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useStyles } from '../styles/BottomBar_styles.js';
 import BottomBar from './BottomBar.js';
 
@@ -16,6 +16,8 @@ function BottomTabs(options) {
   if (!openedKeys.includes(current.key)) setOpenedKeys([...openedKeys, current.key]);
 
   function select(route) {
+    // A field in a hidden tab would keep the keyboard open.
+    Keyboard.dismiss();
     // A stack inside the tab hears this, and returns to its top on a second tap.
     navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
     if (route !== current) navigation.navigate(route.name, route.params);
@@ -24,13 +26,20 @@ function BottomTabs(options) {
   return (
     <NavigationContent>
       <View style={styles.scene}>
-        {state.routes
-          .filter(({ key }) => openedKeys.includes(key))
-          .map(({ key }) => (
-            <View key={key} style={key === current.key ? styles.scene : styles.hiddenScene}>
-              {descriptors[key].render()}
-            </View>
-          ))}
+        <View style={styles.scene}>
+          {state.routes
+            .filter(({ key }) => openedKeys.includes(key))
+            .map(({ key }) => (
+              <View
+                key={key}
+                collapsable={false}
+                aria-hidden={key !== current.key}
+                style={key === current.key ? styles.shownTab : styles.hiddenTab}
+              >
+                {descriptors[key].render()}
+              </View>
+            ))}
+        </View>
         <BottomBar
           tabs={state.routes.map((route) => ({
             ...descriptors[route.key].options,
