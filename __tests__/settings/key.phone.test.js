@@ -10,6 +10,7 @@ import { saveAiKey } from '../support/aiKey.js';
 import { connect } from '../support/network.js';
 import { setOnline } from '../support/renderApp.js';
 import { openSettings, press, switchTo, typeKey } from './settingsScreen.js';
+import { readKey } from '../../src/services/device/keystore';
 
 let ai;
 beforeEach(async () => {
@@ -60,6 +61,36 @@ test('a wrong key is refused with the reason, for that provider alone, until it 
   typeKey(VALID_KEYS.gemini);
   await press('test-key');
   expect(await screen.findByText('Key accepted')).toBeOnTheScreen();
+});
+
+test.each(['test-key', 'save-key'])(
+  '%s does not put a refused key in place of an accepted one',
+  async (button) => {
+    await saveAiKey();
+    await openSettings();
+    await press('test-key');
+    await screen.findByText('Key accepted');
+
+    typeKey('oops');
+    await press(button);
+    await screen.findByText('Key was refused');
+    expect(await readKey('anthropic')).toBe(VALID_KEYS.anthropic);
+    expect((await readAiSettings()).lastKeyTest).toBe('ok');
+    expect(screen.getByText(/Your saved key is kept/)).toBeOnTheScreen();
+
+    typeKey('');
+    expect(screen.getByText('Key accepted')).toBeOnTheScreen();
+  },
+);
+
+test('a key that the provider accepts replaces the saved one', async () => {
+  await saveAiKey('anthropic', 'earlier-0000');
+  await openSettings();
+  typeKey(VALID_KEYS.anthropic);
+  await press('test-key');
+  await screen.findByText('Key accepted');
+  expect(await readKey('anthropic')).toBe(VALID_KEYS.anthropic);
+  expect(screen.getByTestId('key-field')).toHaveDisplayValue('');
 });
 
 test('a refusal of any call shows in Settings, but a busy provider is not a bad key', async () => {

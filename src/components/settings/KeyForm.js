@@ -21,7 +21,7 @@ const WHERE_KEPT = Platform.select({
 export default function KeyForm({ settings }) {
   const { provider, keyPresent } = settings;
   const { name, keyPage } = PROVIDERS[provider];
-  const form = useKeyForm(provider);
+  const form = useKeyForm(settings);
   const isOnline = useIsOnline();
   const { openWebPage } = useLinks();
   const [isRemoving, setIsRemoving] = useState(false);

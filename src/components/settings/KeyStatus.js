@@ -4,10 +4,15 @@ import { PROVIDERS } from '../../data/providers.js';
 import Notice from '../common/Notice.js';
 import { settingsShape } from './settingsShape.js';
 
-function describe({ provider, model, lastKeyTest }, { isPending, error, data: models }) {
+const OLD_KEY_KEPT = 'Your saved key is kept. To save the new one untested, remove it first.';
+
+function describe({ provider, model, lastKeyTest }, { isPending, error, models, wasOfNewKey }) {
   const { name } = PROVIDERS[provider];
   if (isPending) return { title: 'Testing the key', detail: `Asking ${name} for its models.` };
-  if (error) return { tone: 'danger', title: error.message, detail: error.reason };
+  if (error) {
+    const detail = [error.reason, wasOfNewKey && OLD_KEY_KEPT].filter(Boolean).join('\n');
+    return { tone: 'danger', title: error.message, detail };
+  }
   if (lastKeyTest === 'invalid') {
     const detail = 'Paste a new key, or test this one again to see the reason.';
     return { tone: 'danger', title: AI_FAILURES.keyRefused.message, detail };

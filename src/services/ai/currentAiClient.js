@@ -1,6 +1,7 @@
 import { whileAwake } from '../device/keepAwake.js';
 import { readKey } from '../device/keystore';
-import { readAiSettings, recordKeyTest } from '../settings/aiSettings.js';
+import { readAiSettings, recordKeyTest, saveKey } from '../settings/aiSettings.js';
+import { parseKey } from '../settings/parseKey.js';
 import { createAiClient } from './AiClient.js';
 
 async function clientFor(provider, model) {
@@ -25,4 +26,12 @@ export async function listModels(provider, options) {
   const client = await clientFor(provider);
   if (!client) throw new Error('Save a key first.');
   return client.listModels(options);
+}
+
+/** Saves a key only once the provider has accepted it, and resolves to the provider's models. */
+export async function replaceKeyIfAccepted(provider, typed) {
+  const models = await createAiClient({ provider, key: parseKey(provider, typed) }).listModels();
+  await saveKey(provider, typed);
+  await recordKeyTest(provider, 'ok');
+  return models;
 }
