@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import DoubleTapShield from './src/components/common/DoubleTapShield.js';
 import RegisterGate from './src/components/startup/RegisterGate.js';
 import AppNavigator from './src/navigation/AppNavigator.js';
 import { createQueryClient } from './src/store/createQueryClient.js';
@@ -18,6 +19,7 @@ export default function App() {
           <RegisterGate>
             <AppNavigator />
           </RegisterGate>
+          <DoubleTapShield />
         </QueryClientProvider>
       </SafeAreaProvider>
     </ColorSchemeContext>

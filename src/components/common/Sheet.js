@@ -1,9 +1,11 @@
 import PropTypes from 'prop-types';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../styles/Sheet_styles.js';
 import AppText from './AppText.js';
+import DoubleTapShield from './DoubleTapShield.js';
 import IconButton from './IconButton.js';
+import Tappable from './Tappable.js';
 
 /** A bottom sheet, open for as long as it is rendered. Turn `scrolls` off to hold a List. */
 export default function Sheet({ title, onClose, scrolls = true, children, testID }) {
@@ -18,7 +20,7 @@ export default function Sheet({ title, onClose, scrolls = true, children, testID
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-        <Pressable style={styles.outside} onPress={onClose} tabIndex={-1} aria-hidden />
+        <Tappable style={styles.outside} onPress={onClose} tabIndex={-1} aria-hidden />
         <View
           style={[styles.sheet, !scrolls && styles.tall, { paddingBottom: insets.bottom }]}
           testID={testID}
@@ -44,6 +46,7 @@ export default function Sheet({ title, onClose, scrolls = true, children, testID
           )}
         </View>
       </KeyboardAvoidingView>
+      <DoubleTapShield />
     </Modal>
   );
 }

@@ -23,6 +23,7 @@ export default function MovablePhoto({ uri, label, framing, zoomStep, opacity = 
       <View style={styles.controls}>
         <IconButton
           floating
+          repeats
           icon="remove"
           label="Zoom out"
           onPress={() => framing.zoomBy(1 / zoomStep)}
@@ -30,6 +31,7 @@ export default function MovablePhoto({ uri, label, framing, zoomStep, opacity = 
         />
         <IconButton
           floating
+          repeats
           icon="add"
           label="Zoom in"
           onPress={() => framing.zoomBy(zoomStep)}
