@@ -38,7 +38,7 @@ export const distinctiveWords = (name) =>
     .filter((word) => word.length > 2 && !COMMON_WORDS.has(word));
 
 /** One name may be the other's short form, but two relatives' houses are not the same place. */
-function isNameOf(place, name) {
+export function isNameOf(place, name) {
   const words = distinctiveWords(name);
   const within = (some, all) => some.every((word) => all.includes(word));
   return [place.name, ...(place.otherNames?.split(';') ?? [])]
@@ -53,7 +53,7 @@ export function mentions(place) {
 }
 
 // The entries in a district's inventory are parts of the district, not neighbours.
-const isGroupFile = (pages, place) =>
+export const isGroupFile = (pages, place) =>
   place.layer !== 'district' &&
   pages.some(({ text }) => GROUP_MARKS.some((mark) => text.includes(mark)));
 
