@@ -5,6 +5,11 @@ export const BROWSE_ROUTES = [
   { name: 'States', path: '', load: () => require('../screens/BrowseScreen.js') },
   { name: 'State', path: 'state/:state', load: () => require('../screens/StateScreen.js') },
   { name: 'Town', path: 'state/:state/:town', load: () => require('../screens/TownScreen.js') },
+  {
+    name: 'County',
+    path: 'state/:state/county/:county',
+    load: () => require('../screens/CountyScreen.js'),
+  },
 ];
 
 /** The tabs after Browse, each with its Ionicons name. */
