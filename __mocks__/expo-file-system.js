@@ -52,8 +52,11 @@ export class File extends Entry {
   async bytes() {
     return new Uint8Array(fs.readFileSync(this.path));
   }
-  async text() {
+  textSync() {
     return fs.readFileSync(this.path, 'utf8');
+  }
+  async text() {
+    return this.textSync();
   }
   async base64() {
     return fs.readFileSync(this.path, 'base64');

@@ -1,14 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Camera, cameraState } from 'expo-camera';
-import { Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { openSettings } from 'expo-linking';
 import { locationState, watchHeadingAsync } from 'expo-location';
 import { Accelerometer, Magnetometer } from 'expo-sensors';
 import { AppState, Platform } from 'react-native';
 import { placesWithin } from '../../src/services/register/within.js';
-import { userDatabase } from '../../src/services/storage/userDatabase.js';
 import { startProviders } from '../standIns/providers.js';
 import { saveAiKey } from '../support/aiKey.js';
+import { storedIdentifications } from '../support/identifications.js';
 import { connect } from '../support/network.js';
 import { renderApp, setOnline } from '../support/renderApp.js';
 import { sensorReadings } from './pose.js';
@@ -23,7 +23,6 @@ const press = async (testID) => fireEvent.press(await screen.findByTestId(testID
 const matches = (confidences) => ({
   matches: confidences.map(([refNumber, confidence]) => ({ refNumber, confidence })),
 });
-const stored = async () => (await userDatabase()).getAllAsync('SELECT * FROM Identification');
 const returnToApp = () =>
   act(async () => AppState.addEventListener.mock.calls.forEach(([, listen]) => listen('active')));
 
@@ -202,6 +201,24 @@ describe('with a key', () => {
     expect(ai.requests).toEqual([]);
   });
 
+  test('"no listed places" goes once the camera is turned towards one', async () => {
+    await startWithKey();
+    await face(180);
+    await identify();
+    await screen.findByText('No listed places in that direction');
+    await face(0);
+    expect(screen.queryByText('No listed places in that direction')).toBeNull();
+  });
+
+  test('inside a district with no pin ahead, the district is named', async () => {
+    locationState.position = { lat: 32.0725, lon: -81.0885 };
+    placesWithin.mockReturnValue([]);
+    await startWithKey();
+    await identify();
+    expect(await screen.findByTestId('no-candidates')).toHaveTextContent(/you are in Savannah/);
+    expect(screen.getByText('You are in this district')).toBeOnTheScreen();
+  });
+
   test('the match and its alternates are shown, stored and linked', async () => {
     // No two places in the sample register lie within 500 m of each other.
     placesWithin.mockImplementation((register, at) => actual.placesWithin(register, at, 2000));
@@ -220,14 +237,14 @@ describe('with a key', () => {
     expect(screen.queryByText('Mark Twain House')).toBeNull();
     expect(ai.requests[0].body).not.toMatch(/40\.74|73\.98/);
     expect(Paths.cache.list().filter(({ name }) => /\.jpe?g$/.test(name))).toEqual([]);
-    expect(await stored()).toMatchObject([
+    expect(storedIdentifications()).toMatchObject([
       {
         ...SOUTH_OF_FLATIRON,
         headingDeg: 0,
-        candidateIds: JSON.stringify([FLATIRON, EMPIRE_STATE]),
+        candidateIds: [FLATIRON, EMPIRE_STATE],
         resultPlaceId: FLATIRON,
         confidence: 0.4,
-        alternates: JSON.stringify([{ placeId: EMPIRE_STATE, confidence: 0.29 }]),
+        alternates: [{ placeId: EMPIRE_STATE, confidence: 0.29 }],
       },
     ]);
     await press(`place-row-${FLATIRON}`);
@@ -250,7 +267,8 @@ describe('with a key', () => {
   test('a result that cannot be stored is still shown', async () => {
     const ai = await startWithKey();
     ai.answerWith(matches([[FLATIRON, 0.8]]));
-    await (await userDatabase()).execAsync('PRAGMA query_only = ON');
+    // A folder in the file's place cannot be written to.
+    new Directory(Paths.cache, 'identifications.jsonl').create();
     await identify();
     await screen.findByText('80%');
     expect(screen.getByText('This result was not kept')).toBeOnTheScreen();
@@ -271,7 +289,7 @@ describe('with a key', () => {
     await press('ai-retry');
     await screen.findByText(/could not take a picture/);
     expect(ai.requests).toHaveLength(1);
-    expect(await stored()).toEqual([]);
+    expect(storedIdentifications()).toEqual([]);
   });
 
   test('two taps in one moment pay for one request', async () => {

@@ -7,12 +7,17 @@ import { userDatabase } from '../../src/services/storage/userDatabase.js';
 import { createQueryClient } from '../../src/store/createQueryClient.js';
 import { saveAiKey } from '../support/aiKey.js';
 import { openSettings, press } from './settingsScreen.js';
+import {
+  countIdentifications,
+  keepIdentifications,
+} from '../../src/services/storage/identifications.js';
 
-const TABLES = ['Visit', 'GuideReport', 'Comparison', 'Identification', 'Setting'];
+const TABLES = ['Visit', 'GuideReport', 'Comparison', 'Setting'];
 
 async function countRows() {
   const counts = TABLES.map((table) => `(SELECT count(*) FROM ${table}) AS ${table}`);
-  return (await userDatabase()).getFirstAsync(`SELECT ${counts.join()}`);
+  const rows = await (await userDatabase()).getFirstAsync(`SELECT ${counts.join()}`);
+  return { ...rows, Identification: countIdentifications() };
 }
 
 beforeEach(async () => {
@@ -21,12 +26,12 @@ beforeEach(async () => {
   await (
     await userDatabase()
   ).execAsync(`
-    INSERT INTO Visit (id, placeId, placeName, locality, visitedAt, day, takeaway)
-      VALUES ('v', '1', 'Mill', 'Troy', '2026-05-01T12:00:00Z', '2026-05-01', 'Tall');
+    INSERT INTO Visit (id, placeId, placeName, locality, visitedAt, day, takeaway, otherTakeaways, editedAt)
+      VALUES ('v', '1', 'Mill', 'Troy', '2026-05-01T12:00:00Z', '2026-05-01', 'Tall', '[]', '{}');
     INSERT INTO GuideReport (id, placeId, view, createdAt, status, claims, provenance)
       VALUES ('g', '1', 'events', '', 'ready', '[]', '{}'), ('f', '1', 'makers', '', 'failed', '[]', NULL);
-    INSERT INTO Comparison VALUES ('c', '1', 'p', 50, 0, 0, 1, '[]', '[]', '[]', '');
-    INSERT INTO Identification VALUES ('i', 42.7, -73.6, 90, '[]', NULL, 0, '[]', '');`);
+    INSERT INTO Comparison VALUES ('c', '1', 'p', 50, 0, 0, 1, '[]', '[]', '[]', '');`);
+  keepIdentifications([{ id: 'i', lat: 42.7, lon: -73.6 }]);
 });
 
 test('Clear cache says what it frees, and keeps guides, the passport, settings and the key', async () => {

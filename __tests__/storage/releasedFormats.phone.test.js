@@ -6,7 +6,8 @@ import { listVisits } from '../../src/services/passport/visits.js';
 import { MIGRATIONS } from '../../src/services/storage/migrations.js';
 import { readSetting } from '../../src/services/storage/settings.js';
 import { USER_DATABASE_NAME } from '../../src/services/storage/userDatabase.js';
-import { lastComparison } from '../../src/services/thenAndNow/comparisons.js';
+import { listComparisons } from '../../src/services/thenAndNow/comparisons.js';
+import { storedIdentifications } from '../support/identifications.js';
 
 const dumpOf = (version) =>
   readFileSync(`__tests__/storage/formats/version-${version}.sql`, 'utf8');
@@ -27,9 +28,25 @@ test.each(MIGRATIONS.map((_, index) => index + 1))(
       },
     ]);
     expect(JSON.stringify(await readSavedView('66000523', 'events'))).toContain('Who built it?');
-    expect(await lastComparison('66000523')).toMatchObject({ gone: ['The ferry'], opacity: 50 });
+    expect(await listComparisons('66000523')).toMatchObject([{ gone: ['The ferry'], opacity: 50 }]);
   },
 );
+
+test.each([1, 2])('the positions in format %i move out of the backed-up file', async (version) => {
+  storedIn(version).close();
+  const latitude = Buffer.alloc(8);
+  latitude.writeDoubleBE(40.704);
+  const isInBackup = () =>
+    readFileSync(defaultDatabaseFile(USER_DATABASE_NAME).path).includes(latitude);
+  expect(isInBackup()).toBe(true);
+
+  await listVisits();
+
+  expect(isInBackup()).toBe(false);
+  expect(storedIdentifications()).toMatchObject([
+    { lat: 40.704, lon: -73.995, headingDeg: 330, candidateIds: ['66000523'], confidence: 0.9 },
+  ]);
+});
 
 test('the latest dump has the tables, columns and indexes that the migrations make', () => {
   const layoutOf = (sql) =>

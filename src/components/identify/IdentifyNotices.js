@@ -1,25 +1,20 @@
 import PropTypes from 'prop-types';
-import { compassPoint, formatDistance } from '../../utils/format.js';
+import { formatDistance } from '../../utils/format.js';
 import AddKeyNotice from '../ai/AddKeyNotice.js';
 import AiFailureNotice from '../ai/AiFailureNotice.js';
 import NeedsConnectionNotice from '../ai/NeedsConnectionNotice.js';
 import Notice from '../common/Notice.js';
+import NothingAhead from './NothingAhead.js';
 
 // Beyond this, which is what a phone gives with precise location off, bearings mean little.
 const ROUGH_FIX_METERS = 150;
 
 /** What came of the last attempt, and whatever stands in the way of the next. */
-export default function IdentifyNotices({ identify, isCalibrated, accuracyMeters }) {
-  const { outcome, error, availability, nearestAhead, canStart, start } = identify;
+export default function IdentifyNotices({ identify, heading, isCalibrated, accuracyMeters }) {
+  const { isNothingAhead, districts, error, availability, canStart, start } = identify;
   return (
     <>
-      {outcome?.candidates.length === 0 && !nearestAhead && (
-        <Notice
-          title="No listed places in that direction"
-          detail={`Nothing listed lies close by to the ${compassPoint(outcome.heading)}. Turn, or walk nearer.`}
-          testID="no-candidates"
-        />
-      )}
+      {isNothingAhead && <NothingAhead heading={heading} districts={districts} />}
       {error && <AiFailureNotice failure={error} onRetry={canStart ? start : undefined} />}
       {!isCalibrated && (
         <Notice
@@ -45,6 +40,7 @@ export default function IdentifyNotices({ identify, isCalibrated, accuracyMeters
 
 IdentifyNotices.propTypes = {
   identify: PropTypes.object.isRequired,
+  heading: PropTypes.number,
   isCalibrated: PropTypes.bool.isRequired,
   accuracyMeters: PropTypes.number,
 };

@@ -49,6 +49,7 @@ export default function Viewfinder({ camera, location }) {
       {!hasCompass && <HeadingPicker degrees={degrees} onChange={setDegrees} />}
       <IdentifyNotices
         identify={identify}
+        heading={degrees}
         isCalibrated={isCalibrated}
         accuracyMeters={location.position?.accuracyMeters}
       />

@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { candidatesAhead, placesInReach } from '../../services/identify/candidates.js';
 import { identifyPlace } from '../../services/identify/identify.js';
+import { districtsContaining } from '../../services/register/map/districts.js';
 import { usePositionStore } from '../../store/positionStore.js';
 import { useAiAvailability } from '../ai/useAiAvailability.js';
 import { useRegister } from '../common/useRegister.js';
@@ -21,6 +22,10 @@ export function useIdentify({ camera, heading, location: { position } }) {
     () => (position ? placesInReach(register, position) : []),
     [register, position],
   );
+  const districts = useMemo(
+    () => (position ? districtsContaining(register, position) : []),
+    [register, position],
+  );
   const attempt = useMutation({
     mutationKey: UNDER_WAY.mutationKey,
     mutationFn: ({ signal }) =>
@@ -32,8 +37,8 @@ export function useIdentify({ camera, heading, location: { position } }) {
       }),
   });
 
-  const [nearestAhead] =
-    availability !== 'ready' && heading !== null ? candidatesAhead(inReach, heading) : [];
+  const ahead = heading === null ? [] : candidatesAhead(inReach, heading);
+  const nearestAhead = availability === 'ready' ? undefined : ahead[0];
   return {
     availability,
     // What the register alone can say, with no key or no connection.
@@ -44,6 +49,9 @@ export function useIdentify({ camera, heading, location: { position } }) {
       // A second tap can land before the button is disabled, and each request is paid for.
       if (!queryClient.isMutating(UNDER_WAY)) attempt.mutate(new AbortController());
     },
+    // True only for as long as the camera still points at nothing listed.
+    isNothingAhead: attempt.data?.candidates.length === 0 && heading !== null && ahead.length === 0,
+    districts,
     isWorking: attempt.isPending,
     outcome: attempt.data,
     error: attempt.error,

@@ -2,29 +2,25 @@ import { v4 as randomId } from 'uuid';
 import { currentAiClient } from '../ai/currentAiClient.js';
 import { isOnline } from '../device/connection.js';
 import { findPlace } from '../register/places.js';
-import { changeUserDatabase } from '../storage/userDatabase.js';
+import { keepIdentifications } from '../storage/identifications.js';
 import { candidatesAhead, placesInReach } from './candidates.js';
 
 const NO_POSITION = 'Your position could not be found. Check that location is on, and try again.';
 
-function saveIdentification({ position, heading, candidates, answer }) {
-  return changeUserDatabase((database) =>
-    database.runAsync(
-      `INSERT INTO Identification (id, lat, lon, headingDeg, candidateIds, resultPlaceId,
-         confidence, alternates, createdAt) VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-      [
-        randomId(),
-        position.lat,
-        position.lon,
-        heading,
-        JSON.stringify(candidates.map(({ refNumber }) => refNumber)),
-        answer.resultPlaceId,
-        answer.confidence,
-        JSON.stringify(answer.alternates),
-        new Date().toISOString(),
-      ],
-    ),
-  );
+async function saveIdentification({ position, heading, candidates, answer }) {
+  keepIdentifications([
+    {
+      id: randomId(),
+      lat: position.lat,
+      lon: position.lon,
+      headingDeg: heading,
+      candidateIds: candidates.map(({ refNumber }) => refNumber),
+      resultPlaceId: answer.resultPlaceId,
+      confidence: answer.confidence,
+      alternates: answer.alternates,
+      createdAt: new Date().toISOString(),
+    },
+  ]);
 }
 
 function matchesOf({ resultPlaceId, confidence, alternates }, candidates) {

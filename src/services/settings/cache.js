@@ -1,14 +1,15 @@
 import { clearDownloads, downloadedBytes } from '../storage/downloads.js';
+import { clearIdentifications, countIdentifications } from '../storage/identifications.js';
 import { changeUserDatabase, userDatabase } from '../storage/userDatabase.js';
 
 // A row with no provenance is an attempt that never became a guide.
 const COUNTS = `
   SELECT (SELECT count(*) FROM Comparison) AS comparisons,
-    (SELECT count(*) FROM Identification) AS identifications,
     (SELECT count(*) FROM GuideReport WHERE provenance IS NOT NULL) AS guides`;
 
 async function countRows() {
-  return (await userDatabase()).getFirstAsync(COUNTS);
+  const counts = await (await userDatabase()).getFirstAsync(COUNTS);
+  return { ...counts, identifications: countIdentifications() };
 }
 
 /** `{ bytes, rows }`. `rows` counts comparisons, identifications and guides; null if unreadable. */
@@ -19,7 +20,8 @@ export async function measureCache() {
 /** Downloads go first: on a full disk, the database needs the room to delete its rows. */
 export async function clearCache({ includeGuides }) {
   await clearDownloads();
-  const tables = ['Comparison', 'Identification', ...(includeGuides ? ['GuideReport'] : [])];
+  clearIdentifications();
+  const tables = ['Comparison', ...(includeGuides ? ['GuideReport'] : [])];
   await changeUserDatabase((database) =>
     database.execAsync(tables.map((table) => `DELETE FROM ${table};`).join('')),
   );

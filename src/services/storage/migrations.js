@@ -1,3 +1,5 @@
+import { keepIdentifications } from './identifications.js';
+
 /**
  * The user database's format, one step a version. A released step is never edited: add another,
  * and a fixture of the format that it leaves behind.
@@ -103,5 +105,22 @@ export const MIGRATIONS = [
      stops TEXT NOT NULL,        -- JSON, as is the next
      editedAt TEXT NOT NULL
    );
-   CREATE TABLE Deletion (id TEXT PRIMARY KEY, deletedAt TEXT NOT NULL);`,
+   CREATE TABLE Deletion (id TEXT PRIMARY KEY, deletedAt TEXT NOT NULL);
+   ALTER TABLE GuideReport ADD draft TEXT;      -- JSON: a newer reply that waits for its check
+   ALTER TABLE GuideReport ADD errorCause TEXT; -- JSON: the failure's kind, reason, step and time
+   DROP TABLE Identification;`,
 ];
+
+async function moveIdentifications(database) {
+  const rows = await database.getAllAsync('SELECT * FROM Identification');
+  keepIdentifications(
+    rows.map((row) => ({
+      ...row,
+      candidateIds: JSON.parse(row.candidateIds),
+      alternates: JSON.parse(row.alternates),
+    })),
+  );
+}
+
+/** What must be done outside the database before the step to a version. It may run twice. */
+export const BEFORE_VERSION = { 3: moveIdentifications };

@@ -1,7 +1,7 @@
-import { openDatabaseAsync } from 'expo-sqlite';
 import PQueue from 'p-queue';
 import pTimeout from 'p-timeout';
-import { MIGRATIONS } from './migrations.js';
+import { connect } from './connectDatabase';
+import { BEFORE_VERSION, MIGRATIONS } from './migrations.js';
 import { StorageError } from './StorageError.js';
 
 export const USER_DATABASE_NAME = 'user.db';
@@ -25,6 +25,7 @@ async function migrate(database) {
   const { user_version: version } = await database.getFirstAsync('PRAGMA user_version');
   if (version > MIGRATIONS.length) throw new StorageError('newer');
   for (let step = version; step < MIGRATIONS.length; step += 1) {
+    await BEFORE_VERSION[step + 1]?.(database);
     await database.withTransactionAsync(() =>
       database.execAsync(`${MIGRATIONS[step]}; PRAGMA user_version = ${step + 1}`),
     );
@@ -34,12 +35,12 @@ async function migrate(database) {
 async function openAndMigrate() {
   let database;
   try {
-    const connecting = openDatabaseAsync(USER_DATABASE_NAME);
+    const connecting = connect(USER_DATABASE_NAME);
     database = await pTimeout(connecting, {
       milliseconds: OPEN_TIMEOUT_MS,
       message: new StorageError('late'),
     });
-    // Removed identifications hold positions, which must not linger in the file.
+    // What is deleted, such as the positions that format 2 held, must not linger in a backup.
     await database.execAsync('PRAGMA secure_delete = ON');
     await migrate(database);
     return database;

@@ -1,0 +1,1 @@
+export { openDatabaseAsync as connect } from 'expo-sqlite';

@@ -1,0 +1,44 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+import { StorageError } from './StorageError.js';
+
+// expo-sqlite takes hold of its files once a page, and fails for good if another page has them. So
+// it is not started until they are free.
+
+const FOLDER = 'expo-sqlite';
+const POLL_MS = 200;
+// A page that was reloaded in the middle of a write keeps its files for a few seconds more.
+const MOST_POLLS = 100;
+// The page before a reload may hold the lock for an instant too.
+const LOCK_PATIENCE_MS = 500;
+
+let isClaimed = false;
+
+const claimForThisTab = () =>
+  new Promise((resolve, reject) => {
+    const holdUntilClosed = () => new Promise(() => resolve(true));
+    navigator.locks
+      .request(FOLDER, { signal: AbortSignal.timeout(LOCK_PATIENCE_MS) }, holdUntilClosed)
+      .catch(() => reject(new StorageError('otherTab')));
+  });
+
+async function areFilesFree() {
+  const root = await navigator.storage.getDirectory();
+  const folder = await root.getDirectoryHandle(FOLDER, { create: true });
+  try {
+    // A stream that is aborted changes nothing, and cannot be opened on a file that is held.
+    for await (const file of folder.values()) await (await file.createWritable?.())?.abort();
+    return true;
+  } catch (error) {
+    return error.name !== 'NoModificationAllowedError';
+  }
+}
+
+export async function connect(name) {
+  if (!isClaimed) {
+    isClaimed = await claimForThisTab();
+    for (let polls = 0; polls < MOST_POLLS && !(await areFilesFree()); polls += 1) {
+      await new Promise((resolve) => setTimeout(resolve, POLL_MS));
+    }
+  }
+  return openDatabaseAsync(name);
+}
