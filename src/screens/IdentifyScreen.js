@@ -1,4 +1,5 @@
-import CameraGate from '../components/camera/CameraGate.js';
+import CameraObstacle from '../components/camera/CameraObstacle.js';
+import Page from '../components/common/Page.js';
 import Screen from '../components/common/Screen.js';
 import LocationGate from '../components/identify/LocationGate.js';
 import Viewfinder from '../components/identify/Viewfinder.js';
@@ -12,11 +13,15 @@ export default function IdentifyScreen() {
   const location = usePosition({ follows: true });
   return (
     <Screen title="Identify" isRoot testID="identify-screen">
-      <CameraGate camera={camera} purpose={PURPOSE}>
+      {camera.status === 'granted' ? (
         <LocationGate location={location}>
           <Viewfinder camera={camera} location={location} />
         </LocationGate>
-      </CameraGate>
+      ) : (
+        <Page>
+          <CameraObstacle camera={camera} purpose={PURPOSE} />
+        </Page>
+      )}
     </Screen>
   );
 }

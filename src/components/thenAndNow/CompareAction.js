@@ -10,18 +10,10 @@ import Progress from '../common/Progress.js';
 const STILL_WORKS = 'You can still line up the photo.';
 
 /** The Compare button, or what it is doing, and whatever keeps it from working. */
-export default function CompareAction({
-  hasBothPictures,
-  isComparing,
-  error,
-  onCompare,
-  onCancel,
-}) {
+export default function CompareAction({ hasBothPictures, job, failure, onCompare }) {
   const availability = useAiAvailability();
   const canCompare = hasBothPictures && availability === 'ready';
-  if (isComparing) {
-    return <Progress label="Comparing the two pictures" onCancel={onCancel} testID="comparing" />;
-  }
+  if (job) return <Progress {...job.progress} onCancel={job.cancel} testID="comparing" />;
   return (
     <>
       <Button
@@ -36,8 +28,8 @@ export default function CompareAction({
       )}
       {availability === 'offline' && <NeedsConnectionNotice detail={STILL_WORKS} />}
       {availability === 'ready' &&
-        (error ? (
-          <AiFailureNotice failure={error} onRetry={canCompare ? onCompare : undefined} />
+        (failure ? (
+          <AiFailureNotice failure={failure} onRetry={canCompare ? onCompare : undefined} />
         ) : (
           <AppText variant="caption" color="muted">
             Compare sends the old photo and one camera frame to your AI provider.
@@ -49,8 +41,7 @@ export default function CompareAction({
 
 CompareAction.propTypes = {
   hasBothPictures: PropTypes.bool.isRequired,
-  isComparing: PropTypes.bool.isRequired,
-  error: PropTypes.object,
+  job: PropTypes.shape({ progress: PropTypes.object, cancel: PropTypes.func }),
+  failure: PropTypes.object,
   onCompare: PropTypes.func.isRequired,
-  onCancel: PropTypes.func.isRequired,
 };

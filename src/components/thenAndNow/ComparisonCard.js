@@ -6,6 +6,8 @@ import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 import Icon from '../common/Icon.js';
 import Notice from '../common/Notice.js';
+import { placeShape } from '../place/placeShape.js';
+import ComparedPhoto from './ComparedPhoto.js';
 
 const LISTS = [
   { field: 'gone', title: 'Gone', icon: 'close-circle-outline', color: 'danger' },
@@ -13,7 +15,7 @@ const LISTS = [
   { field: 'lookFor', title: 'Look for', icon: 'eye-outline', color: 'info' },
 ];
 
-export default function ComparisonCard({ comparison, onLayout }) {
+export default function ComparisonCard({ place, comparison, onLineUp, onLayout }) {
   return (
     <Card
       title={`Compared on ${formatDate(comparison.createdAt)}`}
@@ -27,6 +29,7 @@ export default function ComparisonCard({ comparison, onLayout }) {
           detail="This comparison will be gone when you close the atlas."
         />
       )}
+      <ComparedPhoto place={place} photoId={comparison.photoId} onLineUp={onLineUp} />
       {LISTS.map(({ field, title, icon, color }) => (
         <View key={field} style={styles.list} testID={`comparison-${field}`}>
           <View style={styles.heading}>
@@ -51,9 +54,12 @@ export default function ComparisonCard({ comparison, onLayout }) {
 }
 
 ComparisonCard.propTypes = {
+  place: placeShape.isRequired,
   comparison: PropTypes.shape({
+    photoId: PropTypes.string.isRequired,
     createdAt: PropTypes.string.isRequired,
     saveFailure: PropTypes.string,
   }).isRequired,
+  onLineUp: PropTypes.func,
   onLayout: PropTypes.func,
 };

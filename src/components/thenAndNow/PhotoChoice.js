@@ -7,9 +7,9 @@ import PhotoSearchState from '../photos/PhotoSearchState.js';
 import PhotoStrip from '../photos/PhotoStrip.js';
 import { placeShape } from '../place/placeShape.js';
 
-/** `choice` comes from `useOldPhoto`. */
-export default function PhotoChoice({ place, choice }) {
-  const { search, photo, file, choose, pick, pickError } = choice;
+/** `overlay` comes from `useOverlay`. */
+export default function PhotoChoice({ place, overlay }) {
+  const { search, photo, file, choose, pick, pickError } = overlay;
   return (
     <Card title="Old photo">
       <PhotoSearchState place={place} search={search} />
@@ -29,4 +29,4 @@ export default function PhotoChoice({ place, choice }) {
   );
 }
 
-PhotoChoice.propTypes = { place: placeShape.isRequired, choice: PropTypes.object.isRequired };
+PhotoChoice.propTypes = { place: placeShape.isRequired, overlay: PropTypes.object.isRequired };

@@ -33,8 +33,8 @@ function createGesture(framing, bounds) {
 }
 
 /** Pinch, drag and double tap for a MovablePhoto, within `{ minScale, maxScale, overhang }`. */
-export function useFraming({ minScale, maxScale, overhang }) {
-  const framing = useSharedValue(UNMOVED);
+export function useFraming({ minScale, maxScale, overhang }, start = UNMOVED) {
+  const framing = useSharedValue(start);
   const bounds = useSharedValue({ minScale, maxScale, overhang, width: 0, height: 0 });
   const gesture = useMemo(() => createGesture(framing, bounds), [framing, bounds]);
   const style = useAnimatedStyle(() => {

@@ -2,6 +2,7 @@ import { v4 as uuid } from 'uuid';
 import { currentAiClient } from '../ai/currentAiClient.js';
 import { toFrame } from '../device/frames.js';
 import { saveComparison } from './comparisons.js';
+import { isOwnPhotoId, keepOwnPhoto } from './ownPhotos.js';
 
 async function imageOf(photo, uri) {
   try {
@@ -9,6 +10,11 @@ async function imageOf(photo, uri) {
   } catch (cause) {
     throw new Error('The old photo could not be read. Choose another.', { cause });
   }
+}
+
+async function saveWithPhoto(comparison, photo) {
+  if (isOwnPhotoId(photo.id)) await keepOwnPhoto(photo);
+  await saveComparison(comparison);
 }
 
 /**
@@ -48,7 +54,7 @@ export async function compareWithNow({
     lookFor,
     createdAt: new Date().toISOString(),
   };
-  return saveComparison(comparison).then(
+  return saveWithPhoto(comparison, photo).then(
     () => comparison,
     (error) => ({ ...comparison, saveFailure: error.message }),
   );

@@ -18,12 +18,12 @@ export async function saveComparison(comparison) {
   );
 }
 
-/** The place's newest Comparison, or null. */
-export async function lastComparison(placeId) {
+/** The place's Comparisons, newest first. */
+export async function listComparisons(placeId) {
   const database = await userDatabase();
-  const row = await database.getFirstAsync(
-    'SELECT * FROM Comparison WHERE placeId = ? ORDER BY rowid DESC LIMIT 1',
+  const rows = await database.getAllAsync(
+    'SELECT * FROM Comparison WHERE placeId = ? ORDER BY rowid DESC',
     [placeId],
   );
-  return row && withLists(row, JSON.parse);
+  return rows.map((row) => withLists(row, JSON.parse));
 }

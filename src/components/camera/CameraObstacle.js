@@ -1,7 +1,6 @@
 import PropTypes from 'prop-types';
 import Button from '../common/Button.js';
 import EmptyState from '../common/EmptyState.js';
-import Page from '../common/Page.js';
 import SystemSettingsButton from '../common/SystemSettingsButton.js';
 
 const OBSTACLES = {
@@ -17,35 +16,31 @@ const OBSTACLES = {
   },
 };
 
-/** Shows its children once the camera may run; until then, a page that says what is in the way. */
-export default function CameraGate({ camera, purpose, children }) {
-  if (camera.status === 'granted') return children;
-  if (camera.status === 'checking') return null;
+/** What keeps the camera from running, if anything does, and the way past it. */
+export default function CameraObstacle({ camera, purpose }) {
+  if (!OBSTACLES[camera.status]) return null;
 
   const { title, advice, action } = OBSTACLES[camera.status];
   return (
-    <Page>
-      <EmptyState
-        icon="camera-outline"
-        title={title}
-        detail={advice ? `${purpose} ${advice}` : purpose}
-        testID={`camera-${camera.status}`}
-      >
-        {action ? (
-          <Button label={action} onPress={camera.start} testID="start-camera" />
-        ) : (
-          <SystemSettingsButton />
-        )}
-      </EmptyState>
-    </Page>
+    <EmptyState
+      icon="camera-outline"
+      title={title}
+      detail={advice ? `${purpose} ${advice}` : purpose}
+      testID={`camera-${camera.status}`}
+    >
+      {action ? (
+        <Button label={action} onPress={camera.start} testID="start-camera" />
+      ) : (
+        <SystemSettingsButton />
+      )}
+    </EmptyState>
   );
 }
 
-CameraGate.propTypes = {
+CameraObstacle.propTypes = {
   camera: PropTypes.shape({
     status: PropTypes.string.isRequired,
     start: PropTypes.func.isRequired,
   }).isRequired,
   purpose: PropTypes.string.isRequired,
-  children: PropTypes.node,
 };
