@@ -14,13 +14,19 @@ export function watchAiSettings(notify) {
   return () => watchers.delete(notify);
 }
 
-async function change(name, value) {
+async function store(name, value) {
   try {
     await writeSetting(name, value);
     unsaved.delete(name);
   } catch (error) {
     unsaved.set(name, { value, error });
   }
+}
+
+async function change(name, value) {
+  await store(name, value);
+  // Anything but a refusal may have cured an earlier failure.
+  if (value !== 'invalid') await store('renewedAt', Date.now());
   await Promise.all([...watchers].map((notify) => notify()));
 }
 
@@ -29,7 +35,7 @@ async function providerWithKey() {
   return PROVIDER_IDS.find((_, index) => keys[index]);
 }
 
-/** `{ provider, model, keyPresent, lastKeyTest, storageError }`. It never rejects. */
+/** `{ provider, model, keyPresent, lastKeyTest, renewedAt, storageError }`. It never rejects. */
 export async function readAiSettings() {
   let storageError = null;
   async function read(name) {
@@ -44,16 +50,18 @@ export async function readAiSettings() {
   }
 
   const provider = (await read('provider')) ?? (await providerWithKey()) ?? PROVIDER_IDS[0];
-  const [key, model, lastKeyTest] = await Promise.all([
+  const [key, model, lastKeyTest, renewedAt] = await Promise.all([
     readKey(provider),
     read(`model.${provider}`),
     read(`lastKeyTest.${provider}`),
+    read('renewedAt'),
   ]);
   return {
     provider,
     model: model ?? PROVIDERS[provider].defaultModel,
     keyPresent: key !== null,
     lastKeyTest: (key && lastKeyTest) ?? 'untested',
+    renewedAt,
     storageError,
   };
 }
