@@ -4,6 +4,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 const folder = () => new Directory(Paths.cache, 'downloads');
 const fileNamed = (name) => new File(folder(), name);
 
+export const hasFile = async (name) => fileNamed(name).exists;
+
 export async function readFile(name) {
   const file = fileNamed(name);
   return file.exists ? file.bytes() : null;

@@ -4,6 +4,8 @@ const openCache = () => caches.open(CACHE_NAME);
 const addressOf = (name) => `/downloads/${name}`;
 const findBlob = async (name) => (await (await openCache()).match(addressOf(name)))?.blob();
 
+export const hasFile = async (name) => Boolean(await (await openCache()).match(addressOf(name)));
+
 export async function readFile(name) {
   const blob = await findBlob(name);
   return blob ? new Uint8Array(await blob.arrayBuffer()) : null;

@@ -1,4 +1,11 @@
-import { deleteAllFiles, fileUri, readFile, totalFileBytes, writeFile } from './downloadFiles';
+import {
+  deleteAllFiles,
+  fileUri,
+  hasFile,
+  readFile,
+  totalFileBytes,
+  writeFile,
+} from './downloadFiles';
 import { StorageError } from './StorageError.js';
 
 // The store for what can be fetched again: nominations and photographs.
@@ -6,6 +13,8 @@ import { StorageError } from './StorageError.js';
 const toFileName = (key) => key.replace(/[^\w.-]/g, '_');
 
 export const readDownload = (key) => readFile(toFileName(key));
+
+export const hasDownload = (key) => hasFile(toFileName(key));
 
 /** An address at which an image view can show the download, or null. */
 export const downloadUri = (key) => fileUri(toFileName(key));
