@@ -48,6 +48,7 @@ function phoneProject({ watchPlugins, ...preset }) {
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       '/assets/register/register\\.db$': '<rootDir>/__tests__/support/bundledRegister.js',
+      '/assets/register/register-ground\\.db$': '<rootDir>/__tests__/support/bundledGround.js',
       '/assets/register/manifest\\.json$': '<rootDir>/.cache/registers/sample/manifest.json',
     },
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
