@@ -12,6 +12,8 @@ export const LAUNCH_OPTIONS = {
 export const PHONE = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
+  // Only the tests of the offline copy pay for storing the whole register.
+  serviceWorkers: 'block',
   locale: 'en-US',
   timezoneId: 'America/Los_Angeles',
 };

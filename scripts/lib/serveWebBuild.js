@@ -3,9 +3,9 @@ import { createServer } from 'node:http';
 import sirv from 'sirv';
 import { fromRoot } from './paths.js';
 
-/** Serves dist/ on a free local port, answering every app link with index.html. */
-export async function serveWebBuild() {
-  const handler = sirv(fromRoot('dist'), { single: true, ignores: false, dev: true });
+/** Serves the web build on a free local port, answering every app link with index.html. */
+export async function serveWebBuild(folder = fromRoot('dist')) {
+  const handler = sirv(folder, { single: true, ignores: false, dev: true });
   const server = createServer(handler).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {

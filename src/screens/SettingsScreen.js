@@ -5,6 +5,7 @@ import Screen from '../components/common/Screen.js';
 import AboutCard from '../components/settings/AboutCard.js';
 import CacheCard from '../components/settings/CacheCard.js';
 import CreditsCard from '../components/settings/CreditsCard.js';
+import OfflineCopyCard from '../components/settings/OfflineCopyCard.js';
 import PrivacyCard from '../components/settings/PrivacyCard.js';
 import ProviderCard from '../components/settings/ProviderCard.js';
 import { useAiSettings } from '../hooks/settings/useAiSettings.js';
@@ -23,6 +24,7 @@ export default function SettingsScreen() {
           />
         )}
         {settings ? <ProviderCard settings={settings} /> : <Progress label="Reading settings" />}
+        <OfflineCopyCard />
         <CacheCard />
         <AboutCard />
         <PrivacyCard />

@@ -20,7 +20,7 @@ export default function Sheet({ title, onClose, scrolls = true, children, testID
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-        <Tappable style={styles.outside} onPress={onClose} tabIndex={-1} aria-hidden />
+        <Tappable role="none" style={styles.outside} onPress={onClose} tabIndex={-1} aria-hidden />
         <View
           style={[styles.sheet, !scrolls && styles.tall, { paddingBottom: insets.bottom }]}
           testID={testID}

@@ -14,7 +14,7 @@ export function useComparisons({ refNumber: placeId }) {
     comparisons: data?.comparisons ?? [],
     failure: data?.failure,
     job: useJobs((jobs) => jobs[compareJobKey(placeId)]),
-    compare: (view) => startComparing(queryClient, placeId, view),
+    compare: (view) => void startComparing(queryClient, placeId, view),
   };
 }
 
