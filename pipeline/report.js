@@ -5,7 +5,7 @@ import { countEach } from './collections.js';
 const GAPS = {
   noPosition: 'with no pin: the layers give no position',
   outsideState: 'with no pin: the position is far outside the state',
-  concealed: 'with no pin or address: they amend a withheld place',
+  concealed: 'with no pin or address: they amend a withheld place, or take its name',
   brokenOutline: 'with no outline: it was beyond repair',
 };
 

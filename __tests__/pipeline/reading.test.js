@@ -36,13 +36,49 @@ test('finds the sheet behind a cover sheet', async () => {
   expect((await build({ files })).places).toMatchObject([{ name: 'Town Hall' }]);
 });
 
-test('an error cell in a workbook is never taken for "not restricted"', async () => {
-  const data = toGrid([{ 'Restricted Address': 12345 }]);
-  const parts = unzipSync(await writeWorkbook(data).toBuffer());
+async function workbookWith(heading, cellXml) {
+  const parts = unzipSync(await writeWorkbook(toGrid([{ [heading]: 12345 }])).toBuffer());
   const name = 'xl/worksheets/sheet1.xml';
-  parts[name] = strToU8(strFromU8(parts[name]).replace('><v>12345<', ' t="e"><v>#N/A<'));
-  const files = { 'listed.csv': null, 'listed.xlsx': zipSync(parts) };
-  await expect(build({ files })).rejects.toThrow('"#N/A" is neither yes nor no');
+  parts[name] = strToU8(strFromU8(parts[name]).replace('><v>12345</v>', cellXml));
+  return { files: { 'listed.csv': null, 'listed.xlsx': zipSync(parts) } };
+}
+
+test.each([
+  ['Restricted Address', ' t="e"><v>#N/A</v>', '"#N/A" is neither yes nor no'],
+  ['Restricted Address', '><f>TRUE()</f><v></v>', 'no stored value'],
+  ['Restricted Address', ' t="b"><f t="shared" si="0"/>', 'no stored value'],
+  ['Street & Number', ' t="str"><f>Z2</f>', 'no stored value'],
+])('%s holding %s is never taken for "not restricted"', async (heading, cellXml, message) => {
+  await expect(build(await workbookWith(heading, cellXml))).rejects.toThrow(message);
+});
+
+test.each([
+  ['Restricted Address', ' t="b"><f>FALSE()</f><v>0</v>'],
+  ['Restricted Address', ' t="str"><f>IF(Z2,"x","")</f><v></v>'],
+  ['Notes', '><f>Z2</f>'],
+])('%s may hold the formula %s', async (heading, cellXml) => {
+  expect((await build(await workbookWith(heading, cellXml))).places).toHaveLength(1);
+});
+
+describe('quotation marks', () => {
+  const rowsNamed = (separator, ...names) =>
+    toGrid(names.map((name, index) => ({ 'Ref#': 70000001 + index, 'Property Name': name })))
+      .map((cells) => `${cells.join(separator)}\n`)
+      .join('');
+
+  test.each(['\t', ',', ';'])('a stray one never swallows rows split by %j', async (separator) => {
+    const text = rowsNamed(separator, '"Old Mill', 'Oak Mound', 'Battery 12"');
+    await expect(build(sheet(text))).rejects.toThrow('row 2: a quotation mark');
+  });
+
+  test('a cell may hold some, or run over two lines', async () => {
+    const text = rowsNamed(',', 'Battery 12"', '"Mill,\n1850, Store"', '"Osprey" Wharf');
+    expect((await build(sheet(text))).places.map(({ name }) => name)).toEqual([
+      'Battery 12"',
+      'Mill, 1850, Store',
+      '"Osprey" Wharf',
+    ]);
+  });
 });
 
 test('reads coordinates written as text', async () => {
@@ -63,6 +99,10 @@ test.each(['12/19/60', '19.12.1960', '22269', '19-Dec-60', 'December 19, 1960', 
 test.each([
   [['1,234', '0.5'], 1234],
   [['1,234', '0,5'], 1.234],
+  [['1.234', '1.234,5'], 1234],
+  [['1.234', '12'], 1.234],
+  [['1,234', '12'], 1234],
+  [['0.125', '1,234,567'], 0.125],
 ])('reads the first number of %j by its column', (cells, number) => {
   expect(createNumberReader(cells)(cells[0])).toBe(number);
 });
@@ -77,6 +117,11 @@ test.each([
   ['row 2, "Restricted Address": "maybe"', { rows: [{ 'Restricted Address': 'maybe' }] }],
   ['day first or month first', { rows: [{ 'Listed Date': '3/4/1970' }] }],
   ['is not a date', { rows: [{ 'Listed Date': '1970-02-30' }] }],
+  [
+    'mixes decimal commas',
+    { rows: ['0.125', '10,4'].map((acres) => ({ 'Acreage of Property': acres })) },
+  ],
+  ['"1,23,4" is not a number', { rows: [{ 'Acreage of Property': '1,23,4' }] }],
   ['no listed place', { rows: [{ Status: 'Removed' }] }],
   ['points.geojson is missing', { files: { 'points.geojson': null } }],
   ['polygons.geojson is cut off', { files: { 'polygons.geojson': '{"features":[' } }],

@@ -3,6 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { buildRegister } from '../../pipeline/buildRegister.js';
+import { assemblePlaces } from '../../pipeline/places/assemblePlaces.js';
+import { readSource } from '../../pipeline/source/readSource.js';
 
 // The backdrop is the same for every source, and cutting it would take most of each build.
 jest.mock('../../pipeline/map/writeTiles.js', () => ({ writeTiles: () => {} }));
@@ -66,3 +68,7 @@ export async function buildFolder(dir, file = join(makeFolder(), 'register.db'))
 }
 
 export const build = (source) => buildFolder(makeSource(source));
+
+/** The places as a build would write them, for tests that need no database. */
+export const assembleFolder = async (dir) => assemblePlaces(await readSource(dir));
+export const assemble = (source) => assembleFolder(makeSource(source));

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
-import { build, feature } from './sources.js';
+import { assemble, build, feature } from './sources.js';
 
 const ID = '71234567';
 const SECRET = { 'Ref#': ID, 'Property Name': 'Quixwood Mound', 'City ': 'Zanvale' };
@@ -20,6 +20,34 @@ test.each([
   ]),
   ["the sheet's address", { rows: [{ ...SECRET, 'Street & Number': 'RESTRICTED' }] }],
   ["the sheet's town", { rows: [{ ...SECRET, 'City ': 'Redacted' }] }],
+  ...[
+    ['Property Name', 'Quixwood Mound (Address Restricted)'],
+    ['Property Name', 'Quixwood Mound - location withheld'],
+    ['Property Name', 'Quixwood Mound [RESTRICTED]'],
+    ['Property Name', 'Quixwood Mound Adress Restriced'],
+    ['County', 'Address Restricted'],
+    ['Other Names', 'Big Hill; Restricted Address'],
+    ['Street & Number', 'Address Resticted'],
+    ['Street & Number', 'Adress Restircted.'],
+    ['Street & Number', 'AddressRestricted'],
+    ['Street & Number', 'Addr. restr.'],
+    ['Street & Number', 'Not-for-publication'],
+    ['Street & Number', 'CONFIDENTIAL'],
+    ['Street & Number', 'Location not disclosed'],
+    ['Street & Number', 'Off Elm Rd. (do not publish)'],
+    ['Notes', 'Location is confidential under section 304'],
+  ].map(([heading, cell]) => [
+    `"${cell}" in ${heading}`,
+    { rows: [{ ...SECRET, [heading]: cell }] },
+  ]),
+  ...[
+    { CONSTRANT: 'Restricted' },
+    { CONSTRANT: 'Datum not recorded; sensitive site, not for public release' },
+    { RESTRICT_: 'Restricted: No third party release' },
+    { Restricted: true },
+    { RESNAME: 'Quixwood Mound (Address Restricted)' },
+    { County: 'Withheld' },
+  ].map((fields) => [JSON.stringify(fields), { rows: [SECRET], points: [pointOf(ID, fields)] }]),
   ['another row of any status', { rows: [SECRET, { ...FLAGGED, Status: 'Returned' }] }],
   ["a point's address", { rows: [SECRET], points: [pointOf(ID, RESTRICTED)] }],
   ["a polygon's address", { rows: [SECRET], polygons: [feature(ID, 'Polygon', [], RESTRICTED)] }],
@@ -37,6 +65,28 @@ test.each([
   expect(places).toHaveLength(1);
   expect(readFileSync(file, 'latin1')).not.toMatch(/71234567|quixwood|zanvale|38\.543/i);
   expect(readFileSync(file).includes(latitude)).toBe(false);
+});
+
+test.each([
+  [{ 'Property Name': 'Confidence Hall', 'City ': 'Confidence' }],
+  [{ 'Property Name': 'Restricted Data Vault' }],
+  [{ 'Property Name': 'Baptist Publication Society (restored)' }],
+  [{ 'Street & Number': 'Address not restricted' }],
+  [{ 'Other Names': 'See Also:Big Hill (Address Restricted)' }],
+  [{}, { CONSTRANT: 'Extant status not recorded; coordinates not checked for accuracy' }],
+  [{}, { CONSTRANT: 'No restrictions. Address restricted properties are not included.' }],
+  [{}, { RESTRICT_: 'Unrestricted', Restricted: 'FALSE' }],
+])('the row %j is public', async (...[row, fields]) => {
+  const { places } = await assemble({ rows: [row], points: [pointOf('70000001', fields)] });
+  expect(places).toMatchObject([{ lat: 38.54321 }]);
+});
+
+test('a public place does not say where a withheld one is', async () => {
+  const details = `Ref#,Architect,Style,Year Built,Source URL
+70000001,,,1890,https://en.wikipedia.org/wiki/Quixwood_Mound\n`;
+  const rows = [FLAGGED, { 'Street & Number': '100 yds. N of the Quixwood Mound site' }];
+  const { file } = await build({ rows, files: { 'details.csv': details } });
+  expect(readFileSync(file, 'latin1')).not.toMatch(/quixwood/i);
 });
 
 test('an amendment to a withheld place is listed with no position or address', async () => {

@@ -1,5 +1,15 @@
-const BOUNDARY_CHANGE =
-  /\bboundary (?:increase|decrease|revision|expansion|adjustment|extension|change|amendment)|\((?:[^()]* )?(?:amendment|amended|increase|decrease|extension|addendum)\b|\b(?:district|site),? (?:extension|increase|amendment|addendum)\b/i;
+const CHANGE =
+  '(?:(?:in|de)creased?|amend(?:ment|ed)|addendum|extension|expan(?:sion|ded)|enlarge(?:ment|d)|revis(?:ion|ed)|modification)';
+// A railroad's extension is a place, so such a word counts only where it can be nothing else.
+const BOUNDARY_CHANGE = new RegExp(
+  [
+    `\\bboundary ?(?:${CHANGE}|adjustment|change)`,
+    `\\((?:[^()]* )?${CHANGE}\\b`,
+    `\\b(?:district|site),? ${CHANGE}\\b`,
+    `, ${CHANGE}$`,
+  ].join('|'),
+  'i',
+);
 const DOCUMENTATION =
   /(?: ?(?:,|and|&|--) ?)?\b(?:additional|addl\.?|updated) documentation\b(?: [ivx\d]+\b)?(?: ?(?:,|and|&) )?/gi;
 
@@ -15,7 +25,6 @@ export function withoutPaperwork(name) {
 
 export const changesBoundary = (name) => BOUNDARY_CHANGE.test(name);
 export const isPaperwork = (name) => withoutPaperwork(name) !== name;
-export const isAmendment = (name) => changesBoundary(name) || isPaperwork(name);
 
 /** The name of the listing that an amendment changes. Any other name is its own. */
 export function amendedName(name) {

@@ -21,7 +21,7 @@ const byRank = (a, b) =>
 export function assemblePlaces({ rows, features, details, summaries }) {
   const withheld = findWithheld({ rows, features, details });
   const { listings, reasons } = selectListings(rows, withheld.ids);
-  const context = { isWithheldName: withheld.isWithheldName, isGivenName: learnGivenNames(rows) };
+  const context = { withheld, isGivenName: learnGivenNames(rows) };
   const featuresById = groupBy(features, ({ id }) => id);
   const detailsById = groupBy(details, ({ id }) => id);
   const summariesById = groupBy(
@@ -34,7 +34,7 @@ export function assemblePlaces({ rows, features, details, summaries }) {
     const place = describePlace(listing, own, detailsById.get(listing.id)?.[0], context);
     if (withheld.revealingIds.has(place.id)) return Object.assign(place, CONCEALED);
     const summary = summariesById.get(place.id)?.[0];
-    if (summary && !withheld.mentionsWithheld(place, `${summary.text} ${summary.link}`)) {
+    if (summary && !withheld.mentions.isInProse(place, `${summary.text} ${summary.link}`)) {
       place.summary = toSummary(summary);
     }
     const geometries = own.map(({ geometry }) => geometry);

@@ -30,7 +30,7 @@ function addDetails(place, detail) {
 }
 
 /** Everything about a place but where it is, from its sheet row, its features and its details. */
-export function describePlace(listing, features, detail, { isWithheldName, isGivenName }) {
+export function describePlace(listing, features, detail, { withheld, isGivenName }) {
   const records = [listing, ...features];
   const listedName = withoutPaperwork(listing.name) || listing.name;
   const name = showName(listedName, isGivenName);
@@ -47,7 +47,7 @@ export function describePlace(listing, features, detail, { isWithheldName, isGiv
     name,
     listedName: name === listedName ? null : listedName,
     otherNames: joinTerms(
-      ownNamesIn(listing.otherNames).filter((other) => !isWithheldName(stateCode, other)),
+      ownNamesIn(listing.otherNames).filter((other) => !withheld.isWithheldName(stateCode, other)),
     ),
     kind,
     isDistrict,
@@ -77,6 +77,7 @@ export function describePlace(listing, features, detail, { isWithheldName, isGiv
     boundary: null,
     gap: null,
   };
-  if (detail) addDetails(place, detail);
+  if (place.address && withheld.mentions.isInAddress(place, place.address)) place.address = null;
+  if (detail && !withheld.mentions.isInProse(place, detail.link ?? '')) addDetails(place, detail);
   return place;
 }

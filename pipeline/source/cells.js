@@ -41,10 +41,12 @@ export function toRefNumber(cell) {
   return String(Number(digits.replace(/\D/g, ''))).padStart(REF_NUMBER_DIGITS, '0');
 }
 
+export const saysYes = (cell) => YES.has(String(cell).trim().toLowerCase());
+
 /** Refuses to guess: reading an unknown value as "no" could publish a withheld site. */
 export function toFlag(cell) {
   const text = String(cell ?? '').trim();
-  if (YES.has(text.toLowerCase())) return true;
+  if (saysYes(text)) return true;
   if (NO.has(text.toLowerCase())) return false;
   throw new InputError(`"${text}" is neither yes nor no. Use TRUE or FALSE`);
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { memoize } from '../collections.js';
 import { isCorner } from '../geometry/corners.js';
 import { InputError } from '../InputError.js';
-import { toLink, toRefNumber, toText } from './cells.js';
+import { saysYes, toLink, toRefNumber, toText } from './cells.js';
 import { readJson } from './readFile.js';
 
 // Coordinates are checked where they are used: one bad shape costs its outline, not the build.
@@ -30,16 +31,26 @@ function isProjected(records) {
   return !corners.some(isCorner) && corners.some(isOffGlobe);
 }
 
+const fieldName = memoize((name) => name.trim().toLowerCase());
+
 function toRecord({ properties, geometry }, file) {
-  const fields = new Map(
-    Object.entries(properties ?? {}).map(([name, value]) => [name.trim().toLowerCase(), value]),
-  );
+  const fields = new Map();
+  const restrictions = [];
+  for (const name in properties) {
+    fields.set(fieldName(name), properties[name]);
+    if (fieldName(name).startsWith('restrict')) restrictions.push(toText(properties[name]));
+  }
   const text = (name) => toText(fields.get(name));
   // Some recent features have blank attributes, so nothing can be joined to them.
   if (!/\d/.test(text('nris_refnum'))) return [];
   try {
     return {
       id: toRefNumber(fields.get('nris_refnum')),
+      name: text('resname'),
+      state: text('state'),
+      county: text('county'),
+      isRestricted: restrictions.some(saysYes),
+      remarks: [text('constrant'), ...restrictions],
       address: text('address'),
       city: text('city'),
       category: text('restype').toLowerCase(),

@@ -1,12 +1,12 @@
-import { parse } from 'csv-parse/sync';
 import { foldText } from '../../src/utils/fold.js';
 import { InputError } from '../InputError.js';
 import { toText } from './cells.js';
-import { readText } from './readFile.js';
-import { readWorkbook } from './readWorkbook.js';
+import { readCsv } from './readCsv.js';
+import { NO_STORED_VALUE, readWorkbook } from './readWorkbook.js';
 
 const MAX_TITLE_ROWS = 50;
-const SEPARATORS = [',', ';', '\t', '|'];
+const UNCALCULATED =
+  'the formula has no stored value. Open the workbook in a spreadsheet program and save it again';
 
 const headingKey = (cell) => foldText(toText(cell)).replaceAll(' ', '');
 const isNamedBy = (column, cell) => column.headings.map(headingKey).includes(headingKey(cell));
@@ -16,31 +16,6 @@ const isFilled = (cell) => toText(cell) !== '';
 async function readWorkbookGrid(file, isHeader) {
   const grids = await readWorkbook(file);
   return grids.find((grid) => grid.slice(0, MAX_TITLE_ROWS).some(isHeader)) ?? [];
-}
-
-function readCsvGrid(file, isHeader) {
-  const text = readText(file);
-  const top = text.split(/\r\n|\n|\r/, MAX_TITLE_ROWS);
-  const headerWidth = (separator) =>
-    top.map((line) => line.split(separator)).find(isHeader)?.length ?? 0;
-  const [delimiter] = SEPARATORS.toSorted((a, b) => headerWidth(b) - headerWidth(a));
-  let grid;
-  try {
-    grid = parse(text, {
-      delimiter,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      relax_column_count: true,
-      relax_quotes: true,
-      ltrim: true,
-    });
-  } catch (error) {
-    throw new InputError(`${file} is cut off or is not CSV (${error.message}).`);
-  }
-  const last = grid.at(-1) ?? [];
-  if (!/[\r\n]$/.test(text) && /^\d/.test(last[0]) && last.length < headerWidth(delimiter)) {
-    throw new InputError(`${file} is cut off in row ${grid.length}.`);
-  }
-  return grid;
 }
 
 function findColumns(file, header, columns) {
@@ -62,12 +37,13 @@ function findColumns(file, header, columns) {
  * Reads an xlsx or CSV file into one object a row. `columns` maps each field to `{ headings,
  * isOptional, read }`, where `read(cell)` defaults to plain text. In its place, columns that share
  * a `createReader(cells)` get one reader made from all their cells. The `id` column marks the header.
+ * A row's `remarks` are the texts in all its other columns.
  */
 export async function readTable(file, columns) {
   const isHeader = (cells) => cells.some((cell) => isNamedBy(columns.id, cell));
   const grid = /\.xlsx$/i.test(file)
     ? await readWorkbookGrid(file, isHeader)
-    : readCsvGrid(file, isHeader);
+    : readCsv(file, { isHeader, maxTitleRows: MAX_TITLE_ROWS });
   const headerIndex = grid.slice(0, MAX_TITLE_ROWS).findIndex(isHeader);
   if (headerIndex < 0) throw new InputError(`${file} has no "${columns.id.headings[0]}" column.`);
   const header = grid[headerIndex];
@@ -91,15 +67,21 @@ export async function readTable(file, columns) {
     read: createReader?.(cellsFor(createReader)) ?? read,
   }));
 
+  const otherIndexes = [...header.keys()].filter((at) => found.every(({ index }) => index !== at));
+
   // Copies of one object share its compact layout; objects filled key by key become hash tables.
-  const blank = Object.fromEntries(found.map(({ field }) => [field, null]));
+  const blank = Object.fromEntries(
+    [...Object.keys(columns), 'remarks'].map((field) => [field, null]),
+  );
   return rows.map(({ cells, number }) => {
     if (cells.slice(header.length).some(isFilled)) {
       throw new InputError(`${file}, row ${number}: there are more cells than headings.`);
     }
     const row = { ...blank };
+    row.remarks = otherIndexes.map((index) => toText(cells[index])).filter(Boolean);
     for (const { field, heading, index, read } of readers) {
       try {
+        if (cells[index] === NO_STORED_VALUE) throw new InputError(UNCALCULATED);
         row[field] = read(cells[index]);
       } catch (error) {
         if (!(error instanceof InputError)) throw error;

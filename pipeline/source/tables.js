@@ -28,6 +28,7 @@ const SHEET_COLUMNS = {
   address: required(ADDRESS_HEADINGS),
   listedDate: required(['Listed Date'], { createReader: createDateReader }),
   landmarkDate: required(['NHL Designated Date'], { createReader: createDateReader }),
+  requestType: optional(['Request Type'], { read: toKeyword }),
   county: optional(['County']),
   acreage: optional(['Acreage of Property'], { createReader: createNumberReader }),
   areas: optional(['Area of Significance', 'Areas of Significance'], { read: toList }),

@@ -1,20 +1,31 @@
+import { spelledOut } from '../../src/domain/words/abbreviations.js';
 import { foldText } from '../../src/utils/fold.js';
+import { wordSet } from '../../src/utils/wordTables.js';
 import { amendedName } from '../places/amendments.js';
 import { ownNamesIn } from '../places/crossReferences.js';
 import { showName } from '../places/names.js';
 
-const GENERIC_WORDS =
-  /\b(?:the|sites?|district|historic(?:al)?|archa?eological|national|landmark)\b/g;
+const GENERIC_WORDS = wordSet(
+  'the site district historic historical archeological national landmark',
+);
 
-/** The words that tell a listing from others, less any that mark it as an amendment. */
-function tellingWords(name) {
-  const folded = foldText(showName(amendedName(name) || name).replace(/\(.*/, ''));
-  return folded.replace(GENERIC_WORDS, '').split(' ').filter(Boolean);
-}
+/** The words of any text, each in one spelling: "Mt. Oak Mounds" and "Mount Oak Mound" agree. */
+export const comparableWords = (text) =>
+  foldText(text)
+    .split(' ')
+    .filter(Boolean)
+    .map((word) => spelledOut(word).replace(/(?<=[a-z]{3})s$/, ''));
 
-/** The same for a listing and for an amendment under its name. */
-export const subjectOf = ({ name }) => tellingWords(name).sort().join(' ');
+/** The words of a listing's name, less its remarks and any that mark it as an amendment. */
+export const nameWords = (name) =>
+  comparableWords(showName(amendedName(name) || name).replace(/[([].*/, ''));
+
+/** The words that tell a listing from others. */
+export const tellingWords = (name) => nameWords(name).filter((word) => !GENERIC_WORDS.has(word));
 
 /** The telling words of a row's name, and of each of its other names. */
-export const namesOf = (row) =>
-  [row.name, ...ownNamesIn(row.otherNames)].map(tellingWords).filter((words) => words.length > 0);
+export const namesOf = ({ name, otherNames = '' }) =>
+  [name, ...ownNamesIn(otherNames)].map(tellingWords).filter((words) => words.length > 0);
+
+export const holdsPhrase = (words, phrase) =>
+  ` ${words.join(' ')} `.includes(` ${phrase.join(' ')} `);

@@ -1,0 +1,78 @@
+import { sharedPath } from '../../scripts/lib/paths.js';
+import { describeWithSharedData } from '../support/registers.js';
+import { assemble, assembleFolder, feature } from './sources.js';
+
+const NAME = 'Oak Mound Archeological District';
+const SITE = {
+  'Ref#': '71234567',
+  'Property Name': NAME,
+  'Restricted Address': 'TRUE',
+  'Category of Property': 'DISTRICT',
+  County: 'Saline',
+};
+const point = (id, fields) => feature(id, 'Point', [-97.6, 38.8], fields);
+
+async function whereIs(name, cells, { site, points = [] } = {}) {
+  const row = { ...SITE, 'Ref#': 9, 'Restricted Address': '', 'Street & Number': 'Swamp Rd.' };
+  const rows = [
+    { ...SITE, ...site },
+    { ...row, 'Property Name': name, ...cells },
+  ];
+  const [{ lat, address }] = (await assemble({ rows, points: [point('9'), ...points] })).places;
+  return [lat, address];
+}
+
+test.each([
+  [NAME, {}],
+  [NAME, { 'Request Type': 'Single', 'Category of Property': 'BUILDING' }],
+  [`${NAME} (Boundaryincrease)`, {}],
+  [`${NAME}, Expanded`, {}],
+  [`${NAME} II`, { County: 'Rice and Saline Counties' }],
+  [`${NAME} - North Parcel`, { County: '' }],
+  [`${NAME} Museum`, {}],
+  ['OAK MOUNDS ARCHAEOLOGICAL DIST.', {}],
+  ['Oak Mound-Elm Creek District', {}],
+  ['Greater Oak Mound Site', {}],
+  ['Oak District', { 'Request Type': 'Boundary' }],
+  ['Big Hill', { 'Request Type': 'Add.Doc.', 'Other Names': 'See Also:71234567' }],
+  [`${NAME} II`, {}, { site: { County: 'Address Restricted' } }],
+  [
+    'Elm Cave, Enlarged',
+    {},
+    { points: [point('5', { RESNAME: 'Elm Cave', State: 'KANSAS', Address: 'Restricted' })] },
+  ],
+])('%s %j is concealed', async (...row) => expect(await whereIs(...row)).toEqual([null, null]));
+
+test.each([
+  [NAME, { County: 'Rice' }],
+  ['Oak Mound Baptist Church', {}],
+  ['Oak Mound', { 'Category of Property': 'BUILDING' }],
+  ['Oak Street Historic District', { 'Request Type': 'Add.Doc.' }],
+  ['Salina Lustron Historic District', {}, { site: { 'Property Name': 'Salina Site' } }],
+  ['Fort Hill School', {}, { site: { 'Property Name': 'Fort Hill' } }],
+  ['Oak, Ann, House', {}, { site: { 'Property Name': 'Oak House' } }],
+  [NAME, { 'Request Type': 'Single' }, { site: { 'Request Type': 'Boundary' } }],
+  [NAME, { 'Request Type': 'Single' }, { site: { 'Request Type': 'Add.Doc.' } }],
+  [NAME, {}, { site: { 'Property Name': `${NAME} (Boundary Modification)` } }],
+])('%s %j is another place', async (...row) => {
+  expect(await whereIs(...row)).toEqual([38.8, 'Swamp Rd.']);
+});
+
+describeWithSharedData('awkward source folders', () => {
+  const buildAwkward = (name) => assembleFolder(sharedPath('samples/awkward-sources', name));
+
+  test('no amendment keeps its pin or address', async () => {
+    const { places } = await buildAwkward('amendments');
+    expect(places).toMatchObject(Array(6).fill({ lat: null, address: null }));
+  });
+
+  test('every other mark withholds', async () => {
+    expect((await buildAwkward('other-marks')).places).toEqual([]);
+  });
+
+  test.each([
+    ['formula-flag', 'row 2, "Restricted Address": the formula has no stored value'],
+    ['stray-quote', 'row 2: a quotation mark'],
+    ['decimal-comma', 'mixes decimal commas ("10,4") with decimal points ("0.125")'],
+  ])('%s is refused: %s', (name, cause) => expect(buildAwkward(name)).rejects.toThrow(cause));
+});
