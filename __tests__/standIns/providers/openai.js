@@ -4,8 +4,13 @@ import { ClosedSchema, demand, readJsonBody, schemasIn, Text } from './shapes.js
 const dataUrl = (mediaType) =>
   z.string().regex(new RegExp(`^data:${mediaType};base64,[A-Za-z0-9+/]+=*$`));
 
+const Explicit = z.strictObject({ mode: z.literal('explicit') }).optional();
 const Input = z.discriminatedUnion('type', [
-  z.strictObject({ type: z.literal('input_text'), text: z.string() }),
+  z.strictObject({
+    type: z.literal('input_text'),
+    text: z.string(),
+    prompt_cache_breakpoint: Explicit,
+  }),
   z.strictObject({
     type: z.literal('input_image'),
     image_url: dataUrl('image/(jpeg|png|gif|webp)'),
@@ -35,11 +40,12 @@ const Body = z.strictObject({
       ),
     }),
   }),
+  prompt_cache_options: Explicit,
   store: z.boolean().optional(),
 });
 
-function toPart({ text, image_url: image, file_data: file }) {
-  if (!image && !file) return { type: 'text', text };
+function toPart({ text, image_url: image, file_data: file, prompt_cache_breakpoint: mark }) {
+  if (!image && !file) return { type: 'text', text, ...(mark && { endsSharedPrefix: true }) };
   const [, mediaType, , base64] = (image ?? file).split(/[:;,]/);
   return image ? { type: 'image', mediaType, base64 } : { type: 'pdf', base64 };
 }
@@ -58,7 +64,13 @@ const response = (content, incompleteReason) => ({
   incomplete_details: incompleteReason ? { reason: incompleteReason } : null,
   output: [
     { type: 'reasoning', summary: [], content: [{ type: 'reasoning_text', text: 'Weighing.' }] },
-    { type: 'message', role: 'assistant', content: [content] },
+    {
+      type: 'message',
+      role: 'assistant',
+      phase: 'commentary',
+      content: [outputText('Reading it.')],
+    },
+    { type: 'message', role: 'assistant', phase: 'final_answer', content: [content] },
   ],
 });
 const outputText = (text) => ({ type: 'output_text', text, annotations: [] });
@@ -66,6 +78,7 @@ const outputText = (text) => ({ type: 'output_text', text, annotations: [] });
 const MODEL_IDS = [
   'gpt-3.5-turbo',
   'text-embedding-3-small',
+  'gpt-4o',
   'gpt-4o-mini-tts',
   'gpt-image-1',
   'gpt-6-luna',
@@ -89,6 +102,10 @@ export const openai = {
     if (method === 'GET' && url.pathname === '/v1/models') return null;
     demand(url.pathname === '/v1/responses', 'Invalid URL');
     const body = readJsonBody(request, Body);
+    if (body.model === 'gpt-4o') {
+      demand(body.max_output_tokens <= 16_384, 'This model supports at most 16384 output tokens.');
+      demand(!request.body.includes('"prompt_cache_'), 'This model has no explicit caching.');
+    }
     return {
       model: body.model,
       system: body.instructions,

@@ -6,7 +6,13 @@ const ContentPart = z.object({ text: z.string().optional(), refusal: z.string().
 const Reply = z.object({
   status: z.string(),
   incomplete_details: z.object({ reason: z.string().nullish() }).nullish(),
-  output: z.array(z.object({ type: z.string(), content: z.array(ContentPart).nullish() })),
+  output: z.array(
+    z.object({
+      type: z.string(),
+      phase: z.string().nullish(),
+      content: z.array(ContentPart).nullish(),
+    }),
+  ),
 });
 
 // The list says nothing of what a model can do, so its name has to.
@@ -15,6 +21,15 @@ const SPECIAL_PURPOSE = /audio|realtime|transcribe|tts|search|image|codex|^o[13]
 const DATED_COPY = /-\d{4}-\d\d-\d\d$/;
 const canDoTheTasks = ({ id }) =>
   GENERAL_MODEL.test(id) && !SPECIAL_PURPOSE.test(id) && !DATED_COPY.test(id);
+
+// These refuse a request that allows them more than they can give.
+const SHORT_OF_OUTPUT = /^gpt-4o|^gpt-4\.5|-chat/;
+const SHORT_OUTPUT_TOKENS = 16_384;
+
+// From GPT-5.6 on, a request is written to the cache whole, at 1.25 times its price, unless it says
+// which part to keep. Earlier models cache by themselves, free, and do not know the fields.
+const CACHES_ON_REQUEST = /^gpt-(5\.([6-9]|\d\d)|[6-9]|\d\d)/;
+const EXPLICIT = { mode: 'explicit' };
 
 const NO_CREDIT = /insufficient_quota|credit_balance_exhausted|(spend|usage)_limit_exceeded/;
 
@@ -31,6 +46,15 @@ const INPUTS = {
     file_data: `data:application/pdf;base64,${base64}`,
   }),
 };
+
+const toInput = (part, model) => ({
+  ...INPUTS[part.type](part),
+  ...(part.endsSharedPrefix &&
+    CACHES_ON_REQUEST.test(model) && { prompt_cache_breakpoint: EXPLICIT }),
+});
+
+// A model may first say what it is about to do, in a message whose phase is 'commentary'.
+const isAnswer = ({ type, phase }) => type === 'message' && (!phase || phase === 'final_answer');
 
 export const openai = {
   provider: 'openai',
@@ -49,9 +73,13 @@ export const openai = {
     path: '/v1/responses',
     body: {
       model,
-      max_output_tokens: maxOutputTokens,
+      max_output_tokens: Math.min(
+        maxOutputTokens,
+        SHORT_OF_OUTPUT.test(model) ? SHORT_OUTPUT_TOKENS : Infinity,
+      ),
       instructions: system,
-      input: [{ role: 'user', content: parts.map((part) => INPUTS[part.type](part)) }],
+      input: [{ role: 'user', content: parts.map((part) => toInput(part, model)) }],
+      ...(CACHES_ON_REQUEST.test(model) && { prompt_cache_options: EXPLICIT }),
       text: { format: { type: 'json_schema', name: 'reply', strict: true, schema } },
       // Left out, OpenAI keeps the request and its pictures for 30 days or more.
       store: false,
@@ -60,7 +88,7 @@ export const openai = {
 
   readAnswer(json) {
     const { status, incomplete_details: incomplete, output } = Reply.parse(json);
-    const parts = output.flatMap(({ type, content }) => (type === 'message' ? content : []));
+    const parts = output.filter(isAnswer).flatMap(({ content }) => content);
     const refusal = parts.find((part) => part.refusal)?.refusal;
     if (refusal || incomplete?.reason === 'content_filter') throw new AiFailure('refusal', refusal);
     if (status !== 'completed') throw new AiFailure('cutShort');
