@@ -1,4 +1,5 @@
 import { FACT, QUOTE } from '../__tests__/guide/answers.js';
+import { verdictsOn } from '../__tests__/standIns/providers.js';
 import { enlargeTextOnSmallPhone, expectAccessible } from './support/accessibility.js';
 import { connectGuideServices, openEventsWithKey } from './support/guide.js';
 import { expect, test } from './support/test.js';
@@ -22,6 +23,21 @@ test('a quote leads into the nomination, and the report copies with its citation
   ).toBeVisible();
 });
 
+test('a chip opens its source once from the keyboard, and the app stays put', async ({
+  page,
+  context,
+  connect,
+}) => {
+  await connectGuideServices(connect);
+  await context.route(/^https:/, (route) => route.fulfill({ body: 'The source' }));
+  await openEventsWithKey(page);
+  const chip = page.getByTestId('citation-chip').first();
+  const [source] = await Promise.all([context.waitForEvent('page'), chip.press('Enter')]);
+  await source.waitForURL(/#page=2$/);
+  await expect(page).toHaveURL(/guide\/events$/);
+  expect(context.pages()).toHaveLength(2);
+});
+
 test('every state is accessible in the dark, with large text on a small phone', async ({
   page,
   connect,
@@ -40,7 +56,14 @@ test('every state is accessible in the dark, with large text on a small phone', 
   await expect(page.getByText('Writing with Anthropic')).toBeVisible();
   await expectAccessible(page);
 
+  ai.failReadingsWith('busy');
   release();
+  await expect(page.getByTestId('claim-unchecked')).toBeVisible();
+  await expectAccessible(page);
+
+  ai.answerReadingsWith(verdictsOn);
+  await page.getByTestId('guide-finish-check').click();
+  await expect(page.getByTestId('claim-fact')).toBeVisible();
   await page.getByTestId('toggle-quote').click();
   ai.failWith('keyRefused');
   await page.getByTestId('guide-regenerate').click();

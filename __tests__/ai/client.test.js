@@ -37,6 +37,18 @@ describe.each(PROVIDER_IDS)('%s', (provider) => {
     expect(prompt.maxOutputTokens).toBeGreaterThan(task.maxOutputTokens);
   });
 
+  test('carries a second reading, and leaves the report its writer', async () => {
+    const report = {
+      claims: [{ kind: 'fact', text: 'It is a mill.', sourceIds: [], passageIds: ['R'] }],
+      passages: [{ id: 'R', text: 'Name: Alder Mill' }],
+      model: 'the-writer',
+    };
+    expect((await clientOf(provider).checkGuide(PLACE, report)).report).toMatchObject({
+      claims: [{ isConfirmed: true }],
+      model: 'the-writer',
+    });
+  });
+
   test('sends both pictures to compare, the old one first', async () => {
     ai.answerWith(LISTS);
     expect(await clientOf(provider).compare(PHOTO, FRAME)).toEqual({ ...LISTS, provider, model });
@@ -80,16 +92,16 @@ describe.each(PROVIDER_IDS)('%s', (provider) => {
 
 test.each([
   ['anthropic', ['claude-opus-5-6', 'claude-sonnet-5-6', 'claude-haiku-5-5']],
-  ['openai', ['gpt-6.2-sol', 'gpt-6.1-terra', 'gpt-6-luna']],
+  ['openai', ['gpt-6.2-sol', 'gpt-6.1-terra', 'gpt-6-luna', 'gpt-4o']],
   ['gemini', ['gemini-flash-latest', 'gemini-3.8-flash', 'gemini-4-hydrogen']],
 ])('%s lists only the models that can do the tasks', async (provider, ids) => {
   const models = await clientOf(provider).listModels();
   expect(models.map(({ id }) => id)).toEqual(ids);
 });
 
-test('Anthropic is told where the part that six views share ends', async () => {
+test.each(['anthropic', 'openai'])('%s is told where the shared part ends', async (provider) => {
   ai.answerWith({ claims: [QUESTION] });
-  await clientOf('anthropic').generateGuide(PLACE, [], 'events');
+  await clientOf(provider).generateGuide(PLACE, [], 'events');
   const { parts } = guideTask(PLACE, [], 'events');
   expect(parts.some(({ endsSharedPrefix }) => endsSharedPrefix)).toBe(true);
   expect(ai.prompts[0].parts).toEqual(parts);
@@ -99,4 +111,17 @@ test('OpenAI is told not to keep the request', async () => {
   ai.answerWith(LISTS);
   await clientOf('openai').compare(PHOTO, FRAME);
   expect(JSON.parse(ai.requests[0].body).store).toBe(false);
+});
+
+test('OpenAI is not paid to cache a request that will never be repeated', async () => {
+  ai.answerWith(LISTS);
+  await clientOf('openai').compare(PHOTO, FRAME);
+  expect(JSON.parse(ai.requests[0].body).prompt_cache_options).toEqual({ mode: 'explicit' });
+  expect(ai.requests[0].body).not.toContain('prompt_cache_breakpoint');
+});
+
+test('gpt-4o is asked for nothing that it cannot give', async () => {
+  ai.answerWith({ claims: [QUESTION] });
+  const report = await clientOf('openai', { model: 'gpt-4o' }).generateGuide(PLACE, [], 'events');
+  expect(report.claims).toHaveLength(1);
 });

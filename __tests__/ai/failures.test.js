@@ -1,5 +1,6 @@
 import { inspect } from 'node:util';
 import fc from 'fast-check';
+import { MAY_BE_BILLED } from '../../src/data/aiFailures.js';
 import { PROVIDER_IDS } from '../../src/data/providers.js';
 import { redactKey } from '../../src/services/ai/redactKey.js';
 import { startProviders, VALID_KEYS, VENDORS } from '../standIns/providers.js';
@@ -89,13 +90,17 @@ describe.each(PROVIDER_IDS)('%s', (provider) => {
     expect(await failureOf(clientOf(provider))).toBeNull();
   });
 
-  test('a call can be cancelled', async () => {
+  test('a cancelled call says that it may be billed, if it was sent', async () => {
     const controller = new AbortController();
     ai.hold();
     const failing = failureOf(clientOf(provider), { signal: controller.signal });
     await until(() => ai.requests.length > 0);
     controller.abort();
-    expect((await failing).kind).toBe('cancelled');
+    expect(await failing).toMatchObject({ kind: 'cancelled', reason: MAY_BE_BILLED });
+    expect(await failureOf(clientOf(provider), { signal: controller.signal })).toMatchObject({
+      kind: 'cancelled',
+      reason: null,
+    });
   });
 });
 

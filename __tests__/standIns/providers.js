@@ -33,6 +33,18 @@ const COMMON_CASES = {
   redirect: (response) => response.writeHead(307, { location: '/elsewhere.test/' }).end(),
 };
 
+const STATEMENT = /<statement number="(\d+)"[^>]*>([^<]*)/g;
+const isSecondReading = (prompt) => Boolean(prompt?.schema.properties.verdicts);
+
+/** A second reading's reply, in which `isSupported(text)` judges each statement. */
+export const verdictsOn = ({ text }, isSupported = () => true) => ({
+  verdicts: [...text.matchAll(STATEMENT)].map(([, number, statement]) => ({
+    statement: Number(number),
+    problem: '',
+    supported: isSupported(statement),
+  })),
+});
+
 /** The status and body with which a request is turned away, or else its prompt, if it has one. */
 function admit(provider, request) {
   const vendor = VENDORS[provider];
@@ -52,12 +64,14 @@ function admit(provider, request) {
 /**
  * Anthropic, OpenAI and Gemini, which refuse a wrong key, an unknown model and a malformed request.
  * - `answerWith(json | (prompt) => json)` and `failWith(caseName)` each hold until the next.
+ * - A guide's second reading confirms everything, until `answerReadingsWith` or `failReadingsWith`.
  * - `hold()` keeps replies back until the function that it returns is called.
  * - `prompts` has each accepted `{ provider, model, system, parts, text, schema, maxOutputTokens }`.
  */
 export async function startProviders() {
   const prompts = [];
   let script = { answer: {} };
+  let readingScript = { answer: verdictsOn };
   let held = null;
 
   const standIn = await startStandIn(Object.values(PROVIDER_HOSTS), async (request, response) => {
@@ -74,7 +88,7 @@ export async function startProviders() {
     await held;
     if (refusal) return send(refusal);
 
-    const { answer, failure } = script;
+    const { answer, failure } = isSecondReading(prompt) ? readingScript : script;
     if (failure in COMMON_CASES) return COMMON_CASES[failure](response, vendor);
     if (failure) return send(vendor.cases[failure](VALID_KEYS[provider]));
     if (!prompt) return send([200, vendor.modelList]);
@@ -87,6 +101,8 @@ export async function startProviders() {
     prompts,
     answerWith: (answer) => void (script = { answer }),
     failWith: (failure) => void (script = { failure }),
+    answerReadingsWith: (answer) => void (readingScript = { answer }),
+    failReadingsWith: (failure) => void (readingScript = { failure }),
     hold() {
       let release;
       held = new Promise((resolve) => (release = resolve));

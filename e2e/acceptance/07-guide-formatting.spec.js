@@ -6,11 +6,12 @@ import { expect, test } from '../support/test.js';
 const CLEAR = 'rgba(0, 0, 0, 0)';
 
 function lookOf(claim) {
-  const { backgroundColor, borderTopWidth } = getComputedStyle(claim);
+  const { backgroundColor } = getComputedStyle(claim);
+  const block = claim.closest('div').parentElement;
   const { fontFamily } = getComputedStyle(claim.querySelector('[data-testid=claim-text]'));
   return {
     backgroundColor,
-    isBoxed: borderTopWidth !== '0px',
+    isBoxed: getComputedStyle(block).borderTopWidth !== '0px',
     isItalic: /Italic/.test(fontFamily),
   };
 }
@@ -24,7 +25,7 @@ test('Check 7. Guide formatting', async ({ page, context, connect, register }) =
   ).toBeVisible();
 
   const looks = {
-    fact: ['Fact', { backgroundColor: CLEAR, isBoxed: false, isItalic: false }],
+    fact: ['1 fact', { backgroundColor: CLEAR, isBoxed: false, isItalic: false }],
     inference: [
       'Inference',
       { backgroundColor: expect.not.stringContaining(CLEAR), isBoxed: false, isItalic: true },
@@ -33,7 +34,7 @@ test('Check 7. Guide formatting', async ({ page, context, connect, register }) =
   };
   for (const [kind, [word, look]] of Object.entries(looks)) {
     const claim = page.getByTestId(`claim-${kind}`);
-    await expect(claim).toContainText(word);
+    await expect(claim.locator('xpath=ancestor::div[2]')).toContainText(word);
     expect(await claim.evaluate(lookOf)).toEqual(look);
   }
   await expectAccessible(page);

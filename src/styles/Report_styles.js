@@ -3,7 +3,7 @@ import { themedStyles } from '../theme/useTheme.js';
 
 export const useStyles = themedStyles(() => ({
   report: { gap: space.lg },
-  section: { gap: space.lg, paddingBottom: space.lg },
+  section: { gap: space.md, paddingBottom: space.sm },
   note: { flexDirection: 'row', gap: space.md },
   noteText: { flex: 1 },
 }));

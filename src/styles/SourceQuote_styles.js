@@ -3,7 +3,7 @@ import { themedStyles } from '../theme/useTheme.js';
 
 export const useStyles = themedStyles((colors) => ({
   quote: {
-    marginRight: space.md,
+    marginBottom: space.sm,
     paddingTop: space.md,
     paddingHorizontal: space.lg,
     borderLeftWidth: border.thick,

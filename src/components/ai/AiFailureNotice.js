@@ -1,15 +1,22 @@
 import PropTypes from 'prop-types';
 import { AI_FAILURES } from '../../data/aiFailures.js';
+import { useHasLapsed } from '../../hooks/ai/useHasLapsed.js';
 import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';
 import Wrap from '../common/Wrap.js';
 import OpenSettingsButton from './OpenSettingsButton.js';
 
-/** Any error with a message fit to show, and what can be done. Children are further actions. */
+/**
+ * Any error with a message fit to show, and what can be done, for as long as its cause may stand.
+ * Children are further actions.
+ */
 export default function AiFailureNotice({ failure, onRetry, isInSettings, children }) {
-  const { seeSettings } = AI_FAILURES[failure.kind] ?? {};
+  const hasLapsed = useHasLapsed();
+  const { seeSettings, tone = 'danger' } = AI_FAILURES[failure.kind] ?? {};
+  // Settings shows failures of keys that are not the saved one.
+  if (hasLapsed(failure) && !isInSettings) return null;
   return (
-    <Notice tone="danger" title={failure.message} detail={failure.reason} testID="ai-failure">
+    <Notice tone={tone} title={failure.message} detail={failure.reason} testID="ai-failure">
       <Wrap>
         {seeSettings && !isInSettings && <OpenSettingsButton testID="ai-failure-settings" />}
         {onRetry && (

@@ -1,23 +1,20 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { useStyles } from '../../styles/Report_styles.js';
-import {
-  droppedNote,
-  numberCitations,
-  provenanceNotes,
-  sectionsOf,
-} from '../../domain/guide/guideText.js';
+import { emptyReplyFailure, provenanceNotes } from '../../domain/guide/guideText.js';
+import { numberCitations, paragraphsOf, sectionsOf } from '../../domain/guide/layout.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 import Icon from '../common/Icon.js';
 import Notice from '../common/Notice.js';
-import CitationLink from './CitationLink.js';
-import Claim from './Claim.js';
 import { reportShape } from './guideShapes.js';
+import Paragraph from './Paragraph.js';
+import SourceRow from './SourceRow.js';
 
 const NOTE_ICONS = {
   nomination: 'document-text-outline',
   photos: 'images-outline',
+  check: 'checkmark-done-outline',
   dropped: 'funnel-outline',
   author: 'create-outline',
 };
@@ -30,26 +27,33 @@ export default function Report({ refNumber, report }) {
     <View style={styles.report} testID="guide-report">
       {sectionsOf(report).map(({ heading, claims }) => (
         <View key={heading} style={styles.section}>
-          <AppText variant="title" color="accent" role="heading" aria-level={3}>
-            {heading}
-          </AppText>
-          {claims.map((claim, index) => (
-            <Claim key={index} refNumber={refNumber} claim={claim} citations={citations} />
+          {heading && (
+            <AppText variant="title" color="accent" role="heading" aria-level={3}>
+              {heading}
+            </AppText>
+          )}
+          {paragraphsOf(claims).map((some) => (
+            <Paragraph
+              key={claims.indexOf(some[0])}
+              refNumber={refNumber}
+              claims={some}
+              citations={citations}
+            />
           ))}
         </View>
       ))}
 
       {report.claims.length === 0 ? (
         <Notice
-          title={report.dropped > 0 ? 'Nothing passed the check' : 'The model found nothing to say'}
-          detail={`${droppedNote(report.dropped)} Regenerate, or choose another model in Settings.`}
+          title={emptyReplyFailure(report).message}
+          detail={emptyReplyFailure(report).reason}
           testID="guide-empty"
         />
       ) : (
         <Card title="Sources">
           <View>
             {[...citations.values()].map((citation) => (
-              <CitationLink key={citation.id} citation={citation} withTitle />
+              <SourceRow key={citation.id} citation={citation} />
             ))}
           </View>
         </Card>

@@ -1,11 +1,13 @@
 import PropTypes from 'prop-types';
+import { TWO_REQUESTS } from '../../domain/guide/guideText.js';
 import { useShareText } from '../../hooks/common/useShareText.js';
+import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';
 import Wrap from '../common/Wrap.js';
 import Unavailable from './Unavailable.js';
 
-export default function ReportActions({ text, availability, isWriting, onRegenerate }) {
+export default function ReportActions({ text, availability, canRegenerate, onRegenerate }) {
   const { copy, share } = useShareText();
   return (
     <>
@@ -31,12 +33,17 @@ export default function ReportActions({ text, availability, isWriting, onRegener
           label="Regenerate"
           icon="refresh"
           variant="outlined"
-          disabled={isWriting || availability !== 'ready'}
+          disabled={!canRegenerate || availability !== 'ready'}
           onPress={onRegenerate}
           testID="guide-regenerate"
         />
       </Wrap>
       {copy.isError && <Notice tone="danger" title="The text could not be copied" />}
+      {availability === 'ready' && (
+        <AppText variant="caption" color="muted">
+          {TWO_REQUESTS}
+        </AppText>
+      )}
       <Unavailable availability={availability} />
     </>
   );
@@ -45,6 +52,6 @@ export default function ReportActions({ text, availability, isWriting, onRegener
 ReportActions.propTypes = {
   text: PropTypes.string.isRequired,
   availability: PropTypes.string.isRequired,
-  isWriting: PropTypes.bool.isRequired,
+  canRegenerate: PropTypes.bool.isRequired,
   onRegenerate: PropTypes.func.isRequired,
 };

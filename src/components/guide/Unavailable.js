@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { TWO_REQUESTS } from '../../domain/guide/guideText.js';
 import AddKeyNotice from '../ai/AddKeyNotice.js';
 import NeedsConnectionNotice from '../ai/NeedsConnectionNotice.js';
 
@@ -8,7 +9,7 @@ export default function Unavailable({ availability }) {
     return (
       <AddKeyNotice
         title="Add your key in Settings to use the guide"
-        detail="An AI provider of your choice writes it from the nomination and old photographs."
+        detail={`An AI provider of your choice writes it from the nomination and old photographs. ${TWO_REQUESTS}`}
       />
     );
   }

@@ -20,7 +20,8 @@ export default function ViewStatus({
 }) {
   if (job) return <Writing job={job} />;
   const isReady = availability === 'ready';
-  if (!report && !isReady) return <Unavailable availability={availability} />;
+  // A check that failed has its own button, which does not pay for the writing again.
+  const canRetry = isReady && failure?.step !== 'check';
 
   return (
     <>
@@ -38,13 +39,14 @@ export default function ViewStatus({
         </Notice>
       )}
       {failure && (
-        <AiFailureNotice failure={failure} onRetry={isReady ? write : undefined}>
-          {report && (
+        <AiFailureNotice failure={failure} onRetry={canRetry ? write : undefined}>
+          {report && failure.step !== 'check' && (
             <Button label="Keep the earlier version" variant="plain" onPress={dismissFailure} />
           )}
         </AiFailureNotice>
       )}
-      {!failure && !report && (
+      {!report && <Unavailable availability={availability} />}
+      {!report && !failure && isReady && (
         <Button
           label="Write this view"
           icon="create-outline"
@@ -56,7 +58,10 @@ export default function ViewStatus({
   );
 }
 
-const errorShape = PropTypes.shape({ message: PropTypes.string.isRequired });
+const errorShape = PropTypes.shape({
+  message: PropTypes.string.isRequired,
+  step: PropTypes.string,
+});
 
 ViewStatus.propTypes = {
   report: reportShape,

@@ -1,3 +1,6 @@
+import PropTypes from 'prop-types';
+import { formatWait, TWO_REQUESTS } from '../../domain/guide/guideText.js';
+import { useSecondsSince } from '../../hooks/ai/useSecondsSince.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';
@@ -5,6 +8,16 @@ import Notice from '../common/Notice.js';
 import Progress from '../common/Progress.js';
 import Wrap from '../common/Wrap.js';
 import { jobShape } from './guideShapes.js';
+
+function Waiting({ since }) {
+  return (
+    <AppText variant="caption" testID="guide-waiting">
+      Sent {formatWait(useSecondsSince(since))} ago. If you cancel now, it may still be billed.
+    </AppText>
+  );
+}
+
+Waiting.propTypes = { since: PropTypes.number.isRequired };
 
 /** A view being written: the step under way, or the question that it waits on. */
 export default function Writing({ job: { progress, cancel } }) {
@@ -30,8 +43,9 @@ export default function Writing({ job: { progress, cancel } }) {
   return (
     <Card testID="guide-progress">
       <Progress label={progress.label} fraction={progress.fraction} onCancel={cancel} />
+      {progress.sentAt && <Waiting since={progress.sentAt} />}
       <AppText variant="caption" color="muted">
-        This can take a minute. Keep the atlas open; you can use the rest of it meanwhile.
+        {TWO_REQUESTS} Keep the atlas open; you can use the rest of it meanwhile.
       </AppText>
     </Card>
   );

@@ -17,7 +17,8 @@ export const quoteShape = PropTypes.shape({
 
 export const claimShape = PropTypes.shape({
   text: PropTypes.string.isRequired,
-  kind: PropTypes.oneOf(Object.keys(CLAIM_KINDS)).isRequired,
+  kind: PropTypes.oneOf(CLAIM_KINDS).isRequired,
+  isConfirmed: PropTypes.bool,
   sourceIds: PropTypes.arrayOf(PropTypes.string).isRequired,
   quotes: PropTypes.arrayOf(quoteShape).isRequired,
 });
@@ -33,6 +34,7 @@ export const jobShape = PropTypes.shape({
   progress: PropTypes.shape({
     label: PropTypes.string.isRequired,
     fraction: PropTypes.number,
+    sentAt: PropTypes.number,
     question: PropTypes.shape({
       title: PropTypes.string.isRequired,
       detail: PropTypes.string.isRequired,

@@ -1,6 +1,6 @@
 import { wordSet } from '../../utils/wordTables.js';
 
-/** Words that say nothing about a claim's subject, folded as `foldText` folds them. */
+/** Words that are no part of a name, even with a capital, folded as `foldText` folds them. */
 export const FUNCTION_WORDS = wordSet(`a about above according across after against all almost along
   already also although always am among an and another any are around as at be because been before
   behind being below beneath beside besides between beyond both but by can could despite did do
@@ -18,49 +18,3 @@ export const FRAMING_WORDS = wordSet(`nomination nominations nominated national 
   places record records file form page pages source sources author says said calls called names
   describes notes lists listed listing gives cites cited reports states credits judges place building
   house library congress united american`);
-
-export const NEGATIONS = wordSet(`not no never neither nor none nothing nobody without cannot isnt
-  wasnt werent arent didnt doesnt hasnt hadnt`);
-
-/** Words by which a source stops short of asserting something. */
-export const HEDGES = wordSet(`may might probably possibly perhaps likely presumably reportedly
-  reputedly allegedly supposedly apparently assumed assuming believed suggest suggests suggested
-  attributed rumored legend purportedly`);
-
-const meaning = (word, others) => others.split(' ').map((other) => [other, word]);
-
-/** The deeds that a guide tells of most often, and seldom in the form's own word. */
-export const SYNONYMS = new Map([
-  ...meaning('built', 'build builder erected erection constructed construction completed dates'),
-  ...meaning('designed', 'architect architects'),
-  ...meaning('bought', 'purchased purchase acquired'),
-  ...meaning('died', 'death'),
-  ...meaning('demolished', 'razed'),
-]);
-
-const counted = (words, first, step) =>
-  words.split(/\s+/).map((word, index) => [word, first + index * step]);
-
-export const NUMBER_WORDS = new Map([
-  ...counted(
-    `one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen
-     sixteen seventeen eighteen nineteen`,
-    1,
-    1,
-  ),
-  ...counted(
-    `first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth
-     fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth`,
-    1,
-    1,
-  ),
-  ...counted('twenty thirty forty fifty sixty seventy eighty ninety', 20, 10),
-  ['dozen', 12],
-]);
-
-export const MULTIPLIERS = new Map([
-  ['hundred', 100],
-  ['thousand', 1e3],
-  ['million', 1e6],
-  ['billion', 1e9],
-]);

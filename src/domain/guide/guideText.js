@@ -1,21 +1,14 @@
-import { CLAIM_KINDS, GUIDE_VIEWS } from './guideViews.js';
 import { countOf, formatDate } from '../../utils/format.js';
 import { localityOf } from '../place/placeText.js';
+import { GUIDE_VIEWS, standingOf, STANDINGS, uncheckedIn } from './guideViews.js';
+import { citationsOf, numberCitations, sectionsOf } from './layout.js';
 
-/** A report's citations by id, each with its `number`. */
-export const numberCitations = ({ citations }) =>
-  new Map(citations.map((citation, index) => [citation.id, { ...citation, number: index + 1 }]));
+export const TWO_REQUESTS =
+  'A view takes two requests on your key: one to write it, and a smaller one to check its facts.';
 
-/** The citations that a claim rests on, in the order of their numbers. */
-export const citationsOf = ({ sourceIds }, citations) =>
-  [...citations.values()].filter(({ id }) => sourceIds.includes(id));
-
-export function sectionsOf({ claims }) {
-  return [...new Set(claims.map(({ heading }) => heading))].map((heading) => ({
-    heading,
-    claims: claims.filter((claim) => claim.heading === heading),
-  }));
-}
+/** "42 s", "3 min 5 s". */
+export const formatWait = (seconds) =>
+  `${seconds < 60 ? '' : `${Math.floor(seconds / 60)} min `}${seconds % 60} s`;
 
 function nominationNote({ nomination, pagesRead, pageCount }) {
   switch (nomination) {
@@ -43,18 +36,50 @@ function photoNote({ captions, images, missedPhotos }) {
   return `Read ${countOf(captions, 'photo caption')}${looked}.`;
 }
 
-export const droppedNote = (dropped) =>
+const droppedNote = (dropped) =>
   dropped === 0
     ? 'No claims were dropped.'
     : `${countOf(dropped, 'claim')} failed the check against the sources and ${dropped === 1 ? 'was' : 'were'} dropped.`;
 
+/** Why a reply is no view: it had nothing to say, or too little of it passed. */
+export function emptyReplyFailure({ claims, dropped }) {
+  const advice = 'Try again, or choose another model in Settings.';
+  if (dropped === 0) return { message: 'The model found nothing to say', reason: advice };
+  const message = `${claims.length > 0 ? 'No fact' : 'Nothing'} passed the check`;
+  return { message, reason: `${droppedNote(dropped)} ${advice}` };
+}
+
+function checkNote(report) {
+  const unchecked = uncheckedIn(report).length;
+  if (unchecked > 0) {
+    return `Only the words of ${countOf(unchecked, 'statement')} were checked, not the meaning.`;
+  }
+  return report.claims.some(({ kind }) => kind === 'fact')
+    ? 'Each fact’s quote was found in its source, and a second reading confirmed its meaning. The source itself can be wrong.'
+    : 'Nothing here is stated as fact.';
+}
+
 /** How a report was made, by topic. */
-export const provenanceNotes = ({ read, dropped, model, createdAt }) => ({
-  nomination: nominationNote(read),
-  photos: photoNote(read),
-  dropped: droppedNote(dropped),
-  author: `Written by AI (${model}) on ${formatDate(createdAt)}. Each fact’s quote was found in its source; the source itself can be wrong.`,
+export const provenanceNotes = (report) => ({
+  nomination: nominationNote(report.read),
+  photos: photoNote(report.read),
+  check: checkNote(report),
+  dropped: droppedNote(report.dropped),
+  author: `Written by AI (${report.model}) on ${formatDate(report.createdAt)}.`,
 });
+
+/** A report to be read aloud. A listener sees no italics, so whatever is not a fact is announced. */
+export function reportAsSpeech(view, report) {
+  const spoken = (claim) =>
+    standingOf(claim) === 'fact' ? claim.text : `${STANDINGS[standingOf(claim)]}: ${claim.text}`;
+  return [
+    `${GUIDE_VIEWS[view].title}.`,
+    ...sectionsOf(report).flatMap(({ heading, claims }) => [
+      ...(heading ? [`${heading}.`] : []),
+      ...claims.map(spoken),
+    ]),
+  ].join('\n');
+}
 
 /** A report as plain text that keeps its kinds, quotes and citations. */
 export function reportAsText(place, view, report) {
@@ -63,13 +88,13 @@ export function reportAsText(place, view, report) {
   const marksOf = (claim) => citationsOf(claim, citations).map(({ id }) => mark(id));
   const claimText = (claim) =>
     [
-      `${CLAIM_KINDS[claim.kind]}: ${claim.text} ${marksOf(claim).join('')}`,
+      `${STANDINGS[standingOf(claim)]}: ${claim.text} ${marksOf(claim).join('')}`,
       ...claim.quotes.map((quote) => `    “${quote.text}” ${mark(quote.sourceId)}`),
     ].join('\n');
   return [
     `${place.name}, ${localityOf(place)}\n${GUIDE_VIEWS[view].title}`,
     ...sectionsOf(report).flatMap(({ heading, claims }) => [
-      heading.toUpperCase(),
+      ...(heading ? [heading.toUpperCase()] : []),
       ...claims.map(claimText),
     ]),
     'SOURCES',

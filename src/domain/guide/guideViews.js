@@ -7,7 +7,7 @@ export const GUIDE_VIEWS = {
     tab: 'Nomination',
     title: 'What the nomination says',
     icon: 'document-text-outline',
-    headings: ['Why it was listed', 'What was there to see', 'Where the case is thin'],
+    headings: ['Why it was listed', 'What to look for', 'In doubt'],
   },
   events: {
     tab: 'What happened',
@@ -19,13 +19,13 @@ export const GUIDE_VIEWS = {
     tab: 'Who designed',
     title: 'Who designed and built it',
     icon: 'hammer-outline',
-    headings: ['The design', 'Patrons, builders and trades', 'Still unnamed'],
+    headings: ['The designer', 'Patrons, builders and trades', 'Still unnamed'],
   },
   omitted: {
     tab: 'Left out',
     title: 'Whose perspective the record left out',
     icon: 'people-outline',
-    headings: ['Whose story is told', 'At the edge of the page', 'Never asked'],
+    headings: ['At the edge of the page', 'Between the lines', 'Never asked'],
   },
   neighbourhood: {
     tab: 'Neighbourhood',
@@ -43,4 +43,18 @@ export const GUIDE_VIEWS = {
 
 export const VIEW_IDS = Object.keys(GUIDE_VIEWS);
 
-export const CLAIM_KINDS = { fact: 'Fact', inference: 'Inference', question: 'Open question' };
+export const CLAIM_KINDS = ['fact', 'inference', 'question'];
+
+/** What a claim is called. A fact is unchecked until the second reading confirms it. */
+export const STANDINGS = {
+  fact: 'Fact',
+  unchecked: 'Unchecked',
+  inference: 'Inference',
+  question: 'Open question',
+};
+
+export const standingOf = ({ kind, isConfirmed }) =>
+  kind === 'fact' && !isConfirmed ? 'unchecked' : kind;
+
+export const uncheckedIn = (report) =>
+  report?.claims.filter((claim) => standingOf(claim) === 'unchecked') ?? [];

@@ -1,14 +1,6 @@
 import { GUIDE_BRIEFS } from './guideBriefs.js';
-import { GUIDE_VIEWS } from './guideViews.js';
-
-// With no angle brackets of its own, a source can neither close its tag nor open another.
-const inert = (text) => text.replaceAll('<', '‹').replaceAll('>', '›');
-
-function tagged({ id, page, neighbour, text }, hasPageNumbers) {
-  const where = page && hasPageNumbers ? ` page="${page}"` : '';
-  const about = neighbour ? ` other-property="${inert(neighbour).replaceAll('"', '')}"` : '';
-  return `<source id="${id}"${where}${about}>\n${inert(text)}\n</source>\n`;
-}
+import { GUIDE_VIEWS, VIEW_IDS } from './guideViews.js';
+import { inert, tagSource } from './tags.js';
 
 function attachmentsOf({ type, photo }, pdfBase64) {
   if (type === 'file') return [{ type: 'pdf', base64: pdfBase64 }];
@@ -32,6 +24,16 @@ function coverageNote({ shared, isPartial }) {
     : 'You have no nomination, so keep this very short and do not guess at what it says.';
 }
 
+function alreadyTold(view, told) {
+  const tags = VIEW_IDS.filter((other) => other !== view && told[other]?.claims.length).map(
+    (other) => {
+      const sentences = told[other].claims.map(({ text }) => inert(text)).join('\n');
+      return `<already-told view="${GUIDE_VIEWS[other].title}">\n${sentences}\n</already-told>\n`;
+    },
+  );
+  return tags.join('');
+}
+
 function briefFor(view, sources) {
   const { title, headings } = GUIDE_VIEWS[view];
   const { ask, sections } = GUIDE_BRIEFS[view];
@@ -43,9 +45,13 @@ function briefFor(view, sources) {
   ].join('\n');
 }
 
-/** The message: sources first and the view's question last, so that providers can cache the start. */
-export function promptParts(sources, view, { nomination, pdfBase64 }) {
-  const asText = (source) => tagged(source, nomination?.hasPageNumbers);
+/**
+ * The message: sources first and the view's question last, so that providers can cache the start.
+ * `told` holds the place's other reports, by view.
+ */
+export function promptParts(sources, view, { nomination, pdfBase64, told = {} }) {
+  const asText = (source) =>
+    tagSource(nomination?.hasPageNumbers ? source : { ...source, page: undefined });
   const prefix = joinAdjacentText([
     ...sources.shared.flatMap((source) => [
       { type: 'text', text: asText(source) },
@@ -54,6 +60,10 @@ export function promptParts(sources, view, { nomination, pdfBase64 }) {
     { type: 'text', text: 'A picture or file belongs to the source just before it.\n' },
   ]);
   prefix.at(-1).endsSharedPrefix = true;
-  const question = `${sources.forView.map(asText).join('')}\n${briefFor(view, sources)}`;
+  const question = [
+    sources.forView.map(asText).join(''),
+    alreadyTold(view, told),
+    briefFor(view, sources),
+  ].join('\n');
   return [...prefix, { type: 'text', text: question }];
 }

@@ -4,7 +4,7 @@ import { CLAIM_KINDS } from './guideViews.js';
 /** Evidence comes before the text, so that a model writes from its quotes and not the reverse. */
 const askedClaim = z.object({
   section: z.number(),
-  kind: z.enum(Object.keys(CLAIM_KINDS)),
+  kind: z.enum(CLAIM_KINDS),
   sourceIds: z.array(z.string()),
   quotes: z.array(z.string()),
   text: z.string(),

@@ -1,3 +1,4 @@
+import { evidenceFor } from './evidence.js';
 import { GUIDE_VIEWS } from './guideViews.js';
 import { recordPageUrl } from '../place/recordLinks.js';
 
@@ -30,8 +31,8 @@ function describeReading({ supplied, isPartial, nomination }) {
 }
 
 /**
- * Checked claims as a report: `claims` under their headings, `citations` in the order of their
- * numbers, how many claims were `dropped`, and what was `read`.
+ * Claims that passed the exact checks as a report: `claims` under their headings, `citations`, how
+ * many claims were `dropped`, what was `read`, and the `passages` that its second reading needs.
  */
 export function assembleReport({ kept, dropped }, context) {
   const { headings } = GUIDE_VIEWS[context.view];
@@ -48,6 +49,7 @@ export function assembleReport({ kept, dropped }, context) {
       text,
       kind,
       heading: headings[section - 1],
+      ...(kind === 'fact' && { passageIds: sources.map(({ id }) => id) }),
       sourceIds: [...new Set(sources.map(cite))],
       quotes: quotes.map(({ source, text: words }) => ({
         text: words,
@@ -55,5 +57,11 @@ export function assembleReport({ kept, dropped }, context) {
         page: source.page,
       })),
     }));
-  return { claims, citations: [...citations.values()], dropped, read: describeReading(context) };
+  return {
+    claims,
+    citations: [...citations.values()],
+    dropped,
+    read: describeReading(context),
+    passages: evidenceFor(kept.filter(({ kind }) => kind === 'fact')),
+  };
 }

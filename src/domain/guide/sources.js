@@ -6,7 +6,6 @@ import { cutIntoPassages } from './passages.js';
 const MOST_CAPTIONS = 12;
 const LONGEST_CAPTION = 400;
 
-// A blank line makes each field a sentence, so that the check keeps their dates apart.
 const linesOf = (fields) =>
   Object.entries(fields)
     .filter(([, value]) => value)
@@ -14,7 +13,7 @@ const linesOf = (fields) =>
     .join('\n\n');
 
 /** The federal record alone: details that the register took from elsewhere cannot be cited. */
-function recordSource(place) {
+export function recordSource(place) {
   const federal = (field) => (place.detailsFields?.includes(field) ? null : place[field]);
   const text = linesOf({
     Name: place.name,

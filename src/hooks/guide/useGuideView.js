@@ -1,7 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
-import { keepEarlierReport, keepReport, startWriting } from '../../jobs/guideJob.js';
+import {
+  discardDraft,
+  dismissFailure,
+  finishCheck,
+  saveAgain,
+  startWriting,
+} from '../../jobs/guideJob.js';
 import { useAiAvailability } from '../ai/useAiAvailability.js';
 import { useGuideViews } from './useGuideViews.js';
 import { useRegister } from '../common/useRegister.js';
@@ -34,7 +40,9 @@ export function useGuideView(place, view) {
     ...state,
     availability,
     write: () => startWriting(target),
-    dismissFailure: () => keepEarlierReport(target, null),
-    saveAgain: () => keepReport(target, state.report),
+    finishCheck: () => finishCheck(target),
+    dismissFailure: () => dismissFailure(target),
+    discardDraft: () => discardDraft(target),
+    saveAgain: () => saveAgain(target),
   };
 }

@@ -1,11 +1,12 @@
 import { PROVIDERS } from '../../data/providers.js';
-import { guideTask } from './tasks/guideTask.js';
 import { callProvider } from './callProvider.js';
 import { anthropic } from './strategies/anthropic.js';
 import { gemini } from './strategies/gemini.js';
 import { openai } from './strategies/openai.js';
 import { compareTask } from './tasks/compareTask.js';
+import { guideTask } from './tasks/guideTask.js';
 import { identifyTask } from './tasks/identifyTask.js';
+import { readingTask } from './tasks/readingTask.js';
 
 const STRATEGIES = { anthropic, openai, gemini };
 
@@ -62,6 +63,9 @@ export function createAiClient({
 
     generateGuide: (place, photos, view, { signal, ...options } = {}) =>
       run(guideTask(place, photos, view, options), { signal, timeoutMs: GUIDE_TIMEOUT_MS }),
+
+    checkGuide: (place, report, { signal } = {}) =>
+      run(readingTask(place, report), { signal, timeoutMs: GUIDE_TIMEOUT_MS }),
 
     compare: (photo, frame, { signal } = {}) =>
       run(compareTask(photo, frame), { signal, timeoutMs: CAMERA_TIMEOUT_MS }),

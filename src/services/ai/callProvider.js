@@ -1,4 +1,5 @@
 import { createParser } from 'eventsource-parser';
+import { MAY_BE_BILLED } from '../../data/aiFailures.js';
 import { PROVIDER_HOSTS } from '../../data/hosts.js';
 import { request } from '../device/gateway.js';
 import { AiFailure } from './AiFailure.js';
@@ -7,7 +8,6 @@ import { redactKey } from './redactKey.js';
 const MAX_REASON_LENGTH = 400;
 
 const NETWORK_FAILURES = {
-  cancelled: ['cancelled'],
   timeout: ['timeout', 'The provider did not answer in time.'],
   cutOff: ['offline', 'The connection dropped before the reply was complete.'],
   tooLarge: ['unparseable'],
@@ -45,6 +45,7 @@ export async function callProvider({ strategy, key }, { path, body, read, ...opt
   const fail = (kind, reason) =>
     new AiFailure(kind, reason ? redactKey(String(reason), key).slice(0, MAX_REASON_LENGTH) : null);
 
+  const isPaidFor = Boolean(body) && !options.signal?.aborted;
   const response = await request(`https://${PROVIDER_HOSTS[strategy.provider]}${path}`, {
     ...options,
     method: body ? 'POST' : 'GET',
@@ -53,6 +54,7 @@ export async function callProvider({ strategy, key }, { path, body, read, ...opt
     // A redirect would carry the key to wherever it points.
     redirect: 'error',
   }).catch(({ kind }) => {
+    if (kind === 'cancelled') throw new AiFailure(kind, isPaidFor ? MAY_BE_BILLED : null);
     throw new AiFailure(...(NETWORK_FAILURES[kind] ?? UNREACHABLE));
   });
 

@@ -6,6 +6,8 @@ import { loadNomination, loadNominationFile } from '../archives/nominations/load
 const GO_WITHOUT = { id: 'without', label: 'Go on without it' };
 const THIN_GUIDE =
   'Without it, the guide has only the short record and any photographs, and still uses your key.';
+const THIN_CHECK =
+  'Without it, each fact is checked against its saved quotes alone, and one that says more than they do is dropped.';
 
 function questionAboutScan({ pageCount, fileBytes }, { maxPages, maxBytes }) {
   const title = 'This nomination is a scan with no text';
@@ -31,20 +33,36 @@ async function load(place, { pdfLimits, ...options }) {
   return { nomination, pdfBase64: fromByteArray(bytes) };
 }
 
-/**
- * The nomination as `guideTask` takes it. One that exists but cannot be had is never skipped without
- * the user's word, since they would pay for a guide with little in it.
- */
-export async function gatherNomination(place, options) {
+/** What `loading()` gives or, if it fails and the user goes on in spite of `drawback`, nothing. */
+async function orWithout(loading, drawback, options) {
   try {
-    return await load(place, options);
+    return await loading();
   } catch (error) {
     if (options.signal.aborted) throw error;
     const question = {
       title: 'The nomination could not be loaded',
-      detail: `${error.message} ${THIN_GUIDE}`,
+      detail: `${error.message} ${drawback}`,
       choices: [...(error.canRetry ? [{ id: 'retry', label: 'Retry' }] : []), GO_WITHOUT],
     };
-    return (await askUser(question, options)) === 'retry' ? gatherNomination(place, options) : {};
+    return (await askUser(question, options)) === 'retry'
+      ? orWithout(loading, drawback, options)
+      : {};
   }
+}
+
+/**
+ * The nomination as `guideTask` takes it. One that exists but cannot be had is never skipped without
+ * the user's word, since they would pay for a guide with little in it.
+ */
+export const gatherNomination = (place, options) =>
+  orWithout(() => load(place, options), THIN_GUIDE, options);
+
+/** The pages that a report's quotes came from, fetched again if need be, or none by the user's word. */
+export async function gatherQuotedPages(place, options) {
+  async function loadText() {
+    const nomination = await loadNomination(place, options);
+    if (nomination.status !== 'text') throw new Error('The archives no longer give its text.');
+    return nomination;
+  }
+  return (await orWithout(loadText, THIN_CHECK, options)).pages ?? [];
 }

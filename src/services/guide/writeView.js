@@ -1,7 +1,10 @@
 import { PROVIDERS } from '../../data/providers.js';
+import { withEvidence } from '../../domain/guide/evidence.js';
+import { uncheckedIn } from '../../domain/guide/guideViews.js';
 import { currentAiClient } from '../ai/currentAiClient.js';
-import { gatherNomination } from './gatherNomination.js';
+import { gatherNomination, gatherQuotedPages } from './gatherNomination.js';
 import { gatherPhotos } from './gatherPhotos.js';
+import { readSavedReports } from './savedReports.js';
 
 // The Library can take a minute to answer, and the nomination matters far more.
 const PHOTO_PATIENCE_MS = 6000;
@@ -12,9 +15,18 @@ async function requireClient() {
   return client;
 }
 
+/** The client for one paid request. Gathering can take minutes, so the key is read only now. */
+async function startRequest(verb, { signal, onProgress }) {
+  const client = await requireClient();
+  if (!signal.aborted) {
+    onProgress({ label: `${verb} with ${PROVIDERS[client.provider].name}`, sentAt: Date.now() });
+  }
+  return client;
+}
+
 /**
- * Gathers the sources, makes one paid request, and resolves to the checked report.
- * `onProgress({ label, fraction?, question? })` names each step, or asks what `askUser` does.
+ * Gathers the sources, makes the first paid request, and resolves to a report with unchecked facts.
+ * `onProgress({ label, fraction?, question?, sentAt? })` names each step, or asks what `askUser` does.
  */
 export async function writeView(register, place, view, { signal, onProgress }) {
   const { pdfLimits } = await requireClient();
@@ -31,9 +43,22 @@ export async function writeView(register, place, view, { signal, onProgress }) {
   const { photos, missedPhotos } = await findingPhotos;
   clearTimeout(timer);
 
-  // Gathering can take minutes, and the key may have been removed or changed meanwhile.
-  const client = await requireClient();
-  onProgress({ label: `Writing with ${PROVIDERS[client.provider].name}` });
-  const report = await client.generateGuide(place, photos, view, { ...sources, signal });
+  // A view that repeats the others is better than none.
+  const told = await readSavedReports(place.id).catch(() => ({}));
+  const client = await startRequest('Writing', { signal, onProgress });
+  const report = await client.generateGuide(place, photos, view, { ...sources, told, signal });
   return { ...report, read: { ...report.read, missedPhotos }, createdAt: new Date().toISOString() };
+}
+
+async function withPassages(place, report, job) {
+  if (report.passages) return report;
+  const quotesPages = uncheckedIn(report).some(({ quotes }) => quotes.some(({ page }) => page));
+  return withEvidence(report, place, quotesPages ? await gatherQuotedPages(place, job) : []);
+}
+
+/** Makes the second paid request, and resolves to the report as its verdicts leave it. */
+export async function checkView(place, report, job) {
+  const ready = await withPassages(place, report, job);
+  const client = await startRequest('Checking the facts', job);
+  return (await client.checkGuide(place, ready, { signal: job.signal })).report;
 }

@@ -1,12 +1,7 @@
 import { distinctiveWords } from '../entries.js';
-import { contradicts } from './denials.js';
-import { miscredits } from './doers.js';
-import { overstates } from './doubts.js';
-import { checkFigures } from './figures.js';
 import { hasWord, namesIn } from './names.js';
-import { isYear } from './numbers.js';
+import { decadesIn, hasOnlyNumbers, isYear, numbersIn } from './numbers.js';
 import { findQuote, indexSource, isSubstantial } from './quotes.js';
-import { isOnSubject, tellsAnotherStory } from './subject.js';
 import { locateWords } from './words.js';
 
 const LINK = /https?:\/\/|www\./i;
@@ -56,7 +51,7 @@ function checkInference({ quotes, ...claim }, words, shelf) {
   const isKnown = ({ key }) => shelf.mentions(key) || isCited(key, sources, shelf);
   // "The 1930s" is an estimate; an exact year has to come from somewhere.
   const years = words.filter(
-    ({ raw }, index) => isYear(Number(raw)) && words[index + 1]?.raw !== 's',
+    ({ raw }) => isYear(Number(raw)) && !decadesIn(words).includes(Number(raw)),
   );
   const holds =
     sources.some(({ type }) => type === 'file') ||
@@ -75,23 +70,13 @@ function checkFact(claim, words, shelf) {
   if (!sources.some(isText)) return checkInference(claim, words, shelf);
 
   const quotes = found.filter(({ source }) => isText(source));
-  const identity = shelf.identity.words;
-  const figures = checkFigures(words, quotes, identity);
+  const numbers = [shelf.identity, ...indexes].flatMap((index) => numbersIn(index.words));
   const holds =
     quotes.some(isSubstantial) &&
-    !figures.includes('wrong') &&
+    hasOnlyNumbers(words, numbers) &&
     hasItsNames(words, sources, shelf) &&
-    isOnSubject(words, quotes, identity) &&
-    !miscredits(words, quotes) &&
-    !contradicts(words, quotes) &&
     !quotes.some(({ source }) => borrowsFrom(source, words, shelf));
-  if (!holds) return null;
-
-  const isUnproven =
-    figures.includes('loose') ||
-    overstates(words, quotes) ||
-    tellsAnotherStory(words, quotes, identity);
-  return { ...claim, kind: isUnproven ? 'inference' : 'fact', quotes };
+  return holds ? { ...claim, quotes } : null;
 }
 
 const CHECKS = {
@@ -107,8 +92,8 @@ function checkClaim({ sourceIds, ...claim }, shelf) {
 }
 
 /**
- * The claims that their sources bear out, each with its `sources` and located `quotes`, and the
- * count of those dropped. docs/guide.md lists the rules and what they cannot catch.
+ * The exact checks, which cost nothing: the claims that pass, each with its `sources` and located
+ * `quotes`, and the count of those dropped. What a fact means is left to the second reading.
  */
 export function checkClaims(claims, supplied, place) {
   const shelf = openShelf(supplied, place);

@@ -1,8 +1,10 @@
-import { isContentWord, isDeed, isMisprintOf } from './words.js';
+import { stemmer } from 'stemmer';
+import { ABBREVIATIONS } from '../../words/abbreviations.js';
+import { isContentWord, isMisprintOf } from './words.js';
 
 const CAPITALISED = /^[A-ZÀ-Þ]./;
 const POSSESSIVE = /['’]s$/;
-const AFTER_A_NAME = ['was', 'had', 'and'];
+const AFTER_A_NAME = /^(?:[a-z]{2,}ed|built|drew|bought|sold|made|was|had|and)$/;
 const COMMON_NOUN = /(?:ship|tion|ment|ing|ity|ance|ence|ers|ors|ants|ents|ly|ed|work)$/;
 
 const bare = (word) => (POSSESSIVE.test(word.raw) ? { ...word, key: word.key.slice(0, -1) } : word);
@@ -10,12 +12,7 @@ const bare = (word) => (POSSESSIVE.test(word.raw) ? { ...word, key: word.key.sli
 /** Any word can open a sentence with a capital, so there it must also behave like a name. */
 function opensAsName(word, next) {
   if (!next || COMMON_NOUN.test(word.key)) return false;
-  return (
-    POSSESSIVE.test(word.raw) ||
-    /^[A-Z]/.test(next.raw) ||
-    isDeed(next) ||
-    AFTER_A_NAME.includes(next.key)
-  );
+  return POSSESSIVE.test(word.raw) || /^[A-Z]/.test(next.raw) || AFTER_A_NAME.test(next.raw);
 }
 
 /** The proper names in some words, each as a list of words, less any initials. */
@@ -37,13 +34,18 @@ export function namesIn(words) {
   return names;
 }
 
-const SHORT_FORMS = { avenue: 'ave', boulevard: 'blvd', street: 'st', saint: 'st', company: 'co' };
+const isShortFor = (short, long) => ABBREVIATIONS.get(short)?.includes(long);
 
 /** Whether an indexed source has a word, even split in two, misprinted, shortened or plural. */
 export function hasWord({ words, letters, wordAt }, key) {
   for (let at = letters.indexOf(key); at >= 0; at = letters.indexOf(key, at + 1)) {
     if (wordAt.has(at) && wordAt.has(at + key.length)) return true;
   }
-  const forms = [SHORT_FORMS[key], `${key}s`, key.replace(/s$/, '')];
-  return words.some((word) => forms.includes(word.key) || isMisprintOf(key, word.key));
+  const stem = stemmer(key);
+  const isSpelling = (other) =>
+    isShortFor(other, key) ||
+    isShortFor(key, other) ||
+    isMisprintOf(key, other) ||
+    (other[0] === key[0] && stemmer(other) === stem);
+  return words.some((word) => isSpelling(word.key));
 }

@@ -1,4 +1,12 @@
-import { MULTIPLIERS, NUMBER_WORDS } from '../englishWords.js';
+import { CARDINALS, ORDINALS } from '../../words/numbers.js';
+
+const NUMBER_WORDS = new Map([
+  ...[CARDINALS, ORDINALS].flatMap((words) => words.map((word, index) => [word, index + 1])),
+  ['dozen', 12],
+]);
+const MULTIPLIERS = new Map(
+  Object.entries({ hundred: 100, thousand: 1e3, million: 1e6, billion: 1e9 }),
+);
 
 // "One of the finest" and "a second reason" count nothing.
 const SELDOM_COUNTS = ['one', 'first', 'second'];
@@ -13,10 +21,7 @@ const digitsOf = ({ raw }) => (/^\d/.test(raw) ? Number(raw.replaceAll(',', ''))
 const continues = (total, value) =>
   (total >= 20 && total % 10 === 0 && value < 10) || (total >= 100 && total % 100 === 0);
 
-/**
- * The numbers in some words, whether in digits or spelled out, each as `{ value, sentence }` with
- * the `previous` word and the `next` few. "1932-33" gives both years.
- */
+/** The numbers in some words, whether in digits or spelled out. "1932-33" gives both years. */
 export function numbersIn(words) {
   const numbers = [];
   let isOpen = false;
@@ -25,32 +30,38 @@ export function numbersIn(words) {
     const digits = digitsOf(word);
     const spelled = NUMBER_WORDS.get(word.key);
     const multiplier = MULTIPLIERS.get(word.key);
-    const previous = words[index - 1];
-    const add = (value) =>
-      numbers.push({
-        value,
-        sentence: word.sentence,
-        previous,
-        next: words.slice(index + 1, index + 3),
-      });
     isOpen = true;
 
     if (digits !== undefined) {
-      const endsRange = isYear(last?.value) && word.raw.length === 2 && DASH.test(word.gap);
-      add(endsRange ? last.value - (last.value % 100) + digits : digits);
+      const endsRange = isYear(last) && word.raw.length === 2 && DASH.test(word.gap);
+      numbers.push(endsRange ? last - (last % 100) + digits : digits);
     } else if (multiplier) {
-      if (last) last.value *= multiplier;
-      else add(multiplier);
-    } else if (spelled && continues(last?.value, spelled) && !isYear(digitsOf(previous))) {
-      last.value += spelled;
+      numbers.push(last ? numbers.pop() * multiplier : multiplier);
+    } else if (spelled && continues(last, spelled) && !isYear(digitsOf(words[index - 1]))) {
+      numbers.push(numbers.pop() + spelled);
     } else if (
       spelled &&
       (!SELDOM_COUNTS.includes(word.key) || UNITS.test(words[index + 1]?.key))
     ) {
-      add(spelled);
+      numbers.push(spelled);
     } else {
       isOpen = false;
     }
   });
   return numbers;
+}
+
+/** The decades that some words name: "the 1870s" gives 1870. */
+export const decadesIn = (words) =>
+  words
+    .filter((_, index) => words[index + 1]?.key === 's')
+    .map(digitsOf)
+    .filter(isYear);
+
+/** Whether each number in a claim is among the `known`, a decade standing for any year in it. */
+export function hasOnlyNumbers(words, known) {
+  const decades = decadesIn(words);
+  return numbersIn(words).every((value) =>
+    known.some((other) => value === (decades.includes(value) ? other - (other % 10) : other)),
+  );
 }

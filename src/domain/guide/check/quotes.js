@@ -1,12 +1,9 @@
-import { NEGATIONS } from '../englishWords.js';
 import { isContentWord, isMisprintOf, locateWords } from './words.js';
 
 const ELLIPSIS = /\[?(?:…|\.(?: ?\.){2,})\]?/;
 const FEWEST_WORDS = 3;
 const FEWEST_LETTERS = 12;
 const LONGEST_OMISSION = 30;
-// How far from a quote, in words, its claim may reach for a number or for its subject.
-const NEARBY = 30;
 
 /**
  * A source made ready for searching. Its letters and digits are run together, so that case,
@@ -37,22 +34,14 @@ function runsOf(piece, { words, letters, wordAt }) {
   return runs;
 }
 
-/** An ellipsis may shorten one sentence. It may not join two, or swallow a "not". */
-function isFairOmission(words, from, to) {
-  return (
-    to >= from &&
-    to - from <= LONGEST_OMISSION &&
-    words[from - 1].sentence === words[to].sentence &&
-    !words.slice(from, to).some(({ key }) => NEGATIONS.has(key))
-  );
-}
-
 function findRun(pieces, index) {
   const [run] = pieces
     .map((piece) => runsOf(piece, index))
     .reduce((starts, continuations) =>
       starts.flatMap(({ from, to }) => {
-        const next = continuations.find((later) => isFairOmission(index.words, to, later.from));
+        const next = continuations.find(
+          (later) => later.from >= to && later.from - to <= LONGEST_OMISSION,
+        );
         return next ? [{ from, to: next.to }] : [];
       }),
     );
@@ -73,8 +62,7 @@ export const isSubstantial = ({ words }) =>
 
 /**
  * Where a quote stands in one of the indexed sources, or null. Its `text` is the source's own
- * wording, with any omission filled in, never the model's retyping. `leadIn` is the start of
- * its sentence, `inFull` its whole sentences, and `nearby` the words around it in any sentence.
+ * wording, with any omission filled in, never the model's retyping.
  */
 export function findQuote(quote, indexes) {
   const pieces = piecesOf(quote);
@@ -84,18 +72,7 @@ export function findQuote(quote, indexes) {
     const { source } = index;
     const words = index.words.slice(run.from, run.to);
     const text = source.text.slice(words[0].start, words.at(-1).end);
-    const before = index.words.slice(Math.max(0, run.from - NEARBY), run.from);
-    const after = index.words.slice(run.to, run.to + NEARBY);
-    const leadIn = before.filter(({ sentence }) => sentence === words[0].sentence);
-    const ending = after.filter(({ sentence }) => sentence === words.at(-1).sentence);
-    return {
-      source,
-      words,
-      leadIn,
-      inFull: [...leadIn, ...words, ...ending],
-      nearby: [...before, ...words, ...after],
-      text: text.replace(/-\s*\n\s*/g, '-').replace(/\s+/g, ' '),
-    };
+    return { source, words, text: text.replace(/-\s*\n\s*/g, '-').replace(/\s+/g, ' ') };
   }
   return null;
 }

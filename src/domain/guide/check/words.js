@@ -1,4 +1,4 @@
-import { FRAMING_WORDS, FUNCTION_WORDS, SYNONYMS } from '../englishWords.js';
+import { FRAMING_WORDS, FUNCTION_WORDS } from '../englishWords.js';
 import { foldText } from '../../../utils/fold.js';
 import { areOneSlipApart } from '../../../utils/spelling.js';
 
@@ -12,9 +12,6 @@ const NEEDS_FOLDING = /[^a-z0-9]/;
 const ABBREVIATION =
   /^(?:[A-Z]|c|ca|Mrs?|Dr|St|Mt|Co|Jr|Sr|No|Gen|Col|Capt|Rev|Gov|Ave|Inc|vol|p)$/;
 const SENTENCE_END = /[.!?]\S*\s|\n\n/;
-const ENDINGS = /(?:ing|ed|es|s|e)$/;
-const PAST_TENSE = /^(?:[a-z]{2,}ed|built|drew|bought|sold|made)$/;
-const STEM_LENGTH = 5;
 const SHORTEST_MISPRINT = 6;
 
 function keyOf(raw) {
@@ -38,17 +35,6 @@ export function locateWords(text) {
 
 export const isContentWord = ({ key }) =>
   !/^[a-z]$/.test(key) && !FUNCTION_WORDS.has(key) && !FRAMING_WORDS.has(key);
-
-export const isDeed = ({ raw }) => PAST_TENSE.test(raw);
-
-/** Crude, but enough to match "carved" with "carving". */
-export const stemOf = ({ key }) =>
-  (SYNONYMS.get(key) ?? key).replace(ENDINGS, '').slice(0, STEM_LENGTH);
-
-export const stemsOf = (words) => new Set(words.filter(isContentWord).map(stemOf));
-
-/** Words as one folded line, in which to seek a phrase. */
-export const phraseOf = (words) => words.map(({ key }) => key).join(' ');
 
 /** Whether two long words differ by the one letter that a typist or a scanner gets wrong. */
 export const isMisprintOf = (a, b) =>

@@ -13,7 +13,7 @@ const MAX_OUTPUT_TOKENS = 6000;
 
 /**
  * What to ask a provider for one view, and how to check its answer. `options` may hold the loaded
- * `nomination` and, for one with no text, `pdfBase64`. A photo that has an
+ * `nomination`, `pdfBase64` for one with no text, and what other views have `told`. A photo with an
  * `image: { mediaType, base64 }` is shown to the model as well as named.
  */
 export function guideTask(place, photos, view, options = {}) {

@@ -4,7 +4,6 @@ import { themedStyles } from '../theme/useTheme.js';
 const CHIP = 26;
 
 export const useStyles = themedStyles((colors) => ({
-  alone: { alignItems: 'center', justifyContent: 'flex-start' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
   chip: {
     minWidth: CHIP,
