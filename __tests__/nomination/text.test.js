@@ -106,11 +106,33 @@ test.each([
   ['cafe (mill', ['Café\nMill']],
   ['peo ple', ['people']],
   ['antern', []],
+  ['2 ½ stories', ['2 ½ stories', '2½-stories', '2 1/2 stories']],
+  ['2 1/2 stories', ['2 ½ stories', '2½-stories', '2 1/2 stories']],
+  ['forge', ['forge']],
+  ['fine', ['ﬁne']],
+  ['1200', ['1,200']],
+  ['1/2', ['½', '½', '1/2']],
+  ['carved by Julius Melchers', ['carved by Julius Mel chers']],
   ['.*', undefined],
 ])('finding %j gives %j', (query, found) => {
-  const text = `${SIGNIFICANCE} Café\nMill`;
+  const text = `${SIGNIFICANCE} Café\nMill: 2 ½ stories, 2½-stories or 2 1/2 stories, built for
+    George by a ﬁne forge for $1,200, and carved by Julius Mel chers`;
   const matches = findInPages(toPages([text]), query);
   expect(matches?.map(({ offset, end }) => text.slice(offset, end))).toEqual(found);
+});
+
+test('any run of a page’s own words is found where it stands', () => {
+  const word = fc.constantFrom(
+    ...'mill 2 ½ 1¾ Café ﬁne Œuvre O’Neil m² 1,200 U.S. x-ray'.split(' '),
+  );
+  const words = fc.array(word, { minLength: 2, maxLength: 6 });
+  fc.assert(
+    fc.property(words, words, (before, sought) => {
+      const [lead, query] = [`${before.join(' ')} and `, `the ${sought.join(' ')} end`];
+      const found = findInPages(toPages([`${lead}${query} ½`]), query);
+      expect(found).toEqual([{ page: 1, offset: lead.length, end: lead.length + query.length }]);
+    }),
+  );
 });
 
 describeWithSharedData('real files', () => {

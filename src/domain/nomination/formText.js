@@ -9,14 +9,22 @@ const INSTRUCTIONS = new RegExp(
     'this form is for use in',
     'paperwork reduction act',
     'estimated burden statement',
-    'property (?:is associated with (?:events|the lives)|embodies the distinctive|has yielded)',
+    '(?<!th(?:e|is) )proper?\\w+ (?:is associated with (?:events|the lives)|embodies the distinctive|has yielded)',
     '\\((?:provide|explain|describe|enter|mark|briefly describe|cite) ',
     'i hereby certify',
+    'in my opinion, the property',
+    'certifying official has considered',
+    'justify criteria, criteria',
+    'religious institution or used',
+    'years (?:of age|old) or achiev\\w+ significance within',
+    'see continuation sheet',
   ]
     .map((phrase) => `^.{0,100}${phrase}`)
     .join('|'),
   'i',
 );
+
+export const isInstruction = (line) => INSTRUCTIONS.test(line);
 
 /** Whether a line of mended text is written prose, and not labels, instructions or scanner noise. */
 export function isNarrative(line) {

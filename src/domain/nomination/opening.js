@@ -1,17 +1,129 @@
-import { entriesOf } from '../guide/entries.js';
-import { isNarrative } from './formText.js';
+import { foldText } from '../../utils/fold.js';
+import { distinctiveWords, entriesOf, isGroupFile, isNameOf } from '../guide/entries.js';
+import { firstSentence } from '../place/firstSentence.js';
+import { cleanSentences } from './cleanSentences.js';
+import { paragraphsOf } from './paragraphs.js';
 
-/** The first paragraph of a nomination's statement of significance, `{ text, page }`, or null. */
-export function findOpening({ pages, sections, hasPageNumbers }, place) {
-  const start = sections.significance;
-  if (!start) return null;
-  for (const { page, offset, text, neighbour } of entriesOf(pages, place)) {
-    if (page !== start.page || neighbour) continue;
-    const paragraph = text
-      .slice(Math.max(0, start.offset - offset))
-      .split('\n')
-      .find(isNarrative);
-    if (paragraph) return { text: paragraph, page: hasPageNumbers ? page : null };
-  }
-  return null;
+const OPENING_LENGTH = { shortest: 50, enough: 160, longest: 600 };
+const HEADING_LENGTH = 100;
+// More of the form than this between a mark and the prose, and the two may be unrelated.
+const LONGEST_LEAD = 400;
+const SENT_ELSEWHERE = /see (?:continuation|attached)|on one or more|.{200}/i;
+// Newer forms justify their dates and criteria before they come to the summary.
+const MOST_PARAGRAPHS_BEFORE_SUMMARY = 4;
+
+const MAKES_A_CASE =
+  /significan|eligible|criteri|importan|outstanding|finest|oldest|earliest|examples? of|associat/i;
+const STATES_SIGNIFICANCE =
+  /\b(?:is|are) (?:\w+ (?:and )?){0,3}(?:significant|eligible|nominated)\b|\bsignificance (?:of|as|lies|from)|\b(?:under|meets) (?:National Register )?Criteri/i;
+const ABOUT_A_GROUP =
+  /multiple resource|thematic (?:group|resource|nomination)|(?:properties|buildings|resources|structures) (?:included |nominated )?in this (?:nomination|submission)/i;
+const ABOUT_PAPERWORK =
+  /^(?:the purpose of )?this (?:amendment|additional documentation)|hereby|^(?:the )?period of significance/i;
+const SUBJECT = /(?:^|, )[Tt]he ((?:[A-Z][\w.'’-]* ){2,6})(?:is|was|are|stands)\b/;
+
+/** By half of its name at least, since a writer drops first names and a scanner spoils words. */
+function names(place, text) {
+  const words = new Set(foldText(text).split(' '));
+  return [place.name, ...(place.otherNames?.split(';') ?? [])].map(distinctiveWords).some((own) => {
+    const found = own.filter((word) => words.has(word) || words.has(`${word}s`));
+    return own.length > 0 && found.length * 2 >= own.length;
+  });
 }
+
+/** In a file about several properties, a statement is the place's only if it, or its page, says so. */
+function isOwn({ text, run }, place, isGroup) {
+  const sentence = firstSentence(text);
+  const subject = SUBJECT.exec(sentence)?.[1];
+  if (subject && isNameOf(place, subject)) return true;
+  if (ABOUT_A_GROUP.test(sentence.split(/ (?:is|are|was) /)[0])) return false;
+  const heading = run.text.slice(0, HEADING_LENGTH);
+  return !isGroup || (!subject && (names(place, sentence) || names(place, heading)));
+}
+
+/** Whether nothing but the statement could come after this paragraph's mark. */
+function followsItsMark({ mark, lead, page }) {
+  if (lead.length > LONGEST_LEAD || SENT_ELSEWHERE.test(lead)) return false;
+  return mark.kind === 'summary' || mark.page === page;
+}
+
+/** Every sheet of a statement is labelled alike, so only the first label `mayOpen` it. */
+function opensStatement(paragraph, place, mayOpen) {
+  const { mark, lead, text } = paragraph;
+  const head = text.slice(0, OPENING_LENGTH.longest);
+  if (mark?.section === 'significance' && mayOpen) {
+    const isSure = followsItsMark(paragraph) && head.length >= OPENING_LENGTH.enough;
+    if (isSure || MAKES_A_CASE.test(head)) return true;
+    return followsItsMark(paragraph) && names(place, head);
+  }
+  // With no legible mark, only the words can tell, and only where a part of the form begins.
+  const isMarkedOtherwise = mark && mark.section !== 'significance' && followsItsMark(paragraph);
+  const begins = mark || lead || paragraph.offset === 0;
+  return (
+    Boolean(begins) &&
+    !isMarkedOtherwise &&
+    STATES_SIGNIFICANCE.test(firstSentence(head)) &&
+    names(place, head)
+  );
+}
+
+/** The paragraphs from the start of the place's own statement on; empty if it has none. */
+function findStatement(pages, place) {
+  const isGroup = isGroupFile(pages, place);
+  const paragraphs = [...paragraphsOf(entriesOf(pages, place))].filter(
+    ({ run, text }) => !run.neighbour && !ABOUT_PAPERWORK.test(text.slice(0, HEADING_LENGTH)),
+  );
+  const firstMarked = paragraphs.find(
+    (paragraph) => paragraph.mark?.section === 'significance' && followsItsMark(paragraph),
+  );
+  const starts = paragraphs.filter((paragraph) =>
+    opensStatement(paragraph, place, paragraph === firstMarked || paragraph.mark?.kind !== 'sheet'),
+  );
+  // Once one statement has proved to be another's, the file is about a group.
+  const start = starts.find((paragraph, index) => isOwn(paragraph, place, isGroup || index > 0));
+  if (!start) return [];
+
+  const statement = paragraphs.slice(paragraphs.indexOf(start));
+  const summary = statement
+    .slice(0, MOST_PARAGRAPHS_BEFORE_SUMMARY + 1)
+    .findIndex(
+      (paragraph) => paragraph.mark?.kind === 'summary' && isOwn(paragraph, place, isGroup),
+    );
+  return statement.slice(Math.max(0, summary));
+}
+
+function quote([first, second]) {
+  const opening = cleanSentences(first.text, OPENING_LENGTH.longest);
+  const goesOn = second?.page === first.page && !second.mark && !second.lead;
+  const isOneLiner = opening === first.text && opening.length < OPENING_LENGTH.enough;
+  return isOneLiner && goesOn
+    ? cleanSentences(`${opening} ${second.text}`, OPENING_LENGTH.longest)
+    : opening;
+}
+
+/**
+ * A nomination with its `opening`, and with `sections.significance` at the place's own statement,
+ * which in a file about several properties need not be the first.
+ */
+export function withOpening(nomination, place) {
+  const { pages, sections, hasPageNumbers = true } = nomination;
+  const statement = findStatement(pages, place);
+  if (statement.length === 0) return { ...nomination, opening: null };
+
+  const [{ page, offset, mark }] = statement;
+  const text = quote(statement);
+  const start = mark?.section === 'significance' && mark.page === page ? mark.offset : offset;
+  return {
+    ...nomination,
+    sections: { ...sections, significance: { page, offset: start } },
+    opening:
+      text.length >= OPENING_LENGTH.shortest ? { text, page: hasPageNumbers ? page : null } : null,
+  };
+}
+
+/**
+ * The first clean sentences of a place's statement of significance, as `{ text, page }`, or null.
+ * `page` is null for text that came with no page breaks.
+ */
+export const findOpening = (nomination, place) =>
+  nomination.pages ? withOpening(nomination, place).opening : null;
