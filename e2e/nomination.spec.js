@@ -7,10 +7,10 @@ import { expect, shown, test } from './support/test.js';
 const READER = `/place/${MILL.refNumber}/nomination`;
 const serving = (file, failures) => startArchives({ files: { [MILL.refNumber]: file }, failures });
 
-for (const [refNumber, pageCount, word] of [
-  ['85002934', 10, 'Bagley'],
-  ['95000531', 14, 'Brainard'],
-  ['78000246', 246, 'Montpelier'],
+for (const [refNumber, position, word] of [
+  ['85002934', '2 of 10', 'Bagley'],
+  ['95000531', '7 of 14', 'Brainard'],
+  ['78000246', '1 of 246', 'Montpelier'],
 ]) {
   test(`the real nomination ${refNumber} is read, then reopened offline`, async ({
     page,
@@ -27,7 +27,7 @@ for (const [refNumber, pageCount, word] of [
     await shown(page.getByTestId('back')).click();
     await expect(page.getByText('Saved for offline reading')).toBeVisible();
     await page.getByTestId('open-nomination').click();
-    await expect(page.getByText(`Page 1 of ${pageCount}`)).toBeVisible();
+    await expect(page.getByText(`Page ${position}`)).toBeVisible();
     await expect(page.getByTestId('nomination-text')).toContainText(word);
     expect(archives.requests).toHaveLength(1);
   });
@@ -88,7 +88,7 @@ for (const [failure, message] of [
     await expectAccessible(page);
     archives.failures = {};
     await page.getByTestId('nomination-retry').click();
-    await expect(page.getByText('Page 1 of 5')).toBeVisible();
+    await expect(page.getByText('Page 4 of 5')).toBeVisible();
   });
 }
 
@@ -113,5 +113,5 @@ test('a PDF reader that cannot be fetched is explained, and Retry fetches it', a
   await expect(page.getByText('The PDF reader could not be loaded.')).toBeVisible();
   await page.unrouteAll();
   await page.getByTestId('nomination-retry').click();
-  await expect(page.getByText('Page 1 of 5')).toBeVisible();
+  await expect(page.getByText('Page 4 of 5')).toBeVisible();
 });

@@ -3,7 +3,8 @@ import {
   loadNomination,
   loadNominationFile,
 } from '../../src/services/archives/nominations/loadNomination.js';
-import { downloadedBytes } from '../../src/services/storage/downloads.js';
+import { readDigest } from '../../src/services/archives/nominations/savedNominations.js';
+import { downloadedBytes, saveJsonDownload } from '../../src/services/storage/downloads.js';
 import { startArchives } from '../standIns/archives.js';
 import { makePdf } from '../standIns/makePdf.js';
 import { closeStandIns, connect } from '../support/network.js';
@@ -13,6 +14,14 @@ const serve = (file, failures) =>
   connect(startArchives({ files: { [MILL.refNumber]: file }, failures }));
 const largePdf = () => makePdf(MILL_PAGES, { paddingBytes: 16e6 });
 
+const DIGEST = { status: 'text', opening: { text: SIGNIFICANCE, page: 4 }, isSaved: true };
+
+function filesReadBy(spy) {
+  const parts = spy.mock.contexts.map(({ uri }) => uri.split('.').at(-1));
+  spy.mockRestore();
+  return parts;
+}
+
 test('a nomination that was read once opens with no connection', async () => {
   await serve(MILL_PAGES);
   const first = await loadNomination(MILL);
@@ -20,6 +29,38 @@ test('a nomination that was read once opens with no connection', async () => {
 
   expect(first.pages[3].text).toContain(SIGNIFICANCE);
   expect(await loadNomination(MILL)).toEqual(first);
+});
+
+test('the opening is kept beside the text, and is read without it', async () => {
+  await serve(MILL_PAGES);
+  expect(await readDigest(MILL)).toBeNull();
+  await loadNomination(MILL);
+
+  const reading = jest.spyOn(File.prototype, 'bytes');
+  expect(await readDigest(MILL)).toEqual(DIGEST);
+  expect(filesReadBy(reading)).toEqual(['digest']);
+});
+
+test('a nomination saved by release 1.1.0 gets its opening, and is parsed for it once', async () => {
+  await saveJsonDownload(`nomination-v1-${MILL.refNumber}.text`, {
+    status: 'text',
+    pages: MILL_PAGES.map((text, index) => ({ number: index + 1, text })),
+    sections: { description: { page: 2, offset: 0 }, significance: { page: 4, offset: 0 } },
+    fileUrl: 'https://npgallery.nps.gov/NRHP/GetAsset/NRHP/66000523_text',
+    hasPageNumbers: true,
+    isSaved: true,
+  });
+  expect(await readDigest(MILL)).toEqual(DIGEST);
+
+  const reading = jest.spyOn(File.prototype, 'bytes');
+  expect(await readDigest(MILL)).toEqual(DIGEST);
+  expect(filesReadBy(reading)).toEqual(['digest']);
+  expect(await loadNomination(MILL)).toMatchObject(DIGEST);
+});
+
+test('a digest whose text the system has cleared does not say that it is saved', async () => {
+  await saveJsonDownload(`nomination-v1-${MILL.refNumber}.digest`, DIGEST);
+  expect(await readDigest(MILL)).toBeNull();
 });
 
 test('one download serves seven callers, though the first of them cancels', async () => {
@@ -71,7 +112,7 @@ test('the question about a large file outlasts the caller who was asked first', 
   expect(await staying).toMatchObject({ status: 'text' });
 });
 
-test('neither a failure nor "not digitized" is remembered', async () => {
+test('neither a failure nor "not digitized" stops the archives being asked again', async () => {
   const archives = await serve(null, { all: 'webPage' });
   await expect(loadNomination(MILL)).rejects.toMatchObject({ kind: 'blocked' });
   archives.failures = {};

@@ -76,6 +76,31 @@ describe('a place with no archives link', () => {
   });
 });
 
+describe('a landmark whose usual file is the placeholder', () => {
+  const LANDMARK = { ...MILL, isLandmark: true };
+  const serveLandmark = (file, failures) =>
+    connect(
+      startArchives({
+        files: { [refNumber]: null },
+        landmarkFiles: { [refNumber]: file },
+        failures,
+      }),
+    );
+
+  test('is read from the landmarks’ address, which no other place tries', async () => {
+    await serveLandmark(MILL_PAGES);
+    expect((await fetchFor(LANDMARK)).fileUrl).toBe(FILE_URL.replace('Asset/NRHP', 'Asset/NHLS'));
+    expect(await fetchFor(MILL)).toEqual({ status: 'notDigitized' });
+  });
+
+  test('is not digitized if that address has nothing, but not if it fails', async () => {
+    await serveLandmark(null);
+    expect(await fetchFor(LANDMARK)).toEqual({ status: 'notDigitized' });
+    await serveLandmark(MILL_PAGES, { landmark: 'badGateway' });
+    await expect(fetchFor(LANDMARK)).rejects.toMatchObject({ kind: 'unavailable' });
+  });
+});
+
 describe('a place with an archives link', () => {
   test.each(['text', 'contributedText'])('takes its %s, with no page numbers', async (field) => {
     const archives = await serve({ entry: { [field]: TEXT } });

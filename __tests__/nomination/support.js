@@ -16,5 +16,10 @@ export const MILL_PAGES = [
   '9. Major Bibliographical References\n\nCounty deeds, and the account books of the mill.',
 ];
 
-export const MILL = { refNumber: '66000523', stateCode: 'NY', nominationUrl: null };
+export const MILL = {
+  refNumber: '66000523',
+  name: 'Thorne Mill',
+  stateCode: 'NY',
+  nominationUrl: null,
+};
 export const LINKED_MILL = { ...MILL, nominationUrl: 'https://catalog.archives.gov/id/4100' };

@@ -1,6 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
 import * as Linking from 'expo-linking';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
+import { openDirections } from '../../src/services/device/links.js';
 import { renderApp } from '../support/renderApp.js';
 
 const field = (name) => screen.queryByTestId(`field-${name}`);
@@ -23,7 +25,7 @@ test('the address is at the top, and the header takes the name once it has scrol
   const title = () => screen.getAllByRole('heading')[0];
   const scrollTo = (y) =>
     fireEvent.scroll(screen.getByTestId('place-page'), { nativeEvent: { contentOffset: { y } } });
-  fireEvent(screen.getByTestId('place-name'), 'layout', {
+  fireEvent(screen.getByTestId('place-hero'), 'layout', {
     nativeEvent: { layout: { y: 0, height: 70 } },
   });
   scrollTo(60);
@@ -35,11 +37,12 @@ test('the address is at the top, and the header takes the name once it has scrol
   expect(title()).toHaveTextContent('Building');
 });
 
-test('leaves out what the record lacks, and offers no directions without a position', async () => {
+test('leaves out what the record lacks, and offers no directions with neither pin nor address', async () => {
   await renderApp('/place/78000607');
   expect([field('address'), field('listedDate'), field('architect')]).toEqual([null, null, null]);
   expect(screen.queryByText(/null|undefined|NaN/)).toBeNull();
   expect(screen.queryByTestId('directions')).toBeNull();
+  expect(screen.getByText('This place has no pin on the map')).toBeOnTheScreen();
 });
 
 test("Directions hands the place's position to the maps app, or says that there is none", async () => {
@@ -55,4 +58,36 @@ test("Directions hands the place's position to the maps app, or says that there 
   Linking.openURL.mockRejectedValueOnce(new Error('No activity found'));
   fireEvent.press(screen.getByTestId('directions'));
   expect(await screen.findByText('No maps app could be opened')).toBeOnTheScreen();
+});
+
+test('with no pin, Directions hands over the address as text', async () => {
+  const place = { lat: null, address: '1 Bowling Green & #2', city: 'New York', state: 'New York' };
+  await openDirections(place);
+  const address = '1%20Bowling%20Green%20%26%20%232%2C%20New%20York%2C%20New%20York';
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    Platform.select({ ios: `maps://?daddr=${address}`, android: `geo:0,0?q=${address}` }),
+  );
+});
+
+test('a place can be shared and cited', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await renderApp('/place/66000884');
+  fireEvent.press(screen.getByTestId('share-place'));
+  fireEvent.press(screen.getByTestId('copy-citation'));
+  await screen.findByText('Copied');
+
+  expect(share.mock.calls[0][0].message).toMatch(/^Mark Twain House\n351 Farmington.*\nhttps:/s);
+  expect(setStringAsync).toHaveBeenLastCalledWith(
+    'National Park Service, “Mark Twain House,” Hartford, Connecticut, National Register of ' +
+      'Historic Places, reference no. 66000884, listed October 15, 1966, ' +
+      'https://npgallery.nps.gov/AssetDetail/NRIS/66000884',
+  );
+});
+
+test('the page tells what to look for in the style, and ends with the nearest places', async () => {
+  await renderApp('/place/85002934');
+  expect(screen.getByTestId('style-card')).toHaveTextContent(/Renaissance.*General to the style/);
+  expect(screen.queryByTestId('place-row-85002934')).toBeNull();
+  fireEvent.press(screen.getByTestId('place-row-95000531'));
+  expect(await screen.findByTestId('place-name')).toHaveTextContent('Architects Building');
 });

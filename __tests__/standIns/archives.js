@@ -81,8 +81,12 @@ function textReply(naId, { contributedText } = {}) {
 }
 
 /** Which route an address belongs to, and the body that it gives when all is well. */
-async function answer({ host, pathname, searchParams }, { files, catalog }) {
+async function answer({ host, pathname, searchParams }, { files, landmarkFiles, catalog }) {
   const number = pathname.match(/(\d+)\D*$/)?.[1];
+  if (pathname.includes('/NHLS/')) {
+    const file = landmarkFiles[number];
+    return { route: 'landmark', type: PDF, body: file && (await toPdf(file)) };
+  }
   if (host === 'npgallery.nps.gov') {
     const route = pathname.startsWith('/pdfhost/') ? 'pdfHost' : 'getAsset';
     return { route, type: PDF, body: await npGalleryFile(files, number) };
@@ -104,15 +108,21 @@ async function answer({ host, pathname, searchParams }, { files, catalog }) {
  *
  * - `files`: `{ [refNumber]: file }` at NPGallery. Any other number gets its real PDF where
  *   ../shared has one, or else the "not yet digitized" placeholder, as `null` always does.
+ * - `landmarkFiles`: the same, at the landmarks' address. Any other number is not found.
  * - `catalog`: `{ [naId]: { refNumber, text?, contributedText?, file?, objectUrl? } }`.
- * - `failures`: `{ [route]: name in FAILURES }`, for `all` or for `getAsset`, `pdfHost`, `search`,
- *   `extractedText` or `archivesFile`. Assign `standIn.failures` to change them part-way.
+ * - `failures`: `{ [route]: name in FAILURES }`, for `all` or for `getAsset`, `pdfHost`, `landmark`,
+ *   `search`, `extractedText` or `archivesFile`. Assign `standIn.failures` to change them part-way.
  */
-export async function startArchives({ files = {}, catalog = {}, failures = {} } = {}) {
+export async function startArchives({
+  files = {},
+  landmarkFiles = {},
+  catalog = {},
+  failures = {},
+} = {}) {
   const standIn = await startStandIn(
     [...ARCHIVE_HOSTS, 's3.amazonaws.com'],
     async ({ url }, response) => {
-      const { route, type, body } = await answer(url, { files, catalog });
+      const { route, type, body } = await answer(url, { files, landmarkFiles, catalog });
       const failure = standIn.failures[route] ?? standIn.failures.all;
       if (!body) return send(response, 'application/xml', '<Error>NoSuchKey</Error>', 404);
       return failure ? FAILURES[failure](response, body) : send(response, type, body);

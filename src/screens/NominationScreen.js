@@ -1,12 +1,12 @@
 import { useRoute } from '@react-navigation/native';
 import Button from '../components/common/Button.js';
-import ConfirmSheet from '../components/common/ConfirmSheet.js';
 import IconButton from '../components/common/IconButton.js';
 import Notice from '../components/common/Notice.js';
 import Page from '../components/common/Page.js';
 import Progress from '../components/common/Progress.js';
 import Screen from '../components/common/Screen.js';
 import FindBar from '../components/nomination/FindBar.js';
+import LargeFileQuestion from '../components/nomination/LargeFileQuestion.js';
 import NominationMissing from '../components/nomination/NominationMissing.js';
 import Reader from '../components/nomination/Reader.js';
 import { placeShape } from '../components/place/placeShape.js';
@@ -17,7 +17,6 @@ import { useNominationReader } from '../hooks/nomination/useNominationReader.js'
 function NominationScreen({ place }) {
   const { nomination, progress, failure, ...loading } = useNomination(place);
   const { find, ...reader } = useNominationReader(nomination, useRoute().params);
-  const question = progress?.question;
   const hasText = nomination?.status === 'text';
   const isFinding = hasText && find.query !== null;
 
@@ -75,16 +74,7 @@ function NominationScreen({ place }) {
           onRetry={loading.retry}
         />
       )}
-      {question && (
-        <ConfirmSheet
-          title={question.title}
-          detail={question.detail}
-          confirmLabel="Download"
-          cancelLabel="Not now"
-          onConfirm={() => question.answer('download')}
-          onCancel={() => question.answer('decline')}
-        />
-      )}
+      <LargeFileQuestion question={progress?.question} />
     </Screen>
   );
 }

@@ -1,14 +1,7 @@
-import { border, space } from '../theme/sizes.js';
-import { themedStyles } from '../theme/useTheme.js';
+import { StyleSheet } from 'react-native';
+import { space } from '../theme/sizes.js';
 
-export const useStyles = themedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingVertical: space.sm,
-    borderTopWidth: border.thin,
-    borderColor: colors.line,
-  },
+export const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   text: { flex: 1 },
-}));
+});

@@ -17,7 +17,7 @@ const NOT_DIGITIZED = {
 const OFFLINE = {
   icon: 'cloud-offline-outline',
   title: 'The nomination needs a connection',
-  detail: 'Open it once with a signal, and it stays on this device.',
+  detail: 'It will open by itself when the signal returns, and then stays on this device.',
 };
 
 function describe(nomination, failure, isOnline) {

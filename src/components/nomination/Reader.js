@@ -28,6 +28,7 @@ SourceNote.propTypes = { fileUrl: PropTypes.string.isRequired, page: PropTypes.n
 export default function Reader({ nomination, reader, notice, status }) {
   const { sections, fileUrl, hasPageNumbers } = nomination;
   const { lines, highlights, target, pageCount, goTo } = reader;
+  const isStartingPage = [1, sections.significance?.page].includes(target.page);
   return (
     <>
       <View style={styles.page}>
@@ -40,7 +41,7 @@ export default function Reader({ nomination, reader, notice, status }) {
             header={
               <>
                 {notice}
-                {target.page === 1 && <SectionJumps sections={sections} onJump={goTo} />}
+                {isStartingPage && <SectionJumps sections={sections} onJump={goTo} />}
               </>
             }
             footer={<SourceNote fileUrl={fileUrl} page={hasPageNumbers ? target.page : null} />}

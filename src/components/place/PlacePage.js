@@ -3,6 +3,7 @@ import { KINDS } from '../../data/kinds.js';
 import { useScrolledPast } from '../../hooks/common/useScrolledPast.js';
 import Page from '../common/Page.js';
 import Screen from '../common/Screen.js';
+import SaveButton from '../lists/SaveButton.js';
 import PlaceHero from './PlaceHero.js';
 import { placeShape } from './placeShape.js';
 
@@ -15,10 +16,11 @@ export default function PlacePage({ place, children }) {
     <Screen
       title={isPast ? place.name : KINDS[place.kind].label}
       titleLines={1}
+      actions={<SaveButton place={place} color="onHeader" />}
       testID="place-screen"
     >
       <Page
-        hero={<PlaceHero place={place} onNameLayout={onLayout} />}
+        hero={<PlaceHero place={place} onLayout={onLayout} />}
         onScroll={onScroll}
         scrollEventThrottle={SCROLL_REPORT_MS}
         testID="place-page"

@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { useLinks } from '../../hooks/common/useLinks.js';
+import { siteCreditOf } from '../../domain/place/story.js';
 import { styles } from '../../styles/RecordCard_styles.js';
 import { itemsOf } from '../../domain/place/placeText.js';
 import { recordFields } from '../../domain/place/recordFields.js';
 import AppText from '../common/AppText.js';
-import Button from '../common/Button.js';
 import Card from '../common/Card.js';
 import Chip from '../common/Chip.js';
 import Wrap from '../common/Wrap.js';
+import OriginalLink from '../nomination/OriginalLink.js';
 import { placeShape } from './placeShape.js';
 
 const TAG_FIELDS = ['architect', 'style'];
@@ -17,7 +17,7 @@ const TAG_FIELDS = ['architect', 'style'];
 function Field({ field, label, value }) {
   const navigation = useNavigation();
   return (
-    <View testID={`field-${field}`}>
+    <View style={styles.field} testID={`field-${field}`}>
       <AppText variant="caption" color="muted">
         {label}
       </AppText>
@@ -45,33 +45,25 @@ Field.propTypes = {
 };
 
 function DetailsCredit({ url }) {
-  const { openWebPage } = useLinks();
-  const site = url && new URL(url).hostname;
-  const source = site?.endsWith('.wikipedia.org') ? 'Wikipedia contributors (CC BY-SA)' : site;
   return (
     <View style={styles.credit}>
       <AppText variant="caption" color="muted">
-        Not part of the federal record.{source && ` From ${source}.`}
+        Not part of the federal record.{url && ` From ${siteCreditOf(url)}.`}
       </AppText>
-      {url && (
-        <Button
-          label="Open the source"
-          icon="open-outline"
-          variant="plain"
-          role="link"
-          onPress={() => openWebPage(url)}
-        />
-      )}
+      {url && <OriginalLink label="Open the source" url={url} testID="open-details-source" />}
     </View>
   );
 }
 
 DetailsCredit.propTypes = { url: PropTypes.string };
 
-const renderFields = (fields) =>
-  fields.map(({ field, label, value }) => (
-    <Field key={field} field={field} label={label} value={value} />
-  ));
+const renderFields = (fields) => (
+  <View style={styles.fields}>
+    {fields.map(({ field, label, value }) => (
+      <Field key={field} field={field} label={label} value={value} />
+    ))}
+  </View>
+);
 
 /** The federal record, and apart from it, the details that came from elsewhere. */
 export default function RecordCard({ place }) {

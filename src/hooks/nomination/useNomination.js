@@ -1,26 +1,29 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useId, useRef, useState } from 'react';
 import { loadNomination } from '../../services/archives/nominations/loadNomination.js';
 import { NominationError } from '../../services/archives/nominations/NominationError.js';
 import {
-  isNominationSaved,
+  digestOf,
   saveNominationText,
 } from '../../services/archives/nominations/savedNominations.js';
 import { QUERY_ROOTS } from '../../store/queryKeys.js';
+import { useIsOnline } from '../common/useIsOnline.js';
+import { digestKey } from './useNominationDigest.js';
 
 const OPENING = { label: 'Opening the nomination' };
 const NO_SECTIONS = { description: null, significance: null };
 
-/** Whether a place's nomination is on the device, checked each time its screen comes into view. */
-export function useIsNominationSaved(place) {
-  const { data } = useQuery({
-    queryKey: [QUERY_ROOTS.nomination, place.refNumber, 'isSaved'],
-    queryFn: () => isNominationSaved(place),
-    enabled: useIsFocused(),
-    staleTime: 0,
+/** Tries a failed load once more for each time that the signal has gone and come back. */
+function useResuming(error, retry) {
+  const isOnline = useIsOnline();
+  const wasOffline = useRef(false);
+  useEffect(() => {
+    if (!isOnline) wasOffline.current = true;
+    else if (wasOffline.current && error?.canResume) {
+      wasOffline.current = false;
+      retry();
+    }
   });
-  return data === true;
 }
 
 /**
@@ -29,12 +32,17 @@ export function useIsNominationSaved(place) {
  */
 export function useNomination(place) {
   const queryClient = useQueryClient();
-  const queryKey = [QUERY_ROOTS.nomination, place.refNumber, 'text'];
+  // Each caller hears the progress for itself; `loadNomination` shares the download.
+  const queryKey = [QUERY_ROOTS.nomination, place.refNumber, 'text', useId()];
   const [progress, setProgress] = useState(OPENING);
 
   const { data, error, isFetching, refetch } = useQuery({
     queryKey,
-    queryFn: ({ signal }) => loadNomination(place, { signal, onProgress: setProgress }),
+    async queryFn({ signal }) {
+      const nomination = await loadNomination(place, { signal, onProgress: setProgress });
+      queryClient.setQueryData(digestKey(place), digestOf(nomination));
+      return nomination;
+    },
     // The download store is the cache; memory need not hold a second copy.
     gcTime: 0,
   });
@@ -42,6 +50,12 @@ export function useNomination(place) {
     mutationFn: () => saveNominationText(place, data),
     onSuccess: () => queryClient.setQueryData(queryKey, { ...data, isSaved: true }),
   });
+
+  function retry() {
+    setProgress(OPENING);
+    refetch();
+  }
+  useResuming(isFetching ? null : error, retry);
 
   const partial = progress.partial && {
     status: 'text',
@@ -54,10 +68,7 @@ export function useNomination(place) {
     progress: isFetching ? progress : null,
     failure: isFetching || data ? null : (error ?? new NominationError('cancelled')),
     cancel: () => queryClient.cancelQueries({ queryKey }),
-    retry() {
-      setProgress(OPENING);
-      refetch();
-    },
+    retry,
     saveAgain: () => saving.mutate(),
     hasSaveFailedAgain: saving.isError,
   };

@@ -2,22 +2,27 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { findInPages } from '../../domain/nomination/findInPages.js';
 import { classifyLines } from '../../domain/nomination/formText.js';
 
+const FIRST_PAGE = { page: 1, offset: 0 };
+
+const linkedPlace = ({ page, find }) =>
+  page || find
+    ? { page: Math.max(1, Number.parseInt(page, 10) || 1), offset: 0, seeksMatch: true }
+    : null;
+
 const isAtOrAfter = (match, { page, offset }) =>
   match.page > page || (match.page === page && match.offset >= offset);
 
 /**
  * Where the reader is in a nomination, and what is being sought in it. It starts at a link's `page`
- * and `find`. `target` is the place to bring into view; `lines` is null until its page is read.
+ * and `find`, or else at the statement of significance. `target` is the place to bring into view;
+ * `lines` is null until its page is read.
  */
 export function useNominationReader(nomination, link) {
   const pages = nomination?.pages;
   const pageCount = nomination?.pageCount ?? pages?.length ?? 0;
   const [query, setQuery] = useState(link.find ?? null);
-  const [place, setPlace] = useState(() => ({
-    page: Math.max(1, Number.parseInt(link.page, 10) || 1),
-    offset: 0,
-    seeksMatch: true,
-  }));
+  const [chosen, setPlace] = useState(() => linkedPlace(link));
+  const place = chosen ?? nomination?.sections?.significance ?? FIRST_PAGE;
 
   const sought = useDeferredValue(query);
   const matches = useMemo(

@@ -16,6 +16,8 @@ const FAILURES = {
   noFile: { message: 'The archives have no file for this place.', isLasting: true },
 };
 
+const LOST_SIGNAL = ['unreachable', 'timeout', 'cutOff', 'readerMissing'];
+
 /** Why a nomination could not be had: a `kind` from FAILURES, a message fit to show, `canRetry`. */
 export class NominationError extends Error {
   name = 'NominationError';
@@ -24,5 +26,6 @@ export class NominationError extends Error {
     super(FAILURES[kind].message, { cause });
     this.kind = kind;
     this.canRetry = !FAILURES[kind].isLasting;
+    this.canResume = LOST_SIGNAL.includes(kind);
   }
 }

@@ -13,7 +13,7 @@ export async function askArchives(url, options) {
     throw new NominationError(error.kind === 'blockedHost' ? 'blocked' : error.kind, error);
   });
   if (REFUSALS.includes(reply.status)) throw new NominationError('blocked');
-  if (!reply.ok) throw new NominationError('unavailable');
+  if (!reply.ok) throw new NominationError('unavailable', { status: reply.status });
   if (/^[^{%]*<(?:!doctype|html|head|body)/i.test(openingOf(reply.bytes))) {
     throw new NominationError('blocked');
   }

@@ -1,21 +1,29 @@
 import { recordPageUrl } from '../../../domain/place/recordLinks.js';
 import { archivesIdOf } from './catalog.js';
 import { NominationError } from './NominationError.js';
-import { readArchivesText, readFileAt, readNpGalleryFile, usualArchivesUrl } from './routes.js';
+import {
+  readArchivesText,
+  readFileAt,
+  readLandmarkFile,
+  readNpGalleryFile,
+  usualArchivesUrl,
+} from './routes.js';
 
 // The user has spoken, or no other file could be read either.
 const ENDS_THE_SEARCH = ['cancelled', 'declined', 'readerMissing'];
 
 function routesFor(place, options) {
-  const npGallery = ['the National Park Service', () => readNpGalleryFile(place, options)];
-  if (!archivesIdOf(place)) return [npGallery];
+  const npGallery = [readNpGalleryFile, ...(place.isLandmark ? [readLandmarkFile] : [])].map(
+    (read) => ['the National Park Service', () => read(place, options)],
+  );
+  if (!archivesIdOf(place)) return npGallery;
 
   let fileUrl = usualArchivesUrl(place);
   const onFileUrl = (listed) => (fileUrl = listed);
   return [
     ['the National Archives', () => readArchivesText(place, { ...options, onFileUrl })],
     // NPGallery's copy comes before the archives', which can be ten times the size.
-    npGallery,
+    ...npGallery,
     ['the National Archives', () => fileUrl && readFileAt(fileUrl, options)],
   ];
 }

@@ -1,3 +1,4 @@
+import { withOpening } from '../../../domain/nomination/opening.js';
 import { askUser } from '../../jobs/askUser.js';
 import { shareWork } from '../shareWork.js';
 import { downloadPdf } from './downloadPdf.js';
@@ -6,6 +7,7 @@ import { NominationError } from './NominationError.js';
 import {
   readSavedNomination,
   readSavedScan,
+  saveDigest,
   saveNominationText,
   saveScan,
 } from './savedNominations.js';
@@ -35,15 +37,18 @@ const askingFirst = (options) => ({
 async function fetchAndSave(place, options) {
   const { nomination, bytes } = await fetchNomination(place, askingFirst(options));
   if (nomination.status === 'text') {
-    return { ...nomination, isSaved: await succeeds(saveNominationText(place, nomination)) };
+    const text = withOpening(nomination, place);
+    return { ...text, isSaved: await succeeds(saveNominationText(place, text)) };
   }
   if (nomination.status === 'noText') await succeeds(saveScan(place, nomination, bytes));
+  await saveDigest(place, nomination);
   return nomination;
 }
 
 /**
  * A place's nomination, from the device when it is there. Resolves to one of
- *   { status: 'text', pages: [{ number, text }], sections, fileUrl, pageUrl, hasPageNumbers, isSaved }
+ *   { status: 'text', pages: [{ number, text }], sections, opening, fileUrl, pageUrl,
+ *     hasPageNumbers, isSaved }
  *   { status: 'noText', fileUrl, pageUrl, pageCount, fileBytes }
  *   { status: 'notDigitized' }
  * or rejects with a NominationError. Without `hasPageNumbers`, a page's number is only its order.

@@ -6,6 +6,7 @@ import { readPlainText } from '../../../domain/nomination/readPlainText.js';
 
 // A route resolves to `{ nomination, bytes? }`, or to null where it truly has nothing.
 
+const NOT_FOUND = 404;
 const PLACEHOLDER = /has not yet been digitized/i;
 // A scan with no text layer may still carry a stamped number on its pages.
 const FEWEST_CHARACTERS_A_PAGE = 10;
@@ -14,6 +15,9 @@ export const npGalleryUrls = ({ refNumber }) => [
   `https://npgallery.nps.gov/NRHP/GetAsset/NRHP/${refNumber}_text`,
   `https://npgallery.nps.gov/pdfhost/docs/NRHP/Text/${refNumber}.pdf`,
 ];
+
+export const landmarkUrl = ({ refNumber }) =>
+  `https://npgallery.nps.gov/NRHP/GetAsset/NHLS/${refNumber}_text`;
 
 /** Where the National Archives keeps most nominations, for when its catalog cannot say. */
 export const usualArchivesUrl = ({ stateCode, refNumber }) =>
@@ -55,6 +59,13 @@ export function readNpGalleryFile(place, options) {
     return readFileAt(second, options);
   });
 }
+
+/** The file that made the case for a National Historic Landmark. */
+export const readLandmarkFile = (place, options) =>
+  readFileAt(landmarkUrl(place), options).catch((error) => {
+    if (error.cause?.status === NOT_FOUND) return null;
+    throw error;
+  });
 
 /** The archives' own text. `onFileUrl` learns where their PDF is, or null if they have none. */
 export async function readArchivesText(place, { onFileUrl, ...options }) {

@@ -1,0 +1,40 @@
+import { firstSentence } from './firstSentence.js';
+import { placeSentence } from './placeSentence.js';
+
+// About what fits a phone's first screen with the actions in view beneath it.
+const LEAD_LENGTH = 400;
+const LEAST_WORTH_HIDING = 100;
+
+export function siteCreditOf(url) {
+  const site = new URL(url).hostname;
+  return site.endsWith('.wikipedia.org') ? 'Wikipedia contributors (CC BY-SA)' : site;
+}
+
+function creditOf({ source, page, url }) {
+  if (source === 'nomination') return `From the nomination${page ? `, page ${page}` : ''}`;
+  if (url) return `From ${siteCreditOf(url)}`;
+  return 'Supplied with this copy of the register; not the federal record';
+}
+
+/** As many whole sentences as fit the first screen, and always one. */
+function leadOf(text) {
+  let lead = firstSentence(text);
+  while (text.length - lead.length > LEAST_WORTH_HIDING) {
+    const next = firstSentence(text.slice(lead.length));
+    const end = text.indexOf(next, lead.length) + next.length;
+    if (end > LEAD_LENGTH || !next) return lead;
+    lead = text.slice(0, end);
+  }
+  return text;
+}
+
+/**
+ * Why a place matters, as `{ text, lead, source, credit, url }`: its nomination's `opening`, else
+ * its bundled `summary`, else a sentence made from the 'record', which needs no credit.
+ */
+export function storyOf(place, { opening, summary }) {
+  const told = opening ? { ...opening, source: 'nomination' } : summary;
+  if (told) return { ...told, lead: leadOf(told.text), credit: creditOf(told) };
+  const text = placeSentence(place);
+  return { text, lead: text, source: 'record' };
+}
