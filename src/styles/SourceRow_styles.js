@@ -1,4 +1,4 @@
-import { border, radius, space } from '../theme/sizes.js';
+import { radius, space } from '../theme/sizes.js';
 import { themedStyles } from '../theme/useTheme.js';
 
 const CHIP = 26;
@@ -12,9 +12,7 @@ export const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     paddingHorizontal: space.xs,
     borderRadius: radius.round,
-    borderWidth: border.thin,
-    borderColor: colors.accent,
-    backgroundColor: colors.card,
+    backgroundColor: colors.primary,
   },
   number: { letterSpacing: 0 },
   title: { flex: 1 },

@@ -13,23 +13,26 @@ import OpenSettingsButton from './OpenSettingsButton.js';
 export default function AiFailureNotice({ failure, onRetry, isInSettings, children }) {
   const hasLapsed = useHasLapsed();
   const { seeSettings, tone = 'danger' } = AI_FAILURES[failure.kind] ?? {};
+  const offersSettings = seeSettings && !isInSettings;
   // Settings shows failures of keys that are not the saved one.
   if (hasLapsed(failure) && !isInSettings) return null;
   return (
     <Notice tone={tone} title={failure.message} detail={failure.reason} testID="ai-failure">
-      <Wrap>
-        {seeSettings && !isInSettings && <OpenSettingsButton testID="ai-failure-settings" />}
-        {onRetry && (
-          <Button
-            label="Retry"
-            icon="refresh"
-            variant="outlined"
-            onPress={() => onRetry()}
-            testID="ai-retry"
-          />
-        )}
-        {children}
-      </Wrap>
+      {(offersSettings || onRetry || children) && (
+        <Wrap>
+          {offersSettings && <OpenSettingsButton testID="ai-failure-settings" />}
+          {onRetry && (
+            <Button
+              label="Retry"
+              icon="refresh"
+              variant="outlined"
+              onPress={() => onRetry()}
+              testID="ai-retry"
+            />
+          )}
+          {children}
+        </Wrap>
+      )}
     </Notice>
   );
 }

@@ -41,7 +41,7 @@ export default function GuideView({ place, view, onChoose }) {
       {!isLoading && <ViewStatus {...guide} />}
       {!job && awaitingCheck(guide) && (
         <UnfinishedCheck
-          canFinish={availability === 'ready'}
+          availability={availability}
           onFinish={guide.finishCheck}
           draft={
             draft && {

@@ -19,7 +19,7 @@ export default function SourceRow({ citation: { number, title, url } }) {
       testID="guide-source"
     >
       <View style={styles.chip}>
-        <AppText variant="overline" color="accent" style={styles.number}>
+        <AppText variant="overline" color="onPrimary" style={styles.number}>
           {number}
         </AppText>
       </View>

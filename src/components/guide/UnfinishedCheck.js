@@ -5,26 +5,31 @@ import ConfirmSheet from '../common/ConfirmSheet.js';
 import Notice from '../common/Notice.js';
 import Wrap from '../common/Wrap.js';
 
-const ONE_REQUEST = 'Finishing the check takes one small request on your key.';
 const UNCHECKED = {
   title: 'Only the words were checked',
-  detail: `The quotes are in their sources, but nothing marked Unchecked has been read for its meaning, so it is not shown as Fact. ${ONE_REQUEST}`,
+  detail: 'What is marked Unchecked has a true quote, but may misread it.',
 };
 const NEWER = {
-  title: 'A new version is saved, and waits for its check',
-  detail: `The earlier one stays until then. ${ONE_REQUEST}`,
+  title: 'A new version waits for its check',
+  detail: 'The earlier one is kept until then.',
+};
+const ALSO_NEEDS = {
+  offline: ', and needs a connection',
+  noKey: ', which you can add in Settings',
 };
 
 /** The way to finish a second reading and, if that is a draft's, to read or discard the draft. */
-export default function UnfinishedCheck({ canFinish, onFinish, draft }) {
+export default function UnfinishedCheck({ availability, onFinish, draft }) {
   const [isConfirming, setConfirming] = useState(false);
+  const { title, detail } = draft ? NEWER : UNCHECKED;
+  const cost = `The check takes one small request on your key${ALSO_NEEDS[availability] ?? ''}.`;
   return (
-    <Notice {...(draft ? NEWER : UNCHECKED)} testID="guide-unchecked">
+    <Notice title={title} detail={`${detail} ${cost}`} testID="guide-unchecked">
       <Wrap>
         <Button
           label="Finish the check"
           variant="outlined"
-          disabled={!canFinish}
+          disabled={availability !== 'ready'}
           onPress={onFinish}
           testID="guide-finish-check"
         />
@@ -60,7 +65,7 @@ export default function UnfinishedCheck({ canFinish, onFinish, draft }) {
 }
 
 UnfinishedCheck.propTypes = {
-  canFinish: PropTypes.bool.isRequired,
+  availability: PropTypes.string.isRequired,
   onFinish: PropTypes.func.isRequired,
   draft: PropTypes.shape({
     isShown: PropTypes.bool.isRequired,
