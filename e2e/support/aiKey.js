@@ -8,6 +8,8 @@ export async function enterAiKey(page, provider = 'anthropic', key = VALID_KEYS[
   await page.getByTestId('key-field').fill(key);
   await page.getByTestId('save-key').click();
   await expect(page.getByTestId('key-status')).toContainText('Key saved');
+  // Until the field is cleared, leaving asks about an unsaved key.
+  await expect(page.getByTestId('key-field')).toHaveValue('');
 }
 
 /**

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { AI_FAILURES } from '../../data/aiFailures.js';
 import AiFailureNotice from '../ai/AiFailureNotice.js';
 import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';
@@ -22,6 +23,8 @@ export default function ViewStatus({
   const isReady = availability === 'ready';
   // A check that failed has its own button, which does not pay for the writing again.
   const canRetry = isReady && failure?.step !== 'check';
+  const saysOffline =
+    availability === 'offline' && failure?.message === AI_FAILURES.offline.message;
 
   return (
     <>
@@ -45,7 +48,7 @@ export default function ViewStatus({
           )}
         </AiFailureNotice>
       )}
-      {!report && <Unavailable availability={availability} />}
+      {!report && !saysOffline && <Unavailable availability={availability} />}
       {!report && !failure && isReady && (
         <Button
           label="Write this view"
