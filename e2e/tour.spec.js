@@ -74,7 +74,8 @@ test('a tour of every screen, on a tablet, is accessible and reaches only the na
   await tap('open-visit');
   await arriveAt('save-visit');
   await tap('back');
-  await tap('guide-view-events');
+  await tap('open-guide');
+  await tap('guide-tab-events');
   await saveAiKey(page);
   await arriveAt('guide-report');
   await page.goto(`/place/${REF_NUMBER}/then-and-now`);

@@ -76,7 +76,7 @@ test('runs once however often it is opened, and finishes after the screen is lef
   }
   expect(await statusOf('events')).toBe('pending');
   release();
-  await within(screen.getByTestId('guide-view-events')).findByText('Saved');
+  await within(screen.getByTestId('guide-view-events')).findByText('What happened · Saved');
 
   setOnline(false);
   await press('open-guide');

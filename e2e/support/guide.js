@@ -15,7 +15,8 @@ export async function connectGuideServices(connect) {
 /** Opens "What happened there" from Place Detail and saves a key, which starts the writing. */
 export async function openEventsWithKey(page) {
   await page.goto(`/place/${REF_NUMBER}`);
-  await page.getByTestId('guide-view-events').click();
+  await page.getByTestId('open-guide').click();
+  await page.getByTestId('guide-tab-events').click();
   await saveAiKey(page);
 }
 

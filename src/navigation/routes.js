@@ -58,6 +58,11 @@ export const STACK_ROUTES = [
     path: 'place/:refNumber/then-and-now',
     load: () => require('../screens/ThenAndNowScreen.js'),
   },
+  {
+    name: 'Inside',
+    path: 'place/:refNumber/inside',
+    load: () => require('../screens/InsideScreen.js'),
+  },
   { name: 'Nearby', path: 'nearby', load: () => require('../screens/NearbyScreen.js') },
   {
     name: 'Tagged',
