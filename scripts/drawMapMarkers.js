@@ -2,6 +2,7 @@
 import { mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { chromium } from '@playwright/test';
 import { KINDS } from '../src/data/kinds.js';
+import { lightColors } from '../src/theme/colors.js';
 import { lightMapColors as colors } from '../src/theme/mapColors.js';
 import { TOUCH_TARGET } from '../src/theme/sizes.js';
 import {
@@ -43,10 +44,16 @@ function pin({ kind, isLandmark }) {
   );
 }
 
+function tick() {
+  const { success, card } = lightColors;
+  return `<g transform="translate(12 12)">${disc(16, success, success, 0)}${icon('checkmark-sharp', card, 12)}</g>`;
+}
+
 const pins = Object.keys(KINDS).flatMap((kind) => [{ kind }, { kind, isLandmark: true }]);
 const drawings = [
   ...CLUSTER_IMAGE_COUNTS.map((count) => [clusterImageName(count), cluster(count)]),
   ...pins.map((place) => [pinImageName(place), pin(place)]),
+  ['tick', tick()],
   ['chosen', halo(colors.marker, 0.7)],
   ['user', halo(colors.user, 0.18) + disc(18, colors.user, colors.markerRim, 3)],
 ];

@@ -31,6 +31,7 @@ import ship from './ship.png';
 import shipLandmark from './shipLandmark.png';
 import battlefield from './battlefield.png';
 import battlefieldLandmark from './battlefieldLandmark.png';
+import tick from './tick.png';
 import chosen from './chosen.png';
 import user from './user.png';
 
@@ -67,6 +68,7 @@ export const MARKER_IMAGES = {
   shipLandmark,
   battlefield,
   battlefieldLandmark,
+  tick,
   chosen,
   user,
 };

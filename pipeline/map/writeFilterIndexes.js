@@ -1,6 +1,9 @@
 import { TALLIED_FROM } from '../../src/domain/map/settings.js';
 
 const INDEXES = `
+  -- Finds a chosen place, the visited ones, or those of a topic or a list, in the tree.
+  CREATE INDEX MapPointByRank ON MapPoint (rank);
+
   -- The places of each large cluster, summed by what the filters and layers can tell apart.
   CREATE TABLE MapTally (
     firstKey INTEGER NOT NULL,   -- this and lastKey are the cluster's run of cell keys
@@ -28,10 +31,8 @@ const INDEXES = `
     cellKey INTEGER NOT NULL,
     PRIMARY KEY (style, cellKey)
   ) WITHOUT ROWID;
-  CREATE INDEX OnlyForThisJoin ON MapPoint (rank);
   INSERT INTO MapStyle
     SELECT value, cellKey FROM PlaceTag CROSS JOIN MapPoint ON rank = placeRank WHERE field = 'style';
-  DROP INDEX OnlyForThisJoin;
 `;
 
 /** What lets a filtered view be counted without reading every place in it. */

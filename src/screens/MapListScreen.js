@@ -3,23 +3,37 @@ import { useMemo } from 'react';
 import EmptyState from '../components/common/EmptyState.js';
 import NotFound from '../components/common/NotFound.js';
 import Screen from '../components/common/Screen.js';
+import ExportButton from '../components/lists/ExportButton.js';
 import PlaceList from '../components/place/PlaceList.js';
-import { useCountInBox, usePlacesInBox } from '../hooks/map/useMapQueries.js';
+import { AREA_PARAMS, readArea, readParams } from '../domain/map/links.js';
+import { addressLineOf, wayFrom } from '../domain/map/whereabouts.js';
+import { useAreaList } from '../hooks/map/useAreaList.js';
+import { useMapFocus } from '../hooks/map/useMapFocus.js';
+import { usePosition } from '../hooks/nearby/usePosition.js';
 import { countOf } from '../utils/format.js';
 
-function parseBox(text = '') {
-  if (!/^-?\d{1,12}(,-?\d{1,12}){3}$/.test(text)) return null;
-  const box = text.split(',').map(Number);
-  return box[0] <= box[2] && box[1] <= box[3] ? box : null;
-}
+const TITLE = 'Places here';
 
-function AreaList({ box }) {
-  const count = useCountInBox(box);
-  const { places, showMore } = usePlacesInBox(box);
+function AreaList({ area, focus }) {
+  const { count, places, showMore, getAll } = useAreaList(area, focus.onlyIds);
+  const { position } = usePosition();
+  const title = focus.title ?? TITLE;
   return (
-    <Screen title="Places here" subtitle={countOf(count, 'place')} testID="map-list-screen">
+    <Screen
+      title={title}
+      titleLines={2}
+      subtitle={`${countOf(count, 'place')}${count > 1 ? ', nearest the middle first' : ''}`}
+      actions={
+        count > 0 && (
+          <ExportButton title={title} getPlaces={getAll} variant="icon" color="onHeader" />
+        )
+      }
+      testID="map-list-screen"
+    >
       <PlaceList
         places={places}
+        detailFor={addressLineOf}
+        valueFor={(place) => wayFrom(position, place)}
         onEndReached={showMore}
         ListEmptyComponent={
           <EmptyState
@@ -33,13 +47,19 @@ function AreaList({ box }) {
   );
 }
 
-AreaList.propTypes = { box: PropTypes.arrayOf(PropTypes.number).isRequired };
+AreaList.propTypes = {
+  area: PropTypes.object.isRequired,
+  focus: PropTypes.shape({ title: PropTypes.string, onlyIds: PropTypes.array }).isRequired,
+};
 
-/** The places of an area of the map, or of one shared spot, with landmarks first. */
-export default function MapListScreen({ route }) {
-  const text = route.params?.box;
-  const box = useMemo(() => parseBox(text), [text]);
-  return box ? <AreaList box={box} /> : <NotFound title="This link names no area of the map" />;
+/** The places of an area of the map, or of one shared spot. A map of one set lists only that set. */
+export default function MapListScreen({ route: { params } }) {
+  const focus = useMapFocus(params, { isOptional: true });
+  const link = useMemo(() => readParams(params, AREA_PARAMS), [params]);
+  const area = useMemo(() => readArea(link), [link]);
+  if (!focus) return <Screen title={TITLE} subtitle="Reading your list" />;
+  const problem = link.problem ?? focus.problem ?? (!area && 'This link names no area of the map');
+  return problem ? <NotFound title={problem} /> : <AreaList area={area} focus={focus} />;
 }
 
 MapListScreen.propTypes = { route: PropTypes.shape({ params: PropTypes.object }).isRequired };

@@ -1,8 +1,12 @@
+import { useState } from 'react';
 import MapPage from '../components/map/MapPage.js';
-import { MAINLAND_BOX } from '../domain/map/camera.js';
-
-const WHOLE_COUNTRY = { title: 'Map', box: MAINLAND_BOX };
+import { firstFrame } from '../domain/map/framing.js';
+import { usePositionStore } from '../store/positionStore.js';
 
 export default function MapScreen() {
-  return <MapPage focus={WHOLE_COUNTRY} isRoot />;
+  const [focus] = useState(() => ({
+    title: 'Map',
+    frame: firstFrame(usePositionStore.getState().position),
+  }));
+  return <MapPage focus={focus} isRoot />;
 }

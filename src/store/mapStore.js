@@ -6,5 +6,6 @@ export const useMapStore = create((set) => ({
   layers: ALL_LAYERS,
   wantsStreets: false,
   toggleLayer: (name) => set(({ layers }) => ({ layers: { ...layers, [name]: !layers[name] } })),
+  showAllLayers: () => set({ layers: ALL_LAYERS }),
   setWantsStreets: (wantsStreets) => set({ wantsStreets }),
 }));

@@ -1,24 +1,48 @@
-import { StyleSheet } from 'react-native';
-import { space, TOUCH_TARGET } from '../theme/sizes.js';
+import { border, radius, raised, space, TOUCH_TARGET } from '../theme/sizes.js';
+import { themedStyles } from '../theme/useTheme.js';
 
 // Only the controls take touches; the space between them belongs to the map.
 const SEE_THROUGH = { pointerEvents: 'box-none' };
 const FILL = { ...SEE_THROUGH, position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 };
+const ZOOM_HEIGHT = 2 * TOUCH_TARGET + border.thin;
 
-export const styles = StyleSheet.create({
-  overlay: FILL,
-  middle: { ...SEE_THROUGH, flex: 1, marginHorizontal: space.md, marginBottom: space.xs },
-  left: { ...FILL, right: TOUCH_TARGET + space.sm, justifyContent: 'space-between' },
-  // Where a card leaves too little height, the buttons stand in two columns.
-  right: {
-    ...FILL,
-    flexWrap: 'wrap-reverse',
-    alignContent: 'flex-start',
-    justifyContent: 'space-between',
-    gap: space.sm,
-  },
-  notice: SEE_THROUGH,
-  buttons: { ...SEE_THROUGH, gap: space.sm },
-  chipBar: { flexGrow: 0, flexShrink: 0, alignSelf: 'flex-start', maxWidth: '100%' },
-  chips: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.xs },
+export const useStyles = themedStyles((colors) => {
+  const floating = { borderRadius: radius.round, backgroundColor: colors.card, ...raised(colors) };
+  return {
+    overlay: FILL,
+    opening: {
+      ...SEE_THROUGH,
+      flex: 1,
+      minHeight: ZOOM_HEIGHT,
+      flexDirection: 'row',
+      gap: space.sm,
+      paddingHorizontal: space.md,
+    },
+    left: { ...SEE_THROUGH, flex: 1, gap: space.xs },
+    scale: { pointerEvents: 'none', marginTop: 'auto' },
+    right: { ...SEE_THROUGH, flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+    zoom: floating,
+    divider: { height: border.thin, marginHorizontal: space.sm, backgroundColor: colors.line },
+    toolbar: {
+      ...SEE_THROUGH,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.sm,
+      paddingHorizontal: space.md,
+      paddingTop: space.sm,
+      paddingBottom: space.md,
+    },
+    tools: { ...floating, flexDirection: 'row' },
+    list: {
+      ...floating,
+      flexShrink: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: space.xs + space.xxs,
+      paddingHorizontal: space.md,
+      backgroundColor: colors.primary,
+    },
+    label: { flexShrink: 1 },
+    locate: { ...floating, alignItems: 'center', marginLeft: 'auto' },
+  };
 });

@@ -2,7 +2,7 @@ import { border, radius, TOUCH_TARGET } from '../theme/sizes.js';
 import { themedMapStyles } from '../theme/useMapTheme.js';
 import { CHOSEN_PIN_SIZE, CHOSEN_RING, PIN_SIZE } from '../domain/map/markers.js';
 
-export const ICON_SIZES = { pin: 14, chosen: 18, star: 9 };
+export const ICON_SIZES = { pin: 14, chosen: 18, star: 9, tick: 12 };
 
 const square = (side) => ({ width: side, height: side });
 
@@ -44,6 +44,13 @@ export const useStyles = themedMapStyles((map, colors) => ({
     top: -6,
     right: -6,
     backgroundColor: map.onLandmarkPin,
+  },
+  tick: {
+    ...square(16),
+    position: 'absolute',
+    right: -7,
+    bottom: -7,
+    backgroundColor: colors.success,
   },
   userHalo: {
     ...square(TOUCH_TARGET),

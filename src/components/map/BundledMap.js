@@ -1,19 +1,22 @@
 import PropTypes from 'prop-types';
+import { useDeferredValue } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useCanvas } from '../../hooks/ground/useCanvas.js';
 import { useMapGestures } from '../../hooks/map/useMapGestures.js';
-import { useBackdrop } from '../../hooks/map/useMapQueries.js';
 import { useStyles } from '../../styles/BundledMap_styles.js';
-import { outlineContains } from '../../utils/geo.js';
-import { anchorFor, positionAt } from '../../domain/map/camera.js';
-import { scaleAt, unproject } from '../../domain/map/mercator.js';
+import { TOUCH_TARGET } from '../../theme/sizes.js';
+import { anchorFor, boxHolds, boxInView, positionAt } from '../../domain/map/camera.js';
+import { scaleAt } from '../../domain/map/mercator.js';
+import { shapesAt } from '../../domain/map/onScreen.js';
 import MapCanvas from './MapCanvas.js';
-import { cameraShape, mapShape } from './mapShapes.js';
+import { cameraShape, mapShape, placesShape } from './mapShapes.js';
 import MarkerLayer from './MarkerLayer.js';
 
 const DOUBLE_TAP_MS = 220;
 const TAP_SLACK = 12;
+const MARKER_TARGET = { width: TOUCH_TARGET, height: TOUCH_TARGET };
 const PIXELS_PER_POINT = PixelRatio.get();
 
 /** Holds what was laid out for the camera `anchor`, and moves it with `live` on the UI thread. */
@@ -41,11 +44,32 @@ MovingLayer.propTypes = {
   children: PropTypes.node,
 };
 
+function Ground({ map, places, offsetOf }) {
+  const { camera, size, selection, covered, chosen } = map;
+  const { markedState, markedRoad } = map.focus;
+  const canvas = useCanvas({ camera, size, places, selection, markedState, markedRoad, covered });
+  return (
+    <MapCanvas
+      canvas={canvas}
+      shapes={places.shapes}
+      chosenBoundary={chosen?.boundary}
+      style={offsetOf({ x: canvas.box[0], y: canvas.box[1] })}
+    />
+  );
+}
+
+Ground.propTypes = {
+  map: mapShape.isRequired,
+  places: placesShape.isRequired,
+  offsetOf: PropTypes.func.isRequired,
+};
+
 /** The map that the app carries. It needs no key and fetches nothing. */
 export default function BundledMap({ map, places, position }) {
   const styles = useStyles();
   const { camera, size } = map;
-  const canvas = useBackdrop(camera, size, places);
+  // The markers are painted first, so that opening a map never waits for its ground.
+  const hasGround = useDeferredValue(true, false);
   const { live, gesture, onWheel, hasDragged } = useMapGestures(map);
 
   // A new anchor mounts new layers, so that a drawing and its motion change in the same frame.
@@ -62,11 +86,18 @@ export default function BundledMap({ map, places, position }) {
     else map.choosePin(marker);
   }
 
-  function tapGround(point) {
-    const tapped = unproject(positionAt(camera, point, size));
-    // The last is the smallest, and is drawn on top.
-    const shape = places.shapes.findLast(({ boundary }) => outlineContains(boundary, tapped));
-    map.choose(shape?.refNumber ?? null);
+  // On Android a tap beside a marker's icon reaches the ground as well, as gesture-handler looks
+  // through views that have no background.
+  const unlessOnMarker = (act) => (point) => {
+    const position = positionAt(camera, point, size);
+    const underFinger = boxInView({ ...position, zoom: camera.zoom }, MARKER_TARGET);
+    const isUnder = (marker) => boxHolds(underFinger, marker);
+    if (!places.pins.some(isUnder) && !places.clusters.some(isUnder)) act(point, position);
+  };
+
+  function tapGround(_point, position) {
+    const refNumbers = shapesAt(places.shapes, position).map(({ refNumber }) => refNumber);
+    map.choose(refNumbers.length > 0 ? { refNumbers } : null, position);
   }
 
   const tap = (testId) => Gesture.Tap().withTestId(testId).maxDistance(TAP_SLACK).runOnJS(true);
@@ -74,8 +105,8 @@ export default function BundledMap({ map, places, position }) {
     tap('map-double-tap')
       .numberOfTaps(2)
       .maxDelay(DOUBLE_TAP_MS)
-      .onStart((point) => map.zoomBy(1, point)),
-    tap('map-tap').onStart(tapGround),
+      .onStart(unlessOnMarker((point) => map.zoomBy(1, point))),
+    tap('map-tap').onStart(unlessOnMarker(tapGround)),
   );
 
   return (
@@ -83,12 +114,7 @@ export default function BundledMap({ map, places, position }) {
       <GestureDetector gesture={gesture}>
         <View style={styles.map} collapsable={false} onWheel={onWheel} testID="bundled-map">
           <MovingLayer key={`canvas ${anchorKey}`} anchor={anchor} live={live}>
-            <MapCanvas
-              canvas={canvas}
-              shapes={places.shapes}
-              chosenBoundary={map.chosen?.boundary}
-              style={offsetOf({ x: canvas.box[0], y: canvas.box[1] })}
-            />
+            {hasGround && <Ground map={map} places={places} offsetOf={offsetOf} />}
           </MovingLayer>
           <GestureDetector gesture={taps}>
             <View style={styles.ground} collapsable={false} />
@@ -110,6 +136,6 @@ export default function BundledMap({ map, places, position }) {
 
 BundledMap.propTypes = {
   map: mapShape.isRequired,
-  places: PropTypes.shape({ shapes: PropTypes.array.isRequired }).isRequired,
+  places: placesShape.isRequired,
   position: PropTypes.object,
 };

@@ -1,6 +1,5 @@
 import PropTypes from 'prop-types';
-import { usePlacesInView } from '../../hooks/map/useMapQueries.js';
-import { usePosition } from '../../hooks/nearby/usePosition.js';
+import { useMyPosition } from '../../hooks/map/useMyPosition.js';
 import { useStreets } from '../../hooks/map/useStreets.js';
 import ConfirmSheet from '../common/ConfirmSheet.js';
 import BundledMap from './BundledMap.js';
@@ -12,19 +11,17 @@ import StreetsMap from './StreetsMap';
 const GOOGLE_LOGO_HEIGHT = 28;
 
 /** The bundled map or Streets, with the same places, camera and controls on both. */
-export default function MapExplorer({ map, offersRegions, bottomInset }) {
-  const places = usePlacesInView(map.camera, map.size);
-  const location = usePosition({ follows: true });
+export default function MapExplorer({ map, places, bottomInset }) {
+  const location = useMyPosition(map.showPosition);
   const streets = useStreets();
   const Surface = streets.isShown ? StreetsMap : BundledMap;
   return (
     <>
-      <Surface map={map} places={places} position={location.position} />
+      {places && <Surface map={map} places={places} position={location.position} />}
       <MapControls
         map={map}
         streets={streets}
         location={location}
-        offersRegions={offersRegions}
         bottomInset={bottomInset + (streets.isShown ? GOOGLE_LOGO_HEIGHT : 0)}
       />
       {streets.isAsking && (
@@ -42,6 +39,6 @@ export default function MapExplorer({ map, offersRegions, bottomInset }) {
 
 MapExplorer.propTypes = {
   map: mapShape.isRequired,
-  offersRegions: PropTypes.bool,
+  places: PropTypes.object,
   bottomInset: PropTypes.number.isRequired,
 };

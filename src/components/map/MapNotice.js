@@ -1,44 +1,88 @@
 import PropTypes from 'prop-types';
+import { ScrollView, View } from 'react-native';
 import { useLinks } from '../../hooks/common/useLinks.js';
 import { useMapStore } from '../../store/mapStore.js';
-import Button from '../common/Button.js';
-import Notice from '../common/Notice.js';
-import Wrap from '../common/Wrap.js';
+import { useStyles } from '../../styles/MapNotice_styles.js';
+import AppText from '../common/AppText.js';
+import Tappable from '../common/Tappable.js';
+import { locationShape, streetsShape } from './mapShapes.js';
 
-/** The one thing, if any, that explains why the map is not showing what the user asked for. */
-export default function MapNotice({ locationProblem, onDismiss, isStreetsLost }) {
+/** A few words over the map. `actions` are `[label, onPress, testID]`. */
+function Note({ title, detail, actions = [], testID }) {
+  const styles = useStyles();
+  return (
+    <ScrollView style={styles.note} contentContainerStyle={styles.content} testID={testID}>
+      <View role="status" style={styles.words}>
+        <AppText variant="caption" style={styles.title}>
+          {title}
+        </AppText>
+        {detail && (
+          <AppText variant="caption" color="muted">
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {actions.map(([label, onPress, actionID]) => (
+        <Tappable key={label} onPress={onPress} testID={actionID}>
+          <AppText variant="label" color="accent">
+            {label}
+          </AppText>
+        </Tappable>
+      ))}
+    </ScrollView>
+  );
+}
+
+Note.propTypes = {
+  title: PropTypes.string.isRequired,
+  detail: PropTypes.string,
+  actions: PropTypes.arrayOf(PropTypes.array),
+  testID: PropTypes.string,
+};
+
+function LocationNote({ location: { problem, cancel } }) {
   const { openSystemSettings } = useLinks();
-  const { places, districts } = useMapStore((state) => state.layers);
-
-  if (locationProblem) {
-    const isDenied = locationProblem === 'denied';
+  if (!problem) {
     return (
-      <Notice
-        icon="locate-outline"
-        title={isDenied ? 'Location is off for this app' : 'Your position could not be found'}
-        detail={isDenied ? null : 'Move into the open, then try again.'}
-        testID="map-location-problem"
-      >
-        <Wrap>
-          {isDenied && (
-            <Button label="Open settings" variant="plain" onPress={openSystemSettings} />
-          )}
-          <Button label="Dismiss" variant="plain" onPress={onDismiss} />
-        </Wrap>
-      </Notice>
+      <Note
+        title="Finding your position"
+        detail="With no signal, this can take half a minute."
+        actions={[['Cancel', cancel, 'map-locate-cancel']]}
+      />
     );
   }
-  if (!places && !districts) {
-    return <Notice icon="layers-outline" title="Places and districts are both switched off" />;
-  }
-  if (isStreetsLost) {
-    return <Notice icon="cloud-offline-outline" title="Streets needs a connection" />;
-  }
+  const dismiss = ['Dismiss', cancel];
+  const words =
+    problem === 'denied'
+      ? {
+          title: 'Location is off for this app',
+          actions: [['Open settings', openSystemSettings], dismiss],
+        }
+      : {
+          title: 'Your position could not be found',
+          detail: 'Move into the open, then try again.',
+          actions: [dismiss],
+        };
+  return <Note {...words} testID="map-location-problem" />;
+}
+
+LocationNote.propTypes = { location: locationShape.isRequired };
+
+function describeHidden({ places, districts }) {
+  if (!places)
+    return districts ? 'Individual places are hidden' : 'Places and districts are hidden';
+  return districts ? null : 'Districts are hidden';
+}
+
+/** The one thing, if any, that explains why the map is not showing what the user expects. */
+export default function MapNotice({ location, streets }) {
+  const { layers, showAllLayers } = useMapStore();
+  const hidden = describeHidden(layers);
+
+  if (location.isSeeking || location.problem) return <LocationNote location={location} />;
+  if (hidden) return <Note title={hidden} actions={[['Show', showAllLayers, 'map-show-layers']]} />;
+  if (streets.isWanted && !streets.isShown) return <Note title="Streets needs a connection" />;
   return null;
 }
 
-MapNotice.propTypes = {
-  locationProblem: PropTypes.string,
-  onDismiss: PropTypes.func.isRequired,
-  isStreetsLost: PropTypes.bool.isRequired,
-};
+MapNotice.propTypes = { location: locationShape.isRequired, streets: streetsShape.isRequired };

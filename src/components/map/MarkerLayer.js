@@ -1,30 +1,32 @@
 import PropTypes from 'prop-types';
 import { useCallback, useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { usePinLook } from '../../hooks/map/usePinLook.js';
 import { useStyles } from '../../styles/Marker_styles.js';
 import { TOUCH_TARGET } from '../../theme/sizes.js';
 import { boxHolds, boxInView } from '../../domain/map/camera.js';
 import { project } from '../../domain/map/mercator.js';
-import { placeShape } from '../place/placeShape.js';
-import { mapShape } from './mapShapes.js';
-import Marker, { Pin } from './Marker.js';
+import { mapShape, placesShape } from './mapShapes.js';
+import Marker from './Marker.js';
+import Pin from './Pin.js';
 
-/** The pin of the place that a card or a page is about. */
+/** The pin of the place that a card or a page is about, or with no place, of a bare position. */
 export function ChosenPin({ place, style }) {
   const styles = useStyles();
   return (
     <View style={[styles.spot, styles.still, style]} aria-hidden testID="map-chosen">
-      <Pin kind={place.kind} isLandmark={place.isLandmark} isChosen />
+      <Pin {...place} isChosen />
     </View>
   );
 }
 
-ChosenPin.propTypes = { place: placeShape.isRequired, style: PropTypes.any };
+ChosenPin.propTypes = { place: PropTypes.object, style: PropTypes.any };
 
 /** Clusters, pins and the user's position. `offsetOf` turns a position into `{ left, top }`. */
 export default function MarkerLayer({ map, places, position, offsetOf, onPress }) {
   const styles = useStyles();
-  const { camera, size, chosen } = map;
+  const { camera, size, chosen, focus } = map;
+  const lookOf = usePinLook(focus);
   const markers = [...places.clusters, ...places.pins];
   // A chosen place inside a cluster is shown by a ring round that: a pin would cover its count.
   const chosenCluster = places.clusters.find(map.holdsChosen);
@@ -38,25 +40,27 @@ export default function MarkerLayer({ map, places, position, offsetOf, onPress }
   // Focus on a marker that is partly off the screen would make a browser scroll the map.
   const screen = boxInView(camera, size, -TOUCH_TARGET / 2);
   const surroundings = boxInView(camera, size, size.height);
-  const [user, choice] = [position, chosen].map((each) => each && project(each));
+  const [user, choice, spot] = [position, chosen, focus.spot].map((each) => {
+    const at = each && project(each);
+    return at && boxHolds(surroundings, at) ? at : null;
+  });
 
   return (
     <>
-      {markers.map(({ key, x, y, runs, ...details }) => (
+      {markers.map((marker) => (
         <Marker
-          key={key}
-          id={key}
-          isOnScreen={boxHolds(screen, { x, y })}
-          isChosen={key === chosenCluster?.key}
+          key={marker.key}
+          id={marker.key}
+          isOnScreen={boxHolds(screen, marker)}
+          isChosen={marker === chosenCluster}
           onPress={press}
-          {...offsetOf({ x, y })}
-          {...details}
+          {...offsetOf(marker)}
+          {...(marker.count ? { count: marker.count } : lookOf(marker))}
         />
       ))}
-      {choice && !chosenCluster && boxHolds(surroundings, choice) && (
-        <ChosenPin place={chosen} style={offsetOf(choice)} />
-      )}
-      {user && boxHolds(surroundings, user) && (
+      {spot && <ChosenPin style={offsetOf(spot)} />}
+      {choice && !chosenCluster && <ChosenPin place={lookOf(chosen)} style={offsetOf(choice)} />}
+      {user && (
         <View
           role="img"
           aria-label="Your position"
@@ -73,7 +77,7 @@ export default function MarkerLayer({ map, places, position, offsetOf, onPress }
 
 MarkerLayer.propTypes = {
   map: mapShape.isRequired,
-  places: PropTypes.shape({ clusters: PropTypes.array, pins: PropTypes.array }).isRequired,
+  places: placesShape.isRequired,
   position: PropTypes.object,
   offsetOf: PropTypes.func.isRequired,
   onPress: PropTypes.func.isRequired,

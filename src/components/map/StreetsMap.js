@@ -1,25 +1,17 @@
 import PropTypes from 'prop-types';
 import { useEffect, useRef, useState } from 'react';
-import MapView, { Marker, Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
-import { MARKER_IMAGES } from '../../../assets/map/index.js';
+import MapView, { Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/settings.js';
 import { styles } from '../../styles/StreetsMap_styles.js';
 import { useMapColors } from '../../theme/useMapTheme.js';
 import { useColors, useIsDark } from '../../theme/useTheme.js';
 import { polygonsOf } from '../../utils/geo.js';
 import { isSameCamera } from '../../domain/map/camera.js';
-import {
-  clusterImageName,
-  describeCluster,
-  describePin,
-  pinImageName,
-} from '../../domain/map/markers.js';
 import { project, unproject } from '../../domain/map/mercator.js';
-import { mapShape } from './mapShapes.js';
+import { shapesAt } from '../../domain/map/onScreen.js';
+import { mapShape, placesShape } from './mapShapes.js';
+import StreetsMarkers, { toLatLng } from './StreetsMarkers.js';
 
-const CENTRE = { x: 0.5, y: 0.5 };
-
-const toLatLng = ({ lat, lon }) => ({ latitude: lat, longitude: lon });
 const ringToLatLngs = (ring) => ring.map(([lon, lat]) => toLatLng({ lat, lon }));
 const toGoogle = (camera) => ({
   center: toLatLng(unproject(camera)),
@@ -28,26 +20,9 @@ const toGoogle = (camera) => ({
   pitch: 0,
 });
 
-/** Images, not child views, which flicker and clip on Android. */
-function ImageMarker({ name, at, ...markerProps }) {
-  return (
-    <Marker
-      coordinate={toLatLng(at)}
-      image={MARKER_IMAGES[name]}
-      anchor={CENTRE}
-      tracksViewChanges={false}
-      stopPropagation
-      {...markerProps}
-    />
-  );
-}
-
-ImageMarker.propTypes = { name: PropTypes.string.isRequired, at: PropTypes.object.isRequired };
-
 /** The same places on Google's streets. Google draws tiles, and is asked for nothing else. */
 export default function StreetsMap({ map, places, position }) {
   const { camera, chosen } = map;
-  const chosenCluster = places.clusters.find(map.holdsChosen);
   const { district } = useMapColors();
   const { shapeFill } = useColors();
   const scheme = useIsDark() ? 'dark' : 'light';
@@ -68,6 +43,13 @@ export default function StreetsMap({ map, places, position }) {
     const { latitude, longitude } = current.center;
     shown.current = { ...project({ lat: latitude, lon: longitude }), zoom: current.zoom };
     map.moveTo(shown.current);
+  }
+
+  // Google reports only the topmost shape, and not on every platform where it was tapped.
+  function pressShape(topmost, coordinate) {
+    const tapped = coordinate && project({ lat: coordinate.latitude, lon: coordinate.longitude });
+    const beneath = tapped ? shapesAt(places.shapes, tapped).map(({ refNumber }) => refNumber) : [];
+    map.choose({ refNumbers: [...new Set([topmost, ...beneath])] }, tapped);
   }
 
   return (
@@ -101,60 +83,18 @@ export default function StreetsMap({ map, places, position }) {
             strokeWidth={refNumber === chosen?.refNumber ? 3 : 1}
             zIndex={order}
             tappable
-            onPress={() => map.choose(refNumber)}
+            onPress={(event) => pressShape(refNumber, event?.nativeEvent?.coordinate)}
             testID={`map-shape-${refNumber}`}
           />
         )),
       )}
-      {places.clusters.map((cluster) => (
-        <ImageMarker
-          key={cluster.key}
-          name={clusterImageName(cluster.count)}
-          at={unproject(cluster)}
-          zIndex={1}
-          accessibilityLabel={describeCluster(cluster)}
-          onPress={() => map.openCluster(cluster)}
-          testID="map-cluster"
-        />
-      ))}
-      {places.pins.map((pin) => (
-        <ImageMarker
-          key={pin.refNumber}
-          name={pinImageName(pin)}
-          at={unproject(pin)}
-          zIndex={1}
-          accessibilityLabel={describePin(pin)}
-          onPress={() => map.choosePin(pin)}
-          testID={`map-pin-${pin.refNumber}`}
-        />
-      ))}
-      {chosen && (
-        <ImageMarker
-          name="chosen"
-          at={chosenCluster ? unproject(chosenCluster) : chosen}
-          zIndex={0}
-          testID="map-chosen"
-        />
-      )}
-      {position && (
-        <ImageMarker
-          name="user"
-          at={position}
-          zIndex={2}
-          accessibilityLabel="Your position"
-          testID="map-user"
-        />
-      )}
+      <StreetsMarkers map={map} places={places} position={position} />
     </MapView>
   );
 }
 
 StreetsMap.propTypes = {
   map: mapShape.isRequired,
-  places: PropTypes.shape({
-    clusters: PropTypes.array.isRequired,
-    pins: PropTypes.array.isRequired,
-    shapes: PropTypes.array.isRequired,
-  }).isRequired,
+  places: placesShape.isRequired,
   position: PropTypes.object,
 };

@@ -1,12 +1,10 @@
-import { MAINLAND_BOUNDS, MAX_ZOOM, MIN_ZOOM, STREET_ZOOM } from './settings.js';
+import { MAINLAND_BOUNDS, MAX_ZOOM, MIN_ZOOM } from './settings.js';
 import { clamp } from '../../utils/clamp.js';
 import { boxOfBounds, scaleAt, WORLD, zoomToSpan } from './mercator.js';
 
 // A camera is the `{ x, y }` at the middle of the screen, and a `zoom`.
 
 export const MAINLAND_BOX = boxOfBounds(MAINLAND_BOUNDS);
-const REGION_PADDING = 36;
-const MAINLAND_PADDING = 8;
 
 /** Moves the map under the finger by a distance in points. */
 export function panBy({ x, y, zoom }, right, down) {
@@ -33,6 +31,15 @@ export function positionAt(camera, point, size) {
   };
 }
 
+/** The point of the screen over a position. */
+export function pointAt(camera, { x, y }, size) {
+  const scale = scaleAt(camera.zoom);
+  return {
+    x: size.width / 2 + (x - camera.x) * scale,
+    y: size.height / 2 + (y - camera.y) * scale,
+  };
+}
+
 /** What a screen shows, with `margin` more points on each side. */
 export function boxInView({ x, y, zoom }, { width, height }, margin = 0) {
   const across = (width / 2 + margin) / scaleAt(zoom);
@@ -53,12 +60,6 @@ export function fitBox(box, size, { padding, minZoom = MIN_ZOOM, maxZoom = MAX_Z
     y: (box[1] + box[3]) / 2,
     zoom: clamp(zoomToFit(box, size, padding), minZoom, maxZoom),
   };
-}
-
-/** The camera for a place, a town or a state. The mainland needs all of a phone's width. */
-export function fitRegion(box, size, maxZoom = STREET_ZOOM) {
-  const padding = box === MAINLAND_BOX ? MAINLAND_PADDING : REGION_PADDING;
-  return fitBox(box, size, { padding, maxZoom });
 }
 
 /** Whether a screen at `camera` shows more than was `drawn`, with `margin`, or over twice its size. */
@@ -105,3 +106,11 @@ export function anchorFor({ x, y, zoom }) {
 
 export const boxHolds = ([left, top, right, bottom], { x, y }) =>
   x >= left && x <= right && y >= top && y <= bottom;
+
+export const middleOf = ([left, top, right, bottom]) => ({
+  x: (left + right) / 2,
+  y: (top + bottom) / 2,
+});
+
+export const grownBy = ([left, top, right, bottom], units) =>
+  [left - units, top - units, right + units, bottom + units].map(Math.round);

@@ -11,6 +11,13 @@ const SPACING = 44;
 export const levelAt = (zoom) =>
   Math.max(0, Math.min(LAST_LEVEL, Math.floor(zoom * LEVELS_PER_ZOOM)));
 
+// Between these zooms clusters would carpet the screen, and leave no room for the names of towns.
+const [FIRST_AIRY_ZOOM, LAST_AIRY_ZOOM] = [3.5, 12];
+
+/** The level whose clusters a map shows at a zoom. */
+export const levelShownAt = (zoom) =>
+  levelAt(zoom) - (zoom >= FIRST_AIRY_ZOOM && zoom < LAST_AIRY_ZOOM ? 1 : 0);
+
 /** The least distance between two markers, in units. */
 export const spacingAt = (level) => SPACING / scaleAt(level / LEVELS_PER_ZOOM);
 

@@ -16,8 +16,16 @@ export function shortCount(count) {
 // Voice control needs the label to hold the count as it is shown.
 export const describeCluster = ({ count }) => `Cluster of ${shortCount(count)} places`;
 
-export const describePin = ({ name, kind, isLandmark }) =>
-  [name, KINDS[kind].label, isLandmark && 'Landmark'].filter(Boolean).join(', ');
+export const describePin = ({ name, kind, number, isLandmark, isVisited }) =>
+  [
+    number && `Stop ${number}`,
+    name,
+    KINDS[kind].label,
+    isLandmark && 'Landmark',
+    isVisited && 'Visited',
+  ]
+    .filter(Boolean)
+    .join(', ');
 
 /** Streets draws markers as images, so from ten up it shows a cluster as "10+", "20+", "50+"... */
 export const CLUSTER_IMAGE_COUNTS = [

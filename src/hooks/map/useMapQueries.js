@@ -1,81 +1,35 @@
-import { useDeferredValue, useMemo, useState } from 'react';
-import { CANVAS_OVERSCAN, MARKER_OVERSCAN, OUTLYING_REGIONS } from '../../domain/map/settings.js';
-import { countInArea, placesInArea } from '../../services/register/map/area.js';
-import { backdropInView } from '../../services/register/map/backdrop.js';
-import { findCellKey } from '../../services/register/map/chosen.js';
-import { placesInView } from '../../services/register/map/placesInView.js';
-import { findFocus, findRegionBoxes } from '../../services/register/map/regions.js';
+import { useMemo } from 'react';
+import { onScreen } from '../../domain/map/onScreen.js';
+import { OUTLYING_REGIONS } from '../../domain/map/settings.js';
+import { placesInView, withOverscan } from '../../services/register/map/placesInView.js';
+import { findRegionBoxes } from '../../services/register/map/regions.js';
+import { tallyScreen } from '../../services/register/map/tally.js';
 import { useMapStore } from '../../store/mapStore.js';
-import { boxInView } from '../../domain/map/camera.js';
-import { useFilters } from '../filters/useFilters.js';
 import { useRegister } from '../common/useRegister.js';
+import { useFilters } from '../filters/useFilters.js';
 
-const PAGE_SIZE = 100;
-
-/** The filters and layer switches, which every count on the map obeys. */
-export function useMapSelection() {
+/** The filters, the layer switches and a map's own set of places, which every count obeys. */
+export function useMapSelection(onlyIds) {
   const { filters } = useFilters();
   const layers = useMapStore((state) => state.layers);
-  return useMemo(() => ({ filters, layers }), [filters, layers]);
+  return useMemo(() => ({ filters, layers, onlyIds }), [filters, layers, onlyIds]);
 }
 
-function useView(camera, size, overscan) {
-  const selection = useMapSelection();
-  return useMemo(
-    () => ({ ...selection, box: boxInView(camera, size, overscan), zoom: camera.zoom }),
-    [selection, camera, size, overscan],
-  );
-}
-
-export function usePlacesInView(camera, size) {
+/** What to draw for a `screen` of map, with the `count` of what is on it; null with no screen. */
+export function usePlacesInView(screen) {
   const register = useRegister();
-  const view = useView(camera, size, MARKER_OVERSCAN);
-  return useMemo(() => placesInView(register, view), [register, view]);
+  return useMemo(() => {
+    if (!screen) return null;
+    const places = placesInView(register, withOverscan(screen));
+    return { ...places, count: onScreen(places, screen.box).count };
+  }, [register, screen]);
 }
 
-/** The bundled map's canvas: its `box` and `zoom`, and the tiles, dots and labels on it. */
-export function useBackdrop(camera, size, places) {
+/** FilterBar's `tally` for a screen of map. */
+export function useScreenTally(screen) {
   const register = useRegister();
-  const view = useView(camera, size, CANVAS_OVERSCAN);
-  return useMemo(
-    () => ({ ...view, ...backdropInView(register, view, places) }),
-    [register, view, places],
-  );
-}
-
-export function useCellKey(refNumber) {
-  const register = useRegister();
-  const selection = useMapSelection();
-  return useMemo(
-    () => refNumber && findCellKey(register, refNumber, selection),
-    [register, refNumber, selection],
-  );
-}
-
-/** How many places a box holds, or null with no box. It is counted after the map has been drawn. */
-export function useCountInBox(box) {
-  const register = useRegister();
-  const [settledBox, selection] = [useDeferredValue(box), useDeferredValue(useMapSelection())];
-  return useMemo(
-    () => settledBox && countInArea(register, { ...selection, box: settledBox }),
-    [register, selection, settledBox],
-  );
-}
-
-export function usePlacesInBox(box) {
-  const register = useRegister();
-  const selection = useMapSelection();
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const places = useMemo(
-    () => placesInArea(register, { ...selection, box }, limit),
-    [register, selection, box, limit],
-  );
-  return { places, showMore: () => places.length === limit && setLimit(limit + PAGE_SIZE) };
-}
-
-export function useMapFocus({ place, state, town }) {
-  const register = useRegister();
-  return useMemo(() => findFocus(register, { place, state, town }), [register, place, state, town]);
+  if (!screen) return undefined;
+  return (filters, field) => tallyScreen(register, { ...screen, filters, alsoId: null }, field);
 }
 
 export function useOutlyingRegions() {

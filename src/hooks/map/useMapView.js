@@ -1,73 +1,87 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { boxHolds, boxInView, pointAt, positionAt, zoomAbout } from '../../domain/map/camera.js';
+import { boxOfPositions, middleOfOpening } from '../../domain/map/framing.js';
+import { areaLink } from '../../domain/map/links.js';
+import { project } from '../../domain/map/mercator.js';
 import { MAX_ZOOM, STREET_ZOOM } from '../../domain/map/settings.js';
 import { boxOfCluster } from '../../services/register/map/area.js';
-import { clusterHolds } from '../../services/register/map/chosen.js';
-import { boxInView, fitBox, fitRegion, panBy, zoomAbout } from '../../domain/map/camera.js';
-import { project, scaleAt } from '../../domain/map/mercator.js';
-import { useCellKey, useMapSelection } from './useMapQueries.js';
-import { usePlace } from '../place/usePlace.js';
 import { useRegister } from '../common/useRegister.js';
-import { useViewSize } from '../common/useViewSize.js';
+import { useChoice } from './useChoice.js';
+import { useMapCamera } from './useMapCamera.js';
+import { useMapSelection } from './useMapQueries.js';
 
-const CLUSTER_PADDING = 64;
+const CLUSTER_PADDING = 40;
 // Places less than about three metres apart share a spot, which no zoom would part.
 const ONE_SPOT = 100;
 const NEIGHBOURHOOD_ZOOM = 14;
-// The card and the chips above it cover up to this much of the map's height.
-const SHARE_UNDER_CARD = 0.4;
 
-/** One map's camera and chosen place, and the ways to change them. `focus` is where it opens. */
+/** One map's camera, its card and its `screen`, and the ways to change them. It opens on `focus`. */
 export function useMapView(focus) {
   const navigation = useNavigation();
   const register = useRegister();
-  const selection = useMapSelection();
-  const { size, onLayout } = useViewSize();
-  const [moved, moveTo] = useState(null);
-  const [chosenNumber, choose] = useState(focus.refNumber ?? null);
-  const chosen = usePlace(chosenNumber);
-  const chosenKey = useCellKey(chosenNumber);
-  const holdsChosen = (cluster) => clusterHolds(cluster, chosenKey);
+  const [showsOthers, setShowsOthers] = useState(false);
+  const selection = useMapSelection(showsOthers ? undefined : focus.onlyIds);
+  const { show, hold, ...lens } = useMapCamera(focus.frame);
+  const { setChoice, ...choice } = useChoice(focus.refNumber, selection);
+  const { camera, size, opening, moveTo } = lens;
 
-  const camera = useMemo(
-    () => size && (moved ?? fitRegion(focus.box, size, focus.maxZoom)),
-    [size, moved, focus],
+  const alsoId = choice.isLeftOut ? choice.chosen.refNumber : null;
+  const screen = useMemo(
+    () => camera && { ...selection, alsoId, box: boxInView(camera, size), zoom: camera.zoom },
+    [selection, alsoId, camera, size],
   );
-  const box = useMemo(() => camera && boxInView(camera, size), [camera, size]);
-  const openList = (listed) => navigation.push('MapList', { box: listed.join() });
 
-  function choosePin({ refNumber, y }) {
-    choose(refNumber);
-    const covered = (y - camera.y) * scaleAt(camera.zoom) - size.height * (0.5 - SHARE_UNDER_CARD);
-    if (covered > 0) moveTo(panBy(camera, 0, -covered));
+  /** The point that the user is looking at: the chosen place or marked spot, if that is in sight. */
+  function pointOfInterest() {
+    const subject = choice.chosen ?? focus.spot;
+    const point = subject && pointAt(camera, project(subject), size);
+    const inSight = [0, opening.y, size.width, opening.y + opening.height];
+    return point && boxHolds(inSight, point) ? point : middleOfOpening(opening);
+  }
+
+  const openList = (area) =>
+    navigation.push('MapList', { ...(selection.onlyIds && focus.link), ...areaLink(area) });
+
+  function jumpTo(frame) {
+    setChoice({});
+    show(frame);
+  }
+
+  /** Opens a card for `{ refNumbers, road }`, found at `position`. With nothing, closes the card. */
+  function choose(found, position) {
+    setChoice(found);
+    hold(found && position);
   }
 
   function openCluster(cluster) {
-    const members = boxOfCluster(register, cluster, selection);
-    const isOneSpot = Math.max(members[2] - members[0], members[3] - members[1]) < ONE_SPOT;
-    if (!holdsChosen(cluster)) choose(null);
-    if (isOneSpot || camera.zoom >= MAX_ZOOM) return openList(members);
+    const box = boxOfCluster(register, cluster, selection);
+    const isOneSpot = Math.max(box[2] - box[0], box[3] - box[1]) < ONE_SPOT;
+    if (isOneSpot || camera.zoom >= MAX_ZOOM) return openList({ box });
+    if (!choice.holdsChosen(cluster)) setChoice({});
     const minZoom = Math.min(MAX_ZOOM, camera.zoom + 1);
     const maxZoom = camera.zoom < STREET_ZOOM - 1 ? STREET_ZOOM : MAX_ZOOM;
-    moveTo(fitBox(members, size, { padding: CLUSTER_PADDING, minZoom, maxZoom }));
+    show({ box, padding: CLUSTER_PADDING, minZoom, maxZoom });
   }
 
   return {
-    size,
-    onLayout,
-    camera,
-    box,
-    chosen,
-    holdsChosen,
+    ...lens,
+    ...choice,
+    focus,
+    selection,
+    screen,
+    showsOthers,
+    setShowsOthers,
     choose,
-    choosePin,
-    moveTo,
+    choosePin: (pin) => choose({ refNumbers: [pin.refNumber] }, pin),
     openCluster,
-    listArea: () => openList(box),
-    showRegion: (region) => moveTo(fitRegion(region, size)),
+    jumpTo,
     showPosition: (position) =>
-      moveTo({ ...project(position), zoom: Math.max(camera.zoom, NEIGHBOURHOOD_ZOOM) }),
-    zoomBy: (change, point = { x: size.width / 2, y: size.height / 2 }) =>
-      moveTo(zoomAbout(camera, change, point, size)),
+      jumpTo({
+        box: boxOfPositions([project(position)]),
+        maxZoom: Math.max(camera.zoom, NEIGHBOURHOOD_ZOOM),
+      }),
+    listArea: () => openList({ ...screen, middle: positionAt(camera, pointOfInterest(), size) }),
+    zoomBy: (change, point = pointOfInterest()) => moveTo(zoomAbout(camera, change, point, size)),
   };
 }

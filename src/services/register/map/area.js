@@ -1,38 +1,88 @@
-import { summariesOf } from '../summaries.js';
-import { markersAtLevel } from './markers.js';
-import { POINT_IN_BOX, pointsInRuns, selectionOf } from './selection.js';
+import { grownBy, middleOf } from '../../../domain/map/camera.js';
 import { levelAt } from '../../../domain/map/clustering.js';
 import { splitAtEdge, zoomToSpan } from '../../../domain/map/mercator.js';
+import { onScreen, shapesAt } from '../../../domain/map/onScreen.js';
+import { sharedRuns } from '../../../domain/map/runs.js';
+import { summariesOf } from '../summaries.js';
+import { markersAtLevel } from './markers.js';
+import { placesInView, withOverscan } from './placesInView.js';
+import { POINT_IN_BOX, pointsInRuns, selectionOf } from './selection.js';
 
-// An area is a view's `box`, with its `filters` and `layers`.
+// An area is a view. With a `zoom` it is a screen of map, and holds what `onScreen` counts there.
+// Without one it holds exactly the places in its `box`.
 
 // Any level would do; this one, as if the box filled a phone, keeps both the walk and the runs short.
 const PHONE_HEIGHT = 700;
+const SEARCH_GROWTH = 3;
+const GAP = '(x - ?) * (x - ?) + (y - ?) * (y - ?)';
 
-function markersOver(register, { box }, selection) {
-  const longerSide = Math.max(box[2] - box[0], box[3] - box[1]);
-  return markersAtLevel(register, box, levelAt(zoomToSpan(longerSide, PHONE_HEIGHT)), selection);
+const longerSideOf = (box) => Math.max(box[2] - box[0], box[3] - box[1], 1);
+
+const markersOver = (register, box, selection) =>
+  markersAtLevel(register, box, levelAt(zoomToSpan(longerSideOf(box), PHONE_HEIGHT)), selection);
+
+// A cluster on both sides of the world's edge is met twice.
+const runsOf = (markers) => [...new Map(markers.flatMap(({ runs }) => runs))];
+
+/** An area's `count`. Its places are those of `runs` that lie in `box`, and a few `loose` ones. */
+function contentsOf(register, area) {
+  if (area.zoom === undefined) {
+    const markers = markersOver(register, area.box, selectionOf(area));
+    const count = markers.reduce((sum, marker) => sum + marker.count, 0);
+    return { count, box: area.box, runs: runsOf(markers), loose: [] };
+  }
+  const drawn = withOverscan(area);
+  const { count, clusters, pins, shapes } = onScreen(placesInView(register, drawn), area.box);
+  return { count, box: drawn.box, runs: runsOf(clusters), loose: [...pins, ...shapes] };
 }
 
-export const countInArea = (register, area) =>
-  markersOver(register, area, selectionOf(area)).reduce((sum, { count }) => sum + count, 0);
+export const countInArea = (register, area) => contentsOf(register, area).count;
 
-/** Summaries of the first `limit` places in an area, landmarks first. */
-export function placesInArea(register, area, limit) {
-  const selection = selectionOf(area);
-  const parts = splitAtEdge(area.box);
-  // A cluster that reaches into both parts is met twice.
-  const runs = new Map(markersOver(register, area, selection).flatMap((marker) => marker.runs));
-  const { sql, params } = pointsInRuns([...runs], selection);
-  const rows = register.all(
-    `SELECT rank ${sql} AND (${parts.map(() => POINT_IN_BOX).join(' OR ')})
-     ORDER BY rank LIMIT ?`,
-    [...params, ...parts.flat(), limit],
+/** Looks in ever larger squares round `{ x, y }`, so that a page of the country reads few places. */
+function nearestInRuns(register, { count, box, runs }, { x, y }, limit, selection) {
+  const parts = splitAtEdge(box);
+  const side = longerSideOf(box);
+  for (let reach = side * Math.sqrt(limit / count); ; reach *= SEARCH_GROWTH) {
+    const isLast = reach >= side;
+    const square = !isLast && markersOver(register, grownBy([x, y, x, y], reach), selection);
+    const { sql, params } = pointsInRuns(
+      isLast ? runs : sharedRuns(runs, runsOf(square)),
+      selection,
+    );
+    const rows = register.all(
+      `SELECT rank, ${GAP} AS gap ${sql} AND (${parts.map(() => POINT_IN_BOX).join(' OR ')})
+       ORDER BY gap, rank LIMIT ?`,
+      [x, x, y, y, ...params, ...parts.flat(), limit],
+    );
+    if (isLast || rows[limit - 1]?.gap <= reach ** 2) return rows;
+  }
+}
+
+/** A district that holds the middle is at no distance from it, wherever its pin is. */
+function measureLoose(register, loose, middle) {
+  const { x, y } = middle;
+  const around = shapesAt(
+    loose.filter(({ boundary }) => boundary),
+    middle,
   );
-  return summariesOf(
-    register,
-    rows.map(({ rank }) => rank),
+  const keysOf = (items) => JSON.stringify(items.map(({ key }) => key));
+  return register.all(
+    `SELECT rank, iif(cellKey IN (SELECT value FROM json_each(?)), 0, ${GAP}) AS gap
+     FROM json_each(?) AS Wanted CROSS JOIN MapPoint ON cellKey = Wanted.value`,
+    [keysOf(around), x, x, y, y, keysOf(loose)],
   );
+}
+
+/** An area's `count`, and summaries of the `limit` of its `places` that are nearest its `middle`. */
+export function listArea(register, area, limit) {
+  const contents = contentsOf(register, area);
+  const middle = area.middle ?? middleOf(area.box);
+  const ranks = nearestInRuns(register, contents, middle, limit, selectionOf(area))
+    .concat(measureLoose(register, contents.loose, middle))
+    .sort((a, b) => a.gap - b.gap || a.rank - b.rank)
+    .slice(0, limit)
+    .map(({ rank }) => rank);
+  return { count: contents.count, places: summariesOf(register, ranks) };
 }
 
 /** The smallest box that holds a cluster's places. */

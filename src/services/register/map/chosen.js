@@ -6,19 +6,16 @@ import { selectionOf } from './selection.js';
 // Wide enough that its edge cuts no cluster at its middle.
 const SURROUNDINGS = { width: 200, height: 200 };
 
-/** A place's key in the tree of clusters, or null if the view's filters or layers leave it off. */
-export function findCellKey(register, refNumber, view) {
-  const { sql, params } = selectionOf(view);
+/** A place's `key` in the tree of clusters and whether the view's selection has it; or null. */
+export function findMapPoint(register, refNumber, view) {
+  const { sql, params, admits } = selectionOf(view);
   const row = register.get(
-    `SELECT cellKey FROM MapPoint AS Place
-     WHERE rank = (SELECT rank FROM main.Place WHERE id = ?) AND ${sql} LIMIT 1`,
-    [refNumber, ...params],
+    `SELECT cellKey, ${sql} AS passes
+     FROM Place CROSS JOIN MapPoint ON MapPoint.rank = Place.rank WHERE id = ?`,
+    [...params, refNumber],
   );
-  return row?.cellKey ?? null;
+  return row && { key: row.cellKey, isSelected: row.passes === 1 && admits(refNumber) };
 }
-
-export const clusterHolds = ({ runs }, cellKey) =>
-  cellKey !== null && runs.some(([first, last]) => cellKey >= first && cellKey <= last);
 
 /** The widest street zoom at which the place at `spot` has a pin of its own, if any has. */
 export function zoomWithOwnPin(register, refNumber, spot) {

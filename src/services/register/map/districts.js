@@ -13,6 +13,8 @@ const ZOOMS = Array.from({ length: MAX_ZOOM + 1 }, (_, zoom) => zoom);
 // An outline has at least four vertices, so no more than this many can be drawn.
 const MOST_SHAPES = MAX_DISTRICT_VERTICES / 4;
 
+const CELL_KEY = '(SELECT cellKey FROM MapPoint WHERE rank = Place.rank)';
+
 const touchingSql = (columns, condition) => `
   SELECT ${columns}, boundary FROM json_each(?) AS Zoom
   CROSS JOIN MapDistrict ON fromZoom = Zoom.value
@@ -29,21 +31,22 @@ function touchingParams([left, top, right, bottom], zoom, smallest) {
 
 /**
  * The districts that reach into a box and are big enough to see, largest first, while their
- * vertices fit the limit. Each has its GeoJSON `boundary` and its projected `rings`.
+ * vertices fit the limit. Each has its pin's `key`, its GeoJSON `boundary` and projected `rings`.
  */
 export function findShapes(register, box, zoom, selection) {
-  const sql = touchingSql('refNumber', selection.sql);
+  const sql = touchingSql(`refNumber, ${CELL_KEY} AS key`, selection.sql);
   const smallest = SMALLEST_DISTRICT / scaleAt(zoom);
   const shapes = [];
   let verticesLeft = MAX_DISTRICT_VERTICES;
   for (const part of splitAtEdge(box)) {
     const params = [...touchingParams(part, zoom, smallest), ...selection.params];
     for (const row of register.all(sql, params)) {
+      if (!selection.admits(row.refNumber)) continue;
       const boundary = JSON.parse(row.boundary);
       const rings = projectRings(boundary);
       const vertices = rings.reduce((sum, ring) => sum + ring.length, 0);
       if (vertices <= verticesLeft && clipLines(rings, part, true).length > 0) {
-        shapes.push({ refNumber: row.refNumber, boundary, rings });
+        shapes.push({ ...row, boundary, rings });
         verticesLeft -= vertices;
       }
     }

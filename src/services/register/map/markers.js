@@ -1,6 +1,7 @@
 import { MAX_MARKERS, TALLIED_FROM } from '../../../domain/map/settings.js';
-import { levelAt, mergeCrowded, spacingAt } from '../../../domain/map/clustering.js';
+import { levelShownAt, mergeCrowded, spacingAt } from '../../../domain/map/clustering.js';
 import { splitAtEdge } from '../../../domain/map/mercator.js';
+import { markersOfSet, withoutHidden } from './placeSets.js';
 import { POINT_IN_BOX } from './selection.js';
 
 // Walks down the tree, opening each cluster that reaches into the box and is open at this level.
@@ -92,7 +93,9 @@ function markersInBox(register, box, level, selection) {
 
 export function markersAtLevel(register, box, level, selection) {
   const markers = splitAtEdge(box).flatMap((part) =>
-    markersInBox(register, part, level, selection),
+    selection.onlyIds
+      ? markersOfSet(register, part, level, selection)
+      : withoutHidden(register, markersInBox(register, part, level, selection), part, selection),
   );
   if (!selection.isNarrowed) return markers;
   markers.sort((a, b) => b.count - a.count || a.key - b.key);
@@ -102,12 +105,18 @@ export function markersAtLevel(register, box, level, selection) {
   }));
 }
 
+export function pinsOf(register, cellKeys) {
+  const pins = register.all(PINS, [JSON.stringify(cellKeys)]);
+  for (const pin of pins) pin.isLandmark = pin.isLandmark === 1;
+  return pins;
+}
+
 /**
  * The clusters and pins that count each selected place in the box exactly once.
  * A cluster's `runs` are the ranges of cell keys that hold its places.
  */
 export function findMarkers(register, box, zoom, selection) {
-  let level = levelAt(zoom);
+  let level = levelShownAt(zoom);
   let markers = markersAtLevel(register, box, level, selection);
   while (markers.length > MAX_MARKERS) {
     level -= 1;
@@ -115,7 +124,5 @@ export function findMarkers(register, box, zoom, selection) {
   }
 
   const pinKeys = markers.filter(({ count }) => count === 1).map(({ key }) => key);
-  const pins = register.all(PINS, [JSON.stringify(pinKeys)]);
-  for (const pin of pins) pin.isLandmark = pin.isLandmark === 1;
-  return { clusters: markers.filter(({ count }) => count > 1), pins };
+  return { clusters: markers.filter(({ count }) => count > 1), pins: pinsOf(register, pinKeys) };
 }

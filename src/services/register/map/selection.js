@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import { NO_FILTERS } from '../../../data/filters.js';
 import { ALL_LAYERS } from '../../../domain/map/settings.js';
 import { filterCondition, hasFilters } from '../filters.js';
@@ -5,12 +6,19 @@ import { filterCondition, hasFilters } from '../filters.js';
 const IN_RUN = 'cellKey BETWEEN Run.value ->> 0 AND Run.value ->> 1';
 const OF_STYLE_IN_RUN = `cellKey IN (SELECT cellKey FROM MapStyle WHERE style = ? AND ${IN_RUN})`;
 
+const setOf = memoize((ids) => new Set(ids), { cache: new WeakMap() });
+
 /**
  * The filters and layer switches as one condition on Place, or on MapPoint under that name.
  * `inRun` is the quickest condition for the selected MapPoints in `Run`, a `[first, last]` of keys.
+ *
+ * Two lists of reference numbers are too long for SQL to read at every view, and are kept apart:
+ * `hiddenIds`, and `onlyIds` on a map of one set of places. `admits` tests a number against both.
  */
-export function selectionOf({ filters = NO_FILTERS, layers = ALL_LAYERS }) {
+export function selectionOf({ filters: allFilters = NO_FILTERS, layers = ALL_LAYERS, onlyIds }) {
+  const { hiddenIds, ...filters } = allFilters;
   const { style } = filters;
+  const [hidden, only] = [hiddenIds, onlyIds].map((ids) => ids && setOf(ids));
   const withLayers = ({ sql, params }) => ({
     sql: [
       sql,
@@ -28,7 +36,10 @@ export function selectionOf({ filters = NO_FILTERS, layers = ALL_LAYERS }) {
       sql: `${style ? OF_STYLE_IN_RUN : IN_RUN} AND ${unstyled.sql}`,
       params: style ? [style, ...unstyled.params] : unstyled.params,
     },
-    isNarrowed: hasFilters(filters) || !layers.places || !layers.districts,
+    hiddenIds,
+    onlyIds,
+    admits: (refNumber) => !hidden?.has(refNumber) && (!only || only.has(refNumber)),
+    isNarrowed: hasFilters(allFilters) || !layers.places || !layers.districts || Boolean(onlyIds),
     isTallied: !style,
   };
 }

@@ -1,0 +1,95 @@
+import { clamp } from '../../utils/clamp.js';
+import { fitBox, MAINLAND_BOX, middleOf, panBy, pointAt, zoomToFit } from './camera.js';
+import { boxOfPoints, project, scaleAt, zoomToSpan } from './mercator.js';
+import { MAX_ZOOM, MIN_ZOOM, STREET_ZOOM } from './settings.js';
+
+// A frame is a `box` to show, with an optional `padding`, `minZoom` and `maxZoom`. It is shown in
+// the `opening`: the `{ x, y, width, height }` of the screen that the filters and the card leave.
+
+const PADDING = 28;
+// The zoom buttons stand in the opening's lower right corner, and take this much of it.
+const BUTTONS = { width: 60, height: 96 };
+// Close up, a pin has its name beside it.
+const NAME = { fromZoom: 15, width: 130 };
+
+export const WHOLE_MAINLAND = { box: MAINLAND_BOX, padding: 8 };
+
+export const middleOfOpening = ({ x, y, width, height }) => ({
+  x: x + width / 2,
+  y: y + height / 2,
+});
+
+/** The camera that puts a position at the middle of a part of the screen. */
+function centredIn(part, position, zoom, size) {
+  const { x, y } = middleOfOpening(part);
+  return panBy({ ...position, zoom }, x - size.width / 2, y - size.height / 2);
+}
+
+function fitFrame({ box, padding = PADDING, minZoom, maxZoom = STREET_ZOOM }, size, opening) {
+  function fitInto(part) {
+    const { zoom } = fitBox(box, part, { padding, minZoom, maxZoom });
+    return centredIn(part, middleOf(box), zoom, size);
+  }
+  const above = { ...opening, height: Math.max(opening.height - BUTTONS.height, PADDING * 1.5) };
+  const beside = { ...opening, width: opening.width - BUTTONS.width };
+
+  const camera = fitInto(opening);
+  const corner = pointAt(camera, { x: box[2], y: box[3] }, size);
+  const right = corner.x + padding + (camera.zoom >= NAME.fromZoom ? NAME.width : 0);
+  if (right <= beside.x + beside.width || corner.y + padding <= above.y + above.height) {
+    return camera;
+  }
+  const zoomIn = (part) => Math.min(maxZoom, zoomToFit(box, part, padding));
+  return fitInto(zoomIn(above) >= zoomIn(beside) ? above : beside);
+}
+
+/** Fills the opening's height with the box, and shows as much of its width as fits round `x`. */
+function fillFrame({ box: [left, top, right, bottom], x }, size, opening) {
+  const zoom = clamp(zoomToSpan(bottom - top, opening.height), MIN_ZOOM, MAX_ZOOM);
+  const half = Math.min(opening.width / scaleAt(zoom), right - left) / 2;
+  const middle = { x: clamp(x, left + half, right - half), y: (top + bottom) / 2 };
+  return centredIn(opening, middle, zoom, size);
+}
+
+export const cameraForFrame = (frame, size, opening = { x: 0, y: 0, ...size }) =>
+  (frame.fills ? fillFrame : fitFrame)(frame, size, opening);
+
+// From Chicago to Cape Cod, where most listed places are.
+const THE_EAST = { lat: 38, lon: -79 };
+
+/** The first view. A phone is too narrow for the country, so it shows the user's part, or the East. */
+export function firstFrame(position) {
+  const { x } = project(position ?? THE_EAST);
+  const isOverMainland = x >= MAINLAND_BOX[0] && x <= MAINLAND_BOX[2];
+  return isOverMainland ? { box: MAINLAND_BOX, fills: true, x } : firstFrame(null);
+}
+
+/** The camera, moved up if a card would cover this position. */
+export function revealing(position, camera, size, opening) {
+  const covered = pointAt(camera, position, size).y + PADDING - (opening.y + opening.height);
+  return covered > 0 ? panBy(camera, 0, -covered) : camera;
+}
+
+// A stray is this many times farther from the median than three quarters of the places are.
+const STRAY_FACTOR = 4;
+// About 2 km. Nothing this near is a stray, however tight the rest.
+const LEAST_STRAY = 70000;
+
+const quantile = (numbers, share) =>
+  [...numbers].sort((a, b) => a - b)[Math.floor((numbers.length - 1) * share)];
+
+export const boxOfPositions = (positions) => boxOfPoints(positions.map(({ x, y }) => [x, y]));
+
+/** The box of a town's or a county's places, without those that are far out or mistyped. */
+export function boxWithoutStrays(positions) {
+  if (positions.length < 3) return boxOfPositions(positions);
+  const [x, y] = ['x', 'y'].map((axis) =>
+    quantile(
+      positions.map((each) => each[axis]),
+      0.5,
+    ),
+  );
+  const gaps = positions.map((each) => Math.hypot(each.x - x, each.y - y));
+  const farthest = Math.max(STRAY_FACTOR * quantile(gaps, 0.75), LEAST_STRAY);
+  return boxOfPositions(positions.filter((_, index) => gaps[index] <= farthest));
+}

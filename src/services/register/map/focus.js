@@ -1,0 +1,85 @@
+import { NO_FILTERS } from '../../../data/filters.js';
+import { STATE_NAMES } from '../../../data/states.js';
+import { countyName } from '../../../domain/browse/counties.js';
+import { boxOfPositions, boxWithoutStrays } from '../../../domain/map/framing.js';
+import { readPosition } from '../../../domain/map/links.js';
+import { boxOfPoints, project, projectRings } from '../../../domain/map/mercator.js';
+import { findPlace } from '../places.js';
+import { findCity, findCounty, listRegionPlaces } from '../regions.js';
+import { zoomWithOwnPin } from './chosen.js';
+import { findRegionBoxes } from './regions.js';
+
+// A focus is what a map is about: its `title` and the `frame` that it opens on, or a `problem`.
+// It may add a chosen `refNumber`, a marked `spot`, `markedState` or `markedRoad`, or the `onlyIds`
+// of one set of places, with their `numbers`.
+
+const DEGREE_DECIMALS = 4;
+
+/** Frames some places, and shows no others. */
+export function focusOnSet(title, places, boxOf = boxOfPositions) {
+  const mapped = places.filter(({ lat }) => lat !== null);
+  if (mapped.length === 0) return { problem: `The map has no listed place in ${title}` };
+  const numbered = mapped.filter(({ number }) => number);
+  return {
+    title,
+    frame: { box: boxOf(mapped.map(project)) },
+    onlyIds: mapped.map(({ refNumber }) => refNumber),
+    numbers: new Map(numbered.map(({ refNumber, number }) => [refNumber, number])),
+  };
+}
+
+function focusOnPlace(register, refNumber) {
+  const place = findPlace(register, refNumber);
+  if (!place) return { problem: `No listed place has the number ${refNumber}` };
+  if (place.lat === null) return { problem: `${place.name} has no position on the map` };
+  const { x, y } = project(place);
+  const outline = place.boundary ? projectRings(place.boundary).flat() : [];
+  const maxZoom = zoomWithOwnPin(register, place.refNumber, { x, y });
+  return {
+    title: place.name,
+    frame: { box: boxOfPoints([[x, y], ...outline]), maxZoom },
+    refNumber: place.refNumber,
+  };
+}
+
+function focusOnSpot(spot) {
+  if (!spot) return { problem: 'The latitude and longitude in this link are not a position' };
+  const title = [spot.lat, spot.lon].map((degrees) => degrees.toFixed(DEGREE_DECIMALS)).join(', ');
+  return { title, frame: { box: boxOfPositions([project(spot)]) }, spot };
+}
+
+function focusInState(register, { state, county, town }) {
+  const stateCode = state.toUpperCase();
+  const [region] = findRegionBoxes(register, [stateCode]);
+  if (!region) return { problem: `The map has no state or territory “${state}”` };
+  const stateName = STATE_NAMES[stateCode];
+  const focusOnPart = (name, part) =>
+    focusOnSet(
+      `${name}, ${stateName}`,
+      listRegionPlaces(register, { stateCode, ...part }, NO_FILTERS),
+      boxWithoutStrays,
+    );
+
+  if (county) {
+    const found = findCounty(register, stateCode, county);
+    return focusOnPart(found ? countyName(found, stateCode) : county, { county: found });
+  }
+  if (town) {
+    const city = findCity(register, stateCode, town);
+    // Someone walking round a town wants the places just over its line too.
+    return { ...focusOnPart(city || town, { city }), onlyIds: undefined };
+  }
+  return { title: stateName, frame: { box: region.box }, markedState: stateCode };
+}
+
+/** The focus for a link's parameters, as `readParams` gives them. */
+export function findFocus(register, params) {
+  const { place, lat, lon, state, road, county, town } = params;
+  if (place) return focusOnPlace(register, place);
+  if (lat || lon) return focusOnSpot(readPosition(params));
+  if (state) return focusInState(register, params);
+  const within = road ?? county ?? town;
+  return {
+    problem: within ? `This link names no state for ${within}` : 'This link names nothing to show',
+  };
+}
