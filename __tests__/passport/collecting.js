@@ -9,6 +9,7 @@ import {
   listVisits,
   markVisited,
 } from '../../src/services/passport/visits.js';
+import { describeImport } from '../../src/domain/passport/importReport.js';
 import { takeawaysOf } from '../../src/domain/passport/takeaways.js';
 import { draftOf, readDraft } from '../../src/domain/passport/visitDraft.js';
 
@@ -20,7 +21,8 @@ export const MILL = {
   style: 'Greek Revival',
   yearBuilt: 1840,
 };
-export const NOTHING = { added: 0, merged: 0 };
+export const NOTHING = 'Everything in this file is already in your passport.';
+export const NOTHING_NEWER = 'The file had nothing newer than your passport.';
 export const march = (day, hour = 12) => new Date(2024, 2, day, hour);
 
 export async function edit(visit, fields, when) {
@@ -44,5 +46,8 @@ export function importFile(content) {
   pickNext(content);
   return importPassport();
 }
+
+/** Resolves to what the user is told. */
+export const importSaying = async (content) => describeImport(await importFile(content));
 
 export const allTakeaways = async () => (await listVisits()).map(takeawaysOf);

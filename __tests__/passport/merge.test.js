@@ -1,71 +1,190 @@
 import fc from 'fast-check';
-import { applyEdit, mergeVisits } from '../../src/domain/passport/mergeVisits.js';
-import { takeawaysOf } from '../../src/domain/passport/takeaways.js';
+import * as lists from '../../src/domain/lists/listEdits.js';
+import { byId, deletionOf } from '../../src/domain/passport/history.js';
+import { reportImport } from '../../src/domain/passport/importReport.js';
+import { editedMarks, inAgreement, visitsOf } from '../../src/domain/passport/marks.js';
+import { mergePassports } from '../../src/domain/passport/mergePassports.js';
+import { fingerprintOf, takeawayFields, takeawaysOf } from '../../src/domain/passport/takeaways.js';
 
-const time = fc.constantFrom('2024-04-01T00:00:00Z', '2024-04-02T00:00:00Z');
-const visit = fc.record({
-  id: fc.constantFrom('a', 'b', 'c', 'd'),
-  placeId: fc.constantFrom('1', '2'),
-  day: fc.constantFrom('2024-03-04', '2024-03-05', '2024-03-06'),
-  takeaway: fc.constantFrom('', 'x', 'y', 'z'),
-  otherTakeaways: fc.constant([]),
-  style: fc.constantFrom(null, 'Federal', 'Georgian'),
-  editedAt: fc.record({ day: time, style: time }, { requiredKeys: [] }),
-});
-const file = fc.uniqueArray(visit, { selector: ({ id }) => id });
+const EMPTY = { visits: [], lists: [], deletions: [] };
+const APRIL = Date.parse('2024-04-01');
 
-function after(held, incoming) {
-  const { changed, removedIds } = mergeVisits(held, incoming);
-  const byId = new Map([...held, ...changed].map((each) => [each.id, each]));
-  return [...byId.values()].filter(({ id }) => !removedIds.includes(id));
-}
-
-const notes = (visits) =>
-  new Set(visits.flatMap((each) => takeawaysOf(each).map((text) => each.placeId + text)));
-
-const daysOf = (visits) => visits.map(({ id, day }) => [id, day]);
-
-test('any merge keeps every takeaway, has one visit a place and day, and does not repeat', () => {
-  fc.assert(
-    fc.property(file, file, (first, second) => {
-      const merged = after(after([], first), second);
-      expect(notes(merged)).toEqual(notes([...first, ...second]));
-      expect(new Set(merged.map(({ placeId, day }) => placeId + day)).size).toBe(merged.length);
-      expect(mergeVisits(merged, second).changed).toEqual([]);
-      // The older file may still hand a visit that has moved out its own earlier takeaway.
-      const again = after(merged, first);
-      expect(daysOf(again)).toEqual(daysOf(merged));
-      expect(notes(again)).toEqual(notes(merged));
-      expect(mergeVisits(again, first).changed).toEqual([]);
-    }),
-    { numRuns: 1000 },
-  );
-});
-
-const plain = (id, fields) => ({
-  ...{ id, placeId: '1', day: '2024-03-05', takeaway: '', otherTakeaways: [] },
-  ...{ style: 'Federal', era: null, superseded: [], editedAt: {} },
+const mark = (id, fields) => ({
+  ...{ id, placeId: '1', placeName: 'Mill', day: '2024-03-05', visitedAt: '2024-03-05T20:00Z' },
+  ...{ takeaway: '', otherTakeaways: [], style: 'Federal', era: null, editedAt: {} },
   ...fields,
 });
-const edit = (held, changes) => applyEdit(held, { ...held, ...changes }, new Date('2024-04-01'));
+const holding = (...visits) => ({ ...EMPTY, visits });
+const replacing = (records, changed) => [...byId([...records, ...changed]).values()];
+const marksOf = (passport, { ids }) => passport.visits.filter(({ id }) => ids.includes(id));
 
-test('a visit that was merged in and then moved there leaves the one made here on its day', () => {
-  const merged = after([plain('here')], [plain('there')]);
-  const moved = [edit(plain('there'), { day: '2024-03-09' })];
-  const both = after(merged, moved);
-  expect(both.map(({ id, day }) => [id, day])).toEqual([
-    ['here', '2024-03-05'],
-    ['there', '2024-03-09'],
+function edit(passport, visit, changes, now = APRIL) {
+  const edited = editedMarks(marksOf(passport, visit), visit, { ...visit, ...changes }, now);
+  return { ...passport, visits: inAgreement(replacing(passport.visits, edited)) };
+}
+const editOnly = (passport, changes) => edit(passport, visitsOf(passport.visits)[0], changes);
+
+const without = (passport, kind, gone, now) => ({
+  ...passport,
+  [kind]: passport[kind].filter((record) => !gone.includes(record)),
+  deletions: replacing(
+    passport.deletions,
+    gone.map((record) => deletionOf(record, now)),
+  ),
+});
+
+// What a user may do to a phone. Few values and a clock that jumps about make clashes common.
+const step = fc.record({
+  phone: fc.constantFrom(0, 1),
+  action: fc.constantFrom(
+    ...['mark', 'mark', 'write', 'write', 'date', 'style', 'delete', 'import', 'importOld'],
+    ...['list', 'add', 'add', 'remove', 'move', 'rename', 'deleteList'],
+  ),
+  which: fc.nat(5),
+  placeId: fc.constantFrom('1', '2', '3'),
+  day: fc.constantFrom('2024-03-04', '2024-03-05'),
+  texts: fc.shuffledSubarray(['x', 'y', 'z'], { maxLength: 2 }),
+  style: fc.constantFrom(null, 'Federal', 'Georgian'),
+  now: fc.nat(8).map((seconds) => APRIL + seconds * 1000),
+});
+
+function act(passport, { action, which, placeId, day, texts, style, now }, id) {
+  const visit = visitsOf(passport.visits).at(-(which % 2) - 1);
+  const list = passport.lists[which % (passport.lists.length || 1)];
+  const withList = (edited) => ({ ...passport, lists: replacing(passport.lists, [edited]) });
+  const place = { refNumber: placeId, name: `Place ${placeId}`, state: 'Ohio' };
+  const isMarked = passport.visits.some((each) => each.placeId === placeId && each.day === day);
+  const actions = {
+    mark: () =>
+      !isMarked && { ...passport, visits: [...passport.visits, mark(id, { placeId, day, style })] },
+    write: () => visit && edit(passport, visit, takeawayFields(texts), now),
+    date: () => visit && edit(passport, visit, { day }, now),
+    style: () => visit && edit(passport, visit, { style }, now),
+    delete: () => visit && without(passport, 'visits', marksOf(passport, visit), now),
+    list: () => withList(lists.newList(id, id, now)),
+    add: () => withList(lists.withPlace(list ?? lists.SAVED, place, now)),
+    remove: () => list && withList(lists.withoutPlaces(list, [placeId], now)),
+    move: () => list && withList(lists.moved(list, placeId, which - 3, now)),
+    rename: () => list && withList(lists.renamed(list, `Trip ${which}`, now)),
+    deleteList: () => list && list.id !== 'saved' && without(passport, 'lists', [list], now),
+  };
+  return actions[action]() || passport;
+}
+
+/** Two phones after a history of edits and imports, and every backup that either could have made. */
+const history = fc.array(step, { maxLength: 40, size: 'max' }).map((steps) => {
+  const phones = [EMPTY, EMPTY];
+  const backups = [EMPTY];
+  steps.forEach(({ phone, ...rest }, index) => {
+    const file = { import: phones[1 - phone], importOld: backups.at(-rest.which) ?? EMPTY };
+    phones[phone] = file[rest.action]
+      ? mergePassports(phones[phone], file[rest.action])
+      : act(phones[phone], rest, `id${index}`);
+    backups.push(phones[phone]);
+  });
+  return { phones, backups };
+});
+
+const shown = (passport) => ({
+  visits: visitsOf(passport.visits)
+    .map((visit) => [visit.placeId, visit.day, visit.style, takeawaysOf(visit).sort()].join())
+    .sort(),
+  lists: passport.lists
+    .map(({ id, name, stops }) => [id, name, stops.map(({ placeId }) => placeId)].join())
+    .sort(),
+});
+
+const forEveryHistory = (check) =>
+  fc.assert(fc.property(history, check), { numRuns: 400, seed: 18 });
+
+describe('after any history on two phones', () => {
+  test('they agree once each has imported from the other', () => {
+    forEveryHistory(({ phones: [one, other] }) => {
+      const merged = mergePassports(one, other);
+      expect(shown(mergePassports(other, merged))).toEqual(shown(merged));
+      expect(shown(mergePassports(other, one))).toEqual(shown(merged));
+    });
+  });
+
+  test('importing again, or any older backup, changes nothing', () => {
+    forEveryHistory(({ phones: [one, other], backups }) => {
+      const merged = mergePassports(one, other);
+      expect(mergePassports(merged, other)).toEqual(merged);
+      // What one phone deleted and the other kept may regain what only the first had written in it.
+      const [deleted, kept] = [merged.deletions, [...merged.visits, ...merged.lists]].map(byId);
+      const isNotRevived = ({ id }) => !(deleted.has(id) && kept.has(id));
+      for (const backup of backups.filter((_, index) => index % 4 === 0)) {
+        const older = {
+          ...backup,
+          visits: backup.visits.filter(isNotRevived),
+          lists: backup.lists.filter(isNotRevived),
+        };
+        expect(shown(mergePassports(merged, older))).toEqual(shown(merged));
+      }
+    });
+  });
+
+  test('each takeaway, visit and stop is kept, or else is offered for restoring', () => {
+    const factsOf = ({ visits = [], lists: held = [] }) => [
+      ...visits.flatMap((each) => [each.day, ...takeawaysOf(each)].map((it) => each.placeId + it)),
+      ...held.flatMap(({ id, name, stops }) => [id + name, ...stops.map((it) => id + it.placeId)]),
+    ];
+    forEveryHistory(({ phones: [here, file] }) => {
+      const merged = mergePassports(here, file);
+      const { replaced, notTaken } = reportImport(here, file, merged);
+      const keptOr = (losses) => [
+        ...factsOf(merged),
+        ...losses.flatMap(({ kind, copy }) => factsOf({ [kind]: [copy] })),
+      ];
+      expect(keptOr(replaced)).toEqual(expect.arrayContaining(factsOf(here)));
+      expect(keptOr(notTaken)).toEqual(expect.arrayContaining(factsOf(file)));
+    });
+  });
+
+  test('the report counts a change exactly when there is one to see', () => {
+    forEveryHistory(({ phones: [here, file] }) => {
+      const merged = mergePassports(here, file);
+      const { added, updated, deleted } = reportImport(here, file, merged).lists;
+      const isChanged = String(shown(merged).lists) !== String(shown(here).lists);
+      expect(added + updated + deleted > 0).toBe(isChanged);
+      const { visits } = reportImport(here, file, merged);
+      const isQuiet = visits.added + visits.updated + visits.deleted === 0;
+      expect(isQuiet ? shown(here).visits : shown(merged).visits).toEqual(shown(merged).visits);
+    });
+  });
+});
+
+test('a visit moved there, before it met the one made here, leaves that one on its day', () => {
+  const merged = mergePassports(holding(mark('here')), holding(mark('there')));
+  const moved = editOnly(holding(mark('there')), { day: '2024-03-09' });
+  expect(visitsOf(mergePassports(merged, moved).visits)).toMatchObject([
+    { ids: ['here'], day: '2024-03-05' },
+    { ids: ['there'], day: '2024-03-09' },
   ]);
-  expect(mergeVisits(both, moved).changed).toEqual([]);
 });
 
 test('a style that was cleared stays clear when a visit of the same day is merged in', () => {
-  const cleared = edit(plain('here'), { style: null });
-  expect(after([cleared], [plain('there')])).toMatchObject([{ style: null }]);
+  const cleared = editOnly(holding(mark('here')), { style: null });
+  const { visits } = mergePassports(cleared, holding(mark('there')));
+  expect(visits).toMatchObject([{ style: null }, { style: null }]);
+});
+
+test('takeaways written on both phones between two imports are both kept', () => {
+  const [here, there] = ['Here', 'There'].map((takeaway) =>
+    editOnly(holding(mark('a', { takeaway: 'First' })), { takeaway }),
+  );
+  expect(mergePassports(here, there).visits.map(takeawaysOf)).toEqual([['Here', 'There']]);
 });
 
 test('a rewritten takeaway does not come back with other quote marks', () => {
-  const rewritten = edit(plain('a', { takeaway: "Twain's desk" }), { takeaway: 'His table' });
-  expect(mergeVisits([rewritten], [plain('a', { takeaway: 'Twain’s desk' })]).changed).toEqual([]);
+  const here = editOnly(holding(mark('a', { takeaway: "Twain's desk" })), { takeaway: 'Table' });
+  const { visits } = mergePassports(here, holding(mark('a', { takeaway: 'Twain’s desk' })));
+  expect(visits.map(takeawaysOf)).toEqual([['Table']]);
+});
+
+test('nor does one rewritten in release 1.0.0, which took its fingerprint as typed', () => {
+  const editedAt = { [fingerprintOf('Twain’s desk')]: '1970-01-01T00:00:00.001Z' };
+  const here = holding(mark('a', { takeaway: 'Table', editedAt }));
+  const { visits } = mergePassports(here, holding(mark('a', { takeaway: 'Twain’s desk' })));
+  expect(visits.map(takeawaysOf)).toEqual([['Table']]);
 });

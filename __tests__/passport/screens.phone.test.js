@@ -76,11 +76,26 @@ describe('the passport', () => {
 
     pickNext(passportJson([exportedVisit(1, { takeaway: 'More' })]));
     await press('import-passport');
-    await screen.findByText('1 visit merged, with every takeaway kept.');
+    await screen.findByText('1 visit updated.');
 
     pickNext(passportJson(manyVisits(120)));
     await press('import-passport');
     await screen.findByText('Everything in this file is already in your passport.');
+  });
+
+  test('offers to restore a deleted visit from a backup', async () => {
+    await openBridgeVisit();
+    await press('delete-visit');
+    await press('confirm');
+    await screen.findByText('No visits yet');
+    pickNext(passportJson([BRIDGE_VISIT]));
+    await press('import-passport');
+    await screen.findByText('1 visit was changed or deleted on this phone.');
+
+    await press('review-notTaken');
+    await press(`restore-${BRIDGE_VISIT.id}`);
+    await screen.findByText('1 visit was restored.');
+    expect(await screen.findByTestId(`visit-row-${BRIDGE}`)).toHaveTextContent(/Worth it/);
   });
 
   test('says when an export fails', async () => {

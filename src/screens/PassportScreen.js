@@ -33,14 +33,14 @@ export default function PassportScreen() {
           ListHeaderComponent={
             <View style={styles.summary}>
               <Counters counts={counts} />
-              <Transfer canExport={counts.visits > 0} />
+              <Transfer hasVisits={counts.visits > 0} />
             </View>
           }
           ListEmptyComponent={
             <EmptyState
               icon="ribbon-outline"
               title="No visits yet"
-              detail="Open a place and tap Mark visited, or import a passport from another phone."
+              detail="Open a place and tap Mark visited, or import a passport from another phone. The file carries your lists too."
             />
           }
           testID="visit-list"

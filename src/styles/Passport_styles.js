@@ -20,5 +20,7 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
+  loss: { gap: space.xs, padding: space.lg, borderTopWidth: border.thin, borderColor: colors.line },
+  start: { alignSelf: 'flex-start' },
   choiceText: { flex: 1 },
 }));

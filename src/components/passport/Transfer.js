@@ -1,23 +1,17 @@
 import PropTypes from 'prop-types';
-import { useExportPassport, useImportPassport } from '../../hooks/passport/usePassport.js';
+import { useLists } from '../../hooks/lists/useLists.js';
+import { useExportPassport, useImportPassport } from '../../hooks/passport/useTransfer.js';
 import { useStyles } from '../../styles/Passport_styles.js';
-import { countOf } from '../../utils/format.js';
 import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';
 import Wrap from '../common/Wrap.js';
-
-function describeImport({ added, merged }) {
-  if (added + merged === 0) return 'Everything in this file is already in your passport.';
-  const parts = [
-    added > 0 && `${countOf(added, 'visit')} added.`,
-    merged > 0 && `${countOf(merged, 'visit')} merged, with every takeaway kept.`,
-  ];
-  return parts.filter(Boolean).join(' ');
-}
+import ImportReport from './ImportReport.js';
 
 /** Export and import, and what came of the last one. */
-export default function Transfer({ canExport }) {
+export default function Transfer({ hasVisits }) {
   const styles = useStyles();
+  const { lists } = useLists();
+  const canExport = hasVisits || lists?.some(({ stops }) => stops.length > 0);
   const exporting = useExportPassport();
   const importing = useImportPassport();
   const run = (wanted, other) => () => {
@@ -47,9 +41,7 @@ export default function Transfer({ canExport }) {
           testID="import-passport"
         />
       </Wrap>
-      {importing.data && (
-        <Notice tone="success" title="Import finished" detail={describeImport(importing.data)} />
-      )}
+      {importing.data && <ImportReport key={importing.submittedAt} report={importing.data} />}
       {importing.error && (
         <Notice tone="danger" title="Nothing was imported" detail={importing.error.message} />
       )}
@@ -60,4 +52,4 @@ export default function Transfer({ canExport }) {
   );
 }
 
-Transfer.propTypes = { canExport: PropTypes.bool.isRequired };
+Transfer.propTypes = { hasVisits: PropTypes.bool.isRequired };

@@ -1,10 +1,13 @@
 import PropTypes from 'prop-types';
+import { useState } from 'react';
 import { ERAS } from '../../domain/passport/visitEras.js';
-import { STYLES } from '../../domain/passport/visitStyles.js';
-import { formatDate } from '../../utils/format.js';
+import { countOf, formatDate } from '../../utils/format.js';
 import { TAKEAWAY_LIMIT, takeawayLength } from '../../domain/passport/takeaways.js';
+import Button from '../common/Button.js';
 import TextField from '../common/TextField.js';
 import ChoiceField from './ChoiceField.js';
+
+const TAKEAWAYS_AT_ONCE = 10;
 
 /** Spells out a date typed in figures, since 3/4 could be meant either way round. */
 function dateHint(typed, day) {
@@ -12,12 +15,14 @@ function dateHint(typed, day) {
   return formatDate(day) === typed ? undefined : `Read as ${formatDate(day)}`;
 }
 
-export default function VisitFields({ draft, day, problems, onChange }) {
+export default function VisitFields({ draft, day, styleChoices, problems, onChange }) {
+  const [shown, setShown] = useState(TAKEAWAYS_AT_ONCE);
+  const unshown = draft.takeaways.length - shown;
   const changeTakeaway = (changed, typed) =>
     onChange({ takeaways: draft.takeaways.map((old, index) => (index === changed ? typed : old)) });
   return (
     <>
-      {draft.takeaways.map((takeaway, index) => (
+      {draft.takeaways.slice(0, shown).map((takeaway, index) => (
         // No maxLength: it would cut pasted text short without a word, even inside an emoji.
         <TextField
           key={index}
@@ -35,6 +40,13 @@ export default function VisitFields({ draft, day, problems, onChange }) {
           testID={`visit-takeaway-${index}`}
         />
       ))}
+      {unshown > 0 && (
+        <Button
+          label={`Show more (${countOf(unshown, 'other takeaway')})`}
+          variant="plain"
+          onPress={() => setShown(shown + TAKEAWAYS_AT_ONCE)}
+        />
+      )}
       <TextField
         label="Date"
         hint={dateHint(draft.date, day)}
@@ -47,7 +59,7 @@ export default function VisitFields({ draft, day, problems, onChange }) {
       <ChoiceField
         label="Style"
         value={draft.style}
-        choices={STYLES}
+        choices={styleChoices}
         onChange={(style) => onChange({ style })}
         testID="visit-style"
       />
@@ -65,6 +77,7 @@ export default function VisitFields({ draft, day, problems, onChange }) {
 VisitFields.propTypes = {
   draft: PropTypes.object.isRequired,
   day: PropTypes.string,
+  styleChoices: PropTypes.arrayOf(PropTypes.string).isRequired,
   problems: PropTypes.object.isRequired,
   onChange: PropTypes.func.isRequired,
 };

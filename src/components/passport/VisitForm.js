@@ -21,6 +21,7 @@ export default function VisitForm({ visit }) {
       <VisitFields
         draft={form.draft}
         day={form.day}
+        styleChoices={form.styleChoices}
         problems={form.problems}
         onChange={form.change}
       />

@@ -45,6 +45,9 @@ export function moved(list, placeId, steps, now) {
   return reordered(list, placeIds, now);
 }
 
+/** What is left of a deleted list, for `restoredList` to fill again. */
+export const remainsOfList = (id, deletedAt) => ({ id, stops: [], editedAt: { name: deletedAt } });
+
 /** Brings back the name, stops and order of an earlier copy, and keeps the stops added since. */
 export function restoredList(list, copy, now) {
   const held = new Set(list.stops.map(partOfStop));

@@ -1,22 +1,15 @@
-import { ERA_STARTS, ERAS } from './visitEras.js';
-import { OTHER_STYLE, STYLE_ALIASES } from './visitStyles.js';
-import { foldText } from '../../utils/fold.js';
 import { itemsOf } from '../place/placeText.js';
+import { ERA_STARTS, ERAS } from './visitEras.js';
+import { STYLES } from './visitStyles.js';
 
-const asWords = (text) => ` ${foldText(text)} `;
+/** The first style that a place's record gives, in its words, or null with none. */
+export const styleOf = ({ style }) => itemsOf(style)[0] ?? null;
 
-/** The longest phrase wins, so that "Spanish Colonial Revival" is not read as "Colonial". */
-function listedStyle(recordedStyle) {
-  const recorded = asWords(recordedStyle);
-  const matches = Object.entries(STYLE_ALIASES)
-    .flatMap(([style, aliases]) => [style, ...aliases].map((phrase) => ({ style, phrase })))
-    .filter(({ phrase }) => recorded.includes(asWords(phrase)));
-  return matches.sort((a, b) => b.phrase.length - a.phrase.length)[0]?.style;
-}
-
-/** The first of a place's recorded styles that is on the passport's list, or null with none. */
-export function styleOf({ style }) {
-  return style ? (itemsOf(style).map(listedStyle).find(Boolean) ?? OTHER_STYLE) : null;
+/** The styles to choose from: the visit's own, its place's, and then the common ones. */
+export function styleChoices(visit, place) {
+  const own = [...new Set([visit.style, ...itemsOf(place?.style)])].filter(Boolean);
+  const offered = new Set(own.map((style) => style.toLowerCase()));
+  return [...own, ...STYLES.filter((style) => !offered.has(style.toLowerCase()))];
 }
 
 function firstYearOf(period) {

@@ -1,3 +1,4 @@
+import { v5 as hashedId } from 'uuid';
 import { countOf } from '../../utils/format.js';
 
 export const TAKEAWAY_LIMIT = 280;
@@ -17,12 +18,15 @@ export function takeawayProblem(text) {
   return `This is ${countOf(excess, 'character')} over the limit of ${TAKEAWAY_LIMIT}.`;
 }
 
-/** A visit has one takeaway, and also those of any visits that were merged into it. */
+/** A visit has one takeaway, and any others that were written for it on another phone or day. */
 export const takeawaysOf = (visit) => [visit.takeaway, ...visit.otherTakeaways].filter(Boolean);
 
 /** What is left the same by an editor that changes quote marks, spaces and the form of accents. */
 export const wordingOf = (text) =>
   text.normalize().replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/\s+/g, ' ');
+
+/** Names a takeaway in a visit's history, where the words of a cleared one must not linger. */
+export const fingerprintOf = (text) => hashedId(text, hashedId.URL);
 
 function withoutRepeats(texts) {
   if (texts.length < 2) return texts;

@@ -1,6 +1,5 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { exportPassport, importPassport } from '../../services/passport/transfer.js';
 import {
   countPassport,
   deleteVisit,
@@ -11,22 +10,9 @@ import {
   markVisited,
 } from '../../services/passport/visits.js';
 import { QUERY_ROOTS } from '../../store/queryKeys.js';
-import { useVisitedStore } from '../../store/visitedStore.js';
+import { usePassportChange } from './usePassportChange.js';
 
 const FIRST_VISITS = 50;
-
-/** A change stays pending until every screen that shows the passport has read it again. */
-function usePassportChange(mutationFn) {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: () =>
-      Promise.all([
-        queryClient.invalidateQueries({ queryKey: [QUERY_ROOTS.passport] }),
-        useVisitedStore.getState().read(),
-      ]),
-  });
-}
 
 async function readPassport(limit) {
   const [counts, visits] = await Promise.all([countPassport(), listVisits(limit)]);
@@ -62,5 +48,3 @@ export const useLastVisit = (placeId) =>
 export const useMarkVisited = (place) => usePassportChange(() => markVisited(place));
 export const useEditVisit = (visit) => usePassportChange((changes) => editVisit(visit, changes));
 export const useDeleteVisit = (visit) => usePassportChange(() => deleteVisit(visit.id));
-export const useImportPassport = () => usePassportChange(importPassport);
-export const useExportPassport = () => useMutation({ mutationFn: () => exportPassport() });

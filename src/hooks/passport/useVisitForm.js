@@ -1,11 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { styleChoices } from '../../domain/passport/styleAndEra.js';
 import { draftOf, readDraft } from '../../domain/passport/visitDraft.js';
+import { usePlace } from '../place/usePlace.js';
 import { useDeleteVisit, useEditVisit } from './usePassport.js';
 
 /** A visit's form. It leaves its screen once saved or deleted, and otherwise holds on to edits. */
 export function useVisitForm(visit) {
   const navigation = useNavigation();
+  const place = usePlace(visit.placeId);
   const saving = useEditVisit(visit);
   const deleting = useDeleteVisit(visit);
   const [draft, setDraft] = useState(() => draftOf(visit));
@@ -23,6 +26,7 @@ export function useVisitForm(visit) {
   return {
     draft,
     day: changes.day,
+    styleChoices: styleChoices(visit, place),
     // A date is wrong all the while it is being typed, so its problem waits for Save.
     problems: { ...problems, date: hasTriedToSave ? problems.date : undefined },
     change: (fields) => setDraft({ ...draft, ...fields }),

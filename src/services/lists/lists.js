@@ -1,7 +1,14 @@
 import { v4 as randomId } from 'uuid';
-import { newList, SAVED, withPlace } from '../../domain/lists/listEdits.js';
+import {
+  newList,
+  remainsOfList,
+  restoredList,
+  SAVED,
+  withPlace,
+} from '../../domain/lists/listEdits.js';
 import { inShownOrder } from '../../domain/lists/listNames.js';
-import { deleteRecords, TABLES } from '../passport/tables.js';
+import { byId } from '../../domain/passport/history.js';
+import { deleteRecords, deletionTimes, TABLES } from '../passport/tables.js';
 import { changeUserDatabase, userDatabase } from '../storage/userDatabase.js';
 
 async function storedList(database, id) {
@@ -35,3 +42,15 @@ export const deleteList = (id, now = new Date()) =>
   changeUserDatabase(async (database) =>
     deleteRecords(database, TABLES.lists, [await storedList(database, id)], now),
   );
+
+/** Brings back earlier copies of lists, deleted or not, inside a change of the database. */
+export async function restoreLists(database, copies, now) {
+  const ids = copies.map(({ id }) => id);
+  const held = byId(await TABLES.lists.selectAmong(database, 'id', ids));
+  const deletedAt = await deletionTimes(database, ids);
+  const present = (id) => held.get(id) ?? remainsOfList(id, deletedAt.get(id));
+  await TABLES.lists.write(
+    database,
+    copies.map((copy) => restoredList(present(copy.id), copy, now)),
+  );
+}

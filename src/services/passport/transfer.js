@@ -1,28 +1,49 @@
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { byId } from '../../domain/passport/history.js';
+import { reportImport } from '../../domain/passport/importReport.js';
+import { mergePassports, withOwnIds } from '../../domain/passport/mergePassports.js';
+import { readPassportFile, writePassportFile } from '../../domain/passport/passportFile.js';
 import { localDay } from '../../utils/days.js';
 import { readPickedFile, shareFile } from '../device/userFiles';
 import { changeUserDatabase } from '../storage/userDatabase.js';
-import { mergeVisits } from '../../domain/passport/mergeVisits.js';
-import { readPassportFile, writePassportFile } from '../../domain/passport/passportFile.js';
-import { listVisits } from './visits.js';
-import { removeVisits, selectVisits, writeVisits } from './visitTable.js';
+import { TABLES } from './tables.js';
+
+async function readPassport(database) {
+  const passport = {};
+  for (const [name, table] of Object.entries(TABLES)) passport[name] = await table.select(database);
+  return passport;
+}
+
+async function writeDifference(database, before, after) {
+  for (const [name, table] of Object.entries(TABLES)) {
+    const [old, kept] = [before[name], after[name]].map(byId);
+    const goneIds = [...old.keys()].filter((id) => !kept.has(id));
+    const changed = after[name].filter((record) => !isEqual(record, old.get(record.id)));
+    await table.remove(database, goneIds);
+    await table.write(database, changed);
+  }
+}
 
 export async function exportPassport(now = new Date()) {
+  // It takes a turn among the changes, so that the file holds no half of one.
+  const passport = await changeUserDatabase(readPassport);
   await shareFile({
     name: `passport-${localDay(now)}.json`,
-    text: writePassportFile(await listVisits(), now),
+    text: writePassportFile(passport, now),
     mimeType: 'application/json',
     UTI: 'public.json',
   });
 }
 
-/** Merges a file that the user picks, all or nothing. Resolves to counts, or null if they cancel. */
+/** Merges a file that the user picks, all or nothing. Resolves to a report, or null if they cancel. */
 export async function importPassport() {
-  const incoming = await readPickedFile(readPassportFile);
-  if (!incoming) return null;
+  const picked = await readPickedFile(readPassportFile);
+  if (!picked) return null;
   return changeUserDatabase(async (database) => {
-    const { changed, removedIds, added } = mergeVisits(await selectVisits(database), incoming);
-    await removeVisits(database, removedIds);
-    await writeVisits(database, changed);
-    return { added, merged: changed.length - added };
+    const before = await readPassport(database);
+    const file = withOwnIds(picked, before);
+    const after = mergePassports(before, file);
+    await writeDifference(database, before, after);
+    return reportImport(before, file, after);
   });
 }

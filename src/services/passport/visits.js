@@ -1,41 +1,52 @@
 import { v4 as randomId } from 'uuid';
-import { localDay } from '../../utils/days.js';
-import { localityOf } from '../../domain/place/placeText.js';
+import { byId } from '../../domain/passport/history.js';
+import {
+  editedMarks,
+  inAgreement,
+  remainsOfVisit,
+  restoredMarks,
+  visitsOf,
+} from '../../domain/passport/marks.js';
 import { eraOf, styleOf } from '../../domain/passport/styleAndEra.js';
+import { localityOf } from '../../domain/place/placeText.js';
+import { localDay } from '../../utils/days.js';
 import { changeUserDatabase, userDatabase } from '../storage/userDatabase.js';
-import { applyEdit, catchUp, combine } from '../../domain/passport/mergeVisits.js';
-import { countVisits, removeVisits, selectVisits, writeVisits } from './visitTable.js';
+import { deleteRecords, deletionTimes, TABLES } from './tables.js';
 
-async function firstVisit(database, where, ...params) {
-  const [visit = null] = await selectVisits(database, { where, params, limit: 1 });
-  return visit;
-}
+const LATEST = `(placeId, day) IN (
+  SELECT DISTINCT placeId, day FROM Visit ORDER BY day DESC, visitedAt DESC, placeId DESC LIMIT ?)`;
+const WITH_MARK = '(placeId, day) = (SELECT placeId, day FROM Visit WHERE id = ?)';
 
-const visitWithId = (database, id) => firstVisit(database, 'id = ?', id);
-const lastVisitTo = (database, placeId) => firstVisit(database, 'placeId = ?', placeId);
-const visitOnDay = (database, placeId, day) =>
-  firstVisit(database, 'placeId = ? AND day = ?', placeId, day);
+const marksAt = (database, placeId) => TABLES.visits.select(database, 'placeId = ?', placeId);
+const readVisits = async (...condition) =>
+  visitsOf(await TABLES.visits.select(await userDatabase(), ...condition));
 
-export const findVisit = async (id) => visitWithId(await userDatabase(), id);
-export const findLastVisit = async (placeId) => lastVisitTo(await userDatabase(), placeId);
+export const findVisit = async (id) => (await readVisits(WITH_MARK, id))[0] ?? null;
+export const findLastVisit = async (placeId) =>
+  (await readVisits('placeId = ?', placeId))[0] ?? null;
 
 /** The latest visits: `limit` of them, or all. */
-export const listVisits = async (limit) => selectVisits(await userDatabase(), { limit });
+export const listVisits = (limit = -1) => readVisits(LATEST, limit);
 
 /** `{ visits, places, styles, eras }`: the last three count distinct values. */
-export const countPassport = async () => countVisits(await userDatabase());
+export const countPassport = async () =>
+  (await userDatabase()).getFirstAsync(
+    `SELECT (SELECT count(*) FROM (SELECT DISTINCT placeId, day FROM Visit)) AS visits,
+       (SELECT count(DISTINCT placeId) FROM Visit) AS places,
+       count(DISTINCT style COLLATE NOCASE) AS styles, count(DISTINCT era) AS eras FROM Visit`,
+  );
 
 export async function listVisitedIds() {
   const database = await userDatabase();
   const { ids } = await database.getFirstAsync(
-    'SELECT json_group_array(DISTINCT placeId) AS ids FROM Visit',
+    'SELECT json_group_array(placeId) AS ids FROM (SELECT DISTINCT placeId FROM Visit)',
   );
   return JSON.parse(ids);
 }
 
-/** A return visit takes the style and era that the user settled on the time before. */
-function newVisit(place, day, earlier) {
-  return {
+/** A return visit takes the style or era that the user chose the time before, if they chose one. */
+function newMark(place, day, earlier) {
+  const mark = {
     id: randomId(),
     placeId: place.refNumber,
     placeName: place.name,
@@ -43,35 +54,62 @@ function newVisit(place, day, earlier) {
     day,
     takeaway: '',
     otherTakeaways: [],
-    style: earlier ? earlier.style : styleOf(place),
-    era: earlier ? earlier.era : eraOf(place),
-    superseded: [],
+    style: styleOf(place),
+    era: eraOf(place),
     editedAt: {},
   };
+  for (const choice of ['style', 'era'].filter((name) => earlier?.editedAt[name])) {
+    mark[choice] = earlier[choice];
+    mark.editedAt[choice] = earlier.editedAt[choice];
+  }
+  return mark;
 }
 
 /** Records a visit now. A second one on the same local day only moves the time of the first. */
 export function markVisited(place, now = new Date()) {
   const day = localDay(now);
   return changeUserDatabase(async (database) => {
-    const visit =
-      (await visitOnDay(database, place.refNumber, day)) ??
-      newVisit(place, day, await lastVisitTo(database, place.refNumber));
-    await writeVisits(database, [{ ...visit, visitedAt: now.toISOString() }]);
+    const marks = await marksAt(database, place.refNumber);
+    const mark = marks.find((each) => each.day === day) ?? newMark(place, day, marks[0]);
+    await TABLES.visits.write(database, [{ ...mark, visitedAt: now.toISOString() }]);
   });
+}
+
+/** Gives each visit's marks to `change`, and stores what it makes of them. */
+async function changeMarks(database, visits, change, now) {
+  const placeIds = visits.map(({ placeId }) => placeId);
+  const stored = byId(await TABLES.visits.selectAmong(database, 'placeId', placeIds));
+  const deletedAt = await deletionTimes(
+    database,
+    visits.map(({ id }) => id),
+  );
+  const revived = (visit) =>
+    restoredMarks([remainsOfVisit(visit, deletedAt.get(visit.id))], visit, now);
+  // An import may have added a mark to the visit since it was read.
+  const companions = new Map(
+    visitsOf([...stored.values()]).flatMap(({ ids }) => ids.map((id) => [id, ids])),
+  );
+  for (const visit of visits) {
+    const groups = new Set(visit.ids.map((id) => companions.get(id) ?? []));
+    const marks = [...groups].flat().map((id) => stored.get(id));
+    const changed = change(marks.length > 0 ? marks : revived(visit), visit);
+    for (const mark of changed) stored.set(mark.id, mark);
+  }
+  await TABLES.visits.write(database, inAgreement([...stored.values()]));
 }
 
 /** Saves the `changes` of `readDraft`. Moved onto another visit's day, the two become one. */
-export function editVisit(visit, changes, now = new Date()) {
-  return changeUserDatabase(async (database) => {
-    // An import may have finished since the form read its visit.
-    const stored = (await visitWithId(database, visit.id)) ?? visit;
-    const { superseded } = stored;
-    const edited = catchUp(applyEdit({ ...visit, superseded }, changes, now), stored);
-    const sameDay = await visitOnDay(database, edited.placeId, edited.day);
-    const meetsAnother = sameDay && sameDay.id !== edited.id;
-    await writeVisits(database, [meetsAnother ? combine(edited, sameDay) : edited]);
-  });
-}
+export const editVisit = (visit, changes, now = new Date()) =>
+  changeUserDatabase((database) =>
+    changeMarks(database, [visit], (marks) => editedMarks(marks, visit, changes, now), now),
+  );
 
-export const deleteVisit = (id) => changeUserDatabase((database) => removeVisits(database, [id]));
+/** Brings back earlier copies of visits, deleted or not, inside a change of the database. */
+export const restoreVisits = (database, copies, now) =>
+  changeMarks(database, copies, (marks, copy) => restoredMarks(marks, copy, now), now);
+
+export const deleteVisit = (id, now = new Date()) =>
+  changeUserDatabase(async (database) => {
+    const marks = await TABLES.visits.select(database, WITH_MARK, id);
+    await deleteRecords(database, TABLES.visits, marks, now);
+  });

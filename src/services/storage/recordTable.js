@@ -10,18 +10,23 @@ export function recordTable(name, { textColumns, jsonColumns = [], order = 'id' 
   ];
   const write = `INSERT OR REPLACE INTO ${name} (${columns})
     SELECT ${columns.map((column) => `value ->> '${column}'`)} FROM json_each(?)`;
-  const remove = `DELETE FROM ${name} WHERE id IN (SELECT value FROM json_each(?))`;
+  const isAmong = (column) => `${column} IN (SELECT value FROM json_each(?))`;
+
+  async function select(database, where = '1', ...params) {
+    const { records } = await database.getFirstAsync(
+      `SELECT json_group_array(json_object(${fields})) AS records
+       FROM (SELECT * FROM ${name} WHERE ${where} ORDER BY ${order})`,
+      params,
+    );
+    return JSON.parse(records);
+  }
 
   return {
-    async select(database, where = '1', ...params) {
-      const { records } = await database.getFirstAsync(
-        `SELECT json_group_array(json_object(${fields})) AS records
-         FROM (SELECT * FROM ${name} WHERE ${where} ORDER BY ${order})`,
-        params,
-      );
-      return JSON.parse(records);
-    },
+    select,
+    selectAmong: (database, column, values) =>
+      select(database, isAmong(column), JSON.stringify(values)),
     write: (database, records) => database.runAsync(write, [JSON.stringify(records)]),
-    remove: (database, ids) => database.runAsync(remove, [JSON.stringify(ids)]),
+    remove: (database, ids) =>
+      database.runAsync(`DELETE FROM ${name} WHERE ${isAmong('id')}`, [JSON.stringify(ids)]),
   };
 }
