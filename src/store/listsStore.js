@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { inShownOrder } from '../domain/lists/listNames.js';
 import { createList, deleteList, editList, readLists } from '../services/lists/lists.js';
+import { restore } from '../services/passport/restore.js';
 
 const holding = (lists) => ({
   lists,
@@ -27,6 +28,7 @@ export const useListsStore = create((set, get) => {
     savedIds: new Set(),
     error: null,
     isWanted: false,
+    deleted: [],
 
     read: () =>
       readLists().then(
@@ -40,9 +42,16 @@ export const useListsStore = create((set, get) => {
     },
     create: (name, place) => show(createList(name, place)),
     edit: (id, edit) => show(editList(id, edit)),
-    async remove(id) {
-      await deleteList(id);
-      set(holding(othersThan(id)));
+    async remove(list) {
+      await deleteList(list.id);
+      set({ ...holding(othersThan(list.id)), deleted: [...get().deleted, list] });
     },
+    /** Brings back an earlier copy of a list, deleted or not. */
+    async restore(copy) {
+      await restore([{ kind: 'lists', copy }]);
+      await get().read();
+      set({ deleted: get().deleted.filter(({ id }) => id !== copy.id) });
+    },
+    forgetDeleted: () => set({ deleted: [] }),
   };
 });

@@ -11,10 +11,12 @@ import SaveSheet from './SaveSheet.js';
 export default function SaveButton({ place, variant = 'icon', ...controlProps }) {
   const isSaved = useIsSaved(place);
   const saving = useSaving(place);
-  const [isChoosing, setIsChoosing] = useState(false);
-  const choose = () => setIsChoosing(true);
+  // A list may hand this row to another place, whose lists the user did not ask for.
+  const [askedFor, setAskedFor] = useState(null);
+  const isChoosing = askedFor === place.refNumber;
+  const choose = () => setAskedFor(place.refNumber);
   function close() {
-    setIsChoosing(false);
+    setAskedFor(null);
     saving.forgetError();
   }
   const control = {

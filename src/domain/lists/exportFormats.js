@@ -4,6 +4,7 @@ import { KINDS } from '../../data/kinds.js';
 import { foldText } from '../../utils/fold.js';
 import { localityOf } from '../place/placeText.js';
 import { recordPageUrl } from '../place/recordLinks.js';
+import { hasPin } from './walkingOrder.js';
 
 const LONGEST_FILE_NAME = 60;
 
@@ -15,8 +16,6 @@ const asXmlText = (_, value) => String(value).replace(NOT_IN_XML, ' ');
 const asDegrees = (degrees) => (degrees === 180 ? -180 : degrees).toFixed(6);
 
 const whereIs = (place) => place.locality ?? localityOf(place);
-
-export const hasPin = ({ lat }) => typeof lat === 'number';
 
 const toWaypoint = (place) => ({
   '@_lat': asDegrees(place.lat),

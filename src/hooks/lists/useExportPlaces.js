@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { hasPin, placesFile } from '../../domain/lists/exportFormats.js';
+import { placesFile } from '../../domain/lists/exportFormats.js';
+import { hasPin } from '../../domain/lists/walkingOrder.js';
 import { shareFile } from '../../services/device/userFiles';
 import { placesByNumber } from '../../services/lists/listedPlaces.js';
 import { useRegister } from '../common/useRegister.js';

@@ -1,8 +1,7 @@
 import { SUMMARY_COLUMNS, toSummary } from '../register/places.js';
 
 const BY_NUMBERS = `
-  SELECT ${SUMMARY_COLUMNS}, Place.address, Place.yearBuilt, Place.architect, Place.style,
-    Place.nominationUrl
+  SELECT ${SUMMARY_COLUMNS}, Place.address, Place.nominationUrl
   FROM json_each(?) AS wanted CROSS JOIN Place ON Place.id = wanted.value`;
 
 /** A Map from reference number to row summary, for those that the register has. */

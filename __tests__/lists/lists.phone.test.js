@@ -1,0 +1,164 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pickNext } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { locationState } from 'expo-location';
+import { shareAsync } from 'expo-sharing';
+import { withPlace } from '../../src/domain/lists/listEdits.js';
+import { createList, editList, readLists } from '../../src/services/lists/lists.js';
+import { userDatabase } from '../../src/services/storage/userDatabase.js';
+import { passportJson } from '../passport/support.js';
+import { renderApp } from '../support/renderApp.js';
+
+const [BRIDGE, HOUSE, ALAMO, GONE] = ['66000523', '66000884', '66000808', '00000000'];
+
+async function press(testID) {
+  const control = await screen.findByTestId(testID);
+  await act(async () => fireEvent.press(control));
+}
+const type = async (text) => fireEvent.changeText(await screen.findByTestId('list-name'), text);
+const refuseWrites = async (is) => (await userDatabase()).execAsync(`PRAGMA query_only = ${is}`);
+const stored = async () =>
+  Object.fromEntries(
+    (await readLists()).map(({ name, stops }) => [name, stops.map(({ placeId }) => placeId)]),
+  );
+const expectStored = (lists) => waitFor(async () => expect(await stored()).toEqual(lists));
+const expectTrip = (Trip) => expectStored({ Saved: [], Trip });
+
+async function openTrip(refNumbers) {
+  const { id } = await createList('Trip');
+  for (const refNumber of refNumbers) {
+    const place = { refNumber, name: 'Old Mill', city: 'Troy', state: 'New York' };
+    await editList(id, (list, now) => withPlace(list, place, now));
+  }
+  await renderApp(`/lists/${id}`);
+  await screen.findByTestId('stop-list');
+}
+
+describe('Save', () => {
+  test('puts a place in Saved with one tap, and then in a new list instead', async () => {
+    await renderApp(`/place/${BRIDGE}`);
+    await press(`save-${BRIDGE}`);
+    await screen.findByText('Saved · Lists');
+    await expectStored({ Saved: [BRIDGE] });
+
+    await press(`save-${BRIDGE}`);
+    await press('new-list');
+    await type(' saved ');
+    await press('save-list-name');
+    await screen.findByText('You already have a list named “Saved”.');
+    await type('Trip');
+    await press('save-list-name');
+    await press('list-choice-saved');
+    await expectTrip([BRIDGE]);
+  });
+
+  test('says when it fails, and does not show the place as saved', async () => {
+    await refuseWrites(true);
+    await renderApp(`/place/${BRIDGE}`);
+    await press(`save-${BRIDGE}`);
+    expect(await screen.findByText(/Free some space/)).toBeOnTheScreen();
+    expect(screen.getByTestId('list-choice-saved')).not.toBeChecked();
+  });
+});
+
+describe('a list', () => {
+  test('is reordered with buttons, and a removal is undone to the same position', async () => {
+    await openTrip([BRIDGE, HOUSE, ALAMO]);
+    await press('edit-stops');
+    await press(`stop-choice-${ALAMO}`);
+    await press('stop-first');
+    await screen.findByText(/^Stop 1 of 3/);
+    expect(screen.getByTestId('stop-up')).toBeDisabled();
+    await press('stop-down');
+    await screen.findByText(/^Stop 2 of 3/);
+    await press('stop-remove');
+    await expectTrip([BRIDGE, HOUSE]);
+    await press('undo');
+    await expectTrip([BRIDGE, ALAMO, HOUSE]);
+  });
+
+  test('is put in walking order from the user, with unpinned places last', async () => {
+    locationState.position = { lat: 29.4, lon: -98.5 };
+    await openTrip([GONE, HOUSE, ALAMO, BRIDGE]);
+    await press('walking-order');
+    await press('walk-from-here');
+    await screen.findByText(
+      /from where you are, in straight lines.*1 place with no pin comes last/,
+    );
+    await expectTrip([ALAMO, BRIDGE, HOUSE, GONE]);
+    await press('undo');
+    await expectTrip([GONE, HOUSE, ALAMO, BRIDGE]);
+  });
+
+  test('is put in order from its first stop when location is refused', async () => {
+    locationState.answer = 'denied';
+    await openTrip([HOUSE, ALAMO, BRIDGE]);
+    await press('walking-order');
+    await press('walk-from-here');
+    await screen.findByText('Location is off for this app');
+    await press('walk-from-first');
+    await expectTrip([HOUSE, BRIDGE, ALAMO]);
+  });
+
+  test('is renamed, and keeps the typed name if that fails', async () => {
+    await openTrip([BRIDGE]);
+    await press('list-menu');
+    await press('rename-list');
+    await type('Bridges');
+    await refuseWrites(true);
+    await press('save-list-name');
+    await screen.findByText(/Free some space/);
+    await refuseWrites(false);
+    await press('save-list-name');
+    expect(await screen.findByRole('heading', { name: 'Bridges' })).toBeOnTheScreen();
+  });
+
+  test('is deleted, and comes back whole with Undo', async () => {
+    await openTrip([HOUSE, BRIDGE]);
+    await press('list-menu');
+    await press('delete-list');
+    await screen.findByText('Deleted Trip');
+    await expectStored({ Saved: [] });
+    await press('undo-delete');
+    await screen.findByText('2 places');
+    await expectTrip([HOUSE, BRIDGE]);
+    expect(screen.queryByText('Deleted Trip')).toBeNull();
+  });
+
+  test('says when a change is not stored', async () => {
+    await openTrip([BRIDGE]);
+    await refuseWrites(true);
+    await press('list-menu');
+    await press('delete-list');
+    expect(await screen.findByText('The list was not changed')).toBeOnTheScreen();
+  });
+
+  test('keeps the name of a place that has left the register, and exports it', async () => {
+    await openTrip([BRIDGE, GONE]);
+    expect(screen.getByTestId(`gone-stop-${GONE}`)).toHaveTextContent(/2\. Old Mill.*No longer/);
+    await press('export-places');
+    await screen.findByText('1 place has no pin');
+    await press('export-csv');
+    await waitFor(() => expect(screen.queryByTestId('export-sheet')).toBeNull());
+    const [uri, { mimeType }] = shareAsync.mock.lastCall;
+    expect([uri, mimeType]).toEqual([expect.stringMatching(/trip\.csv$/), 'text/csv']);
+    expect(await new File(uri).text()).toMatch(/Brooklyn Bridge.*\r\nOld Mill,,"Troy, New York"/);
+  });
+
+  test('that does not exist says so', async () => {
+    await renderApp('/lists/none');
+    expect(await screen.findByText('This list is not on this phone')).toBeOnTheScreen();
+  });
+});
+
+test('an imported list shows on Browse, and can be exported with no visits', async () => {
+  const stops = [{ placeId: BRIDGE, placeName: 'Brooklyn Bridge', locality: 'New York' }];
+  await renderApp('/');
+  await press('tab-passport');
+  pickNext(passportJson([], { version: 2, lists: [{ id: 'a', name: 'Bridges', stops }] }));
+  await press('import-passport');
+  await screen.findByText('1 list added.');
+  expect(screen.getByTestId('export-passport')).toBeEnabled();
+  await press('tab-browse');
+  expect(await screen.findByTestId('open-lists')).toHaveTextContent(/Bridges \(1\)/);
+});
