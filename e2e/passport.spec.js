@@ -100,6 +100,15 @@ for (const size of ['usual', 'largest']) {
     await expect(page.getByText('1 visit added.')).toBeVisible();
     await expectAccessible(page);
 
+    await importPassport(
+      page,
+      passportJson([exportedVisit(1, { placeId: HOUSE, style: 'Octagon' })]),
+    );
+    await page.getByTestId('review-notTaken').click();
+    await expect(page.getByText('The style Octagon')).toBeVisible();
+    await expectAccessible(page);
+    await page.getByTestId('sheet-close').click();
+
     await page.getByTestId(`visit-row-${HOUSE}`).click();
     await page.getByTestId('visit-date').fill('2/30/2024');
     await page.getByTestId('save-visit').click();
@@ -107,7 +116,7 @@ for (const size of ['usual', 'largest']) {
     await expectAccessible(page);
 
     await page.getByTestId('visit-style').click();
-    await expect(page.getByRole('radio', { name: 'Art Nouveau' })).toBeChecked();
+    await expect(page.getByRole('radio', { name: exportedVisit(1).style })).toBeChecked();
     await expectAccessible(page);
   });
 }

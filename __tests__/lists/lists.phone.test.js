@@ -50,6 +50,7 @@ describe('Save', () => {
     await press('save-list-name');
     await press('list-choice-saved');
     await expectTrip([BRIDGE]);
+    expect(screen.getByRole('checkbox', { name: /Trip/ })).toBeChecked();
   });
 
   test('says when it fails, and does not show the place as saved', async () => {
@@ -82,9 +83,11 @@ describe('a list', () => {
     await openTrip([GONE, HOUSE, ALAMO, BRIDGE]);
     await press('walking-order');
     await press('walk-from-here');
-    await screen.findByText(
-      /from where you are, in straight lines.*1 place with no pin comes last/,
-    );
+    expect(
+      await screen.findByText(
+        /from where you are, in straight lines.*1 place with no pin comes last/,
+      ),
+    ).toBeOnTheScreen();
     await expectTrip([ALAMO, BRIDGE, HOUSE, GONE]);
     await press('undo');
     await expectTrip([GONE, HOUSE, ALAMO, BRIDGE]);
@@ -95,7 +98,7 @@ describe('a list', () => {
     await openTrip([HOUSE, ALAMO, BRIDGE]);
     await press('walking-order');
     await press('walk-from-here');
-    await screen.findByText('Location is off for this app');
+    expect(await screen.findByText('Location is off for this app')).toBeOnTheScreen();
     await press('walk-from-first');
     await expectTrip([HOUSE, BRIDGE, ALAMO]);
   });

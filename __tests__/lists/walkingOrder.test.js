@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { walkingOrder } from '../../src/domain/lists/walkingOrder.js';
 import { distanceMeters } from '../../src/utils/geo.js';
+import { shortestFrom } from './support.js';
 
 const SEEDED = { seed: 18, numRuns: 100 };
 
@@ -9,12 +10,6 @@ const inTown = fc.record({
   lat: fc.nat(30).map((step) => 32 + step / 1000),
   lon: fc.nat(30).map((step) => -81 + step / 1000),
 });
-
-function shortestFrom(origin, places) {
-  const through = (place, index) =>
-    distanceMeters(origin, place) + shortestFrom(place, places.toSpliced(index, 1));
-  return places.length === 0 ? 0 : Math.min(...places.map(through));
-}
 
 test('every stop comes once, and the length is that of the order given', () => {
   fc.assert(

@@ -1,9 +1,9 @@
 // A short way through many stops, in straight lines: go to the nearest stop each time, then undo
-// crossings and detours (2-opt). A route is an array of points whose first, the start, never moves.
+// crossings (2-opt) and detours. A route is an array of points whose first, the start, never moves.
 import { distanceMeters, toRadians } from '../../utils/geo.js';
 
 // A short list can afford to try every stop as its first.
-const MOST_COMPARISONS = 30_000;
+const MOST_COMPARISONS = 20_000;
 // About a millimetre, on a globe of radius 1. Rounding must not pass for a gain.
 const LEAST_GAIN = 1e-10;
 
@@ -53,40 +53,65 @@ function reverse(route, first, last) {
   });
 }
 
-/**
- * Joins a point to a nearer one than the one after it (`side` 1) or before it (-1), if that shortens
- * the route. Gives the points whose legs changed.
- */
-function shortenAt(route, sorted, point, side) {
-  const neighbour = route[point.at + side];
-  const leg = gap(point, neighbour);
+/** A point within `radius` of another that `fits`, if there is one. */
+function findNear(sorted, point, radius, fits) {
   for (const step of [-1, 1]) {
     for (let index = point.rank + step; sorted[index]; index += step) {
       const other = sorted[index];
-      if (Math.abs(other.z - point.z) >= leg) break;
-      const saved = leg - gap(point, other);
-      if (saved <= 0 || other.at + side < 0) continue;
-      const beyond = route[other.at + side];
-      if (saved + gap(other, beyond) - gap(neighbour, beyond) > LEAST_GAIN) {
-        const [low, high] = [Math.min(point.at, other.at), Math.max(point.at, other.at)];
-        if (side > 0) reverse(route, low + 1, high);
-        else reverse(route, low, high - 1);
-        return [point, neighbour, other, beyond].filter(Boolean);
-      }
+      if (Math.abs(other.z - point.z) >= radius) break;
+      if (gap(point, other) < radius && fits(other)) return other;
     }
   }
   return null;
 }
 
-function uncrossed(route) {
+// The next two shorten the route if they can, and then give the points whose legs changed.
+
+/** Joins a point to a nearer one than the one after it (`side` 1) or before it (-1). */
+function uncross(route, sorted, point, side) {
+  const neighbour = route[point.at + side];
+  const leg = gap(point, neighbour);
+  const other = findNear(sorted, point, leg, (near) => {
+    const beyond = route[near.at + side];
+    const gain = leg + gap(near, beyond) - gap(point, near) - gap(neighbour, beyond);
+    return near.at + side >= 0 && gain > LEAST_GAIN;
+  });
+  if (!other) return null;
+  const changed = [point, neighbour, other, route[other.at + side]];
+  const [low, high] = [Math.min(point.at, other.at), Math.max(point.at, other.at)];
+  if (side > 0) reverse(route, low + 1, high);
+  else reverse(route, low, high - 1);
+  return changed;
+}
+
+/** Moves a stop to where it is less of a detour. */
+function reinsert(route, sorted, point) {
+  if (point.at === 0) return null;
+  const detour = (from, to) => gap(from, point) + gap(point, to) - gap(from, to);
+  const [before, after] = [route[point.at - 1], route[point.at + 1]];
+  const saved = detour(before, after);
+  const fits = (near) => near !== before && saved - detour(near, route[near.at + 1]) > LEAST_GAIN;
+  const other = findNear(sorted, point, saved, fits);
+  if (!other) return null;
+  const changed = [point, before, after, other, route[other.at + 1]];
+  route.splice(point.at, 1);
+  route.splice(route.indexOf(other) + 1, 0, point);
+  route.forEach((each, at) => (each.at = at));
+  return changed;
+}
+
+function shortened(route) {
   const sorted = byLatitude(route);
   route.forEach((point, at) => (point.at = at));
   sorted.forEach((point, rank) => (point.rank = rank));
   const waiting = new Set(route);
   for (const point of waiting) {
     waiting.delete(point);
-    const changed = shortenAt(route, sorted, point, 1) ?? shortenAt(route, sorted, point, -1);
-    changed?.forEach((each) => waiting.add(each));
+    const changed =
+      uncross(route, sorted, point, 1) ??
+      uncross(route, sorted, point, -1) ??
+      reinsert(route, sorted, point);
+    changed?.forEach((each) => each && waiting.add(each));
   }
   return route;
 }
@@ -102,7 +127,7 @@ export function walkingOrder(origin, places) {
   const [shortest = [start]] = points
     .sort((a, b) => gap(start, a) - gap(start, b))
     .slice(0, tries)
-    .map((first) => uncrossed(nearestFirst(start, first, sorted)))
+    .map((first) => shortened(nearestFirst(start, first, sorted)))
     .sort((a, b) => lengthOf(a) - lengthOf(b));
   const way = shortest.map(({ place }) => place);
   const legs = way.slice(1).map((place, index) => distanceMeters(way[index], place));
