@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import RegionList from '../components/browse/RegionList.js';
 import RegionRow from '../components/browse/RegionRow.js';
 import RegisterNotice from '../components/browse/RegisterNotice.js';
+import ListsRow from '../components/lists/ListsRow.js';
 import NearMe from '../components/nearby/NearMe.js';
 import { useRegions } from '../hooks/browse/useRegions.js';
 import { countOf } from '../utils/format.js';
@@ -21,6 +22,7 @@ export default function BrowseScreen() {
         <>
           <RegisterNotice />
           <NearMe />
+          <ListsRow />
         </>
       }
       renderRegion={(state) => (

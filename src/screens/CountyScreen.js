@@ -21,6 +21,8 @@ export default function CountyScreen() {
       title={countyName(name, state)}
       subtitle={`${countsText(set.counts)} · ${STATE_NAMES[state]}`}
       actions={<ShowOnMapButton focus={name ? { state, county: name } : { state }} />}
+      findLabel="Find a place or town"
+      findsTowns
       set={set}
       detailFor={kindAndTownOf}
       testID="county-screen"

@@ -44,7 +44,7 @@ export default function StateScreen() {
         <RegionRow
           region={region}
           onPress={() => open(region)}
-          testID={`${by}-row-${region.name}`}
+          testID={by === 'town' ? `town-row-${region.name}` : `county-row-${region.name}`}
         />
       )}
       testID="state-screen"

@@ -14,6 +14,8 @@ export default function TaggedScreen() {
     <PlacesScreen
       title={value}
       subtitle={`${countsText(set.counts)} ${RELATIONS[field]}`}
+      findLabel="Find a place or town"
+      findsTowns
       set={set}
       testID="tagged-screen"
     />

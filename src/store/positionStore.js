@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { trackCourse } from '../domain/nearby/course.js';
 import { findPosition, locationPermission, watchPosition } from '../services/device/position.js';
 
 // Fixes overlap, and a slow one must not undo what has been learned since it began.
@@ -33,6 +34,11 @@ export const usePositionStore = create((set) => {
     },
 
     /** Keeps the position fresh. Returns a function that stops it. */
-    follow: () => watchPosition((position) => update({ status: 'found', position })),
+    follow() {
+      const withCourse = trackCourse();
+      return watchPosition((fix) =>
+        update({ status: 'found', position: withCourse(fix, Date.now()) }),
+      );
+    },
   };
 });

@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: space.xs,
   },
   actions: { flexDirection: 'row', alignItems: 'center' },
+  page: { flex: 1 },
   button: { paddingHorizontal: space.md },
   note: { ...column, paddingHorizontal: space.lg, paddingBottom: space.sm },
   heading: {

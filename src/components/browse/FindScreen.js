@@ -14,9 +14,16 @@ const LONGEST_WITHOUT_FIELD = 8;
  * A screen of named items, with the filters and a field that narrows them or hands on to Search.
  * `renderList({ items, text, empty })` draws what is left, or `empty` when nothing is.
  */
-export default function FindScreen({ items, tally, findLabel, renderList, ...screenProps }) {
+export default function FindScreen({
+  items,
+  tally,
+  findLabel,
+  findsTowns,
+  renderList,
+  ...screenProps
+}) {
   const navigation = useNavigation();
-  const { text, setText, shownItems } = useNarrowedList(items);
+  const { text, setText, shownItems } = useNarrowedList(items, { findsTowns });
   const hasField = items.length > LONGEST_WITHOUT_FIELD || text !== '';
   const search = () =>
     navigation.navigate('Tabs', { screen: 'Search', params: { q: text.trim() } }, { pop: true });
@@ -55,5 +62,6 @@ FindScreen.propTypes = {
   items: PropTypes.arrayOf(PropTypes.shape({ name: PropTypes.string.isRequired })).isRequired,
   tally: PropTypes.func.isRequired,
   findLabel: PropTypes.string.isRequired,
+  findsTowns: PropTypes.bool,
   renderList: PropTypes.func.isRequired,
 };

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useNearby } from '../../hooks/nearby/useNearby.js';
+import { usePosition } from '../../hooks/nearby/usePosition.js';
 import { wayTo } from '../../domain/place/placeText.js';
 import AppText from '../common/AppText.js';
 import ListRow from '../common/ListRow.js';
@@ -10,15 +11,14 @@ const WITHOUT_POSITION = {
   failed: 'Your position could not be found. Tap to try again.',
 };
 
-function describeNearest(places, district) {
-  const nearest = places.find(({ refNumber }) => refNumber !== district?.refNumber) ?? places[0];
-  return nearest ? `${nearest.name}, ${wayTo(nearest)}` : 'No mapped place matches the filters.';
-}
+const describeNearest = ([nearest]) =>
+  nearest ? `${nearest.name}, ${wayTo(nearest)}` : 'No mapped place matches the filters.';
 
 /** The row on Browse. It asks for the position only when tapped, and goes away if refused. */
 export default function NearMe() {
   const navigation = useNavigation();
-  const { status, nearby, requestPosition } = useNearby();
+  const { status, position, requestPosition } = usePosition();
+  const nearby = useNearby(position);
   if (status === 'denied') return null;
 
   async function open() {
@@ -36,7 +36,7 @@ export default function NearMe() {
         </AppText>
       )}
       <AppText variant="caption" color="muted" aria-live="polite">
-        {nearby ? describeNearest(nearby.places, district) : WITHOUT_POSITION[status]}
+        {nearby ? describeNearest(nearby.places) : WITHOUT_POSITION[status]}
       </AppText>
     </ListRow>
   );

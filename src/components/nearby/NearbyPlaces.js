@@ -1,7 +1,9 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { styles } from '../../styles/NearbyPlaces_styles.js';
 import { wayTo } from '../../domain/place/placeText.js';
+import { styles } from '../../styles/ListHeading_styles.js';
+import { bearingDegrees, distanceMeters } from '../../utils/geo.js';
+import ListTools from '../browse/ListTools.js';
 import AppText from '../common/AppText.js';
 import EmptyState from '../common/EmptyState.js';
 import ClearFiltersButton from '../filters/ClearFiltersButton.js';
@@ -9,16 +11,24 @@ import PlaceList from '../place/PlaceList.js';
 import PlaceRow from '../place/PlaceRow.js';
 import { placeShape } from '../place/placeShape.js';
 
-const heading = (text) => (
-  <AppText variant="overline" color="accent" role="heading" aria-level={2} style={styles.inset}>
+const TEXTS = {
+  around: { heading: 'Nearest places', empty: 'No mapped place matches the filters' },
+  ahead: { heading: 'Places ahead', empty: 'Nothing ahead for 50 miles' },
+};
+
+const heading = (text, style) => (
+  <AppText variant="overline" color="accent" role="heading" aria-level={2} style={style}>
     {text}
   </AppText>
 );
 
-export default function NearbyPlaces({ places, districts }) {
+/** The rows keep their order between updates, but their distances follow the `position`. */
+export default function NearbyPlaces({ places, districts, position, view, ...listProps }) {
+  const wayFromHere = (place) =>
+    wayTo({ meters: distanceMeters(position, place), bearing: bearingDegrees(position, place) });
   const header = (
     <View>
-      {districts.length > 0 && heading('You are in')}
+      {districts.length > 0 && heading('You are in', styles.heading)}
       {districts.map((district) => (
         <PlaceRow
           key={district.refNumber}
@@ -27,19 +37,25 @@ export default function NearbyPlaces({ places, districts }) {
           testID={`inside-${district.refNumber}`}
         />
       ))}
-      {places.length > 0 && heading('Nearest places')}
+      {places.length > 0 && (
+        <ListTools title="Near me" places={[...districts, ...places]}>
+          {heading(TEXTS[view].heading, styles.button)}
+        </ListTools>
+      )}
     </View>
   );
   return (
     <PlaceList
       places={places}
-      valueFor={wayTo}
+      valueFor={wayFromHere}
       ListHeaderComponent={header}
       ListEmptyComponent={
-        <EmptyState icon="funnel-outline" title="No mapped place matches the filters">
+        <EmptyState icon="navigate-outline" title={TEXTS[view].empty}>
           <ClearFiltersButton />
         </EmptyState>
       }
+      testID="nearby-list"
+      {...listProps}
     />
   );
 }
@@ -47,4 +63,6 @@ export default function NearbyPlaces({ places, districts }) {
 NearbyPlaces.propTypes = {
   places: PropTypes.arrayOf(placeShape).isRequired,
   districts: PropTypes.arrayOf(placeShape).isRequired,
+  position: PropTypes.object.isRequired,
+  view: PropTypes.oneOf(Object.keys(TEXTS)).isRequired,
 };

@@ -3,9 +3,11 @@ import PropTypes from 'prop-types';
 import { memo } from 'react';
 import { KINDS } from '../../data/kinds.js';
 import { localityOf, originOf } from '../../domain/place/placeText.js';
+import { useVisitedIds } from '../../hooks/passport/useVisitedIds.js';
 import AppText from '../common/AppText.js';
 import ListRow from '../common/ListRow.js';
 import Wrap from '../common/Wrap.js';
+import SaveButton from '../lists/SaveButton.js';
 import LandmarkBadge from './LandmarkBadge.js';
 import { placeShape } from './placeShape.js';
 
@@ -16,11 +18,14 @@ import { placeShape } from './placeShape.js';
  */
 function PlaceRow({ place, title, detail, children, ...rowProps }) {
   const navigation = useNavigation();
+  const isVisited = useVisitedIds().has(place.refNumber);
   const origin = originOf(place);
   return (
     <ListRow
       icon={KINDS[place.kind].icon}
+      isTicked={isVisited}
       title={title ?? place.name}
+      action={<SaveButton place={place} variant="icon" />}
       onPress={() => navigation.push('Place', { refNumber: place.refNumber })}
       testID={`place-row-${place.refNumber}`}
       {...rowProps}
@@ -37,6 +42,11 @@ function PlaceRow({ place, title, detail, children, ...rowProps }) {
           {detail ?? localityOf(place)}
         </AppText>
         {place.isLandmark && <LandmarkBadge />}
+        {isVisited && (
+          <AppText variant="caption" color="success">
+            Visited
+          </AppText>
+        )}
       </Wrap>
     </ListRow>
   );

@@ -1,10 +1,10 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
 import { SORTS } from '../../domain/browse/sorting.js';
 import { useSortedPlaces } from '../../hooks/browse/useSortedPlaces.js';
 import { styles } from '../../styles/ListHeading_styles.js';
 import { formatDistance } from '../../utils/format.js';
 import { distanceMeters } from '../../utils/geo.js';
+import ListTools from '../browse/ListTools.js';
 import SortButton from '../browse/SortButton.js';
 import AppText from '../common/AppText.js';
 import PlaceList from './PlaceList.js';
@@ -36,10 +36,9 @@ export default function SortablePlaceList({
     place.lat === null ? undefined : formatDistance(distanceMeters(position, place));
 
   const tools = (
-    <View style={styles.tools}>
+    <ListTools title={title} places={sortedPlaces} actions={actions}>
       <SortButton sort={sort} onChoose={chooseSort} />
-      <View style={styles.actions}>{actions}</View>
-    </View>
+    </ListTools>
   );
   return (
     <PlaceList

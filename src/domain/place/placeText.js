@@ -1,7 +1,8 @@
 import { KINDS } from '../../data/kinds.js';
 import { compassPoint, formatDistance } from '../../utils/format.js';
 
-const townOf = ({ city, isVicinity }) => city && `${isVicinity ? 'near ' : ''}${city}`;
+/** "Albany", "near Taos", or blank. */
+export const townOf = ({ city, isVicinity }) => city && `${isVicinity ? 'near ' : ''}${city}`;
 
 const joined = (parts, between) => parts.filter(Boolean).join(between);
 

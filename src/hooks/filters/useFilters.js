@@ -5,11 +5,10 @@ import { hasFilters } from '../../services/register/filters.js';
 import { filterOptions } from '../../services/register/tags.js';
 import { useFilterStore } from '../../store/filterStore.js';
 import { useRegister } from '../common/useRegister.js';
+import { useVisitedIds } from '../passport/useVisitedIds.js';
 
 // Every screen gets the same array until a visit changes, so services can cache by it.
 const arrayOf = memoize((ids) => [...ids], { cache: new WeakMap() });
-
-const NO_VISITS = new Set();
 
 function useChosen() {
   const navigation = useNavigation();
@@ -32,7 +31,7 @@ function useChosen() {
  */
 export function useFilters() {
   const chosen = useChosen();
-  const visitedIds = useDeferredValue(NO_VISITS);
+  const visitedIds = useDeferredValue(useVisitedIds());
   const hidden = chosen.notVisited ? visitedIds : null;
   const filters = useMemo(() => {
     const { landmarksOnly, kind, style } = chosen;

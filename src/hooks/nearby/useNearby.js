@@ -1,22 +1,24 @@
 import { useMemo } from 'react';
 import { districtsContaining } from '../../services/register/map/districts.js';
-import { nearestPlaces } from '../../services/register/nearby.js';
-import { useFilters } from '../filters/useFilters.js';
-import { usePosition } from './usePosition.js';
+import { nearestPlaces, placesAhead } from '../../services/register/nearby.js';
 import { useRegister } from '../common/useRegister.js';
+import { useFilters } from '../filters/useFilters.js';
 
-/** The position's `status`, and once there is one, the nearest `places` and the `districts` around it. */
-export function useNearby() {
+/**
+ * The `districts` around a position, and the nearest other `places`: all round, or only those
+ * `ahead` on its course. Null with no position.
+ */
+export function useNearby(position, { ahead = false } = {}) {
   const register = useRegister();
   const { filters } = useFilters();
-  const { status, position, requestPosition } = usePosition();
-  const nearby = useMemo(
-    () =>
-      position && {
-        places: nearestPlaces(register, position, filters),
-        districts: districtsContaining(register, position),
-      },
-    [register, position, filters],
-  );
-  return { status, nearby, requestPosition };
+  return useMemo(() => {
+    if (!position) return null;
+    const districts = districtsContaining(register, position);
+    const hiddenIds = [
+      ...(filters.hiddenIds ?? []),
+      ...districts.map(({ refNumber }) => refNumber),
+    ];
+    const others = hiddenIds.length > 0 ? { ...filters, hiddenIds } : filters;
+    return { districts, places: (ahead ? placesAhead : nearestPlaces)(register, position, others) };
+  }, [register, position, ahead, filters]);
 }

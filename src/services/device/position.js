@@ -6,6 +6,7 @@ import { permissionReader } from './permission.js';
 // With no signal a phone must read the satellites' orbits from the sky, which takes half a minute.
 const FIX_TIMEOUT_MS = 45000;
 const SMALLEST_MOVE_METERS = 15;
+const SLOWEST_MOVING = 1; // metres a second
 
 const FIX_OPTIONS = {
   accuracy: Location.Accuracy.High,
@@ -19,6 +20,8 @@ const positionOf = ({ coords }) => ({
   lat: coords.latitude,
   lon: coords.longitude,
   accuracyMeters: coords.accuracy,
+  // A phone that stands still reports a heading of 0, -1 or null, by its make.
+  course: coords.speed >= SLOWEST_MOVING && coords.heading >= 0 ? coords.heading : null,
 });
 
 export const locationPermission = permissionReader({
@@ -26,7 +29,7 @@ export const locationPermission = permissionReader({
   request: () => Location.requestForegroundPermissionsAsync(),
 });
 
-/** A fresh `{ lat, lon, accuracyMeters }`. Rejects if there is no fix in time. */
+/** A fresh `{ lat, lon, accuracyMeters, course }`. Rejects if there is no fix in time. */
 export async function findPosition() {
   const fix = takeFix(FIX_OPTIONS);
   return positionOf(await pTimeout(fix, { milliseconds: FIX_TIMEOUT_MS }));

@@ -3,6 +3,7 @@ export const SUMMARY_COLUMNS = [
   'rank',
   'refNumber',
   'name',
+  'distinction',
   'kind',
   'city',
   'state',

@@ -1,0 +1,66 @@
+import { unpackStops } from '../../domain/along/packStops.js';
+import { readRoad, roadsMeant } from '../../domain/along/readRoad.js';
+import { numberOf, roadTitle } from '../../domain/along/roads.js';
+import { summariesOf } from './summaries.js';
+
+const NUMBERED =
+  'SELECT id, road, stateCode, part, miles, count FROM Road WHERE number = ? ORDER BY id';
+const STATE_RANKS = `
+  SELECT json_group_array(rank) AS ranks FROM (SELECT rank FROM Place WHERE stateCode = ? ORDER BY +rank)`;
+
+const titled = (found) => ({ ...found, title: roadTitle(found.road) });
+
+const roadsMatching = (register, wanted) =>
+  wanted ? roadsMeant(register.all(NUMBERED, [wanted.number]), wanted).map(titled) : [];
+
+function roadNamed(register, name, stateCode) {
+  const exact = register
+    .all(NUMBERED, [numberOf(name)])
+    .find((found) => found.road === name && found.stateCode === stateCode);
+  if (exact) return titled(exact);
+  const wanted = readRoad(name);
+  return roadsMatching(register, wanted && { ...wanted, stateCodes: [stateCode] })[0];
+}
+
+/**
+ * The roads that a text such as "us 50 nevada" or "i-80" names, one for each state in the order of
+ * travel: `{ road, stateCode, title, miles, count }`. Those with no place along them are left out.
+ */
+export const findRoads = (register, text) =>
+  roadsMatching(register, readRoad(text)).filter(({ count }) => count > 0);
+
+/**
+ * One state's share of a road, however its name is spelled, or null. `before` and `after` are the
+ * codes of the states that it comes from and goes on to.
+ */
+export function findRoad(register, name, stateCode) {
+  const own = roadNamed(register, name, stateCode);
+  if (!own) return null;
+  const neighbour = (step) =>
+    register.get('SELECT stateCode FROM Road WHERE id = ? AND road = ? AND part = ?', [
+      own.id + step,
+      own.road,
+      own.part,
+    ])?.stateCode ?? null;
+  return { ...own, before: neighbour(-1), after: neighbour(1) };
+}
+
+/**
+ * Summaries of a state's places within five miles of a road, from its west or south end, each with
+ * its `mile` and `milesOff`. There are none for a road that the register lacks.
+ */
+export function placesAlong(register, name, stateCode) {
+  const road = findRoad(register, name, stateCode);
+  if (!road) return [];
+  const ranks = JSON.parse(register.get(STATE_RANKS, [stateCode]).ranks);
+  const packed = register.get('SELECT stops FROM Road WHERE id = ?', [road.id]).stops;
+  const stops = unpackStops(packed, road.count, ranks.length);
+  return summariesOf(
+    register,
+    stops.map(({ index }) => ranks[index]),
+  ).map((place, at) => {
+    place.mile = stops[at].mile;
+    place.milesOff = stops[at].tenthsOff / 10;
+    return place;
+  });
+}
