@@ -5,8 +5,10 @@ import { countEach } from './collections.js';
 const GAPS = {
   noPosition: 'with no pin: the layers give no position',
   outsideState: 'with no pin: the position is far outside the state',
+  outsideCounty: 'with no pin: the position is far from the county and the town',
   concealed: 'with no pin or address: they amend a withheld place, or take its name',
   brokenOutline: 'with no outline: it was beyond repair',
+  oversizedOutline: 'with no outline: it covers far more than the listing can',
 };
 
 const MAX_CAUSES = 10;

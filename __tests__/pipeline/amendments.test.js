@@ -44,7 +44,7 @@ test.each([
 ])('%s %j is concealed', async (...row) => expect(await whereIs(...row)).toEqual([null, null]));
 
 test.each([
-  [NAME, { County: 'Rice' }],
+  [NAME, {}, { site: { County: 'Rice' } }],
   ['Oak Mound Baptist Church', {}],
   ['Oak Mound', { 'Category of Property': 'BUILDING' }],
   ['Oak Street Historic District', { 'Request Type': 'Add.Doc.' }],

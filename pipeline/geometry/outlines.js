@@ -1,8 +1,10 @@
+import { area } from '@turf/area';
 import { convex } from '@turf/convex';
 import { kinks } from '@turf/kinks';
 import { simplify } from '@turf/simplify';
+import { sum } from 'es-toolkit';
 import polylabel from 'polylabel';
-import { outlineBounds, outlineContains, polygonsOf, toRadians } from '../../src/utils/geo.js';
+import { distanceMeters, outlineBounds, outlineContains, polygonsOf } from '../../src/utils/geo.js';
 import {
   distinctCorners,
   roundCorner,
@@ -12,7 +14,7 @@ import {
   withoutStrays,
 } from './corners.js';
 
-const ACRES_PER_SQUARE_DEGREE = 3_055_000;
+export const SQUARE_METERS_PER_ACRE = 4046.856;
 const MIN_ACRES = 0.01;
 // No listing is this wide, though a ring drawn the wrong way round the globe is.
 const MAX_SPAN_DEGREES = 10;
@@ -30,8 +32,8 @@ function spanOf(ring) {
   return Math.max(east - west, north - south);
 }
 
-const acresOf = (ring) =>
-  Math.abs(signedArea(ring)) * Math.cos(toRadians(ring[0][1])) * ACRES_PER_SQUARE_DEGREE;
+export const outlineAcres = (outline) => area(outline) / SQUARE_METERS_PER_ACRE;
+const acresOf = (ring) => outlineAcres(toPolygon(ring));
 
 function thin(corners, tolerance = spanOf(corners) * FINEST_DETAIL) {
   const line = { type: 'LineString', coordinates: close(corners) };
@@ -91,8 +93,15 @@ export function toOutline(parts) {
     : toPolygon(...polygons[0]);
 }
 
-export const outlineAcres = (outline) =>
-  polygonsOf(outline).reduce((sum, [outer]) => sum + acresOf(outer), 0);
+/** The width in metres of a thin strip with the outline's area and the length of its edge. */
+export function outlineWidth(outline) {
+  const edges = polygonsOf(outline).flatMap(([outer]) =>
+    outer
+      .slice(1)
+      .map((corner, index) => distanceMeters(toPosition(outer[index]), toPosition(corner))),
+  );
+  return (2 * area(outline)) / sum(edges);
+}
 
 /** The point in the largest part that is farthest from its edges. */
 export function pointInside(outline) {

@@ -5,7 +5,7 @@ import atlas from './usAtlas.cjs';
 
 /** Each state's GeoJSON geometry by postal code. The Minor Outlying Islands have none. */
 export const STATE_OUTLINES = new Map(
-  feature(atlas, atlas.objects.states).features.map(({ properties, geometry }) => [
+  feature(atlas.states, atlas.states.objects.states).features.map(({ properties, geometry }) => [
     toStateCode(properties.name),
     geometry,
   ]),

@@ -1,2 +1,3 @@
 // Node, Jest and ESLint agree on no way to import JSON from an ES module.
-module.exports = require('us-atlas/states-10m.json');
+exports.states = require('us-atlas/states-10m.json');
+exports.counties = require('us-atlas/counties-10m.json');

@@ -1,15 +1,18 @@
 import { groupBy } from '../collections.js';
+import { mergeCounties } from './counties.js';
 import { describePlace } from './describe.js';
 import { addDistinctions } from './distinctions.js';
 import { selectListings } from './listings.js';
 import { locate } from './locate.js';
 import { learnGivenNames } from './personNames.js';
+import { findStrayPins, isNearCounty } from './strayPins.js';
 import { toSummary } from './summaries.js';
 import { mergeTerms } from './terms.js';
 import { mergeTowns } from './towns.js';
 import { findWithheld } from '../withheld/findWithheld.js';
 
 const CONCEALED = { address: null, gap: 'concealed' };
+const ITS_COUNTY = { isNear: isNearCounty, gap: 'outsideCounty' };
 
 const byRank = (a, b) =>
   b.isLandmark - a.isLandmark || a.name.length - b.name.length || (a.id < b.id ? -1 : 1);
@@ -28,6 +31,7 @@ export function assemblePlaces({ rows, features, details, summaries }) {
     summaries.filter(({ text }) => text),
     ({ id }) => id,
   );
+  const geometriesOf = ({ id }) => (featuresById.get(id) ?? []).map(({ geometry }) => geometry);
 
   const places = listings.map((listing) => {
     const own = featuresById.get(listing.id) ?? [];
@@ -37,10 +41,13 @@ export function assemblePlaces({ rows, features, details, summaries }) {
     if (summary && !withheld.mentions.isInProse(place, `${summary.text} ${summary.link}`)) {
       place.summary = toSummary(summary);
     }
-    const geometries = own.map(({ geometry }) => geometry);
-    return Object.assign(place, locate(place, geometries));
+    return Object.assign(place, locate(place, geometriesOf(place)));
   });
+  mergeCounties(places);
   mergeTowns(places);
+  for (const place of findStrayPins(places)) {
+    Object.assign(place, locate(place, geometriesOf(place), ITS_COUNTY));
+  }
   mergeTerms(places, 'architect');
   mergeTerms(places, 'style');
   addDistinctions(places);

@@ -1,25 +1,35 @@
 import { STATE_NAMES } from '../../src/data/states.js';
 import { isAllowedUrl } from '../../src/domain/privacy/isAllowedUrl.js';
 import { withoutPaperwork } from './amendments.js';
+import { showCounty } from './counties.js';
 import { ownNamesIn, withoutCrossReferences } from './crossReferences.js';
 import { classify } from './kinds.js';
 import { showName } from './names.js';
 import { toStateCode } from './stateCodes.js';
-import { joinTerms, showArea, showStyle } from './terms.js';
+import { joinTerms, showArea, showStyle, withoutBlanks } from './terms.js';
 import { readTown } from './towns.js';
 
 // An address taken from Wikipedia may keep its footnote: "4165 Main St.[6]".
 const FOOTNOTE = /\[\d+\]/g;
 
-const showAddress = (address = '') => withoutCrossReferences(address).replace(FOOTNOTE, '') || null;
+const NO_ADDRESS =
+  /^(?:(?:(?:street )?address|boundaries|location) (?:is |are )?)?(?:unknown|unavailable|none|no (?:street )?address|not (?:applicable|available|given|known|listed))(?: at this time| given| available)?\.?$/i;
+
+function showAddress(cell) {
+  const address = cell && withoutCrossReferences(cell).replace(FOOTNOTE, '');
+  return NO_ADDRESS.test(address) ? '' : address;
+}
+
+const makersOf = ({ architects }) => joinTerms(withoutBlanks(architects));
+const stylesOf = ({ styles }) => joinTerms(withoutBlanks(styles).map(showStyle));
 
 export const DETAIL_FIELDS = ['architect', 'style', 'yearBuilt'];
 
 /** The fields that details.csv fills where the federal record is silent. */
 function addDetails(place, detail) {
   const offered = {
-    architect: joinTerms(detail.architects),
-    style: joinTerms(detail.styles, showStyle),
+    architect: makersOf(detail),
+    style: stylesOf(detail),
     yearBuilt: detail.yearBuilt,
   };
   const added = DETAIL_FIELDS.filter((field) => offered[field] && !place[field]);
@@ -53,20 +63,20 @@ export function describePlace(listing, features, detail, { withheld, isGivenName
     isDistrict,
     state: STATE_NAMES[stateCode],
     stateCode,
-    county: listing.county || null,
+    county: showCounty(listing.county),
     city,
     isVicinity: city !== '' && (isVicinity || features.some((feature) => feature.isVicinity)),
-    address: showAddress(records.find(({ address }) => address)?.address),
+    address: records.map(({ address }) => showAddress(address)).find(Boolean) ?? null,
     listedDate: listing.listedDate,
     isLandmark: Boolean(listing.landmarkDate) || features.some(({ isLandmark }) => isLandmark),
     landmarkDate: listing.landmarkDate,
     period: joinTerms(listing.periods),
-    significance: joinTerms(listing.areas, showArea),
+    significance: joinTerms(listing.areas.map(showArea)),
     acreage: listing.acreage > 0 ? listing.acreage : null,
     parkName: listing.parkName || null,
     nominationUrl: records.find(({ link }) => link && isAllowedUrl(link))?.link ?? null,
-    architect: joinTerms(listing.architects),
-    style: joinTerms(listing.styles, showStyle),
+    architect: makersOf(listing),
+    style: stylesOf(listing),
     yearBuilt: null,
     detailsFields: null,
     detailsUrl: null,

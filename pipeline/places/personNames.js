@@ -1,4 +1,7 @@
-const words = (list) => list.trim().split(/\s+/).join('|');
+import { wordList } from '../../src/utils/wordTables.js';
+import { toStateCode } from './stateCodes.js';
+
+const words = (list) => wordList(list).join('|');
 
 // What is most often named after a person. One of these, after the commas, settles the matter.
 const HOME = new RegExp(
@@ -17,17 +20,25 @@ const THING = new RegExp(
     Unit Area Complex Court Square Tomb Jail Courthouse Schoolhouse Museum Temple City Old New The No
   `)})\\b`,
 );
+// What is often named after a person, so that a rare given name may be believed before it.
+const NAMESAKE = new RegExp(
+  `\\b(?:${words(`
+    House Home Farm Farmhouse Barn Cabin Studios Building Covered Gardens Hall Hotel Library Memorial
+    Mill Office Park School Shop Store
+  `)})\\b`,
+);
 // "Chicago, Rock Island, and Pacific Railroad Depot" has the commas of a person, but lists towns.
 const RAILROAD = /\b(?:Rail(?:road|way)|R\.? ?R|Depot|Pacific|Santa Fe|Locomotive|Freight)\b/;
 const FIRM = /^(?:and|&) (?:Co\b|Company|Sons?\b|Bro(?:ther)?s?\b|Associates|Family)/i;
 const COMPANY = /\b(?:Co\b|Company|Corporation|Inc\b)/;
 const WITH_PARTNER = /^and [^,]+,? (?:House|Farm(?:stead)?)\b/;
 const INITIAL_OR_TITLE = /\b[A-Z][a-z]{0,3}\.|^(?:Judge|Captain|Colonel|General|Major|Governor)\b/;
+const LEADING_INITIAL = /^(?:[A-Z]|Dr|Gen|Col|Capt|Rev)\./;
 const SUFFIX = /,? (Jr|Sr|II|III|IV|Ii|Iii|Esq|(?<=, [^,]+, )M\. ?D)\.?(?=,|$| )/;
 const NAME_WORD =
   /^(?:["'(]*\p{Lu}|(?:and|&|de|del|la|le|du|van|von|der|den|y)$|(?:d'|de|du|van)\p{Lu})[\p{L}.'’"()-]*$/u;
 
-const SIMPLE_SURNAME = /^(?:(?:Van|Von|De[lnr]?|D[iu]|L[ae]|Ma?c|St\.) )*\S+$/i;
+const SIMPLE_SURNAME = /^(?:(?:Van|Von|De[lnr]?|D[iu]|L[ae]|Ma?c|Ten|St\.) )*\S+$/i;
 // One or two people, each with a title, a first name and initials, or some of these.
 const PLAIN_GIVEN = /^(?:(?:^| and )(?:[A-Z][a-z]+\. ?)?(?:\p{L}+)?(?: ?[A-Z]\.)*)+$/u;
 
@@ -55,7 +66,11 @@ function isPerson(surname, given, rest, isGivenName) {
   if (INITIAL_OR_TITLE.test(given.replace(/\b(?:St|Ste|Ft|Mt|No)\./, '')) || FIRM.test(rest)) {
     return true;
   }
-  return !THING.test(given) && !RAILROAD.test(rest) && !/^(?:and|&) /i.test(rest);
+  if (THING.test(given) || RAILROAD.test(rest) || /^(?:and|&) /i.test(rest)) return false;
+  // Towns, partners and buildings are listed with the same commas, so there must be a sign of a person.
+  if (!SIMPLE_SURNAME.test(surname) || toStateCode(rest)) return false;
+  if (given.split(' ').some(isGivenName)) return true;
+  return !toStateCode(given) && (!rest.includes(' ') || NAMESAKE.test(rest));
 }
 
 /** With one comma there is less to go on, so only plain names count: "Winton, John House". */
@@ -83,7 +98,8 @@ function splitParts(text) {
 }
 
 function fullName(surname, given) {
-  const suffix = given.match(new RegExp(`${SUFFIX.source}$`))?.[0] ?? '';
+  if (given.endsWith(` ${surname}`)) return given;
+  const suffix = given.match(/ (?:Jr|Sr|II|III|IV|Ii|Iii|Esq|M\. ?D)\.?$/)?.[0] ?? '';
   if (suffix && !/ (?:and|&) /.test(given)) {
     return `${given.slice(0, -suffix.length)} ${surname}${suffix}`;
   }
@@ -126,7 +142,15 @@ export function personFirst(text, isGivenName, mayEndAtName = false) {
     relatives.some((part) => isGivenName(part.replace(/^and /, '').split(' ')[0]));
   const people = isFamily ? [given, ...relatives].join(', ') : given;
   const rest = isFamily ? tail.at(-1) : tail.join(', ');
-  if (!isPerson(surname, given, rest, isGivenName)) return withSecondPerson(text, isGivenName);
+  // In "Oak, Ira, B., Dr., House" there is no telling where the person ends.
+  const goesOn =
+    !isFamily &&
+    tail.length > 1 &&
+    (LEADING_INITIAL.test(rest) || isGivenName(rest.match(/^\p{L}{2,}/u)?.[0])) &&
+    !HOME.test(rest);
+  if (goesOn || !isPerson(surname, given, rest, isGivenName)) {
+    return withSecondPerson(text, isGivenName);
+  }
   return `${fullName(surname, people)} ${withSecondPerson(rest, isGivenName)}`.trim();
 }
 

@@ -2,13 +2,14 @@ import { groupBy } from '../collections.js';
 
 const SMALL_WORDS = /(?<= )(?:And|Of|The|On|In|De|Del)(?= )/g;
 
+export const withSmallWordsLow = (text) => text.replace(SMALL_WORDS, (word) => word.toLowerCase());
+
 /** Text typed wholly in one case, with its words capitalised. Mixed case is left as it is. */
 export function inTitleCase(text) {
   if (text !== text.toUpperCase() && text !== text.toLowerCase()) return text;
-  return text
-    .toLowerCase()
-    .replace(/(?<![\p{L}'’])\p{L}/gu, (letter) => letter.toUpperCase())
-    .replace(SMALL_WORDS, (word) => word.toLowerCase());
+  return withSmallWordsLow(
+    text.toLowerCase().replace(/(?<![\p{L}'’])\p{L}/gu, (letter) => letter.toUpperCase()),
+  );
 }
 
 const hasAccent = (text) => /[^ -~]/.test(text);

@@ -33,7 +33,7 @@ const STYLE_NAMES = new Map(
 );
 
 const SAYS_NOTHING =
-  /^(?:unknown|none|other|multiple|various|et\.? ?al\.?|architectur(?:e|al)|no style listed|other, see .*)$/i;
+  /^(?:unknown|none|other|multiple|various|et\.? ?al\.?|no style listed|other, see .*)$/i;
 
 /** "ETHNIC HERITAGE-BLACK" and "BLACK" are one area, which the sheet's editions spell differently. */
 export const showArea = memoize((area) => {
@@ -48,12 +48,11 @@ export const showStyle = memoize((style) => {
   );
 });
 
-/** A list as the register stores it, or null where no item says anything. */
-export function joinTerms(terms, show = (term) => term) {
-  if (terms.length === 0) return null;
-  const telling = terms.filter((term) => !SAYS_NOTHING.test(term));
-  return [...new Set(telling.map(show))].join('; ') || null;
-}
+/** A list as the register stores it, or null for an empty one. */
+export const joinTerms = (terms) => (terms.length > 0 ? [...new Set(terms)].join('; ') : null);
+
+/** Architects or styles, less the entries that only say that none is known. */
+export const withoutBlanks = (terms) => terms.filter((term) => !SAYS_NOTHING.test(term));
 
 /** Gives "W. H. Weeks" and "W.H. Weeks" one spelling in `field`, so that they make one tag. */
 export function mergeTerms(places, field) {
@@ -63,6 +62,6 @@ export function mergeTerms(places, field) {
     (term) => foldText(term).replaceAll(' ', ''),
   );
   for (const place of filled) {
-    place[field] = joinTerms(itemsOf(place[field]), (term) => chosen.get(term));
+    place[field] = joinTerms(itemsOf(place[field]).map((term) => chosen.get(term)));
   }
 }

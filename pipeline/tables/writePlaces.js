@@ -34,6 +34,7 @@ const SCHEMA = `
     address TEXT,
     lat REAL,
     lon REAL,
+    gap TEXT,                  -- why there is no pin or outline: see pipeline/report.js
     listedDate TEXT,
     isLandmark INTEGER NOT NULL,
     landmarkDate TEXT,

@@ -1,5 +1,5 @@
 import { wordSet } from '../../src/utils/wordTables.js';
-import { unlessMark } from './marks.js';
+import { countyKeysIn } from '../places/counties.js';
 import { comparableWords, holdsPhrase, namesOf, nameWords, tellingWords } from './subjects.js';
 
 // What is often named after a site's hill, creek or family, and is no part of the site.
@@ -10,14 +10,6 @@ const OTHER_THINGS = wordSet(`
   schoolhouse station store street tavern theater tower`);
 const BUILT_CATEGORIES = ['building', 'structure', 'object'];
 
-const countiesOf = (cell) =>
-  unlessMark(cell)
-    .split(/[,;/&]| and /i)
-    .map((county) =>
-      comparableWords(county.replace(/ (?:count(?:y|ies)|co\.?|parish)$/i, '')).join(''),
-    )
-    .filter(Boolean);
-
 /** What a row says about which listing it is. Its `subject` is shared with its amendments. */
 export const toClues = (row) => ({
   row,
@@ -25,7 +17,7 @@ export const toClues = (row) => ({
   telling: tellingWords(row.name),
   subject: tellingWords(row.name).sort().join(' '),
   names: namesOf(row),
-  counties: countiesOf(row.county),
+  counties: countyKeysIn(row.county),
 });
 
 const holds = (words, part) => part.every((word) => words.includes(word));
