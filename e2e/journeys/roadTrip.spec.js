@@ -67,10 +67,11 @@ test('A road trip with no signal', async ({ page, context, baseURL, register }) 
     await tap('filter-clear');
   });
 
-  await test.step('On the road: the dot follows, and Hawaii is one tap away', async () => {
+  await test.step('On the road: the dot follows, and Hawaii is two taps away', async () => {
     await expect(seen('map-user')).toBeInViewport();
     await driveTo(BROOKLYN_BRIDGE);
     await expect(seen('map-user')).toBeHidden();
+    await tap('map-regions');
     await tap('map-region-HI');
     await expect(seen('map-label-state').filter({ hasText: 'Hawaii' })).toBeInViewport();
     await tap('map-locate');
