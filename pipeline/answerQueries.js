@@ -3,12 +3,14 @@ import { InputError } from './InputError.js';
 import { answerView } from './map/answerView.js';
 import { openRegisterFile } from './openRegisterFile.js';
 import { answerPlace } from './places/answerPlace.js';
+import { answerAlong } from './roads/answerAlong.js';
 import { answerNearest, answerSearch } from './search/answerSearch.js';
 
 const ANSWERS = {
   search: answerSearch,
   nearest: answerNearest,
   view: answerView,
+  along: answerAlong,
   place: answerPlace,
 };
 
@@ -26,7 +28,7 @@ function answerLine(register, line) {
     const asked = Object.keys(ANSWERS).filter((name) => Object.hasOwn(query, name));
     if (asked.length !== 1) {
       throw new InputError(
-        'A query is an object with one of "search", "nearest", "view" and "place".',
+        'A query is an object with one of "search", "nearest", "view", "along" and "place".',
       );
     }
     const started = performance.now();

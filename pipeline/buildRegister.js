@@ -6,6 +6,7 @@ import { InputError } from './InputError.js';
 import { writeMapTables } from './map/writeMapTables.js';
 import { assemblePlaces } from './places/assemblePlaces.js';
 import { replaceFile } from './replaceFile.js';
+import { writeRoads } from './roads/writeRoads.js';
 import { writeSearchIndex } from './search/writeSearchIndex.js';
 import { readSource } from './source/readSource.js';
 import { writeSurveys } from './surveys/writeSurveys.js';
@@ -13,7 +14,14 @@ import { writeAbout } from './tables/writeAbout.js';
 import { writePlaces } from './tables/writePlaces.js';
 
 // Each takes `(database, source)` and may return lines for the build's report.
-const WRITERS = [writePlaces, writeAbout, writeSearchIndex, writeMapTables, writeSurveys];
+const WRITERS = [
+  writePlaces,
+  writeAbout,
+  writeSearchIndex,
+  writeMapTables,
+  writeSurveys,
+  writeRoads,
+];
 
 async function loadSource(sourceDir) {
   const { snapshot, ...records } = await readSource(sourceDir);

@@ -64,6 +64,7 @@ export const STACK_ROUTES = [
     load: () => require('../screens/InsideScreen.js'),
   },
   { name: 'Nearby', path: 'nearby', load: () => require('../screens/NearbyScreen.js') },
+  { name: 'Along', path: 'along/:state/:road', load: () => require('../screens/AlongScreen.js') },
   {
     name: 'Tagged',
     path: 'tagged/:field/:value',
