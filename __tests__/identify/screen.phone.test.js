@@ -309,6 +309,6 @@ describe('with a key', () => {
     await waitFor(() => expect(ai.requests).toHaveLength(1));
     fireEvent.press(screen.getByText('Cancel'));
     expect(await screen.findByTestId('identify')).toBeEnabled();
-    expect(screen.queryByTestId('ai-failure')).toBeNull();
+    expect(await screen.findByTestId('ai-failure')).toHaveTextContent(/bill/);
   });
 });

@@ -1,3 +1,4 @@
+import { isWorthTelling } from '../domain/ai/failures.js';
 import { compareWithNow } from '../services/thenAndNow/compareWithNow.js';
 import { listComparisons } from '../services/thenAndNow/comparisons.js';
 import { QUERY_ROOTS } from '../store/queryKeys.js';
@@ -27,7 +28,7 @@ export function startComparing(queryClient, placeId, view) {
     const reading = queryClient.prefetchQuery(query);
     const outcome = await compareWithNow({ placeId, signal: job.signal, ...view }).then(
       (comparison) => ({ made: [comparison] }),
-      (failure) => ({ failure }),
+      (error) => ({ failure: isWorthTelling(error) ? error : null }),
     );
     await reading;
     publish(outcome);

@@ -54,7 +54,7 @@ export default function Viewfinder({ camera, location }) {
         accuracyMeters={location.position?.accuracyMeters}
       />
       {identify.isWorking ? (
-        <Progress label="Identifying" onCancel={identify.dismiss} />
+        <Progress label="Identifying" onCancel={identify.cancel} />
       ) : (
         <Button
           label="Identify"

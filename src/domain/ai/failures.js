@@ -27,3 +27,6 @@ export function reopened({ message, kind = kindOf(message), reason, at, ...rest 
     reason: [!isAboutNow && reason, lastTried].filter(Boolean).join(' '),
   };
 }
+
+/** A cancelled request is mentioned only if it had been sent, and so may be billed. */
+export const isWorthTelling = ({ kind, reason }) => kind !== 'cancelled' || Boolean(reason);

@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { isWorthTelling } from '../../domain/ai/failures.js';
 import { candidatesAhead, placesInReach } from '../../services/identify/candidates.js';
 import { identifyPlace } from '../../services/identify/identify.js';
 import { districtsContaining } from '../../services/register/map/districts.js';
@@ -37,6 +38,8 @@ export function useIdentify({ camera, heading, location: { position } }) {
       }),
   });
 
+  const [cancelled, setCancelled] = useState(null);
+
   const ahead = heading === null ? [] : candidatesAhead(inReach, heading);
   const nearestAhead = availability === 'ready' ? undefined : ahead[0];
   return {
@@ -52,12 +55,13 @@ export function useIdentify({ camera, heading, location: { position } }) {
     // True only for as long as the camera still points at nothing listed.
     isNothingAhead: attempt.data?.candidates.length === 0 && heading !== null && ahead.length === 0,
     districts,
-    isWorking: attempt.isPending,
+    isWorking: attempt.isPending && attempt.variables !== cancelled,
     outcome: attempt.data,
-    error: attempt.error,
-    dismiss() {
+    error: attempt.error && isWorthTelling(attempt.error) ? attempt.error : null,
+    cancel() {
       attempt.variables.abort();
-      attempt.reset();
+      setCancelled(attempt.variables);
     },
+    dismiss: attempt.reset,
   };
 }
