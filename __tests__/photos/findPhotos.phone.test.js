@@ -3,7 +3,7 @@ import { File } from 'expo-file-system';
 import { findPhotos } from '../../src/services/archives/photos/findPhotos.js';
 import { loadPhotoBytes } from '../../src/services/archives/photos/photoFiles.js';
 import { findPlace } from '../../src/services/register/places.js';
-import { clearDownloads } from '../../src/services/storage/downloads.js';
+import { clearDownloads, saveJsonDownload } from '../../src/services/storage/downloads.js';
 import { closeUserDatabase } from '../../src/services/storage/userDatabase.js';
 import { PHOTOGRAPH, RIGHTS, startLibrary, surveyOf } from '../standIns/library.js';
 import { connect } from '../support/network.js';
@@ -55,6 +55,30 @@ test.each([
   await expect(find()).rejects.toMatchObject({ kind });
   library.recover();
   expect(await find()).toHaveLength(3);
+});
+
+test('a survey that the Library cannot find is a failure, and is not remembered', async () => {
+  const library = await connectLibrary();
+  library.fail('notFound', '/item/');
+  await expect(find()).rejects.toMatchObject({ kind: 'notFound' });
+  library.recover();
+  expect(await find()).toHaveLength(3);
+});
+
+test('a survey of 85 photographs gives all 85, also where release 1.1.0 stored 40', async () => {
+  const captions = Array.from({ length: 85 }, (_, index) => `VIEW ${index}`);
+  const library = await connect(startLibrary({ surveys: [{ ...surveyOf(place), captions }] }));
+  const photos = await find();
+  expect(photos).toHaveLength(85);
+
+  await saveJsonDownload('photos-85002934.json', {
+    photos: photos.slice(0, 40),
+    checkedAt: Date.now(),
+  });
+  library.fail('unavailable');
+  expect(await find()).toHaveLength(40);
+  library.recover();
+  expect(await find()).toHaveLength(85);
 });
 
 test('a Library that says nothing times out', async () => {

@@ -1,5 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { cameraState } from 'expo-camera';
 import { openBrowserAsync } from 'expo-web-browser';
+import { Linking } from 'react-native';
 import { findPlace } from '../../src/services/register/places.js';
 import { RIGHTS, startLibrary, surveyOf } from '../standIns/library.js';
 import { connect } from '../support/network.js';
@@ -39,4 +41,34 @@ test('a block offers the browser and no Retry', async () => {
   await press('search-library');
   expect(openBrowserAsync).toHaveBeenLastCalledWith(expect.stringContaining('bagley'));
   expect(screen.queryByTestId('photos-retry')).toBeNull();
+});
+
+test('Retry brings back every picture that failed, not only its own', async () => {
+  const library = await connect(startLibrary({ surveys: [surveyOf(place)] }));
+  library.fail('unavailable', 'tile.loc.gov');
+  cameraState.status = 'granted';
+  await renderApp('/place/85002934/then-and-now');
+  await waitFor(() => expect(screen.getAllByLabelText(/is not answering/)).toHaveLength(3));
+  library.recover();
+  await press('photos-retry');
+  await waitFor(() => expect(screen.getAllByTestId('thumbnail-image')).toHaveLength(3));
+});
+
+test('after Clear cache, a covered screen fetches nothing until it is seen again', async () => {
+  const library = await connect(startLibrary({ surveys: [surveyOf(place)] }));
+  await renderApp('/place/85002934');
+  await waitFor(() => expect(screen.getAllByTestId('thumbnail-image')).toHaveLength(3));
+  await act(async () =>
+    Linking.addEventListener.mock.lastCall[1]({ url: 'historicplaces:///settings' }),
+  );
+  await screen.findByTestId('cache-contents');
+  const sent = library.requests.length;
+  await press('clear-cache');
+  await press('confirm');
+  await screen.findByText('Cache cleared');
+  await act(() => new Promise((resolve) => setTimeout(resolve, 500)));
+  expect(library.requests).toHaveLength(sent);
+
+  await press('back');
+  await waitFor(() => expect(screen.getAllByTestId('thumbnail-image')).toHaveLength(3));
 });

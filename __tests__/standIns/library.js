@@ -92,12 +92,13 @@ function toItem({ id, title = 'A surveyed building, Town, County, ST', captions 
  * The Library of Congress. Like the real one, its search is fuzzy: it offers all of `surveys`, or
  * of `pictures`, whatever is asked. Each is `{ id, title, latlong?, notes?, captions? }`. Any other
  * survey id has three photos, as the ones that a real register has matched must.
- * `fail(name, host?)` makes it fail in one of the ways above until `recover()`.
+ * `fail(name, part?)` makes it fail in one of the ways above, at the addresses that hold `part`,
+ * until `recover()`.
  */
 export async function startLibrary({ surveys = [], pictures = [], image = PHOTOGRAPH } = {}) {
   let failure = null;
   const standIn = await startStandIn(LIBRARY_HOSTS, ({ url }, response) => {
-    if (failure && (failure.host ?? url.host) === url.host) {
+    if (failure && url.href.includes(failure.part ?? '')) {
       return FAILURES[failure.name](response, url);
     }
     if (url.host === 'tile.loc.gov') {
@@ -119,7 +120,7 @@ export async function startLibrary({ surveys = [], pictures = [], image = PHOTOG
   return {
     ...standIn,
     catalogRequests: () => standIn.requests.filter(({ url }) => url.host === 'www.loc.gov'),
-    fail: (name, host) => void (failure = { name, host }),
+    fail: (name, part) => void (failure = { name, part }),
     recover: () => void (failure = null),
   };
 }

@@ -29,6 +29,7 @@ function PhotoScreen({ place }) {
 
   const stepTo = (photo) => ({
     color: 'onHeader',
+    repeats: true,
     disabled: !photo,
     onPress: () => navigation.setParams({ photoId: photo.id }),
   });

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useId, useRef, useState } from 'react';
 import { loadNomination } from '../../services/archives/nominations/loadNomination.js';
@@ -45,6 +46,8 @@ export function useNomination(place) {
     },
     // The download store is the cache; memory need not hold a second copy.
     gcTime: 0,
+    // A covered screen fetches nothing, or it would undo Clear cache at once.
+    enabled: useIsFocused(),
   });
   const saving = useMutation({
     mutationFn: () => saveNominationText(place, data),

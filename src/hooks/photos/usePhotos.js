@@ -1,4 +1,5 @@
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useIsFocused } from '@react-navigation/native';
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useId } from 'react';
 import { findPhotos } from '../../services/archives/photos/findPhotos.js';
 import { loadPhotoUri, releasePhotoUri } from '../../services/archives/photos/photoFiles.js';
@@ -6,14 +7,24 @@ import { useIsOnline } from '../common/useIsOnline.js';
 import { useRegister } from '../common/useRegister.js';
 import { QUERY_ROOTS } from '../../store/queryKeys.js';
 
+const FAILED_LIBRARY_QUERIES = {
+  type: 'active',
+  predicate: ({ queryKey: [root], state }) =>
+    state.status === 'error' && [QUERY_ROOTS.photos, QUERY_ROOTS.photoFile].includes(root),
+};
+
 /** A query that, having found no connection, runs when there is one. Other failures wait for a tap. */
 function useLibraryQuery(options) {
-  const { data, error, refetch } = useQuery(options);
-  const canResume = useIsOnline() && error?.kind === 'offline';
+  const queryClient = useQueryClient();
+  // A covered screen fetches nothing, or it would undo Clear cache at once.
+  const isFocused = useIsFocused();
+  const { data, error, refetch } = useQuery({ ...options, enabled: isFocused });
+  const canResume = useIsOnline() && isFocused && error?.kind === 'offline';
   useEffect(() => {
     if (canResume) refetch();
   }, [canResume, refetch]);
-  return { data, error, retry: () => refetch() };
+  // What failed together is tried again together.
+  return { data, error, retry: () => void queryClient.refetchQueries(FAILED_LIBRARY_QUERIES) };
 }
 
 /** `{ photos, error, retry }` of one place. It may search the Library, so never call it from a list. */

@@ -1,6 +1,7 @@
 const MESSAGES = {
   offline: 'Photos need a connection',
   notAnswering: 'The Library of Congress is not answering',
+  notFound: 'The Library of Congress could not find its survey of this place',
   timeout: 'The Library of Congress took too long to answer',
   cutOff: 'The reply from the Library of Congress was cut off',
   blocked: 'The Library of Congress is turning requests away',

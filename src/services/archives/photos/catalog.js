@@ -88,8 +88,9 @@ export async function searchPictures(place, signal) {
     .filter(({ photo }) => photo);
 }
 
+/** A survey's photos, or null where the Library says that it has no such survey. */
 export async function fetchSurveyPhotos(surveyId, place, signal) {
   const url = `${itemPageUrl(surveyId)}?fo=json&at=item,resources`;
   const survey = await askCatalog(url, ItemReply, signal);
-  return survey ? photosOfSurvey({ id: surveyId, ...survey }, place) : [];
+  return survey && photosOfSurvey({ id: surveyId, ...survey }, place);
 }

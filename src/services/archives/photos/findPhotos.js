@@ -1,21 +1,25 @@
 import { MOST_SURVEYS, recordsShowing } from '../../../domain/photos/libraryMatch.js';
-import { isOnline } from '../../device/connection.js';
 import { hasNamesakeInTown, surveyIdsOf } from '../../register/surveys.js';
 import { readJsonDownload, saveJsonDownload } from '../../storage/downloads.js';
 import { shareWork } from '../shareWork.js';
 import { fetchSurveyPhotos, searchPictures, searchSurveys } from './catalog.js';
+import { PhotoError } from './PhotoError.js';
 
 const ENOUGH_PHOTOS = 4;
-const MOST_PHOTOS = 40;
 // The Library keeps digitizing, so "none" is asked again after a while.
 const MISS_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;
 
 async function photosOfSurveys(surveyIds, place, signal) {
   const photos = [];
+  let isAnyMissing = false;
   for (const surveyId of surveyIds.slice(0, MOST_SURVEYS)) {
-    photos.push(...(await fetchSurveyPhotos(surveyId, place, signal)));
+    const found = await fetchSurveyPhotos(surveyId, place, signal);
+    isAnyMissing ||= !found;
+    photos.push(...(found ?? []));
     if (photos.length >= ENOUGH_PHOTOS) break;
   }
+  // The survey is known to exist, so a 404 does not show that there are no photographs.
+  if (isAnyMissing && photos.length === 0) throw new PhotoError('notFound');
   return photos;
 }
 
@@ -35,15 +39,25 @@ function lookUp(register, place, signal) {
     : searchForPhotos(register, place, signal);
 }
 
+// Release 1.1.0 stored no `isWhole`: it cut lists short, and took a 404 for "none".
+const isCurrent = ({ photos, checkedAt, isWhole }) =>
+  isWhole && (photos.length > 0 || Date.now() - checkedAt < MISS_LIFETIME_MS);
+
 async function storedOrLookedUp(register, place, key, signal) {
   const stored = await readJsonDownload(key);
-  const isCurrent = stored?.photos.length > 0 || Date.now() - stored?.checkedAt < MISS_LIFETIME_MS;
-  if (stored && (isCurrent || !isOnline())) return stored.photos;
+  if (stored && isCurrent(stored)) return stored.photos;
 
-  const photos = (await lookUp(register, place, signal)).slice(0, MOST_PHOTOS);
-  await saveJsonDownload(key, { photos, checkedAt: Date.now() });
-  return photos;
+  try {
+    const photos = await lookUp(register, place, signal);
+    await saveJsonDownload(key, { photos, checkedAt: Date.now(), isWhole: true });
+    return photos;
+  } catch (error) {
+    if (stored?.photos.length > 0 || (stored && error.kind === 'offline')) return stored.photos;
+    throw error;
+  }
 }
+
+export const photoListKey = ({ refNumber }) => `photos-${refNumber}.json`;
 
 /**
  * The Library's photographs of a place (its whole record), each `{ id, placeId, title, date,
@@ -51,6 +65,6 @@ async function storedOrLookedUp(register, place, key, signal) {
  * Rejects with a PhotoError or a StorageError; both have a `kind` and a message fit to show.
  */
 export function findPhotos(register, place, options) {
-  const key = `photos-${place.refNumber}.json`;
+  const key = photoListKey(place);
   return shareWork(key, options, ({ signal }) => storedOrLookedUp(register, place, key, signal));
 }
