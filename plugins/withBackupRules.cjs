@@ -1,6 +1,11 @@
 const { mkdirSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withAppDelegate,
+  withDangerousMod,
+} = require('expo/config-plugins');
 
 // Naming one folder leaves all else out of Android's backups, the key's preferences included.
 const USER_DATABASE = '<include domain="file" path="SQLite/" />';
@@ -31,5 +36,30 @@ function pointManifestAtRules(mod) {
   return mod;
 }
 
-module.exports = (config) =>
-  withAndroidManifest(withDangerousMod(config, ['android', writeRuleFiles]), pointManifestAtRules);
+// iOS backs up all of Documents but what is marked, and expo-file-system cannot set the mark.
+const LAUNCH = /didFinishLaunchingWithOptions[^{]*\{\n/;
+const MARK_KEPT_DOWNLOADS = `    var kept = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+      .appendingPathComponent("kept", isDirectory: true)
+    var keptValues = URLResourceValues()
+    keptValues.isExcludedFromBackup = true
+    try? FileManager.default.createDirectory(at: kept, withIntermediateDirectories: true)
+    try? kept.setResourceValues(keptValues)
+
+`;
+
+function markKeptDownloads(mod) {
+  const { contents } = mod.modResults;
+  if (!LAUNCH.test(contents)) throw new Error('The AppDelegate has no launch method to add to.');
+  if (!contents.includes(MARK_KEPT_DOWNLOADS)) {
+    mod.modResults.contents = contents.replace(LAUNCH, (start) => start + MARK_KEPT_DOWNLOADS);
+  }
+  return mod;
+}
+
+module.exports = (config) => {
+  const withRuleFiles = withDangerousMod(config, ['android', writeRuleFiles]);
+  return withAppDelegate(
+    withAndroidManifest(withRuleFiles, pointManifestAtRules),
+    markKeptDownloads,
+  );
+};

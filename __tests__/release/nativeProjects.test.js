@@ -89,6 +89,12 @@ describe('with no Maps key', () => {
     );
   });
 
+  test('iOS marks the folder of kept downloads to stay out of backups, as the app starts', () => {
+    expect(read('ios/HistoricPlacesAtlas/AppDelegate.swift')).toMatch(
+      /didFinishLaunchingWithOptions[^}]*"kept"[^}]*isExcludedFromBackup = true/,
+    );
+  });
+
   test("iOS asks only for the camera, location in use and photos, in the app's own words", () => {
     const plist = read('ios/HistoricPlacesAtlas/Info.plist');
     const reasons = Object.fromEntries(

@@ -2,6 +2,7 @@ import Notice from '../components/common/Notice.js';
 import Page from '../components/common/Page.js';
 import Progress from '../components/common/Progress.js';
 import Screen from '../components/common/Screen.js';
+import KeptCard from '../components/offline/KeptCard.js';
 import AboutCard from '../components/settings/AboutCard.js';
 import CacheCard from '../components/settings/CacheCard.js';
 import CreditsCard from '../components/settings/CreditsCard.js';
@@ -25,6 +26,7 @@ export default function SettingsScreen() {
         )}
         {settings ? <ProviderCard settings={settings} /> : <Progress label="Reading settings" />}
         <OfflineCopyCard />
+        <KeptCard />
         <CacheCard />
         <AboutCard />
         <PrivacyCard />

@@ -5,7 +5,6 @@ export const QUERY_ROOTS = {
   guide: 'guide',
   lists: 'lists',
   nomination: 'nomination',
-  offline: 'offline',
   passport: 'passport',
   photoFile: 'photoFile',
   photos: 'photos',

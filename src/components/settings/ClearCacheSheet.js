@@ -11,8 +11,8 @@ export default function ClearCacheSheet({ cache, onClear, onClose }) {
     <Sheet title="Clear the cache?" onClose={onClose}>
       <AppText>
         This frees {formatBytes(cache.bytes)} of nominations and photos, which load again when you
-        are online, and removes your comparisons and identifications. Your passport, key and
-        settings stay.
+        are online, and removes your comparisons and identifications. Your passport, lists, key and
+        settings stay, as does whatever you downloaded for offline.
       </AppText>
       {guideCount > 0 && (
         <AppText>You have {guides}. To write a guide again, you pay your provider again.</AppText>

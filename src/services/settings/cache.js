@@ -1,4 +1,4 @@
-import { clearDownloads, downloadedBytes } from '../storage/downloads.js';
+import { clearDownloads, downloadedBytes, dropDownload } from '../storage/downloads.js';
 import { clearIdentifications, countIdentifications } from '../storage/identifications.js';
 import { changeUserDatabase, userDatabase } from '../storage/userDatabase.js';
 
@@ -17,10 +17,16 @@ export async function measureCache() {
   return { bytes: await downloadedBytes(), rows: await countRows().catch(() => null) };
 }
 
+async function dropComparedPhotos() {
+  const rows = await (await userDatabase()).getAllAsync('SELECT DISTINCT photoId FROM Comparison');
+  for (const { photoId } of rows) await dropDownload(photoId);
+}
+
 /** Downloads go first: on a full disk, the database needs the room to delete its rows. */
 export async function clearCache({ includeGuides }) {
   await clearDownloads();
   clearIdentifications();
+  await dropComparedPhotos();
   const tables = ['Comparison', ...(includeGuides ? ['GuideReport'] : [])];
   await changeUserDatabase((database) =>
     database.execAsync(tables.map((table) => `DELETE FROM ${table};`).join('')),

@@ -1,31 +1,30 @@
-const CACHE_NAME = 'downloads';
+const CACHE_NAMES = { viewed: 'downloads', kept: 'kept' };
 
-const openCache = () => caches.open(CACHE_NAME);
+const open = (shelf) => caches.open(CACHE_NAMES[shelf]);
 const addressOf = (name) => `/downloads/${name}`;
-const findBlob = async (name) => (await (await openCache()).match(addressOf(name)))?.blob();
+const find = async (shelf, name) => (await open(shelf)).match(addressOf(name));
+const sizeOf = ({ headers }) => Number(headers.get('content-length'));
 
-export const hasFile = async (name) => Boolean(await (await openCache()).match(addressOf(name)));
+export const hasFile = async (shelf, name) => Boolean(await find(shelf, name));
+export const fileBytes = async (shelf, name) => sizeOf(await find(shelf, name));
+export const deleteFile = async (shelf, name) => (await open(shelf)).delete(addressOf(name));
 
-export async function readFile(name) {
-  const blob = await findBlob(name);
-  return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
-}
+export const readFile = async (shelf, name) =>
+  new Uint8Array(await (await find(shelf, name)).arrayBuffer());
 
-export async function fileUri(name) {
-  const blob = await findBlob(name);
-  return blob ? URL.createObjectURL(blob) : null;
-}
+export const fileUri = async (shelf, name) =>
+  URL.createObjectURL(await (await find(shelf, name)).blob());
 
-export async function writeFile(name, bytes) {
+export async function writeFile(shelf, name, bytes) {
   const headers = { 'content-length': String(bytes.length) };
-  await (await openCache()).put(addressOf(name), new Response(bytes, { headers }));
+  await (await open(shelf)).put(addressOf(name), new Response(bytes, { headers }));
 }
 
-export async function totalFileBytes() {
-  const responses = await (await openCache()).matchAll();
-  return responses.reduce((sum, { headers }) => sum + Number(headers.get('content-length')), 0);
+export async function shelfBytes(shelf) {
+  const responses = await (await open(shelf)).matchAll();
+  return responses.reduce((sum, response) => sum + sizeOf(response), 0);
 }
 
-export async function deleteAllFiles() {
-  await caches.delete(CACHE_NAME);
+export async function emptyShelf(shelf) {
+  await caches.delete(CACHE_NAMES[shelf]);
 }

@@ -1,27 +1,34 @@
-import {
-  deleteAllFiles,
-  fileUri,
-  hasFile,
-  readFile,
-  totalFileBytes,
-  writeFile,
-} from './downloadFiles';
+import * as files from './downloadFiles';
 import { StorageError } from './StorageError.js';
 
-// The store for what can be fetched again: nominations and photographs.
+// The store for nominations and photographs. What was only viewed may be cleared, by the user or the
+// system. What is kept stays until it is dropped. Readers need not know which shelf a file is on.
 
 const toFileName = (key) => key.replace(/[^\w.-]/g, '_');
 
-export const readDownload = (key) => readFile(toFileName(key));
+async function shelfOf(key) {
+  for (const shelf of ['kept', 'viewed']) {
+    if (await files.hasFile(shelf, toFileName(key))) return shelf;
+  }
+  return null;
+}
 
-export const hasDownload = (key) => hasFile(toFileName(key));
+async function ifStored(key, work) {
+  const shelf = await shelfOf(key);
+  return shelf && work(shelf, toFileName(key));
+}
+
+export const hasDownload = async (key) => (await shelfOf(key)) !== null;
+export const readDownload = (key) => ifStored(key, files.readFile);
 
 /** An address at which an image view can show the download, or null. */
-export const downloadUri = (key) => fileUri(toFileName(key));
+export const downloadUri = (key) => ifStored(key, files.fileUri);
 
-export async function saveDownload(key, bytes) {
+/** A file that is kept stays so when it is written again. */
+export async function saveDownload(key, bytes, { isKept = false } = {}) {
   try {
-    await writeFile(toFileName(key), bytes);
+    const shelf = isKept ? 'kept' : ((await shelfOf(key)) ?? 'viewed');
+    await files.writeFile(shelf, toFileName(key), bytes);
   } catch (error) {
     throw new StorageError('notSaved', error);
   }
@@ -37,7 +44,20 @@ export async function readJsonDownload(key) {
   }
 }
 
-export const saveJsonDownload = (key, value) =>
-  saveDownload(key, new TextEncoder().encode(JSON.stringify(value)));
+export const saveJsonDownload = (key, value, options) =>
+  saveDownload(key, new TextEncoder().encode(JSON.stringify(value)), options);
 
-export { deleteAllFiles as clearDownloads, totalFileBytes as downloadedBytes };
+/** Moves a download to the kept shelf, and resolves to its size; or to null if there is none. */
+export const keepDownload = (key) =>
+  ifStored(key, async (shelf, name) => {
+    if (shelf === 'viewed') {
+      await saveDownload(key, await files.readFile(shelf, name), { isKept: true });
+      await files.deleteFile(shelf, name);
+    }
+    return files.fileBytes('kept', name);
+  });
+
+export const dropDownload = (key) => ifStored(key, files.deleteFile);
+
+export const clearDownloads = () => files.emptyShelf('viewed');
+export const downloadedBytes = () => files.shelfBytes('viewed');

@@ -34,7 +34,8 @@ export async function pickPhoto() {
 }
 
 /** A picked photo is stored only once it has been compared. */
-export const keepOwnPhoto = ({ id, image }) => saveDownload(id, toByteArray(image.base64));
+export const keepOwnPhoto = ({ id, image }) =>
+  saveDownload(id, toByteArray(image.base64), { isKept: true });
 
 export async function readOwnPhoto(id) {
   const bytes = await readDownload(id);

@@ -13,6 +13,9 @@ const SCAN_KEPT_MS = 60 * 60 * 1000;
 // Raise the version when the stored shape changes: older entries are then fetched again.
 const keyOf = ({ refNumber }, part) => `nomination-v1-${refNumber}.${part}`;
 
+/** The files from which a nomination with text is read. */
+export const savedTextKeys = (place) => [keyOf(place, 'text'), keyOf(place, 'digest')];
+
 /** What Place Detail needs to know of a nomination, which is quick to read where its text is not. */
 export const digestOf = ({ status, opening = null, isSaved = false }) => ({
   status,

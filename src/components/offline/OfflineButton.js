@@ -1,0 +1,52 @@
+import PropTypes from 'prop-types';
+import { useState } from 'react';
+import { unsettledAmong } from '../../domain/offline/contents.js';
+import { useKept } from '../../hooks/offline/useKept.js';
+import { usePack } from '../../hooks/offline/usePack.js';
+import Button from '../common/Button.js';
+import { placeShape } from '../place/placeShape.js';
+import OfflineSheet from './OfflineSheet.js';
+
+function lookOf({ job, isStarted, isWhole }) {
+  if (job?.progress.question)
+    return { label: 'Download needs your answer', icon: 'help-circle-outline' };
+  if (job) return { label: 'Downloading…', icon: 'cloud-download-outline' };
+  if (!isStarted) return { label: 'Download for offline', icon: 'cloud-download-outline' };
+  return isWhole
+    ? { label: 'Downloaded', icon: 'cloud-done-outline' }
+    : { label: 'Finish download', icon: 'cloud-download-outline' };
+}
+
+/** Keeps the nominations and photographs of a list or town on the phone. `id` names the download. */
+export default function OfflineButton({ id, title, places, ...buttonProps }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const pack = usePack(id);
+  const isStarted = useKept(({ packs }) => id in packs);
+  const isWhole = useKept((contents) => isStarted && unsettledAmong(contents, places).length === 0);
+  return (
+    <>
+      <Button
+        {...lookOf({ job: pack.job, isStarted, isWhole })}
+        variant="plain"
+        onPress={() => setIsOpen(true)}
+        testID="offline"
+        {...buttonProps}
+      />
+      {isOpen && (
+        <OfflineSheet
+          id={id}
+          title={title}
+          places={places}
+          pack={pack}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+OfflineButton.propTypes = {
+  id: PropTypes.string.isRequired,
+  title: PropTypes.string.isRequired,
+  places: PropTypes.arrayOf(placeShape).isRequired,
+};
