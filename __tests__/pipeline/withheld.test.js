@@ -131,7 +131,7 @@ test.each([
 test.each([
   [
     'lies in another county',
-    [{ ...FLAGGED, County: 'Saline' }, amendmentNamed('Quixwood Mound Park', { County: 'Rice' })],
+    [{ ...FLAGGED, County: 'Saline' }, amendmentNamed('Quixwood Mound Park', { County: 'Marion' })],
   ],
   [
     'amends a public place',
