@@ -112,6 +112,8 @@ async function answer({ host, pathname, searchParams }, { files, landmarkFiles, 
  * - `catalog`: `{ [naId]: { refNumber, text?, contributedText?, file?, objectUrl? } }`.
  * - `failures`: `{ [route]: name in FAILURES }`, for `all` or for `getAsset`, `pdfHost`, `landmark`,
  *   `search`, `extractedText` or `archivesFile`. Assign `standIn.failures` to change them part-way.
+ *
+ * After `holdBack(refNumber)`, that place's requests get no answer.
  */
 export async function startArchives({
   files = {},
@@ -119,14 +121,16 @@ export async function startArchives({
   catalog = {},
   failures = {},
 } = {}) {
+  let heldBack = null;
   const standIn = await startStandIn(
     [...ARCHIVE_HOSTS, 's3.amazonaws.com'],
     async ({ url }, response) => {
+      if (heldBack && url.href.includes(heldBack)) return undefined;
       const { route, type, body } = await answer(url, { files, landmarkFiles, catalog });
       const failure = standIn.failures[route] ?? standIn.failures.all;
       if (!body) return send(response, 'application/xml', '<Error>NoSuchKey</Error>', 404);
       return failure ? FAILURES[failure](response, body) : send(response, type, body);
     },
   );
-  return Object.assign(standIn, { failures });
+  return Object.assign(standIn, { failures, holdBack: (refNumber) => void (heldBack = refNumber) });
 }

@@ -2,6 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import PlacesScreen from '../components/browse/PlacesScreen.js';
 import ShowOnMapButton from '../components/browse/ShowOnMapButton.js';
 import NotFound from '../components/common/NotFound.js';
+import OfflineButton from '../components/offline/OfflineButton.js';
 import { NO_TOWN_LABEL, STATE_NAMES } from '../data/states.js';
 import { countsText } from '../domain/browse/progress.js';
 import { kindAndYearOf } from '../domain/place/placeText.js';
@@ -21,6 +22,13 @@ export default function TownScreen() {
       title={town}
       subtitle={`${countsText(set.counts)} · ${STATE_NAMES[state]}`}
       actions={<ShowOnMapButton focus={{ state, town }} />}
+      listActions={
+        <OfflineButton
+          id={`town/${state}/${town}`}
+          title={`${town}, ${state}`}
+          places={set.places}
+        />
+      }
       set={set}
       detailFor={kindAndYearOf}
       testID="town-screen"

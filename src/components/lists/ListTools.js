@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { hasPin } from '../../domain/lists/walkingOrder.js';
 import { useStyles } from '../../styles/Lists_styles.js';
 import Chip from '../common/Chip.js';
+import OfflineButton from '../offline/OfflineButton.js';
 import { placeShape } from '../place/placeShape.js';
 import ExportButton from './ExportButton.js';
 import { listShape, stopShape } from './listShapes.js';
@@ -28,6 +29,9 @@ export default function ListTools({ list, stops, places, changes, onEdit }) {
         />
       )}
       <Chip label="Edit" icon="swap-vertical" onPress={onEdit} testID="edit-stops" />
+      {places.length > 0 && (
+        <OfflineButton id={`list/${list.id}`} title={list.name} places={places} />
+      )}
       <ExportButton title={list.name} getPlaces={() => stops.map(toExported)} />
       {isOrdering && (
         <WalkSheet first={pinned[0]} changes={changes} onClose={() => setIsOrdering(false)} />

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { unsettledAmong } from '../../domain/offline/contents.js';
 import { useKept } from '../../hooks/offline/useKept.js';
 import { usePack } from '../../hooks/offline/usePack.js';
-import Button from '../common/Button.js';
+import Chip from '../common/Chip.js';
 import { placeShape } from '../place/placeShape.js';
 import OfflineSheet from './OfflineSheet.js';
 
@@ -18,19 +18,17 @@ function lookOf({ job, isStarted, isWhole }) {
 }
 
 /** Keeps the nominations and photographs of a list or town on the phone. `id` names the download. */
-export default function OfflineButton({ id, title, places, ...buttonProps }) {
+export default function OfflineButton({ id, title, places }) {
   const [isOpen, setIsOpen] = useState(false);
   const pack = usePack(id);
   const isStarted = useKept(({ packs }) => id in packs);
   const isWhole = useKept((contents) => isStarted && unsettledAmong(contents, places).length === 0);
   return (
     <>
-      <Button
+      <Chip
         {...lookOf({ job: pack.job, isStarted, isWhole })}
-        variant="plain"
         onPress={() => setIsOpen(true)}
         testID="offline"
-        {...buttonProps}
       />
       {isOpen && (
         <OfflineSheet

@@ -8,6 +8,7 @@ import AppText from '../common/AppText.js';
 import ListRow from '../common/ListRow.js';
 import Wrap from '../common/Wrap.js';
 import SaveButton from '../lists/SaveButton.js';
+import KeptMark from '../offline/KeptMark.js';
 import LandmarkBadge from './LandmarkBadge.js';
 import { placeShape } from './placeShape.js';
 
@@ -48,6 +49,7 @@ function PlaceRow({ place, title, detail, children, ...rowProps }) {
           </AppText>
         )}
       </Wrap>
+      <KeptMark refNumber={place.refNumber} />
     </ListRow>
   );
 }
