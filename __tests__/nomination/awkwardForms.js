@@ -193,6 +193,26 @@ export const AWKWARD_FORMS = [
     headed(`${FIRST_SENTENCE}\n\n${HISTORY}`),
     on(3, `${FIRST_SENTENCE} ${HISTORY}`),
   ],
+  ['a footnote mark misread', headed(CASE.replace('Creek.', 'Creek.^')), on(3)],
+  [
+    'a first paragraph that is all noise',
+    headed(`${CASE.replace(/[aeiot]/g, '|')}\n\n${HISTORY}`),
+    null,
+  ],
+  [
+    'a later sheet of a statement whose start is lost',
+    [...old('~~ ,, ;;'), `ITEM NUMBER 8 PAGE 2\n\nHe sold up in the end. ${LATER}`],
+    null,
+  ],
+  [
+    'a covering letter',
+    [
+      'Dear Keeper:\n\nWe are pleased to submit the Vale Lime Kiln, which is eligible for listing.',
+      `Section number 8 Page 1\n${CASE}`,
+    ],
+    on(2),
+  ],
+  ['double-spaced tick boxes', [doubleSpaced(CRITERIA), `Section number 8 Page 1\n${CASE}`], on(2)],
   ['noise in the second sentence', headed(CASE.replace('1851', 'l85l')), on(3, FIRST_SENTENCE)],
   ['a sentence that the page cuts off', headed(CASE.slice(0, -20)), on(3, FIRST_SENTENCE)],
   ['a statement that starts in mid-sentence', headed(HISTORY.slice(3)), null],

@@ -25,7 +25,7 @@ const OPENER =
   /(?<!\b(?:of|and|s)) (?=(?:The|This|Built|Constructed|Erected|Completed|Located|In (?:the|\d+,?)) [A-Za-z])/;
 const RUNNING_TEXT = /^The |\b(?!of|and|number|sheet|page)[a-z]{2}| O[nf]$/;
 const FOOTNOTE =
-  /(?<=(?:[a-z]{3}|\d{4}|\))[.,;]["”]?)(?:\d{1,2}|[¹²³⁰-⁹]+| \d{1,2}(?= (?:The|It|In|This) ))(?= |$)/g;
+  /(?<=(?:[a-z]{3}|\d{4}|\))[.,;]["”]?)(?:\d{1,2}|[¹²³⁰-⁹^*]+| \d{1,2}(?= (?:The|It|In|This) ))(?= |$)/g;
 const WHOLE_SENTENCE = /^["“]?(?:\p{Lu}|\d+\w* \p{Lu}).*[.!?]["”’)]*$/u;
 
 function withoutLabel(text) {

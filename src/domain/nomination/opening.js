@@ -7,8 +7,8 @@ import { paragraphsOf } from './paragraphs.js';
 const OPENING_LENGTH = { shortest: 50, enough: 160, longest: 600 };
 const HEADING_LENGTH = 100;
 // More of the form than this between a mark and the prose, and the two may be unrelated.
-const LONGEST_LEAD = 400;
-const SENT_ELSEWHERE = /see (?:continuation|attached)|on one or more|.{200}/i;
+const LONGEST_LEAD = { heading: 100, summary: 400, sheet: 400, fields: 400 };
+const SENT_ELSEWHERE = /see (?:continuation|attached)|on one or more/i;
 // Newer forms justify their dates and criteria before they come to the summary.
 const MOST_PARAGRAPHS_BEFORE_SUMMARY = 4;
 
@@ -19,7 +19,8 @@ const STATES_SIGNIFICANCE =
 const ABOUT_A_GROUP =
   /multiple resource|thematic (?:group|resource|nomination)|(?:properties|buildings|resources|structures) (?:included |nominated )?in this (?:nomination|submission)/i;
 const ABOUT_PAPERWORK =
-  /^(?:the purpose of )?this (?:amendment|additional documentation)|hereby|^(?:the )?period of significance/i;
+  /^(?:the purpose of )?this (?:amendment|additional documentation)|hereby|^(?:dear|we are|we have|i am) |enclosed (?:is|are|please)|^(?:the )?period of significance/i;
+const GOES_ON = /^(?:He|She|They|His|Her|Their|However|Later|Also|Finally)\b/;
 const SUBJECT = /(?:^|, )[Tt]he ((?:[A-Z][\w.'’-]* ){2,6})(?:is|was|are|stands)\b/;
 
 /** By half of its name at least, since a writer drops first names and a scanner spoils words. */
@@ -41,43 +42,44 @@ function isOwn({ text, run }, place, isGroup) {
   return !isGroup || (!subject && (names(place, sentence) || names(place, heading)));
 }
 
-/** Whether nothing but the statement could come after this paragraph's mark. */
-function followsItsMark({ mark, lead, page }) {
-  if (lead.length > LONGEST_LEAD || SENT_ELSEWHERE.test(lead)) return false;
-  return mark.kind === 'summary' || mark.page === page;
+/** Whether nothing but its own section could come after this paragraph's mark. */
+const followsItsMark = ({ mark, lead, page }) =>
+  lead.length <= LONGEST_LEAD[mark.kind] &&
+  !SENT_ELSEWHERE.test(lead) &&
+  (mark.kind === 'summary' || mark.page === page);
+
+/** Under a mark of the statement: the less sure the mark, the more the words have to show. */
+function opensUnderMark(paragraph, place) {
+  const { mark, lead, page, text } = paragraph;
+  const sentence = firstSentence(text);
+  if (GOES_ON.test(sentence)) return false;
+  if (followsItsMark(paragraph) && text.length >= OPENING_LENGTH.enough) return true;
+  if (SENT_ELSEWHERE.test(lead)) return false;
+  return MAKES_A_CASE.test(sentence) || (mark.page === page && names(place, sentence));
 }
 
-/** Every sheet of a statement is labelled alike, so only the first label `mayOpen` it. */
-function opensStatement(paragraph, place, mayOpen) {
-  const { mark, lead, text } = paragraph;
-  const head = text.slice(0, OPENING_LENGTH.longest);
-  if (mark?.section === 'significance' && mayOpen) {
-    const isSure = followsItsMark(paragraph) && head.length >= OPENING_LENGTH.enough;
-    if (isSure || MAKES_A_CASE.test(head)) return true;
-    return followsItsMark(paragraph) && names(place, head);
-  }
-  // With no legible mark, only the words can tell, and only where a part of the form begins.
-  const isMarkedOtherwise = mark && mark.section !== 'significance' && followsItsMark(paragraph);
-  const begins = mark || lead || paragraph.offset === 0;
-  return (
-    Boolean(begins) &&
-    !isMarkedOtherwise &&
-    STATES_SIGNIFICANCE.test(firstSentence(head)) &&
-    names(place, head)
-  );
+/** With no legible mark, only the words can tell, and only where a part of the form begins. */
+function opensByItsWords(paragraph, place) {
+  const { mark, lead, offset, text } = paragraph;
+  if (!mark && !lead && offset > 0) return false;
+  if (mark && mark.section !== 'significance' && followsItsMark(paragraph)) return false;
+  const sentence = firstSentence(text);
+  return STATES_SIGNIFICANCE.test(sentence) && names(place, sentence);
 }
 
 /** The paragraphs from the start of the place's own statement on; empty if it has none. */
 function findStatement(pages, place) {
-  const isGroup = isGroupFile(pages, place);
+  // A district's inventory holds no neighbours, but it can share a file with other statements.
+  const isGroup = isGroupFile(pages, { ...place, layer: 'individual' });
   const paragraphs = [...paragraphsOf(entriesOf(pages, place))].filter(
     ({ run, text }) => !run.neighbour && !ABOUT_PAPERWORK.test(text.slice(0, HEADING_LENGTH)),
   );
-  const firstMarked = paragraphs.find(
-    (paragraph) => paragraph.mark?.section === 'significance' && followsItsMark(paragraph),
-  );
-  const starts = paragraphs.filter((paragraph) =>
-    opensStatement(paragraph, place, paragraph === firstMarked || paragraph.mark?.kind !== 'sheet'),
+  const marked = paragraphs.filter(({ mark }) => mark?.section === 'significance');
+  // Every sheet of a statement is labelled alike, so only the first can open it.
+  const first = marked.find(followsItsMark);
+  const mayOpen = new Set(marked.filter((one) => one === first || one.mark.kind !== 'sheet'));
+  const starts = paragraphs.filter(
+    (one) => (mayOpen.has(one) && opensUnderMark(one, place)) || opensByItsWords(one, place),
   );
   // Once one statement has proved to be another's, the file is about a group.
   const start = starts.find((paragraph, index) => isOwn(paragraph, place, isGroup || index > 0));

@@ -25,13 +25,12 @@ const isProse = (text) =>
   !isInstruction(text);
 
 /** Double-spaced typing, and a speck in the margin, part lines that belong together. */
-const runsOn = (line, next) =>
-  line.length >= SHORTEST_BROKEN_LINE &&
-  !ENDS_SENTENCE.test(line) &&
-  isWordy(line) &&
-  !isInstruction(line) &&
-  !/^(?:The|This) /.test(next) &&
-  (/^[a-z]/.test(next) || / [a-z]+ .*[^):]$/.test(line.slice(-SHORTEST_BROKEN_LINE)));
+function runsOn(line, next) {
+  if (line.length < SHORTEST_BROKEN_LINE || ENDS_SENTENCE.test(line)) return false;
+  if (/^[a-z]/.test(next)) return isWordy(line) || isInstruction(line);
+  const stopsMidway = / [a-z]+ .*[^):]$/.test(line.slice(-SHORTEST_BROKEN_LINE));
+  return stopsMidway && !/^(?:The|This) /.test(next) && isWordy(line) && !isInstruction(line);
+}
 
 function join(line, next) {
   const [start, end] = [/(\w+)-$/.exec(line.slice(-SHORTEST_BROKEN_LINE)), /^\w+/.exec(next)];
