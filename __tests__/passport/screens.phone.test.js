@@ -90,7 +90,7 @@ describe('the passport', () => {
     await screen.findByText('No visits yet');
     pickNext(passportJson([BRIDGE_VISIT]));
     await press('import-passport');
-    await screen.findByText('1 visit was changed or deleted on this phone.');
+    await screen.findByText('1 visit was different, or deleted, on this phone.');
 
     await press('review-notTaken');
     await press(`restore-${BRIDGE_VISIT.id}`);

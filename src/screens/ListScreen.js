@@ -31,6 +31,11 @@ export default function ListScreen() {
     );
   }
 
+  function startEditing() {
+    changes.dismiss();
+    setIsEditing(true);
+  }
+
   const actions = isEditing ? (
     <IconButton
       icon="checkmark"
@@ -63,7 +68,7 @@ export default function ListScreen() {
             stops={stops}
             places={places}
             changes={changes}
-            onEdit={() => setIsEditing(true)}
+            onEdit={startEditing}
           />
         }
       />

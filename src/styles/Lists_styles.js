@@ -33,7 +33,7 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.paper,
   },
-  footContent: { ...column, gap: space.sm, padding: space.md },
+  footContent: { ...column, padding: space.md },
   barButtons: { flexDirection: 'row', marginTop: space.xs },
   barButton: { flexGrow: 1, alignItems: 'center' },
 }));

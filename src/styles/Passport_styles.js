@@ -20,7 +20,12 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  loss: { gap: space.xs, padding: space.lg, borderTopWidth: border.thin, borderColor: colors.line },
+  loss: {
+    gap: space.xs,
+    paddingTop: space.md,
+    borderTopWidth: border.thin,
+    borderColor: colors.line,
+  },
   start: { alignSelf: 'flex-start' },
   choiceText: { flex: 1 },
 }));

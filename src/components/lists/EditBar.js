@@ -45,7 +45,7 @@ export default function EditBar({ stop, count, changes }) {
   const styles = useStyles();
   const canMove = (steps) => stop && stop.number !== (steps < 0 ? 1 : count);
   return (
-    <View>
+    <View style={styles.footContent}>
       <AppText variant="label" aria-live="polite" testID="chosen-stop" {...BAR_TEXT}>
         {stop ? `Stop ${stop.number} of ${count}: ${stop.placeName}` : 'Tap a stop to choose it'}
       </AppText>

@@ -27,6 +27,7 @@ export default function Stops({ stops, tools, isEditing, changes }) {
   function closeSheet() {
     setSavedPlace(null);
     saving.forgetError();
+    changes.dismiss();
   }
 
   const renderChoice = ({ item: { placeId, placeName, place, number } }) => (
@@ -60,16 +61,18 @@ export default function Stops({ stops, tools, isEditing, changes }) {
       />
       {(changes.outcome || isEditing) && (
         <View style={[styles.foot, { paddingBottom: insets.bottom }]}>
-          <ScrollView contentContainerStyle={styles.footContent}>
-            {changes.outcome && <Outcome changes={changes} />}
-            {isEditing && (
-              <EditBar
-                stop={stops.find(({ placeId }) => placeId === chosenId)}
-                count={stops.length}
-                changes={changes}
-              />
-            )}
-          </ScrollView>
+          {changes.outcome && (
+            <ScrollView contentContainerStyle={styles.footContent}>
+              <Outcome changes={changes} />
+            </ScrollView>
+          )}
+          {isEditing && (
+            <EditBar
+              stop={stops.find(({ placeId }) => placeId === chosenId)}
+              count={stops.length}
+              changes={changes}
+            />
+          )}
         </View>
       )}
       {savedPlace && <SaveSheet place={savedPlace} saving={saving} onClose={closeSheet} />}

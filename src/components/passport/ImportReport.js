@@ -8,7 +8,7 @@ import Notice from '../common/Notice.js';
 import RestoreSheet from './RestoreSheet.js';
 
 const LOSSES = {
-  notTaken: { title: 'Not taken from the file', why: 'changed or deleted on this phone' },
+  notTaken: { title: 'Not taken from the file', why: 'different, or deleted, on this phone' },
   replaced: { title: 'Replaced by the file', why: 'changed or deleted later in the file' },
 };
 

@@ -14,6 +14,8 @@ export function useRestoring() {
     await restore(losses);
     setRestored((earlier) => new Set([...earlier, ...losses]));
   }
-  const { mutate, isPending, error } = usePassportChange(restoreAndNote, { touchesLists: true });
-  return { restored, restore: mutate, isPending, error };
+  const { mutate, variables, isPending, error } = usePassportChange(restoreAndNote, {
+    touchesLists: true,
+  });
+  return { restored, restore: mutate, attempted: variables, isPending, error };
 }
