@@ -5,7 +5,7 @@ import AppText from '../common/AppText.js';
 import { citationShape } from './guideShapes.js';
 
 // A phone gives a run of text no padding, so spaces that do not break make the chip's width.
-const PADDING = '\u00a0\u00a0';
+const PADDING = '\u00a0'.repeat(4);
 
 /** A source's number inside a paragraph, which opens the source. It is text, so that it flows. */
 export default function CitationChip({ citation: { number, title, url } }) {
