@@ -1,7 +1,8 @@
 import { statSync } from 'node:fs';
-import Database from 'better-sqlite3';
 import { formatBytes } from '../src/utils/format.js';
+import { buildGround } from './basemap/buildGround.js';
 import { readHighways } from './basemap/readHighways.js';
+import { groundFileOf } from './basemap/groundFile.js';
 import { InputError } from './InputError.js';
 import { writeMapTables } from './map/writeMapTables.js';
 import { assemblePlaces } from './places/assemblePlaces.js';
@@ -12,6 +13,7 @@ import { readSource } from './source/readSource.js';
 import { writeSurveys } from './surveys/writeSurveys.js';
 import { writeAbout } from './tables/writeAbout.js';
 import { writePlaces } from './tables/writePlaces.js';
+import { writeDatabase } from './basemap/writeDatabase.js';
 
 // Each takes `(database, source)` and may return lines for the build's report.
 const WRITERS = [
@@ -33,24 +35,24 @@ async function loadSource(sourceDir) {
   return { sourceDir, snapshot, places, reasons, withheldRows, highways };
 }
 
-/** The database's bytes and the report's lines. In memory, no index outgrows the page cache. */
-function writeDatabase(source) {
-  const database = new Database(':memory:');
-  try {
-    const report = database.transaction(() => WRITERS.map((write) => write(database, source)))();
-    database.exec('ANALYZE; VACUUM');
-    return { bytes: database.serialize(), report: report.filter(Boolean) };
-  } finally {
-    database.close();
-  }
-}
-
-/** Resolves to the build's report. A failure leaves the old database as it was. */
+/**
+ * Writes the register to `outFile` and its ground beside it, and resolves to the build's report.
+ * A build that fails leaves the old databases as they were.
+ */
 export async function buildRegister(sourceDir, outFile) {
-  if (statSync(outFile, { throwIfNoEntry: false })?.isFile() === false) {
-    throw new InputError(`${outFile} is not a file.`);
+  const groundFile = groundFileOf(outFile);
+  for (const file of [outFile, groundFile]) {
+    if (statSync(file, { throwIfNoEntry: false })?.isFile() === false) {
+      throw new InputError(`${file} is not a file.`);
+    }
   }
-  const { bytes, report } = writeDatabase(await loadSource(sourceDir));
-  replaceFile(outFile, bytes);
-  return [...report, `Wrote ${outFile} (${formatBytes(bytes.length)})`].join('\n');
+  const source = await loadSource(sourceDir);
+  const register = writeDatabase((database) => WRITERS.map((write) => write(database, source)));
+  const ground = await buildGround(source);
+  const save = (file, { bytes }) => {
+    replaceFile(file, bytes);
+    return `Wrote ${file} (${formatBytes(bytes.length)})`;
+  };
+  const saved = [save(groundFile, ground), save(outFile, register)];
+  return [...register.report, ...ground.report, ...saved].join('\n');
 }

@@ -1,27 +1,36 @@
 import { existsSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { connectRegister, READ_PRAGMAS } from '../src/services/register/registerConnection.js';
+import { groundFileOf } from './basemap/groundFile.js';
 import { InputError } from './InputError.js';
 
-function openDatabase(file) {
+function openFile(file, kind, table) {
   if (!existsSync(file)) throw new InputError(`${file} is missing. Run "build" first.`);
   let database;
   try {
     database = new Database(file, { readonly: true });
     database.exec(READ_PRAGMAS);
-    database.prepare('SELECT json FROM About').get();
-    return database;
+    database.prepare(`SELECT * FROM ${table}`).get();
   } catch (error) {
     database?.close();
-    throw new InputError(`${file} is not a register database (${error.message}).`);
+    throw new InputError(`${file} is not a ${kind} database (${error.message}).`);
   }
-}
-
-/** Opens a built register in Node, in the shape that the app's services expect. */
-export function openRegisterFile(file) {
-  const database = openDatabase(file);
   return connectRegister((sql) => {
     const statement = database.prepare(sql);
     return { all: (params) => statement.all(params), finalize: () => {} };
   });
+}
+
+/**
+ * Opens a built register in Node, in the shape that the app's services expect. Its `ground` is
+ * opened when it is first read.
+ */
+export function openRegisterFile(file) {
+  let ground;
+  return {
+    ...openFile(file, 'register', 'About'),
+    get ground() {
+      return (ground ??= openFile(groundFileOf(file), 'ground', 'Ground'));
+    },
+  };
 }

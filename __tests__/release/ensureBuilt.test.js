@@ -1,7 +1,9 @@
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { codeFrom, ensureBuilt } from '../../scripts/lib/ensureBuilt.js';
+import { codeFrom } from '../../pipeline/basemap/codeFrom.js';
+import { groundFileOf } from '../../pipeline/basemap/groundFile.js';
+import { ensureBuilt } from '../../scripts/lib/ensureBuilt.js';
 import { SAMPLE_SOURCE } from '../../scripts/lib/paths.js';
 import { run } from '../../scripts/lib/run.js';
 
@@ -10,7 +12,9 @@ jest.mock('../../scripts/lib/run.js');
 test('builds once, and again when the database is not the one in its manifest', () => {
   const dir = mkdtempSync(join(tmpdir(), 'built-'));
   const file = join(dir, 'register.db');
-  run.mockImplementation(() => writeFileSync(file, 'built'));
+  run.mockImplementation(() =>
+    [file, groundFileOf(file)].forEach((each) => writeFileSync(each, 'built')),
+  );
   ensureBuilt(SAMPLE_SOURCE, file);
   ensureBuilt(SAMPLE_SOURCE, file);
   expect(run).toHaveBeenCalledTimes(1);
@@ -18,6 +22,10 @@ test('builds once, and again when the database is not the one in its manifest', 
   writeFileSync(file, 'other');
   ensureBuilt(SAMPLE_SOURCE, file);
   expect(readFileSync(file, 'utf8')).toBe('built');
+
+  rmSync(groundFileOf(file));
+  ensureBuilt(SAMPLE_SOURCE, file);
+  expect(run).toHaveBeenCalledTimes(3);
   rmSync(dir, { recursive: true });
 });
 

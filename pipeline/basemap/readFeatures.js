@@ -1,4 +1,4 @@
-import { unzipSync } from 'fflate';
+import AdmZip from 'adm-zip';
 import { read as readShapefile } from 'shapefile';
 import { z } from 'zod';
 import { formatBytes } from '../../src/utils/format.js';
@@ -14,15 +14,16 @@ const COLLECTION = z.object({
   features: z.array(z.object({ properties: z.looseObject({}), geometry: z.any() })),
 });
 
-function unzipParts(bytes) {
-  const isPart = ({ name, originalSize }) => {
-    if (originalSize > MAX_BYTES) throw new Error(`${name} is over ${formatBytes(MAX_BYTES)}`);
-    return PART.test(name);
-  };
-  const entries = Object.entries(unzipSync(bytes, { filter: isPart }));
-  const parts = new Map(entries.map(([name, part]) => [PART.exec(name)[1].toLowerCase(), part]));
-  if (!parts.has('shp') || !parts.has('dbf')) throw new Error('it holds no .shp and .dbf');
-  return Object.fromEntries(parts);
+/** A zipped shapefile's parts by extension. Throws unless each matches its checksum. */
+export function unzipParts(bytes) {
+  const entries = new AdmZip(bytes).getEntries().filter(({ entryName }) => PART.test(entryName));
+  const parts = entries.map((entry) => {
+    if (entry.header.size > MAX_BYTES) throw new Error(`it holds over ${formatBytes(MAX_BYTES)}`);
+    return [PART.exec(entry.entryName)[1].toLowerCase(), entry.getData()];
+  });
+  const { shp, dbf, prj } = Object.fromEntries(parts);
+  if (!shp || !dbf) throw new Error('it holds no .shp and .dbf');
+  return { shp, dbf, prj };
 }
 
 function checkDegrees(features, subject) {
@@ -45,9 +46,11 @@ export async function parseShapefile(bytes, subject) {
     parts = unzipParts(bytes);
     collection = await readShapefile(parts.shp, parts.dbf, { encoding: 'utf-8' });
   } catch (error) {
-    throw new InputError(`${subject} is damaged or is not a zipped shapefile (${error.message}).`);
+    throw new InputError(
+      `${subject} is damaged or is not a zipped shapefile (${error.message.replace('ADM-ZIP: ', '')}).`,
+    );
   }
-  const projection = parts.prj && new TextDecoder().decode(parts.prj);
+  const projection = parts.prj?.toString();
   if (projection && !DEGREES.test(projection)) {
     const name = /"([^"]+)"/.exec(projection)?.[1] ?? 'unknown';
     throw new InputError(

@@ -45,7 +45,7 @@ export async function downloadLayer({ layer, pageSize }, { fetchChecked, partsDi
 
   const lines = [];
   const objectIds = new Set();
-  progress.start(count, 0, { layer });
+  progress.start(count, 0, { subject: `Map layer ${layer}`, things: 'features' });
   try {
     // The service may send fewer rows than were asked for, so the offset follows the rows received.
     while (lines.length < count) {

@@ -7,6 +7,7 @@ import { parseJson } from '../source/readFile.js';
 import { checksumsOf } from '../source/snapshot.js';
 import { SOURCE_FILES, UNFINISHED_DOWNLOAD } from '../source/sourceFiles.js';
 import { readSheetRows } from '../source/tables.js';
+import { downloadBasemap } from './downloadBasemap.js';
 import { downloadLayer } from './downloadLayer.js';
 import { downloadSheet } from './downloadSheet.js';
 import { createFetchChecked } from './fetchChecked.js';
@@ -42,16 +43,19 @@ function moveIntoPlace(partsDir, dir, names) {
   rmSync(partsDir, { recursive: true });
 }
 
-/** Fills a source folder. What it held before stays as it was until everything has arrived. */
+/**
+ * Fills a source folder, with every county's streets too if `streets` is set. What the folder held
+ * stays as it was until everything has arrived, and files that a download does not supply stay.
+ */
 export async function downloadRegister(
   dir,
-  { transport = fetch, firstWaitMs = 1000, progressStream = process.stderr } = {},
+  { streets = false, transport = fetch, firstWaitMs = 1000, progressStream = process.stderr } = {},
 ) {
   const partsDir = join(dir, UNFINISHED_DOWNLOAD);
   mkdirSync(partsDir, { recursive: true });
   const fetchChecked = createFetchChecked({ transport, firstWaitMs });
   const progress = new cliProgress.SingleBar({
-    format: 'Map layer {layer} [{bar}] {value} of {total} features',
+    format: '{subject} [{bar}] {value} of {total} {things}',
     stream: progressStream,
     noTTYOutput: true,
   });
@@ -69,9 +73,11 @@ export async function downloadRegister(
   keep(SOURCE_FILES.points, await downloadLayer(POINTS, context));
   keep(SOURCE_FILES.polygons, await downloadLayer(POLYGONS, context));
   keep(SOURCE_FILES.surveys, await fetchChecked(SURVEYS_URL, checkSurveys));
+  const basemap = await downloadBasemap(dir, { ...context, streets });
 
   const snapshot = { ...describeDownload(sheet.date), checksums: checksumsOf(partsDir) };
   writeFileSync(join(partsDir, SOURCE_FILES.snapshot), `${JSON.stringify(snapshot, null, 2)}\n`);
+  basemap.moveIntoPlace();
   moveIntoPlace(partsDir, dir, names);
   return `Downloaded the register of ${snapshot.asOf} into ${dir}`;
 }

@@ -1,21 +1,16 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { codeFrom } from '../../pipeline/basemap/codeFrom.js';
+import { groundFileOf } from '../../pipeline/basemap/groundFile.js';
 import { fromRoot } from './paths.js';
 import { run } from './run.js';
 
-const RELATIVE_IMPORT = /(?:from |import\(?|require\()\s*'(\.[^']+\.c?js)'/g;
-
 const md5 = (content) => createHash('md5').update(content).digest('hex');
 
-/** A file's code and that of every file it imports, by path. */
-export function codeFrom(file, found = new Map()) {
-  if (found.has(file)) return found;
-  found.set(file, readFileSync(file, 'utf8'));
-  for (const [, imported] of found.get(file).matchAll(RELATIVE_IMPORT)) {
-    codeFrom(join(dirname(file), imported), found);
-  }
-  return found;
+function describeFile(file) {
+  const content = readFileSync(file);
+  return { md5: md5(content), bytes: content.length };
 }
 
 /** Changes with the source folder or with the code that the build runs, and with nothing else. */
@@ -26,17 +21,16 @@ function fingerprint(sourceDir) {
   return md5([...sources, ...codeFrom(fromRoot('pipeline/buildRegister.js')).values()].join('\n'));
 }
 
-/** Builds `outFile` if it is missing or stale, and writes the manifest that the app checks it by. */
+/** Builds `outFile` and its ground if missing or stale, and the manifest that the app checks them by. */
 export function ensureBuilt(sourceDir, outFile) {
   const manifestFile = join(dirname(outFile), 'manifest.json');
   const inputs = existsSync(sourceDir) && fingerprint(sourceDir);
-  // The database may have been built over by hand, and the app refuses one unlike its manifest.
-  const manifestOfFile = () => {
-    const content = readFileSync(outFile);
-    return JSON.stringify({ md5: md5(content), bytes: content.length, inputs });
-  };
-  const isBuilt = existsSync(outFile) && existsSync(manifestFile);
-  if (isBuilt && readFileSync(manifestFile, 'utf8') === manifestOfFile()) return;
+  const groundFile = groundFileOf(outFile);
+  // A database may have been built over by hand, and the app refuses one unlike its manifest.
+  const manifestOfFiles = () =>
+    JSON.stringify({ register: describeFile(outFile), ground: describeFile(groundFile), inputs });
+  const isBuilt = [outFile, groundFile, manifestFile].every(existsSync);
+  if (isBuilt && readFileSync(manifestFile, 'utf8') === manifestOfFiles()) return;
 
   run(process.execPath, [
     fromRoot('pipeline/cli.js'),
@@ -46,5 +40,5 @@ export function ensureBuilt(sourceDir, outFile) {
     '--out',
     outFile,
   ]);
-  writeFileSync(manifestFile, manifestOfFile());
+  writeFileSync(manifestFile, manifestOfFiles());
 }

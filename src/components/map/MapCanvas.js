@@ -1,12 +1,14 @@
 import PropTypes from 'prop-types';
 import { useMemo } from 'react';
-import { Text, View } from 'react-native';
+import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 import { useStyles } from '../../styles/MapCanvas_styles.js';
 import { useMapColors } from '../../theme/useMapTheme.js';
 import { projectRings } from '../../domain/map/mercator.js';
+import { canvasShape } from '../ground/canvasShape.js';
+import Labels from '../ground/Labels.js';
+import Terrain from '../ground/Terrain.js';
 import Shape from './Shape.js';
-import Terrain from './Terrain.js';
 
 /** Everything on the bundled map that lies beneath the markers. */
 export default function MapCanvas({ canvas, shapes, chosenBoundary, style }) {
@@ -27,8 +29,7 @@ export default function MapCanvas({ canvas, shapes, chosenBoundary, style }) {
   );
   return (
     <View style={[styles.canvas, style]} aria-hidden>
-      <Terrain canvas={canvas}>
-        {districts}
+      <Terrain canvas={canvas} districts={districts}>
         {chosenBoundary && (
           <Shape rings={projectRings(chosenBoundary)} canvas={canvas} look="chosen" />
         )}
@@ -40,26 +41,13 @@ export default function MapCanvas({ canvas, shapes, chosenBoundary, style }) {
           strokeLinecap="round"
         />
       </Terrain>
-      {canvas.labels.map(({ key, kind, text, lines, align, left, top, width }) => (
-        <Text
-          key={key}
-          numberOfLines={lines}
-          allowFontScaling={false}
-          style={[styles.label, styles[kind], { left, top, width, textAlign: align }]}
-          testID={`map-label-${kind}`}
-        >
-          {text}
-        </Text>
-      ))}
+      <Labels labels={canvas.labels} />
     </View>
   );
 }
 
 MapCanvas.propTypes = {
-  canvas: PropTypes.shape({
-    dots: PropTypes.string.isRequired,
-    labels: PropTypes.array.isRequired,
-  }).isRequired,
+  canvas: canvasShape.isRequired,
   shapes: PropTypes.array.isRequired,
   chosenBoundary: PropTypes.object,
   style: PropTypes.any,

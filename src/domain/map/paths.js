@@ -59,19 +59,3 @@ export const rescaleLines = (lines, [left, top], scale) =>
 /** Rings of the world as a path on the canvas that shows `box` at `zoom`. */
 export const ringsOnCanvas = (rings, { box, zoom }) =>
   encodePath(rescaleLines(clipLines(rings, box, true), box, scaleAt(zoom)));
-
-const GRID_POINTS = 40;
-
-/** Lines fixed to the ground, 40 to 80 points apart, on the canvas that shows `box` at `zoom`. */
-export function gridPath([left, top, right, bottom], zoom) {
-  const scale = scaleAt(zoom);
-  const step = GRID_POINTS / scaleAt(Math.floor(zoom));
-  let path = '';
-  for (let x = Math.ceil(left / step) * step; x < right; x += step) {
-    path += `M${(x - left) * scale},0v${(bottom - top) * scale}`;
-  }
-  for (let y = Math.ceil(top / step) * step; y < bottom; y += step) {
-    path += `M0,${(y - top) * scale}h${(right - left) * scale}`;
-  }
-  return path;
-}

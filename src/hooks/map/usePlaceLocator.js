@@ -1,23 +1,29 @@
 import { useMemo } from 'react';
-import { findStateShape } from '../../services/register/map/regions.js';
-import { tilesInView } from '../../services/register/map/tiles.js';
+import { WALKING_ZOOM } from '../../domain/ground/sheets.js';
 import { boxInView, fitBox } from '../../domain/map/camera.js';
-import { boxOfPoints, projectRings } from '../../domain/map/mercator.js';
-import { useRegister } from '../common/useRegister.js';
+import { boxOfPoints, project, projectRings } from '../../domain/map/mercator.js';
+import { hasStreetsAt } from '../../services/ground/groundAt.js';
+import { groundInView } from '../../services/ground/groundInView.js';
+import { useGround } from '../ground/useGround.js';
 
-const PADDING = 26;
+const PADDING = 20;
+// With no streets, the highways and the nearest towns are what tell where a place is.
+const DRIVING_ZOOM = 10.5;
 
-/** A still map of `size` around a district's outline, or else around the place's state. */
-export function usePlaceLocator({ boundary, stateCode }, size) {
-  const register = useRegister();
+/** A still map of `size` around a district's outline, or else around a place's pin. */
+export function usePlaceLocator({ lat, lon, boundary }, size) {
+  const ground = useGround();
   return useMemo(() => {
-    if (!size) return null;
-    const outline = boundary && projectRings(boundary);
-    const shape = outline
-      ? { rings: outline, box: boxOfPoints(outline.flat()) }
-      : findStateShape(register, stateCode);
-    const camera = fitBox(shape.box, size, { padding: PADDING });
+    if (!size || !ground) return null;
+    const pin = project({ lat, lon });
+    const hasStreets = hasStreetsAt(ground, pin);
+    const rings = boundary && projectRings(boundary);
+    const camera = rings
+      ? fitBox(boxOfPoints(rings.flat()), size, { padding: PADDING, maxZoom: WALKING_ZOOM })
+      : { ...pin, zoom: hasStreets ? WALKING_ZOOM : DRIVING_ZOOM };
     const view = { box: boxInView(camera, size), zoom: camera.zoom };
-    return { ...view, camera, rings: shape.rings, tiles: tilesInView(register, view) };
-  }, [register, boundary, stateCode, size]);
+    // As a cluster, the pin keeps names off itself and is given none.
+    const markers = { clusters: rings ? [] : [{ ...pin, count: 1000 }], pins: [] };
+    return { ...view, camera, rings, hasStreets, ...groundInView(ground, view, markers) };
+  }, [ground, lat, lon, boundary, size]);
 }

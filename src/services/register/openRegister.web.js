@@ -1,26 +1,33 @@
 import startSqlite from '@sqlite.org/sqlite-wasm';
 import sqliteWasm from '@sqlite.org/sqlite-wasm/sqlite3.wasm';
 import { Asset } from 'expo-asset';
-import manifest from '../../../assets/register/manifest.json';
-import bundledRegister from '../../../assets/register/register.db';
+import { GROUND_FILE, REGISTER_FILE } from './bundledFiles.js';
 import { connectRegister, READ_PRAGMAS } from './registerConnection.js';
 
-async function fetchRegister() {
-  const response = await fetch(Asset.fromModule(bundledRegister).uri);
-  if (!response.ok) throw new Error(`The register did not load (status ${response.status}).`);
+async function fetchFile({ name, module }) {
+  const response = await fetch(Asset.fromModule(module).uri);
+  if (!response.ok) throw new Error(`The ${name} did not load (status ${response.status}).`);
   return response.body.getReader();
 }
 
 /** Writes each piece into SQLite's memory as it arrives, so the file is never held twice. */
-async function readIntoMemory(reader, wasm) {
-  const pointer = wasm.alloc(manifest.bytes);
-  const memory = wasm.heap8u().subarray(pointer, pointer + manifest.bytes);
+async function readIntoMemory(reader, wasm, { name, bytes }) {
+  const pointer = wasm.alloc(bytes);
   let filled = 0;
-  for (let piece = await reader.read(); !piece.done; piece = await reader.read()) {
-    memory.set(piece.value, filled);
-    filled += piece.value.length;
+  try {
+    for (let piece = await reader.read(); !piece.done; piece = await reader.read()) {
+      // A query between two pieces may grow the memory, which ends every earlier view of it.
+      wasm
+        .heap8u()
+        .subarray(pointer, pointer + bytes)
+        .set(piece.value, filled);
+      filled += piece.value.length;
+    }
+    if (filled < bytes) throw new Error(`The ${name} did not load whole.`);
+  } catch (error) {
+    wasm.dealloc(pointer);
+    throw error;
   }
-  if (filled < manifest.bytes) throw new Error('The register did not load whole.');
   return pointer;
 }
 
@@ -40,20 +47,17 @@ function readRows(statement, params) {
   return rows;
 }
 
-/** Loads the register into the official SQLite build's memory: expo-sqlite has no FTS5 on the web. */
-export async function openRegister() {
-  const [{ capi, oo1, wasm }, reader] = await Promise.all([
-    startSqlite({ locateFile: () => Asset.fromModule(sqliteWasm).uri }),
-    fetchRegister(),
-  ]);
+async function openInMemory(bundled, starting) {
+  const [{ capi, oo1, wasm }, reader] = await Promise.all([starting, fetchFile(bundled)]);
+  const pointer = await readIntoMemory(reader, wasm, bundled);
   const database = new oo1.DB();
   database.checkRc(
     capi.sqlite3_deserialize(
       database,
       'main',
-      await readIntoMemory(reader, wasm),
-      manifest.bytes,
-      manifest.bytes,
+      pointer,
+      bundled.bytes,
+      bundled.bytes,
       capi.SQLITE_DESERIALIZE_FREEONCLOSE | capi.SQLITE_DESERIALIZE_READONLY,
     ),
   );
@@ -64,4 +68,14 @@ export async function openRegister() {
     const statement = database.prepare(sql);
     return { all: (params) => readRows(statement, params), finalize: () => statement.finalize() };
   });
+}
+
+/**
+ * Loads the register into the official SQLite build's memory, as expo-sqlite has no FTS5 on the
+ * web, and offers `openGround()` to do the same for the ground.
+ */
+export async function openRegister() {
+  const starting = startSqlite({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
+  const register = await openInMemory(REGISTER_FILE, starting);
+  return { ...register, openGround: () => openInMemory(GROUND_FILE, starting) };
 }

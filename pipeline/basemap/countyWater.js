@@ -1,0 +1,62 @@
+import polylabel from 'polylabel';
+import { signedArea } from '../../src/domain/ground/plane.js';
+import { SHEETS } from '../../src/domain/ground/sheets.js';
+import { gridOf } from './cells.js';
+import { ringsByCell } from './cutTiles.js';
+import { PATCH_GRID } from './patches.js';
+import { ringsOf, unitsPerMeter } from './projection.js';
+
+export const STREET_TILES = gridOf(SHEETS.streets.levels[0].tileZoom);
+
+const RIVER = 'H3010';
+// Swamps and glaciers are in the same files.
+const NOT_OPEN_WATER = ['H2025', 'H2081'];
+// Water of this many square metres is drawn at every zoom. A river comes in pieces, so less will do.
+const BROAD = { river: 100_000, other: 1_000_000 };
+const FULL_WORDS = {
+  Chnnl: 'Channel',
+  Cnl: 'Canal',
+  Crk: 'Creek',
+  Frk: 'Fork',
+  Hbr: 'Harbor',
+  Lk: 'Lake',
+  Resv: 'Reservoir',
+  Riv: 'River',
+};
+
+/** Each body of water as `{ name, rings, isBroad }`. */
+export const readWaters = (features) =>
+  features.flatMap(({ properties: { FULLNAME, MTFCC }, geometry }) => {
+    const rings = ringsOf(geometry);
+    if (rings.length === 0 || NOT_OPEN_WATER.includes(MTFCC)) return [];
+    const area = rings.reduce((sum, ring) => sum + signedArea(ring), 0);
+    const squareMeters = area / unitsPerMeter(rings[0][0][1]) ** 2;
+    return {
+      name: FULLNAME?.replace(/\w+/g, (word) =>
+        Object.hasOwn(FULL_WORDS, word) ? FULL_WORDS[word] : word,
+      ),
+      rings,
+      isBroad: squareMeters >= BROAD[MTFCC === RIVER ? 'river' : 'other'],
+    };
+  });
+
+export const tilesOfCells = (cells) =>
+  new Set([...cells].map((cell) => STREET_TILES.cellAt(PATCH_GRID.boxOf(cell))));
+
+/** Broad water, and whatever else touches a patch. */
+export const watersNear = (waters, cells) =>
+  waters.filter(
+    ({ isBroad, rings }) =>
+      isBroad || [...PATCH_GRID.crossedBy(rings)].some((cell) => cells.has(cell)),
+  );
+
+/** `{ name, x, y, room }`: the middle of each named water in each of these street tiles. */
+export const waterNames = (waters, tiles) =>
+  waters
+    .filter(({ name }) => name)
+    .flatMap(({ name, rings }) =>
+      [...ringsByCell(rings, STREET_TILES)]
+        .filter(([tile]) => tiles.has(tile))
+        .map(([, pieces]) => polylabel(pieces, STREET_TILES.side / 256))
+        .map((spot) => ({ name, x: spot[0], y: spot[1], room: spot.distance })),
+    );

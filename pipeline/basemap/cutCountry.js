@@ -1,0 +1,70 @@
+import { boxesTouch } from '../../src/domain/ground/plane.js';
+import { toRoadTag } from '../../src/domain/ground/routes.js';
+import { HIGHWAY_LAYERS, underStreets } from '../../src/domain/ground/sheets.js';
+import { boxOfPoints } from '../../src/domain/map/mercator.js';
+import { STREET_TILES } from './countyWater.js';
+import { createCutter, unnamed } from './cutTiles.js';
+import { indexLand } from './land.js';
+import { PATCH_GRID } from './patches.js';
+import { readAtlases } from './readAtlases.js';
+import { findEstuaries, sortLakes } from './roughWater.js';
+
+// Multiples of the usual tolerance. The finest highways are then true to about 40 m.
+const COARSENESS = { abroad: 2, land: 1.3, finest: 2, coarser: 2.4 };
+
+function addHighways(cutter, highways, { boxes, streetCells }) {
+  const at = (levels) => ({ levels, coarseness: COARSENESS[levels] });
+  for (const { road, stateCode, rank, line } of highways) {
+    const layer = HIGHWAY_LAYERS[rank - 1];
+    const name = toRoadTag({ road, stateCode });
+    const box = boxOfPoints(line);
+    const { inside, outside } = boxes.some((each) => boxesTouch(each, box))
+      ? PATCH_GRID.split(line, streetCells)
+      : { inside: [], outside: [line] };
+    const named = (stretches) => stretches.map((stretch) => ({ line: stretch, name }));
+    cutter.add(layer, named(outside), at('finest'));
+    cutter.add(underStreets(layer), named(inside), at('finest'));
+    cutter.add(layer, named([line]), at('coarser'));
+  }
+}
+
+function addBanks(cutter, land, waterTiles) {
+  for (const tile of waterTiles) {
+    cutter.add('bank', unnamed(land.within(STREET_TILES.boxOf(tile))), {
+      isWanted: (_tileZoom, tileX, tileY) => STREET_TILES.cellOf(tileX, tileY) === tile,
+    });
+  }
+}
+
+/**
+ * The pieces of tiles that come from no one county. `surveyed` is what the counties have covered:
+ * `{ boxes, waterBoxes, streetCells, waterTiles }`.
+ */
+export function cutCountry({ shores, highways, surveyed }) {
+  const atlas = readAtlases();
+  const { waterBoxes } = surveyed;
+  const landRings = shores.land ?? atlas.land;
+  const land = indexLand(landRings);
+  const lakes = sortLakes(atlas.lakes, land, waterBoxes);
+
+  const cutter = createCutter();
+  const add = (layer, lines, options) => cutter.add(layer, unnamed(lines), options);
+  add('abroad', atlas.abroad, { coarseness: COARSENESS.abroad });
+  add('lakesAbroad', lakes.abroad);
+  add('rivers', atlas.rivers);
+  add('counties', atlas.counties);
+  add('land', landRings, { coarseness: COARSENESS.land });
+  add('roughWater', lakes.home);
+  add('borders', shores.borders);
+  if (shores.land) {
+    add('abroad', atlas.seam, { coarseness: 0 });
+    const estuaries = findEstuaries({ atlas, shores: shores.land, land, waterBoxes });
+    add('roughWater', estuaries, { coarseness: 0, isWanted: (tileZoom) => tileZoom >= 6 });
+  } else {
+    // The atlas's countries own their shares of the Great Lakes.
+    add('roughWater', lakes.abroad);
+  }
+  addHighways(cutter, highways, surveyed);
+  addBanks(cutter, land, surveyed.waterTiles);
+  return cutter.pieces();
+}

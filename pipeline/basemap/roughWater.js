@@ -1,0 +1,48 @@
+import { partition } from 'es-toolkit';
+import { boxesTouch, signedArea } from '../../src/domain/ground/plane.js';
+import { gridOf } from './cells.js';
+import { indexLand } from './land.js';
+import { ringOfBox } from './projection.js';
+import { soften } from './readAtlases.js';
+
+// The Census Bureau's outlines count lakes and tidal rivers as land. Where no county's water file
+// says better, Natural Earth's rough ones stand in.
+
+const GRID = gridOf(14);
+// In cells of about 2 km. Nearer to the true shore than `DEEP`, a rough one is only its error.
+const DEEP = 2;
+const SPREAD = 3;
+
+const isSurveyed = (points, waterBoxes) =>
+  points.every((point) => waterBoxes.some((box) => boxesTouch(box, [...point, ...point])));
+
+/** Each lake's rings, as `{ home, abroad }`. One that lies mostly off the country's land is abroad. */
+export function sortLakes(lakes, land, waterBoxes) {
+  const isHome = ([outer]) => outer.filter(land.holds).length > 0.8 * outer.length;
+  const [home, abroad] = partition(lakes, isHome);
+  return {
+    home: home.filter(([outer]) => !isSurveyed(outer, waterBoxes)).flat(),
+    abroad: abroad.flat(),
+  };
+}
+
+/** Rings that fill the arms of the sea that the atlas has and the true shores leave out. */
+export function findEstuaries({ atlas, shores, land, waterBoxes }) {
+  const frontier = GRID.crossedBy(atlas.frontier);
+  const trueShore = GRID.crossedBy(shores);
+  const isInland = (cell) =>
+    !GRID.around(cell, DEEP).some((near) => trueShore.has(near) || frontier.has(near)) &&
+    land.holds(GRID.boxOf(cell));
+  const inland = [...GRID.crossedBy(atlas.land)].filter(isInland);
+  const cells = new Set(inland.flatMap((cell) => GRID.around(cell, SPREAD)));
+
+  const roughLand = indexLand(atlas.land.map(soften));
+  return [...cells].flatMap((cell) => {
+    const box = GRID.boxOf(cell);
+    const square = ringOfBox(box);
+    if (isSurveyed(square, waterBoxes) || frontier.has(cell)) return [];
+    const dry = roughLand.within(box, 0).map((ring) => [...ring].reverse());
+    const area = [square, ...dry].reduce((sum, ring) => sum + signedArea(ring), 0);
+    return area > 1 ? [square, ...dry] : [];
+  });
+}

@@ -1,0 +1,67 @@
+import { clusterSize, PIN_SIZE } from '../map/markers.js';
+import { scaleAt } from '../map/mercator.js';
+import { layOutLines } from './lineLabels.js';
+import { placeNear, stateLabel, townLabel, wantedAt } from './pointLabels.js';
+import { createRoom } from './room.js';
+
+const FIRST_PLACE_NAME_ZOOM = 15;
+// In points. No small town is named this near to a big city that found no room for its own name.
+const CITY_SHADOW = 90;
+
+const MOST_SHIELDS = 16;
+// In points, between two shields and between two of one route.
+const SHIELDS_APART = { any: 75, same: 130 };
+
+function placeShields(shields, place, scale) {
+  const placed = [];
+  return shields.flatMap((shield) => {
+    const isCrowded = placed.some(({ text, x, y }) => {
+      const apart = Math.hypot(shield.spot.x - x, shield.spot.y - y) * scale;
+      return apart < SHIELDS_APART[text === shield.text ? 'same' : 'any'];
+    });
+    const labels = isCrowded || placed.length >= MOST_SHIELDS ? [] : place([shield]);
+    if (labels.length > 0) placed.push(shield.spot);
+    return labels;
+  });
+}
+
+/**
+ * Gives names room where they touch no marker and no other name: big cities first, then pins,
+ * streets, states, shields, towns and water. Labels are `{ key, kind, text, lines, align, left,
+ * top, width, height, angle? }`, in points from the corner of the box.
+ */
+export function layOutLabels({ box, zoom, screen }, found) {
+  const { clusters, pins, states = [], names = [], lines = [] } = found;
+  const scale = scaleAt(zoom);
+  const pointOf = ({ x, y }) => [(x - box[0]) * scale, (y - box[1]) * scale];
+  const onCanvas = screen.map((edge, index) => (edge - box[index % 2]) * scale);
+  const room = createRoom(...pointOf({ x: box[2], y: box[3] }));
+  for (const marker of [...clusters, ...pins]) {
+    room.takeDisc(...pointOf(marker), (marker.count ? clusterSize(marker.count) : PIN_SIZE) / 2);
+  }
+
+  const unnamedCities = [];
+  const place = (wanted) =>
+    wanted.flatMap(({ spot, tries, ...label }) => {
+      const placed = placeNear({ ...label, tries }, pointOf(spot), room, onCanvas);
+      if (!placed && label.kind === 'city') unnamedCities.push(spot);
+      return placed ? { ...label, ...placed, key: `${label.kind} ${spot.x} ${spot.y}` } : [];
+    });
+  const ofKind = (wanted) => names.filter(({ kind }) => kind === wanted);
+  const towns = (kind) => ofKind(kind).map((town) => townLabel(town, scale));
+  const onTheSpot = (kind) => ofKind(kind).map((name) => wantedAt(name, kind, name.text));
+  const isInShadow = ({ spot }) =>
+    unnamedCities.some(({ x, y }) => Math.hypot(spot.x - x, spot.y - y) * scale < CITY_SHADOW);
+
+  const namedPins = zoom >= FIRST_PLACE_NAME_ZOOM ? [...pins] : [];
+  namedPins.sort((a, b) => b.isLandmark - a.isLandmark || a.key - b.key);
+  return [
+    ...place(towns('city')),
+    ...place(namedPins.map((pin) => wantedAt(pin, 'place', pin.name))),
+    ...layOutLines(lines, { box, screen, scale }, room),
+    ...place(states.flatMap((state) => stateLabel(state, scale))),
+    ...placeShields(onTheSpot('route'), place, scale),
+    ...place(towns('town').filter((town) => !isInShadow(town))),
+    ...place(onTheSpot('water')),
+  ];
+}

@@ -1,0 +1,57 @@
+import { minBy } from 'es-toolkit';
+import { distanceToLine, growBox, ringsFill } from '../../domain/ground/plane.js';
+import { fromRoadTag } from '../../domain/ground/routes.js';
+import {
+  FILLS,
+  HIGHWAY_LAYERS,
+  isDrawnAt,
+  sheetOfLayer,
+  SHEETS,
+  STREET_LAYERS,
+  underStreets,
+  WALKING_ZOOM,
+} from '../../domain/ground/sheets.js';
+import { scaleAt } from '../../domain/map/mercator.js';
+import { clipLines } from '../../domain/map/paths.js';
+import { linesNear, readTiles } from './tiles.js';
+
+// In points.
+const FINGER = 12;
+const STREETS_IN_SIGHT = 200;
+
+/** Whether the map draws water at an `{ x, y }`. */
+export function isWaterAt(ground, { x, y }, zoom = WALKING_ZOOM) {
+  const box = [x, y, x, y];
+  const top = FILLS.findLast(({ name }) => {
+    const tiles = readTiles(ground, sheetOfLayer(name), { box, zoom });
+    return ringsFill(
+      linesNear(tiles, name, box).map(({ points }) => points),
+      [x, y],
+    );
+  });
+  return top?.isWater ?? true;
+}
+
+/** The `{ road, stateCode }` of the numbered highway that is drawn under a finger, or null. */
+export function highwayAt(ground, { x, y }, zoom) {
+  const reach = FINGER / scaleAt(zoom);
+  const box = growBox([x, y, x, y], reach);
+  const tiles = readTiles(ground, 'country', { box, zoom });
+  const candidates = SHEETS.country.layers
+    .filter((layer) => HIGHWAY_LAYERS.includes(layer.name) && isDrawnAt(layer, zoom))
+    .flatMap(({ name }) => [name, underStreets(name)])
+    .flatMap((layer) => linesNear(tiles, layer, box))
+    .filter(({ name }) => name)
+    .map(({ name, points }) => ({ name, distance: distanceToLine(points, [x, y]) }));
+  const nearest = minBy(candidates, ({ distance }) => distance);
+  return nearest?.distance <= reach ? fromRoadTag(nearest.name) : null;
+}
+
+/** Whether the build has a street within sight of an `{ x, y }`, at this zoom or at a walk. */
+export function hasStreetsAt(ground, { x, y }, zoom = WALKING_ZOOM) {
+  const box = growBox([x, y, x, y], STREETS_IN_SIGHT / scaleAt(Math.min(zoom, WALKING_ZOOM)));
+  const tiles = readTiles(ground, 'streets', { box, zoom: WALKING_ZOOM });
+  return STREET_LAYERS.some((layer) =>
+    linesNear(tiles, layer, box).some(({ points }) => clipLines([points], box).length > 0),
+  );
+}

@@ -1,0 +1,40 @@
+import { layOutLabels } from '../../domain/ground/labels.js';
+import { growBox } from '../../domain/ground/plane.js';
+import { SHEETS } from '../../domain/ground/sheets.js';
+import { scaleAt } from '../../domain/map/mercator.js';
+import { drawLayers, drawRoad, drawState } from './drawing.js';
+import { readNamedLines, readNames } from './names.js';
+import { readTiles } from './tiles.js';
+
+// Points past the screen in which towns are named, to be dragged in.
+const NAME_OVERSCAN = 80;
+const NO_MARKERS = { clusters: [], pins: [] };
+
+/**
+ * Everything under the markers: `{ layers, labels, state, road, hasTrueShores }`. A view is
+ * `{ box, zoom }`, and may add `screen`, the part of the box that is in plain sight, and a
+ * `markedState` or `markedRoad`. Until the ground has opened, there are only the pins' names.
+ */
+export function groundInView(ground, view, markers = NO_MARKERS) {
+  const { box, zoom, screen = box, markedState, markedRoad } = view;
+  if (!ground) return { layers: null, labels: layOutLabels({ box, zoom, screen }, markers) };
+
+  const tiles = Object.fromEntries(
+    Object.keys(SHEETS).map((sheet) => [sheet, readTiles(ground, sheet, view)]),
+  );
+  const named = view.screen ? growBox(screen, NAME_OVERSCAN / scaleAt(zoom)) : box;
+  return {
+    layers: drawLayers(tiles, view),
+    state: markedState && drawState(ground, markedState, view),
+    road: markedRoad && drawRoad(tiles.country, markedRoad, view),
+    hasTrueShores: Boolean(ground.get('SELECT hasTrueShores FROM Ground').hasTrueShores),
+    labels: layOutLabels(
+      { box, zoom, screen },
+      {
+        ...markers,
+        ...readNames(ground, { box: named, zoom }),
+        lines: readNamedLines(tiles, { box: screen, zoom }),
+      },
+    ),
+  };
+}

@@ -1,0 +1,85 @@
+import QuickLRU from 'quick-lru';
+import { boxesTouch } from '../../domain/ground/plane.js';
+import { SHEETS, TILE_EXTENT, tileId, tileSide } from '../../domain/ground/sheets.js';
+import {
+  BETWEEN_LAYERS,
+  pathsSql,
+  pathToSteps,
+  stepsToPoints,
+} from '../../domain/ground/tilePaths.js';
+import { clamp } from '../../utils/clamp.js';
+
+const TILES = `
+  SELECT Wanted.key AS position, ${pathsSql('paths')} AS paths, names
+  FROM json_each(?) AS Wanted CROSS JOIN GroundTile ON GroundTile.id = Wanted.value`;
+
+// A drag shows the same tiles again and again, and this is a few screens of them.
+const KEPT_TILES = 120;
+const keptTiles = new WeakMap();
+
+function placesOfTiles(sheet, tileZoom, box) {
+  const side = tileSide(tileZoom);
+  const [west, north, east, south] = box.map((edge) =>
+    clamp(Math.floor(edge / side), 0, 2 ** tileZoom - 1),
+  );
+  const places = [];
+  for (let tileX = west; tileX <= east; tileX += 1) {
+    for (let tileY = north; tileY <= south; tileY += 1) {
+      const id = tileId(sheet, tileZoom, tileX, tileY);
+      places.push({ id, corner: [tileX * side, tileY * side], unit: side / TILE_EXTENT });
+    }
+  }
+  return places;
+}
+
+function toTile(sheet, place, row) {
+  const [paths, names] = [row.paths.split(BETWEEN_LAYERS), row.names?.split('\n') ?? []];
+  const layers = {};
+  SHEETS[sheet].layers.forEach(({ name }, index) => {
+    if (paths[index]) layers[name] = { path: paths[index], names: names[index] ?? '' };
+  });
+  return { ...place, layers };
+}
+
+/**
+ * A sheet's tiles for a box at a zoom, each `{ corner, unit, layers }`, where a layer that has
+ * anything in it is `{ path, names }`. The open sea has no tiles.
+ */
+export function readTiles(ground, sheet, { box, zoom }) {
+  const level = SHEETS[sheet].levels.findLast(({ fromZoom }) => fromZoom <= Math.max(0, zoom));
+  if (!level) return [];
+  if (!keptTiles.has(ground)) keptTiles.set(ground, new QuickLRU({ maxSize: KEPT_TILES }));
+  const kept = keptTiles.get(ground);
+
+  const places = placesOfTiles(sheet, level.tileZoom, box);
+  const tiles = new Map(places.map(({ id }) => [id, kept.get(id)]));
+  const missing = places.filter(({ id }) => !tiles.get(id));
+  if (missing.length > 0) {
+    for (const row of ground.all(TILES, [JSON.stringify(missing.map(({ id }) => id))])) {
+      const tile = toTile(sheet, missing[row.position], row);
+      tiles.set(tile.id, tile);
+      kept.set(tile.id, tile);
+    }
+  }
+  return [...tiles.values()].filter(Boolean);
+}
+
+function linesOfLayer({ corner, unit }, layer) {
+  if (!layer.lines) {
+    const names = layer.names.split('|');
+    layer.lines = pathToSteps(layer.path).map((steps, index) =>
+      stepsToPoints(steps, corner, unit, names[index]),
+    );
+  }
+  return layer.lines;
+}
+
+/** The `{ name, points, box }` of each line of a layer that may reach into a box. */
+export const linesNear = (tiles, layer, box) =>
+  tiles.flatMap((tile) => {
+    const { corner, unit, layers } = tile;
+    const whole = [...corner, corner[0] + unit * TILE_EXTENT, corner[1] + unit * TILE_EXTENT];
+    return layers[layer] && boxesTouch(whole, box)
+      ? linesOfLayer(tile, layers[layer]).filter((line) => boxesTouch(line.box, box))
+      : [];
+  });
