@@ -17,7 +17,7 @@ describe('Search', () => {
     await renderApp('/search');
     fireEvent.press(screen.getByText('350 Fifth Ave'));
     expect(await screen.findByTestId('place-row-82001192')).toHaveTextContent(
-      /Empire State Building350 Fifth Ave.New York, New York/,
+      /Empire State Building350 Fifth Ave.Built 1931.*New York, New York/,
     );
 
     type('hull');

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { InputError } from '../../pipeline/InputError.js';
 import { answerNearest, answerSearch } from '../../pipeline/search/answerSearch.js';
-import { correctedTexts, explainMatch } from '../../src/services/register/search/explain.js';
+import { departuresOf, explainMatch } from '../../src/domain/search/explain.js';
 import { searchPlaces } from '../../src/services/register/search/searchPlaces.js';
 import { openSampleRegister } from '../support/registers.js';
 
@@ -85,8 +85,8 @@ test('filters narrow the results, and say when they alone empty them', () => {
 });
 
 test('only a corrected search says what was searched for', () => {
-  expect(correctedTexts(searchPlaces(register, 'Fanueil Hall'))).toEqual(['faneuil hall']);
-  expect(correctedTexts(searchPlaces(register, 'Faneuil Hall'))).toEqual([]);
+  expect(departuresOf(searchPlaces(register, 'Fanueil Hall')).corrected).toBe('faneuil hall');
+  expect(departuresOf(searchPlaces(register, 'Faneuil Hall')).corrected).toBeNull();
 });
 
 test.each([
@@ -95,14 +95,14 @@ test.each([
   ['350 5th', 'address', ['350 Fifth']],
   ['boulder dam', 'otherName', ['Boulder Dam']],
 ])('"%s" is highlighted in the %s', (text, field, words) => {
-  const { places, readings } = searchPlaces(register, text);
-  const pieces = explainMatch(places[0], readings)[field];
+  const { places, query } = searchPlaces(register, text);
+  const pieces = explainMatch(places[0], query)[field];
   expect(pieces.filter(({ isMatch }) => isMatch).map((piece) => piece.text)).toEqual(words);
 });
 
 test('a typed word that the name has whole does not also highlight a piece of itself', () => {
-  const { places, readings } = searchPlaces(register, 'brooklyn bridge');
-  const { name } = explainMatch({ ...places[0], name: 'Brook Road Brooklyn Bridge' }, readings);
+  const { places, query } = searchPlaces(register, 'brooklyn bridge');
+  const { name } = explainMatch({ ...places[0], name: 'Brook Road Brooklyn Bridge' }, query);
   expect(name).toEqual([
     { text: 'Brook Road ', isMatch: false },
     { text: 'Brooklyn Bridge', isMatch: true },
@@ -125,9 +125,9 @@ test('no text makes search throw', () => {
   fc.assert(
     fc.property(texts, positions, (text, position) => {
       const found = searchPlaces(register, text, { position });
-      correctedTexts(found);
+      departuresOf(found);
       for (const place of found.places) {
-        const { name } = explainMatch(place, found.readings);
+        const { name } = explainMatch(place, found.query);
         expect(name.map((piece) => piece.text).join('')).toBe(place.name);
       }
     }),

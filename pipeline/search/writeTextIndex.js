@@ -1,15 +1,18 @@
-import { keyOf, SOURCE } from '../../src/services/register/search/keys.js';
-import { FIELD, lengthTerm } from '../../src/services/register/search/terms.js';
-import { LONGEST_INDEXED_START } from '../../src/services/register/search/vocabulary.js';
-import { indexedWords, isFiller, joinInitials, wordsOf } from '../../src/domain/search/words.js';
-import { itemsOf } from '../../src/domain/place/placeText.js';
-import { memoize } from '../collections.js';
+import { entryId, FIELD, plainName } from '../../src/domain/search/indexTerms.js';
+import { keyOf } from '../../src/domain/search/keys.js';
+import { SPELLINGS } from '../../src/domain/search/words.js';
+import { LONGEST_INDEXED_START } from '../../src/services/register/search/readQuery.js';
+import { architectPhrases } from './architectPhrases.js';
+import { findTopics } from './findTopics.js';
+import { placeTexts } from './placeTexts.js';
+import { regionPhrases } from './regionPhrases.js';
+import { writePhrases } from './writePhrases.js';
 
 // A term's first letter is its field, so each prefix is one longer than the start it serves.
 const PREFIXES = Array.from({ length: LONGEST_INDEXED_START }, (_, index) => index + 2);
 
 const SCHEMA = `
-  -- Row ids are ranks, so the first rows that match are the best.
+  -- Row ids are entry ids, so the first rows that match are the best known.
   CREATE VIRTUAL TABLE SearchIndex USING fts5(
     terms, content = '', detail = none, columnsize = 0, tokenize = ascii,
     prefix = '${PREFIXES.join(' ')}'
@@ -17,87 +20,89 @@ const SCHEMA = `
   -- Small pages let a query leap through the places of a common word.
   INSERT INTO SearchIndex (SearchIndex, rank) VALUES ('pgsz', 490);
   CREATE TABLE SearchKey (
-    key TEXT, placeRank INTEGER, source INTEGER, breaks INTEGER,
-    PRIMARY KEY (key, placeRank, source, breaks)
+    key TEXT, entry INTEGER, isOwn INTEGER NOT NULL, PRIMARY KEY (key, entry)
   ) WITHOUT ROWID;
-  CREATE TABLE SearchWord (word TEXT PRIMARY KEY, uses INTEGER NOT NULL) WITHOUT ROWID;
+  CREATE TABLE SearchWord (
+    word TEXT PRIMARY KEY, uses INTEGER NOT NULL, fields TEXT NOT NULL
+  ) WITHOUT ROWID;
+  CREATE TABLE SearchText (
+    placeRank INTEGER PRIMARY KEY,
+    words TEXT,       -- the name, unless plainName gives it
+    otherWords TEXT,  -- other names, with "|" between them
+    addressWords TEXT,
+    aboutWords TEXT,
+    aliases TEXT      -- as shown, with "; " between them
+  );
 `;
 
-const NAMES_A_STREET = /\d|\b(street|avenue|road|boulevard|ave|rd|blvd)\b|\w St\b/i;
-const POSSESSIVE = /['’]s\b/gi;
-const AFTERWORD = /\s*\([^)]*\)$/;
+const wordsByField = ({ place, name, otherNames, address, about, architect, locality, county }) => [
+  [FIELD.name, name.concat(...otherNames)],
+  [FIELD.other, address.concat(about, architect, locality, place.stateCode.toLowerCase())],
+  [FIELD.architect, architect],
+  [FIELD.county, county],
+];
 
-/** The lists of words by which a text can be typed from its start. */
-function spellingsOf(text, source) {
-  const isAddress = source === SOURCE.address;
-  const words = indexedWords(text, { isAddress });
-  if (words.length === 0) return [];
-  const joined = joinInitials(words);
-  const spellings = joined.length < words.length ? [words, joined] : [words];
-  if (isAddress) return spellings;
-  if (NAMES_A_STREET.test(text)) spellings.push(indexedWords(text, { isAddress: true }));
-  if (words[0] === 'the' && words.length > 1)
-    spellings.push(indexedWords(text.replace(/^\W*the/i, '')));
-  return spellings;
+function writeTerms(database, texts, topicTerms) {
+  const insertTerms = database.prepare('INSERT INTO SearchIndex (rowid, terms) VALUES (?, ?)');
+  const insertWord = database.prepare('INSERT OR IGNORE INTO SearchWord VALUES (?, ?, ?)');
+  const vocabulary = new Map();
+  texts.forEach((text, index) => {
+    const terms = [...topicTerms[index]];
+    for (const [field, words] of wordsByField(text)) {
+      for (const word of words) {
+        terms.push(field + word);
+        if (!vocabulary.has(word)) vocabulary.set(word, { uses: 0, fields: '', lastUser: null });
+        const entry = vocabulary.get(word);
+        if (!entry.fields.includes(field)) entry.fields += field;
+        // A county counts only where it is called one, so it makes no word commoner.
+        if (entry.lastUser !== text && (field !== FIELD.county || entry.uses === 0))
+          entry.uses += 1;
+        entry.lastUser = text;
+      }
+    }
+    insertTerms.run(text.entry, terms.join(' '));
+  });
+  vocabulary.forEach(({ uses, fields }, word) => insertWord.run(word, uses, fields));
+  // A slip is made in a word as it is spelled, not as it is stored.
+  for (const word of SPELLINGS) insertWord.run(word, 0, '');
+  database.exec("INSERT INTO SearchIndex (SearchIndex) VALUES ('optimize')");
 }
 
-function textsOf({ name, listedName, otherNames, address }) {
-  // "(Additional Documentation)" would keep the listed name from ever being typed in full.
-  const listed =
-    listedName && (AFTERWORD.test(name) ? listedName : listedName.replace(AFTERWORD, ''));
-  return [
-    [name, SOURCE.name],
-    [listedName, SOURCE.name],
-    [listed !== listedName && listed, SOURCE.name],
-    ...itemsOf(otherNames).map((otherName) => [otherName, SOURCE.otherName]),
-    [address, SOURCE.address],
-  ].filter(([text]) => text);
-}
-
-/** What a text adds to the index: its `terms` in a field, and its words for the `vocabulary`. */
-function entriesOf(field, text, words) {
-  // "St. Patrick's" is found by "patrick" too.
-  const owners = text.match(POSSESSIVE) ? indexedWords(text.replace(POSSESSIVE, '')) : [];
-  const all = words.concat(owners);
-  return {
-    terms: all.filter((word) => !isFiller(word)).map((word) => field + word),
-    // A slip is made in a word as it is spelled, not as it is indexed.
-    vocabulary: all.concat(wordsOf(text)),
-  };
+function writeTexts(database, texts) {
+  const insertKey = database.prepare('INSERT OR IGNORE INTO SearchKey VALUES (?, ?, ?)');
+  const insertText = database.prepare('INSERT INTO SearchText VALUES (?, ?, ?, ?, ?, ?)');
+  for (const {
+    place,
+    entry,
+    name,
+    listed,
+    otherNames,
+    address,
+    about,
+    architect,
+    aliases,
+  } of texts) {
+    for (const words of [name, listed].filter(Boolean)) insertKey.run(keyOf(words), entry, 1);
+    for (const words of otherNames) insertKey.run(keyOf(words), entry, 0);
+    const columns = [
+      name.join(' ') === plainName(place.name) ? '' : name.join(' '),
+      otherNames.map((words) => words.join(' ')).join('|'),
+      address.join(' '),
+      about.concat(architect).join(' '),
+      aliases.join('; '),
+    ];
+    if (columns.some(Boolean)) insertText.run(place.rank, ...columns.map((text) => text || null));
+  }
 }
 
 export function writeTextIndex(database, places) {
   database.exec(SCHEMA);
-  const insertTerms = database.prepare('INSERT INTO SearchIndex (rowid, terms) VALUES (?, ?)');
-  const insertKey = database.prepare('INSERT OR IGNORE INTO SearchKey VALUES (?, ?, ?, ?)');
-  const insertWord = database.prepare('INSERT INTO SearchWord VALUES (?, ?)');
-  const localityEntries = memoize((text) => entriesOf(FIELD.locality, text, indexedWords(text)));
-  const countyTerms = memoize((text) => indexedWords(text).map((word) => FIELD.county + word));
-  const uses = new Map();
-
-  for (const place of places) {
-    const stateCode = place.stateCode.toLowerCase();
-    const terms = new Set(countyTerms(place.county ?? ''));
-    terms.add(lengthTerm(wordsOf(place.name))).add(FIELD.locality + stateCode);
-    const vocabulary = new Set([stateCode]);
-    const add = (entries) => {
-      for (const term of entries.terms) terms.add(term);
-      for (const word of entries.vocabulary) vocabulary.add(word);
-    };
-
-    for (const [text, source] of textsOf(place)) {
-      const spellings = spellingsOf(text, source);
-      for (const { key, breaks } of spellings.map(keyOf)) {
-        insertKey.run(key, place.rank, source, breaks);
-      }
-      const field = source === SOURCE.address ? FIELD.address : FIELD.name;
-      add(entriesOf(field, text, [].concat(...spellings)));
-    }
-    add(localityEntries(`${place.city} ${place.state}`));
-    insertTerms.run(place.rank, [...terms].join(' '));
-    for (const word of vocabulary) uses.set(word, (uses.get(word) ?? 0) + 1);
-  }
-
-  uses.forEach((count, word) => insertWord.run(word, count));
-  database.exec("INSERT INTO SearchIndex (SearchIndex) VALUES ('optimize')");
+  // FTS is quickest to fill in the order of its row ids.
+  const texts = placeTexts(places)
+    .map((text) => Object.assign(text, { entry: entryId(text.place.rank, text.fame) }))
+    .sort((a, b) => a.entry - b.entry);
+  const topics = findTopics(texts);
+  writeTerms(database, texts, topics.terms);
+  writeTexts(database, texts);
+  writePhrases(database, [...regionPhrases(places), ...topics.phrases, ...architectPhrases(texts)]);
 }

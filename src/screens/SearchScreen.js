@@ -10,14 +10,14 @@ import { useSearchText } from '../hooks/search/useSearchText.js';
 export default function SearchScreen() {
   const [text, setText] = useSearchText();
   const { position } = usePosition();
-  const results = useSearch(text, position);
+  const { results, tally } = useSearch(text, position);
   return (
     <Screen
       isRoot
       title="Search"
       toolbar={
         <SearchField
-          label="Name, address or town"
+          label="Place, address, town or topic"
           value={text}
           onChangeText={setText}
           testID="search-field"
@@ -25,7 +25,7 @@ export default function SearchScreen() {
       }
       testID="search-screen"
     >
-      <FilterBar />
+      <FilterBar tally={tally} />
       {results ? (
         <SearchResults results={results} position={position} />
       ) : (

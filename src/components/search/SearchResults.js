@@ -1,68 +1,74 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
+import { resultsText } from '../../domain/search/resultsText.js';
+import { useFilters } from '../../hooks/filters/useFilters.js';
 import { styles } from '../../styles/SearchResults_styles.js';
-import { countOf } from '../../utils/format.js';
 import AppText from '../common/AppText.js';
 import EmptyState from '../common/EmptyState.js';
 import List from '../common/List';
 import Page from '../common/Page.js';
 import ClearFiltersButton from '../filters/ClearFiltersButton.js';
+import AskForPosition from './AskForPosition.js';
+import Destinations, { destinationsOf } from './Destinations.js';
 import ResultRow from './ResultRow.js';
 
 // One screenful is drawn with the answer; the rest follow.
 const FIRST_ROWS = { initialNumToRender: 7, maxToRenderPerBatch: 4, windowSize: 3 };
 
-function summaryOf({ places, isCut, corrections }) {
-  if (corrections.length > 0) {
-    return `Showing results for ${corrections.map((text) => `“${text}”`).join(' or ')}`;
-  }
-  return isCut
-    ? `The first ${places.length} places. Add a town or state to narrow them.`
-    : countOf(places.length, 'place');
+function NoPlaces({ isHiddenByFilters }) {
+  return (
+    <EmptyState
+      icon="search"
+      title="No listed place matches"
+      detail={
+        isHiddenByFilters
+          ? 'Some places match the words, but not the filters.'
+          : 'Try its town, or another name for it. The atlas holds the places on the National Register, in the United States and its territories.'
+      }
+      testID="search-empty"
+    >
+      <ClearFiltersButton />
+    </EmptyState>
+  );
 }
 
+NoPlaces.propTypes = { isHiddenByFilters: PropTypes.bool.isRequired };
+
 function SearchResults({ results, position }) {
-  const { places, text, corrections, explain, isHiddenByFilters } = results;
+  const { places, text, topic, explain, isHiddenByFilters } = results;
+  const { filtersKey } = useFilters();
+  const destinations = destinationsOf(results);
+  const noPlaces = <NoPlaces isHiddenByFilters={isHiddenByFilters} />;
+  if (places.length + destinations.length === 0) return <Page tabIndex={0}>{noPlaces}</Page>;
 
-  if (places.length === 0) {
-    return (
-      <Page tabIndex={0}>
-        <EmptyState
-          icon="search"
-          title="No listed place matches"
-          detail={
-            isHiddenByFilters
-              ? 'Some places match the words, but not the filters.'
-              : 'Try fewer words. The atlas covers the United States and its territories.'
-          }
-          testID="search-empty"
-        >
-          <ClearFiltersButton />
-        </EmptyState>
-      </Page>
-    );
-  }
-
+  const isNotice = results.isClose || Boolean(results.corrected);
   return (
     <List
       // A new answer starts from the top, and redraws none of the rows beneath the screen.
-      key={text}
+      key={filtersKey + text}
       data={places}
       extraData={results}
       keyExtractor={({ refNumber }) => refNumber}
       renderItem={({ item }) => <ResultRow place={item} explain={explain} position={position} />}
       ListHeaderComponent={
-        <AppText
-          variant={corrections.length > 0 ? 'label' : 'caption'}
-          color={corrections.length > 0 ? 'ink' : 'muted'}
-          role="status"
-          aria-live="polite"
-          style={styles.summary}
-          testID="search-summary"
-        >
-          {summaryOf(results)}
-        </AppText>
+        <>
+          {topic?.needsPosition && <AskForPosition />}
+          <Destinations rows={destinations} />
+          {places.length > 0 && (
+            <AppText
+              variant={isNotice ? 'label' : 'caption'}
+              color={isNotice ? 'ink' : 'muted'}
+              role="status"
+              aria-live="polite"
+              style={[styles.summary, destinations.length > 0 && styles.afterRows]}
+              testID="search-summary"
+            >
+              {resultsText(results)}
+            </AppText>
+          )}
+        </>
       }
+      ListEmptyComponent={isHiddenByFilters ? noPlaces : null}
       testID="search-results"
       {...FIRST_ROWS}
     />
@@ -73,7 +79,9 @@ SearchResults.propTypes = {
   results: PropTypes.shape({
     text: PropTypes.string.isRequired,
     places: PropTypes.array.isRequired,
-    corrections: PropTypes.arrayOf(PropTypes.string).isRequired,
+    topic: PropTypes.shape({ needsPosition: PropTypes.bool }),
+    corrected: PropTypes.string,
+    isClose: PropTypes.bool.isRequired,
     explain: PropTypes.func.isRequired,
     isHiddenByFilters: PropTypes.bool.isRequired,
   }).isRequired,

@@ -1,13 +1,11 @@
 import { phraseTable } from './phraseTable.js';
 
-/** What people call towns and states, and the name that the register has. */
-export const REGION_NICKNAMES = phraseTable(`
+/** The names of towns as the register has them, and what people call them. */
+export const TOWN_NICKNAMES = phraseTable(`
   new york: nyc, new york city, ny city, big apple, manhattan
   los angeles: la, l a, dtla
   san francisco: sf, san fran, frisco, sfo
   philadelphia: philly, phila
-  washington: wash
-  district of columbia: dc, d c, washington dc, washington d c
   new orleans: nola, big easy, nawlins
   chicago: chi town, chitown, windy city, chi
   boston: beantown
@@ -50,12 +48,39 @@ export const REGION_NICKNAMES = phraseTable(`
   providence: pvd
   provincetown: ptown, p town
   atlantic city: ac
+`);
+
+/** Parts of large towns, which people give in place of the town. */
+export const TOWN_QUARTERS = phraseTable(`
+  new york: harlem, midtown, upper west side, upper east side, lower east side, greenwich village
+  new york: soho, tribeca, chelsea, wall street, times square, central park, coney island, dumbo
+  los angeles: hollywood, los feliz, silver lake, echo park, venice beach, westwood, san pedro
+  san francisco: mission district, nob hill, north beach, pacific heights, fishermans wharf, castro
+  boston: back bay, beacon hill, north end, south end, charlestown, southie, dorchester, roxbury
+  chicago: loop, hyde park, lincoln park, gold coast, wrigleyville, magnificent mile, south side
+  philadelphia: center city, old city, society hill, germantown, fairmount
+  washington: georgetown, capitol hill, dupont circle, national mall, anacostia, foggy bottom
+  new orleans: french quarter, garden district, treme, marigny
+  baltimore: inner harbor, fells point, federal hill
+  atlanta: buckhead, midtown, sweet auburn
+  miami: coconut grove, little havana, south beach
+  seattle: capitol hill, pioneer square, ballard
+  san diego: la jolla, gaslamp, balboa park, point loma
+  pittsburgh: oakland, strip district, mount washington
+  cincinnati: over the rhine, otr
+  denver: lodo, capitol hill
+  tampa: ybor, ybor city
+  honolulu: waikiki, pearl harbor
+`);
+
+export const STATE_NICKNAMES = phraseTable(`
   alabama: ala, bama
   arizona: ariz
   arkansas: ark
   california: calif, cali, cal, socal, norcal
   colorado: colo
   connecticut: conn
+  district of columbia: dc, d c, washington dc, washington d c
   florida: fla
   illinois: ill
   indiana: ind
@@ -74,12 +99,14 @@ export const REGION_NICKNAMES = phraseTable(`
   tennessee: tenn
   texas: tex
   virgin islands: usvi
-  washington: washington state
+  washington: wash, washington state
   new york: new york state, upstate new york, upstate ny
   west virginia: w va, wva
   wisconsin: wis, wisc
   wyoming: wyo
 `);
+
+export const REGION_NICKNAMES = new Map([...TOWN_NICKNAMES, ...STATE_NICKNAMES]);
 
 /** Initials and short forms of people and bodies, and the words by which names give them. */
 export const OTHER_NICKNAMES = phraseTable(`

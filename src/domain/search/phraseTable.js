@@ -12,3 +12,21 @@ export function phraseTable(text) {
   }
   return table;
 }
+
+/**
+ * Entries such as "Mills: mill", each followed by more deeply indented lists of its own such as
+ * "named: mill, gristmill", as `{ title, asked: ['mill'], named: ['mill', 'gristmill'] }`.
+ */
+export const entryTable = (text) =>
+  text
+    .trim()
+    .split(/\n {2}(?=\S)/)
+    .map((entry) => {
+      const [[title, asked], ...lists] = entry
+        .split(/\n {4}(?=\S)/)
+        .map((list) => list.split(': '));
+      return Object.fromEntries([
+        ['title', title],
+        ...[['asked', asked], ...lists].map(([name, items]) => [name, phraseList(items)]),
+      ]);
+    });

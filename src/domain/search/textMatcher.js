@@ -1,5 +1,5 @@
 import { REGION_NICKNAMES } from './nicknames.js';
-import { completionsOf, formsOf, indexedWords, isFiller, wordsOf } from './words.js';
+import { completionsOf, formsOf, indexedWords, isFiller, foldedWords } from './words.js';
 import { areOneSlipApart } from '../../utils/spelling.js';
 
 const SLIPS = { shortest: 5, swaps: true };
@@ -22,7 +22,7 @@ function wordTest(typed, allowsSlips) {
  * where nothing matches without one.
  */
 export function narrowByText(items, wordsFor, text) {
-  const typed = wordsOf(text).filter((word) => !isFiller(word));
+  const typed = foldedWords(text).filter((word) => !isFiller(word));
   if (typed.length === 0) return items;
   const run = typed.join('');
   const fullNames = REGION_NICKNAMES.get(typed.join(' ')) ?? [];

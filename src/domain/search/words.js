@@ -1,4 +1,9 @@
-import { ABBREVIATIONS, COMPASS_POINTS, LEADING_MEANINGS } from '../words/abbreviations.js';
+import {
+  ABBREVIATIONS,
+  COMPASS_POINTS,
+  LEADING_MEANINGS,
+  spelledOut,
+} from '../words/abbreviations.js';
 import { ORDINALS, SPACED_NUMBER } from '../words/numbers.js';
 import { foldText } from '../../utils/fold.js';
 
@@ -13,7 +18,7 @@ export const isFiller = (word) => word === 'the' || word === 'and';
 export const hasDigit = (word) => /\d/.test(word);
 
 /** The words of a text as they are spelled, folded. */
-export function wordsOf(text) {
+export function foldedWords(text) {
   const folded = foldText(text);
   if (!folded) return [];
   const joined = folded.includes('ty ') ? folded.replace(SPACED_NUMBER, '$1$2') : folded;
@@ -33,7 +38,7 @@ function standardWord(word) {
 
 /** The words of a name, town or address as the index holds them. */
 export function indexedWords(text, { isAddress = false } = {}) {
-  let words = wordsOf(text);
+  let words = foldedWords(text);
   if (isAddress && words.length > 0) {
     words = words
       .join(' ')
@@ -69,6 +74,9 @@ for (const [short, meanings] of ABBREVIATIONS) {
 }
 for (const [short, meanings] of COMPASS_POINTS) addForms(short, [short, ...meanings]);
 
+/** Every word that is stored under another spelling. */
+export const SPELLINGS = [...FORMS.keys()];
+
 /** The indexed words that a typed word may stand for. */
 export const formsOf = (word) => FORMS.get(word) ?? [spellOrdinal(word)];
 
@@ -85,4 +93,27 @@ for (const [spelling, forms] of FORMS) {
 export function completionsOf(start) {
   const ordinal = start < 'a' && ORDINALS[UNFINISHED_ORDINAL.exec(start)?.[1] - 1];
   return ordinal ? [ordinal] : (COMPLETIONS.get(start) ?? []);
+}
+
+/** The words of a text as they are stored and scored: no fillers, and initials run together. */
+export const storedWords = (text, options) =>
+  joinInitials(indexedWords(text, options)).filter((word) => !isFiller(word));
+
+/** Folded words as the one key under which a town or topic is looked up. */
+export const phraseKey = (words) =>
+  joinInitials(words.filter((word) => !isFiller(word)))
+    .map((word) => spelledOut(spellOrdinal(word)))
+    .join(' ');
+
+/** What a word may be the plural or possessive of. */
+export function singularsOf(word) {
+  if (word.length < 4 || !word.endsWith('s') || word.endsWith('ss')) return [];
+  const bare = word.slice(0, -1);
+  if (word.endsWith('ies')) return [`${word.slice(0, -3)}y`, bare];
+  return /(ch|sh|s|x)es$/.test(word) ? [word.slice(0, -2), bare] : [bare];
+}
+
+export function pluralOf(word) {
+  if (/[^aeiou]y$/.test(word)) return `${word.slice(0, -1)}ies`;
+  return /(ch|sh|s|x)$/.test(word) ? `${word}es` : `${word}s`;
 }

@@ -1,16 +1,17 @@
 import { useEffect, useMemo, useState } from 'react';
-import { correctedTexts, explainMatch } from '../../services/register/search/explain.js';
-import { isLongEnough } from '../../services/register/search/query.js';
-import { MOST_RESULTS } from '../../services/register/search/ranking.js';
+import { departuresOf, explainMatch } from '../../domain/search/explain.js';
+import { isLongEnough } from '../../domain/search/typedText.js';
+import { tallyRegion } from '../../services/register/regions.js';
 import { searchPlaces } from '../../services/register/search/searchPlaces.js';
+import { tallySearch } from '../../services/register/search/tallySearch.js';
 import { useFilters } from '../filters/useFilters.js';
 import { useRegister } from '../common/useRegister.js';
 
 const DEBOUNCE_MS = 100;
 
-// A first search prepares its statements and reads the index from disk. This one reaches most
-// tiers, and runs while the keyboard is still opening.
-const WARM_UP_TEXT = 'old mill road';
+// A first search prepares its statements and reads the index from disk. This one looks in every
+// way, and runs while the keyboard is still opening.
+const WARM_UP_TEXT = 'old mills rooad tour';
 const WARM_UP_DELAY_MS = 150;
 
 function search(register, text, options) {
@@ -18,16 +19,15 @@ function search(register, text, options) {
   const found = searchPlaces(register, text, options);
   return {
     ...found,
+    ...departuresOf(found),
     text,
-    isCut: found.places.length === MOST_RESULTS,
-    corrections: correctedTexts(found),
-    explain: (place) => explainMatch(place, found.readings),
+    explain: (place) => explainMatch(place, found.query),
   };
 }
 
 /**
- * The results for the text once typing pauses; null while it is too short to search for.
- * Searching is synchronous, so an old answer can never replace a newer one.
+ * The `results` for the text once typing pauses (null while it is too short to search for), and the
+ * `tally` for FilterBar. Searching is synchronous, so an old answer can never replace a newer one.
  */
 export function useSearch(text, position) {
   const register = useRegister();
@@ -41,8 +41,13 @@ export function useSearch(text, position) {
     const timer = setTimeout(() => setSettled(text), DEBOUNCE_MS);
     return () => clearTimeout(timer);
   }, [text]);
-  return useMemo(
+  const results = useMemo(
     () => search(register, settled, { position, filters }),
     [register, settled, position, filters],
   );
+  const tally = (others, field) =>
+    results
+      ? tallySearch(register, settled, { position, filters: others })
+      : tallyRegion(register, {}, others, field);
+  return { results, tally };
 }

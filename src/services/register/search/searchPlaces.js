@@ -1,53 +1,102 @@
-import { summariesOf } from '../summaries.js';
 import { hasFilters } from '../filters.js';
-import { numbered, numberedFrom } from './matches.js';
-import { parseQuery } from './query.js';
-import { startRanking } from './ranking.js';
-import { repairsOf } from './repairs.js';
-import { collect, TIERS } from './tiers.js';
+import { SUMMARY_COLUMNS, toSummary } from '../places.js';
+import { firstOf } from './candidates.js';
+import { readQuery } from './readQuery.js';
+import { regionResults } from './regionResults.js';
+import { scoredPlaces } from './scoredPlaces.js';
+import { findTopic } from './topics.js';
+import { rankOfEntry } from '../../../domain/search/indexTerms.js';
+import { END } from '../../../domain/search/keys.js';
+import { inOrder, MOST_RESULTS, worthShowing } from '../../../domain/search/order.js';
+import { pastedPosition, pastedReference } from '../../../domain/search/pasted.js';
+import { typedWords } from '../../../domain/search/typedText.js';
 
-const REFERENCE_NUMBER = /^(?:(?:nrhp|nris|ref|reference|no|number) )*(\d{6,9})$/;
+const ROWS = `
+  SELECT ${SUMMARY_COLUMNS}, address, otherNames, aliases FROM json_each(?) AS wanted
+  CROSS JOIN Place ON Place.rank = wanted.value LEFT JOIN SearchText ON placeRank = Place.rank`;
 
-function collectAsTyped(register, ranking, words, text) {
-  const figures = REFERENCE_NUMBER.exec(words.map((word) => word.text).join(' '))?.[1];
-  if (figures) ranking.add(numbered(figures));
-  collect(register, ranking, { words, tiers: TIERS.all, typedLength: text.trim().length });
-  if (figures) ranking.add(numberedFrom(figures));
-  return ranking.ranks.size > 0;
+const rowsOf = (register, ranks) =>
+  ranks.length === 0 ? [] : register.all(ROWS, [JSON.stringify(ranks)]).map(toSummary);
+
+const NOTHING = {
+  places: [],
+  regions: [],
+  topic: null,
+  point: null,
+  query: null,
+  best: null,
+  isHiddenByFilters: false,
+};
+
+/** The place with a reference number, then those whose numbers go on from it. */
+function searchByNumber(register, figures, { filters }) {
+  const set = {
+    sql: 'SELECT rank AS entry, id AS number FROM Place WHERE id = ? OR (id >= ? AND id < ?)',
+    params: [figures.padStart(8, '0'), figures, figures + END],
+    order: 'number',
+  };
+  return {
+    ...NOTHING,
+    places: rowsOf(register, firstOf(register, set, MOST_RESULTS, { filters })),
+  };
 }
 
-/** The readings that found something, from the first round of repairs in which any did. */
-function collectRepaired(register, ranking, words) {
-  for (const round of repairsOf(register, words)) {
-    const useful = round.filter((repair) => {
-      const before = ranking.ranks.size;
-      collect(register, ranking, repair);
-      return ranking.ranks.size > before;
-    });
-    if (useful.length > 0) return useful.map((repair) => repair.words);
-  }
-  return [];
+/** A topic's places follow the names that match best, and lead the rest if the set was meant. */
+function withTopic(register, matches, topic, options) {
+  const leads = ({ isPrefix, isExact, isWhole }) =>
+    isPrefix || (topic.isMeant ? isWhole && isExact : isExact || isWhole);
+  const entriesOf = (some) => some.map(({ place }) => place.id);
+  return [
+    ...entriesOf(matches.filter(leads)),
+    ...firstOf(register, topic.set, MOST_RESULTS, options),
+    ...entriesOf(matches),
+  ];
 }
+
+function searchByWords(register, typed, options) {
+  const typedQuery = readQuery(register, typed);
+  const topic = findTopic(register, typedQuery, options);
+  const isSettled = topic?.isMeant;
+  const { query, scored } = scoredPlaces(register, typedQuery, { ...options, isSettled });
+  const matches = inOrder(worthShowing(scored, query), options.position);
+  const entries = topic
+    ? withTopic(register, matches, topic, options)
+    : matches.map(({ place }) => place.id);
+  const ranks = [...new Set(entries)].slice(0, MOST_RESULTS).map(rankOfEntry);
+  return {
+    ...NOTHING,
+    places: rowsOf(register, ranks),
+    regions: regionResults(register, query, options.position),
+    topic,
+    query,
+    best: matches[0]?.place.id === entries[0] ? (matches[0] ?? null) : null,
+  };
+}
+
+function search(register, text, options) {
+  const point = pastedPosition(text);
+  if (point) return { ...NOTHING, point };
+  const figures = pastedReference(text);
+  if (figures) return searchByNumber(register, figures, options);
+  const typed = typedWords(text);
+  return typed.length > 0 ? searchByWords(register, typed, options) : NOTHING;
+}
+
+const isSure = ({ places, best }) => places.length > 0 && (best?.isExact ?? true);
 
 /**
- * Searches names, other names, addresses, towns and reference numbers. Gives:
- * - `places`: up to 50 summaries, best first, with `address` and `otherNames`;
- * - `readings`: the lists of words that found them, for `explainMatch`;
+ * Searches the register in people's own words. Gives:
+ * - `places`: up to 50 summaries, best first, with `address`, `otherNames` and `aliases`;
+ * - `regions`, `topic` and `point`: the towns, set of places or coordinates that the text names;
+ * - `query`, and how the `best` place scored, to explain the results by;
  * - `isHiddenByFilters`: whether only the filters keep the list empty.
  */
 export function searchPlaces(register, text, { position, filters } = {}) {
-  const words = parseQuery(text);
-  if (words.length === 0) return { places: [], readings: [], isHiddenByFilters: false };
-
-  const ranking = startRanking(register, { position, filters });
-  let readings = [words];
-  if (!collectAsTyped(register, ranking, words, text)) {
-    // A name that the filters hide is no slip, and must not be corrected into another.
-    if (hasFilters(filters)) {
-      const isHidden = collectAsTyped(register, startRanking(register, {}), words, text);
-      if (isHidden) return { places: [], readings, isHiddenByFilters: true };
-    }
-    readings = collectRepaired(register, ranking, words);
-  }
-  return { places: summariesOf(register, [...ranking.ranks]), readings, isHiddenByFilters: false };
+  if (!hasFilters(filters)) return search(register, text, { position });
+  const found = search(register, text, { position, filters });
+  if (isSure(found)) return found;
+  // A name that the filters hide must not give way to others that are only like it.
+  const unfiltered = search(register, text, { position });
+  const isHidden = found.places.length === 0 ? unfiltered.places.length > 0 : isSure(unfiltered);
+  return isHidden ? { ...found, places: [], best: null, isHiddenByFilters: true } : found;
 }

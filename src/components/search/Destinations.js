@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import PropTypes from 'prop-types';
+import { STATE_NAMES } from '../../data/states.js';
+import { countOf } from '../../utils/format.js';
+import AppText from '../common/AppText.js';
+import IconButton from '../common/IconButton.js';
+import ListRow from '../common/ListRow.js';
+
+const inBrowse = (screen, params) => [
+  'Tabs',
+  { screen: 'Browse', params: { screen, params, initial: false } },
+];
+
+function regionRow({ kind, title, stateCode: state, members, count }) {
+  const [screen, focus] = {
+    state: () => ['State', { state }],
+    town: () => ['Town', { state, town: title }],
+    county: () => ['County', { state, county: JSON.parse(members)[0] }],
+  }[kind]();
+  return {
+    id: `${kind}-${state}-${title}`,
+    icon: 'location-outline',
+    title: kind === 'state' ? title : `${title}, ${STATE_NAMES[state]}`,
+    detail: countOf(count, 'listed place'),
+    route: inBrowse(screen, focus),
+    focus,
+  };
+}
+
+const topicRow = ({ title, count }, text) => ({
+  id: 'topic',
+  icon: 'albums-outline',
+  title,
+  detail: count === 1 ? '1 place' : `See all ${countOf(count, 'place')}`,
+  route: ['Topic', { q: text }],
+  focus: { topic: text },
+});
+
+const pointRow = ({ lat, lon }) => ({
+  id: 'point',
+  icon: 'map-outline',
+  title: `${lat.toFixed(5)}, ${lon.toFixed(5)}`,
+  detail: 'Open the map here',
+  route: ['MapFocus', { lat, lon }],
+});
+
+/** What a search names besides places, as rows for `Destinations`. */
+export const destinationsOf = ({ text, point, regions, topic }) => [
+  ...(point ? [pointRow(point)] : []),
+  ...regions.map(regionRow),
+  ...(topic?.count > 0 ? [topicRow(topic, text)] : []),
+];
+
+/** Towns, topics and the like, above the places. Each opens as a list, or on the map. */
+export default function Destinations({ rows }) {
+  const navigation = useNavigation();
+  return rows.map(({ id, icon, title, detail, route, focus }) => (
+    <ListRow
+      key={id}
+      icon={icon}
+      title={title}
+      onPress={() => navigation.navigate(...route)}
+      action={
+        focus && (
+          <IconButton
+            icon="map-outline"
+            label={`Show ${title} on the map`}
+            onPress={() => navigation.push('MapFocus', focus)}
+            testID={`map-${id}`}
+          />
+        )
+      }
+      testID={`search-${id}`}
+    >
+      <AppText variant="caption" color="muted">
+        {detail}
+      </AppText>
+    </ListRow>
+  ));
+}
+
+Destinations.propTypes = { rows: PropTypes.array.isRequired };

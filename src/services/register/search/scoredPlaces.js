@@ -1,0 +1,121 @@
+import { firstOf, havingAnyOf, matching, namedExactly, namedFrom, textsOf } from './candidates.js';
+import { withCorrections } from './readQuery.js';
+import { everyTermExpression, FIELD } from '../../../domain/search/indexTerms.js';
+import { keyStarts, outrunsKey, partKeys, wholeKeys } from '../../../domain/search/keys.js';
+import { QUALITY } from '../../../domain/search/meanings.js';
+import { MOST_RESULTS } from '../../../domain/search/order.js';
+import { scorePlace } from '../../../domain/search/score.js';
+
+// Scoring is the costly part, so each way of finding candidates gives only so many.
+const FEW = 20;
+const MOST_POSTINGS = 600;
+const MOST_CORRECTED_NAMES = 6;
+const NAME_FIELDS = [FIELD.name];
+
+/** Collects the entries to score, each once. */
+function startPool(register, { position, filters }) {
+  const seen = new Set();
+  const waiting = [];
+  const add = (set, limit, order) => {
+    const entries = set ? firstOf(register, set, limit, { ...order, filters }) : [];
+    for (const entry of entries) {
+      if (!seen.has(entry)) waiting.push(entry);
+      seen.add(entry);
+    }
+    return entries;
+  };
+  return {
+    addFirst: (set) => add(set, MOST_RESULTS, { position }),
+    addBestKnown: (set) => add(set, FEW),
+    takeNew: () => textsOf(register, waiting.splice(0)),
+  };
+}
+
+function havingAll(terms, fields, leastQuality) {
+  const expression = everyTermExpression(terms, fields, leastQuality);
+  return expression && matching(expression);
+}
+
+const neededTerms = ({ terms }) => terms.filter(({ isOptional }) => !isOptional);
+
+/** Every place that has all of the words as they were typed, as a set; null if there can be none. */
+export const havingEveryWord = (query) =>
+  havingAll(neededTerms(query), query.fields, QUALITY.begun);
+
+function addEveryWordMatches(pool, query) {
+  if (pool.addFirst(havingEveryWord(query)).length < MOST_RESULTS) return;
+  // Among so many, the best matches need not be the first.
+  pool.addFirst(havingAll(neededTerms(query), NAME_FIELDS, QUALITY.begun));
+  pool.addBestKnown(namedExactly(partKeys(query.typed)));
+}
+
+/** Places that have every word in some sense: as a synonym, a correction or two words. */
+function addSynonymMatches(pool, query) {
+  if (!query.meanings.some(({ quality, isRun }) => isRun || quality < QUALITY.begun)) return;
+  if (pool.addBestKnown(havingAll(neededTerms(query), query.fields)).length < FEW) return;
+  const corrected = query.meanings
+    .filter(({ corrects }) => corrects)
+    .sort((a, b) => b.quality - a.quality || b.uses - a.uses)
+    .slice(0, MOST_CORRECTED_NAMES)
+    .map(({ corrects, first }) =>
+      query.typed.map((word, index) => (index === first ? corrects : word)),
+    );
+  if (corrected.length > 0) pool.addBestKnown(namedExactly(corrected.flatMap(wholeKeys)));
+  pool.addFirst(havingAll(neededTerms(query), NAME_FIELDS));
+}
+
+/** Places named by what is left without the words that visitors add, and without a town. */
+function addCoreMatches(pool, query, leastQuality) {
+  const terms = neededTerms(query);
+  const isInRegion = ({ index }) =>
+    query.regions.some(({ first, last }) => first > 1 && first <= index && index <= last);
+  const core = terms.filter((term) => term.uses > 0 && !term.isVisitorWord && !isInRegion(term));
+  if (core.length < terms.length) pool.addBestKnown(havingAll(core, NAME_FIELDS, leastQuality));
+}
+
+function addCloseMatches(pool, query) {
+  let total = 0;
+  const rarest = neededTerms(query)
+    .sort((a, b) => a.postings - b.postings)
+    .filter(({ postings }) => (total += postings) <= MOST_POSTINGS);
+  pool.addBestKnown(havingAnyOf(rarest, query.fields));
+  pool.addBestKnown(namedExactly(partKeys(query.typed)));
+  addCoreMatches(pool, query);
+}
+
+const isConvincing = ({ isAsTyped, isPrefix, isNearlyWhole }) =>
+  isPrefix || (isAsTyped && isNearlyWhole);
+
+/**
+ * The places that may answer a query, scored, and the query that they were scored by. The search
+ * widens, to synonyms, slips and places that lack words, only if nothing convincing has turned up.
+ */
+export function scoredPlaces(register, typedQuery, options) {
+  const pool = startPool(register, options);
+  const { typed } = typedQuery;
+  const started = new Set(pool.addFirst(namedFrom(keyStarts(typed))));
+  const scoreBy = (query, places) =>
+    places.map((place) => scorePlace(query, place, started.has(place.id)));
+
+  pool.addBestKnown(namedExactly(wholeKeys(typed)));
+  if (started.size < MOST_RESULTS || outrunsKey(typed)) addEveryWordMatches(pool, typedQuery);
+  const first = pool.takeNew();
+  const scored = scoreBy(typedQuery, first);
+  const isFull = scored.filter(({ isExact }) => isExact).length >= MOST_RESULTS;
+  if (isFull || options.isSettled) return { query: typedQuery, scored };
+
+  if (scored.some(isConvincing)) {
+    addSynonymMatches(pool, typedQuery);
+    addCoreMatches(pool, typedQuery, QUALITY.begun);
+    return { query: typedQuery, scored: scored.concat(scoreBy(typedQuery, pool.takeNew())) };
+  }
+  const query = withCorrections(register, typedQuery);
+  addSynonymMatches(pool, query);
+  if (typed.length > 1) addCloseMatches(pool, query);
+  return {
+    query,
+    scored: (query === typedQuery ? scored : scoreBy(query, first)).concat(
+      scoreBy(query, pool.takeNew()),
+    ),
+  };
+}
