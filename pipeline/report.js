@@ -37,12 +37,13 @@ function section(title, wordings, causesOf) {
 /** The build's counts, and what it left out and why. */
 export function describeBuild({ places, reasons, snapshot, counts }) {
   const regions = countOf(counts.regions, 'state or territory', 'states and territories');
+  const summaries = places.filter(({ summary }) => summary).length;
   const standing = snapshot.official ? 'official' : 'not official';
   return [
     `${snapshot.title}, as of ${snapshot.asOf} (${standing})`,
     `${countOf(counts.places, 'place')} in ${regions}`,
     `  ${countOf(counts.landmarks, 'landmark')}, ${countOf(counts.districts, 'district')}`,
-    `  ${countOf(counts.mapped, 'pin')}, ${countOf(counts.outlines, 'outline')}`,
+    `  ${countOf(counts.mapped, 'pin')}, ${countOf(counts.outlines, 'outline')}, ${countOf(summaries, 'summary', 'summaries')}`,
     ...section('Left out', LEFT_OUT_LABELS, (reason) => reasons[reason]),
     ...section('Listed', GAPS, (key) => places.filter(({ gap }) => gap === key).map(() => '')),
   ].join('\n');

@@ -4,9 +4,10 @@ import { register } from 'node:module';
 register('./checks/resolveOffDevice.js', import.meta.url);
 // Imported only now, so that their own imports pass through the resolver.
 const { ARCHIVE_CHECKS } = await import('./checks/archives.js');
+const { GATHER_CHECKS } = await import('./checks/gather.js');
 const { LIBRARY_CHECKS } = await import('./checks/library.js');
 
-const checks = Object.entries({ ...ARCHIVE_CHECKS, ...LIBRARY_CHECKS });
+const checks = Object.entries({ ...ARCHIVE_CHECKS, ...GATHER_CHECKS, ...LIBRARY_CHECKS });
 let failed = 0;
 for (const [name, check] of checks) {
   try {

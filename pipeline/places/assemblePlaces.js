@@ -1,15 +1,16 @@
 import { groupBy } from '../collections.js';
+import { findWithheld } from '../withheld/findWithheld.js';
 import { mergeCounties } from './counties.js';
 import { describePlace } from './describe.js';
+import { addDetails, addRecord } from './details.js';
 import { addDistinctions } from './distinctions.js';
 import { selectListings } from './listings.js';
 import { locate } from './locate.js';
 import { learnGivenNames } from './personNames.js';
 import { findStrayPins, isNearCounty } from './strayPins.js';
-import { toSummary } from './summaries.js';
+import { fromOpening, toSummary } from './summaries.js';
 import { mergeTerms } from './terms.js';
 import { mergeTowns } from './towns.js';
-import { findWithheld } from '../withheld/findWithheld.js';
 
 const CONCEALED = { address: null, gap: 'concealed' };
 const ITS_COUNTY = { isNear: isNearCounty, gap: 'outsideCounty' };
@@ -17,12 +18,24 @@ const ITS_COUNTY = { isNear: isNearCounty, gap: 'outsideCounty' };
 const byRank = (a, b) =>
   b.isLandmark - a.isLandmark || a.name.length - b.name.length || (a.id < b.id ? -1 : 1);
 
+/** Adds what the optional files say, the maintainer's first, unless it names a withheld site. */
+function addOptional(place, { detail, written, gathered }, { mentions }) {
+  const isSafe = (...texts) => !mentions.isInProse(place, texts.join(' '));
+  if (detail && isSafe(detail.link)) addDetails(place, detail);
+  if (gathered?.record) addRecord(place, gathered.record);
+  const summaries = [
+    written && toSummary(written),
+    gathered?.opening && fromOpening(gathered.opening),
+  ];
+  place.summary = summaries.find((each) => each && isSafe(each.text, each.url)) ?? null;
+}
+
 /**
  * Joins what `readSource` read into places, in rank order. `reasons` holds, for each reason to
  * leave a listing out, one entry a listing.
  */
-export function assemblePlaces({ rows, features, details, summaries }) {
-  const withheld = findWithheld({ rows, features, details });
+export function assemblePlaces({ rows, features, details, summaries, gathered }) {
+  const withheld = findWithheld({ rows, features, details, gathered });
   const { listings, reasons } = selectListings(rows, withheld.ids);
   const context = { withheld, isGivenName: learnGivenNames(rows) };
   const featuresById = groupBy(features, ({ id }) => id);
@@ -34,13 +47,11 @@ export function assemblePlaces({ rows, features, details, summaries }) {
   const geometriesOf = ({ id }) => (featuresById.get(id) ?? []).map(({ geometry }) => geometry);
 
   const places = listings.map((listing) => {
-    const own = featuresById.get(listing.id) ?? [];
-    const place = describePlace(listing, own, detailsById.get(listing.id)?.[0], context);
-    if (withheld.revealingIds.has(place.id)) return Object.assign(place, CONCEALED);
-    const summary = summariesById.get(place.id)?.[0];
-    if (summary && !withheld.mentions.isInProse(place, `${summary.text} ${summary.link}`)) {
-      place.summary = toSummary(summary);
-    }
+    const { id } = listing;
+    const place = describePlace(listing, featuresById.get(id) ?? [], context);
+    if (withheld.revealingIds.has(id)) return Object.assign(place, CONCEALED);
+    const [detail, written] = [detailsById.get(id)?.[0], summariesById.get(id)?.[0]];
+    addOptional(place, { detail, written, gathered: gathered.get(id) }, withheld);
     return Object.assign(place, locate(place, geometriesOf(place)));
   });
   mergeCounties(places);

@@ -3,10 +3,11 @@ import { isAllowedUrl } from '../../src/domain/privacy/isAllowedUrl.js';
 import { withoutPaperwork } from './amendments.js';
 import { showCounty } from './counties.js';
 import { ownNamesIn, withoutCrossReferences } from './crossReferences.js';
+import { makersOf, stylesOf } from './details.js';
 import { classify } from './kinds.js';
 import { showName } from './names.js';
 import { toStateCode } from './stateCodes.js';
-import { joinTerms, showArea, showStyle, withoutBlanks } from './terms.js';
+import { joinTerms, showArea } from './terms.js';
 import { readTown } from './towns.js';
 
 // An address taken from Wikipedia may keep its footnote: "4165 Main St.[6]".
@@ -20,27 +21,8 @@ function showAddress(cell) {
   return NO_ADDRESS.test(address) ? '' : address;
 }
 
-const makersOf = ({ architects }) => joinTerms(withoutBlanks(architects));
-const stylesOf = ({ styles }) => joinTerms(withoutBlanks(styles).map(showStyle));
-
-export const DETAIL_FIELDS = ['architect', 'style', 'yearBuilt'];
-
-/** The fields that details.csv fills where the federal record is silent. */
-function addDetails(place, detail) {
-  const offered = {
-    architect: makersOf(detail),
-    style: stylesOf(detail),
-    yearBuilt: detail.yearBuilt,
-  };
-  const added = DETAIL_FIELDS.filter((field) => offered[field] && !place[field]);
-  if (added.length === 0) return;
-  for (const field of added) place[field] = offered[field];
-  place.detailsFields = added;
-  place.detailsUrl = detail.link;
-}
-
-/** Everything about a place but where it is, from its sheet row, its features and its details. */
-export function describePlace(listing, features, detail, { withheld, isGivenName }) {
+/** What its sheet row and its features say about a place, apart from where it is. */
+export function describePlace(listing, features, { withheld, isGivenName }) {
   const records = [listing, ...features];
   const listedName = withoutPaperwork(listing.name) || listing.name;
   const name = showName(listedName, isGivenName);
@@ -88,6 +70,5 @@ export function describePlace(listing, features, detail, { withheld, isGivenName
     gap: null,
   };
   if (place.address && withheld.mentions.isInAddress(place, place.address)) place.address = null;
-  if (detail && !withheld.mentions.isInProse(place, detail.link ?? '')) addDetails(place, detail);
   return place;
 }

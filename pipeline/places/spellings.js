@@ -8,7 +8,7 @@ export const withSmallWordsLow = (text) => text.replace(SMALL_WORDS, (word) => w
 export function inTitleCase(text) {
   if (text !== text.toUpperCase() && text !== text.toLowerCase()) return text;
   return withSmallWordsLow(
-    text.toLowerCase().replace(/(?<![\p{L}'’])\p{L}/gu, (letter) => letter.toUpperCase()),
+    text.toLowerCase().replace(/(?<![\p{L}\d'’])\p{L}/gu, (letter) => letter.toUpperCase()),
   );
 }
 

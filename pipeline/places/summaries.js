@@ -2,7 +2,7 @@
 const EDITORS_MARKS =
   / ?\[(?:[a-z]+ needed|[a-z ]+\?|update|note \d+|\d+)\]|(?<=[.,]) ?\[[a-z]\](?= |$)|(?<=[.,]) :(?:Part )?\d+(?:(?:[-–]|, ?)\d+)*/gi;
 
-const isWikipedia = (url) => /(?:^|\.)wikipedia\.org$/.test(new URL(url).hostname);
+export const isWikipedia = (url) => /(?:^|\.)wikipedia\.org$/.test(new URL(url).hostname);
 
 /** A row of summaries.csv as a place's `summary`. Its link says whom to credit. */
 export function toSummary({ text, link }) {
@@ -10,3 +10,6 @@ export function toSummary({ text, link }) {
     ? { text: text.replace(EDITORS_MARKS, ''), url: link, source: 'wikipedia', page: null }
     : { text, url: link, source: 'other', page: null };
 }
+
+/** What `gather` took from a nomination, as a place's `summary`. */
+export const fromOpening = (opening) => ({ ...opening, source: 'nomination' });

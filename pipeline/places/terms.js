@@ -48,6 +48,15 @@ export const showStyle = memoize((style) => {
   );
 });
 
+const INVERTED_PERSON = /^([^\s,]+), ((?:\p{Lu}[\p{L}.]* ?){1,3})$/u;
+const NOT_A_GIVEN_NAME = /\b(?:Co|Company|Inc|Bros|Brothers|Sons?|Jr|Sr)\b/;
+
+/** A record page writes "Wright,Frank Lloyd", and firms as "Smith,Rea & Lovitt". */
+export function showRecordedMaker(maker) {
+  const spaced = maker.replace(/, ?/g, ', ').replace(/, et\.? ?al\.?$/i, '');
+  return NOT_A_GIVEN_NAME.test(spaced) ? spaced : spaced.replace(INVERTED_PERSON, '$2 $1');
+}
+
 /** A list as the register stores it, or null for an empty one. */
 export const joinTerms = (terms) => (terms.length > 0 ? [...new Set(terms)].join('; ') : null);
 

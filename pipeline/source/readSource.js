@@ -1,6 +1,7 @@
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { InputError } from '../InputError.js';
+import { readGathered } from './gathered.js';
 import { readLayer } from './readLayer.js';
 import { readSnapshot } from './snapshot.js';
 import { SOURCE_FILES } from './sourceFiles.js';
@@ -37,5 +38,6 @@ export async function readSource(dir) {
     ),
     details: await readDetailRows(join(dir, SOURCE_FILES.details)),
     summaries: await readSummaryRows(join(dir, SOURCE_FILES.summaries)),
+    gathered: readGathered(join(dir, SOURCE_FILES.gathered)),
   };
 }

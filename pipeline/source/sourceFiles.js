@@ -5,6 +5,7 @@ export const SOURCE_FILES = {
   polygons: 'polygons.geojson',
   details: 'details.csv',
   summaries: 'summaries.csv',
+  gathered: 'gathered.jsonl',
   surveys: 'surveys.json',
   snapshot: 'snapshot.json',
 };

@@ -1,6 +1,6 @@
 import { STATE_NAMES } from '../../src/data/states.js';
 import { itemsOf } from '../../src/domain/place/placeText.js';
-import { DETAIL_FIELDS } from '../places/describe.js';
+import { DETAIL_FIELDS } from '../places/details.js';
 import { ARCHIVES_LINK, ARTICLE_LINK } from './shortLinks.js';
 import { writeSummaries } from './writeSummaries.js';
 

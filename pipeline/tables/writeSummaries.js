@@ -1,5 +1,5 @@
 import { deflateRawSync } from 'node:zlib';
-import { ARTICLE_LINK } from './shortLinks.js';
+import { SUMMARY_LINK } from './shortLinks.js';
 
 // One summary is too short to deflate well alone, so each starts from a sample of them all.
 const DICTIONARY_SAMPLES = 32;
@@ -15,7 +15,7 @@ const SCHEMA = `
   );
   CREATE TABLE SummaryDictionary (dictionary BLOB NOT NULL);
   CREATE VIEW SummaryOfPlace AS
-    SELECT id, deflatedText, source, page, ${ARTICLE_LINK.expand('link')} AS url
+    SELECT id, deflatedText, source, page, ${SUMMARY_LINK.expand('link')} AS url
     FROM Place JOIN PlaceSummary ON placeRank = rank`;
 
 function dictionaryFor(texts) {
@@ -30,9 +30,9 @@ export function writeSummaries(database, places) {
   database.exec(SCHEMA);
   database.prepare('INSERT INTO SummaryDictionary VALUES (?)').run(dictionary);
   const insert = database.prepare('INSERT INTO PlaceSummary VALUES (?, ?, ?, ?, ?)');
-  for (const { rank, name, summary } of summarised) {
-    const { text, source, url, page } = summary;
-    const link = ARTICLE_LINK.shorten(url, name) ?? null;
-    insert.run(rank, deflateRawSync(text, { dictionary }), source, link, page);
+  for (const place of summarised) {
+    const { text, source, url, page } = place.summary;
+    const link = SUMMARY_LINK.shorten(url, place) ?? null;
+    insert.run(place.rank, deflateRawSync(text, { dictionary }), source, link, page);
   }
 }

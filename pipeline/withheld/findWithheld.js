@@ -24,8 +24,14 @@ function hiddenRecords(ids, rows, features) {
  * their `rows`; the `revealingIds` of their amendments; and, for what public places say, `mentions`
  * and `isWithheldName(stateCode, name)`.
  */
-export function findWithheld({ rows, features, details }) {
-  const marked = [rows, features, details].flatMap((records) => records.filter(isMarkedWithheld));
+export function findWithheld({ rows, features, details, gathered }) {
+  const recordPages = [...gathered.values()].map(({ id, record }) => ({
+    id,
+    address: record?.address ?? '',
+  }));
+  const marked = [rows, features, details, recordPages].flatMap((records) =>
+    records.filter(isMarkedWithheld),
+  );
   const ids = new Set(marked.map(({ id }) => id));
   const hidden = hiddenRecords(ids, rows, features);
   const shown = rows.filter(({ id, name }) => name && !ids.has(id));

@@ -45,7 +45,7 @@ const hasMarkingPhrase = (text) =>
  * use the words innocently, so there they must stand as a phrase of their own.
  */
 export function isMarkedWithheld(record) {
-  const { isRestricted, address, city = '', county = '', remarks } = record;
+  const { isRestricted, address, city = '', county = '', remarks = [] } = record;
   const { name = '', otherNames = '', parkName = '' } = record;
   return (
     isRestricted ||

@@ -1,0 +1,189 @@
+import { execFile } from 'node:child_process';
+import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { PassThrough } from 'node:stream';
+import { pathToFileURL } from 'node:url';
+import { promisify } from 'node:util';
+import writeWorkbook from 'write-excel-file/node';
+import { downloadRegister } from '../../pipeline/download/downloadRegister.js';
+import { gatherPlaces } from '../../pipeline/gather/gatherPlaces.js';
+import { readRecordPage } from '../../pipeline/gather/recordPage.js';
+import { openRegisterFile } from '../../pipeline/openRegisterFile.js';
+import { fromRoot } from '../../scripts/lib/paths.js';
+import { summaryOf } from '../../src/services/register/placeSummary.js';
+import { MILL_PAGES, SIGNIFICANCE } from '../nomination/support.js';
+import { startArchives } from '../standIns/archives.js';
+import { startParkService } from '../standIns/parkService.js';
+import { recordPage, startRecordPages } from '../standIns/recordPages.js';
+import { connect, fetchFromStandIns } from '../support/network.js';
+import { assembleFolder, buildFolder, feature, makeFolder, makeSource, toGrid } from './sources.js';
+
+const [MILL, HALL] = ['70000002', '70000001'];
+const MILL_ROW = {
+  'Ref#': MILL,
+  'Property Name': 'Thorne Woolen Mill',
+  'NHL Designated Date': '1980-01-02',
+};
+const MILL_FIELDS = {
+  'Architectural Styles': ['CLASSICAL REVIVAL', 'OTHER', 'LATE 19TH AND 20TH CENTURY REVIVALS'],
+  Architects: ['Oak,Ira B.', 'Elm,Ash &amp; Yew', 'Unknown'],
+  'Periods Of Significance': ['1875-1899', '1900-1924'],
+  'Significant Years': ['1887'],
+};
+
+async function startServices(pages = { [MILL]: recordPage(MILL, MILL_FIELDS) }) {
+  const archives = await connect(startArchives({ files: { [MILL]: MILL_PAGES } }));
+  const gallery = await connect(startRecordPages(archives, pages));
+  const asked = () => gallery.requests.splice(0).map(({ url }) => url.pathname.split('/').at(-1));
+  return { archives, gallery, asked };
+}
+
+const gather = (dir, options) =>
+  gatherPlaces(dir, { pauseMs: 0, progressStream: new PassThrough(), ...options });
+const millIn = async (dir) => (await assembleFolder(dir)).places.find(({ id }) => id === MILL);
+
+test('fills an official register from federal sources, and a new download keeps it', async () => {
+  const workbook = await writeWorkbook(toGrid([{}, MILL_ROW])).toBuffer();
+  const layers = [[feature(MILL, 'Point', [-97.6, 38.8])], [feature(MILL, 'Polygon', [])]];
+  await connect(startParkService({ workbook, layers }));
+  await startServices();
+  const dir = makeFolder();
+  const progressStream = new PassThrough();
+  const download = () =>
+    downloadRegister(dir, { transport: fetchFromStandIns, firstWaitMs: 0, progressStream });
+
+  await download();
+  expect(await gather(dir, { progressStream })).toContain('found 1 opening and 1 record page');
+  await download();
+
+  const { places, about, file } = await buildFolder(dir);
+  expect(String(progressStream.read())).toMatch(/2 of 2 places, about .* left/);
+  expect(about.official).toBe(true);
+  expect(places[1]).toMatchObject({
+    architect: 'Ira B. Oak; Elm, Ash & Yew',
+    style: 'Neoclassical; Late 19th and 20th Century Revivals',
+    period: '1875-1899; 1900-1924',
+    detailsFields: null,
+  });
+  expect(summaryOf(openRegisterFile(file), MILL)).toEqual({
+    text: SIGNIFICANCE,
+    url: `https://npgallery.nps.gov/NRHP/GetAsset/NRHP/${MILL}_text`,
+    source: 'nomination',
+    page: 4,
+  });
+});
+
+test('takes landmarks first, carries on after being killed, and asks for nothing twice', async () => {
+  const { asked } = await startServices();
+  const dir = makeSource({ rows: [{}, MILL_ROW] });
+  expect(await gather(dir, { limit: 1 })).toContain('1 to go');
+  expect(asked()).toEqual([MILL, `${MILL}_text`]);
+  appendFileSync(join(dir, 'gathered.jsonl'), '{"id":"700');
+  expect((await millIn(dir)).summary.page).toBe(4);
+
+  expect(await gather(dir)).toContain('None is left');
+  expect(asked()).toEqual([HALL, `${HALL}_text`]);
+  await gather(dir);
+  expect(asked()).toEqual([]);
+});
+
+test("leaves the maintainer's summary and details as they are, and not federal", async () => {
+  const { asked } = await startServices();
+  const files = {
+    'summaries.csv': `Ref#,Summary,Source URL\n${MILL},A mill.,https://en.wikipedia.org/wiki/Mill\n`,
+    'details.csv': `Ref#,Architect,Style,Year Built\n${MILL},Ann Elm,,\n`,
+  };
+  const dir = makeSource({ rows: [MILL_ROW], files });
+  await gather(dir);
+  expect(asked()).toEqual([MILL]);
+  expect(await millIn(dir)).toMatchObject({
+    summary: { text: 'A mill.', source: 'wikipedia' },
+    architect: 'Ann Elm',
+    style: expect.stringContaining('Neoclassical'),
+    detailsFields: ['architect'],
+  });
+  expect((await buildFolder(dir)).about.credits).toEqual([expect.stringContaining('CC BY-SA')]);
+});
+
+test('asks nothing about a withheld place or its amendment', async () => {
+  const { asked } = await startServices();
+  const amendment = { 'Property Name': 'Thorne Woolen Mill (Boundary Increase)' };
+  await gather(makeSource({ rows: [{ ...MILL_ROW, 'Restricted Address': 'TRUE' }, amendment] }));
+  expect(asked()).toEqual([]);
+});
+
+test('a record page that says "Address Restricted" withholds its place', async () => {
+  const { asked } = await startServices({
+    [MILL]: recordPage(MILL, { Note: ['Address Restricted'] }),
+  });
+  const dir = makeSource({ rows: [MILL_ROW] });
+  await gather(dir);
+  expect(asked()).toEqual([MILL]);
+  expect(await millIn(dir)).toBeUndefined();
+});
+
+test('an opening that names a withheld site is not shown', async () => {
+  await startServices();
+  const site = { 'Property Name': 'Ada Thorne Site', 'Restricted Address': 'TRUE' };
+  const dir = makeSource({ rows: [site, MILL_ROW] });
+  expect(await gather(dir)).toContain('found 1 opening');
+  expect((await millIn(dir)).summary).toBeNull();
+});
+
+test.each([503, '<html>Please wait</html>'])('tries again last after %s', async (page) => {
+  const { gallery, asked } = await startServices({ [MILL]: page });
+  const dir = makeSource({ rows: [{}, MILL_ROW] });
+  expect(await gather(dir, { limit: 1 })).toContain('1 failed');
+  asked();
+  gallery.pages = { [MILL]: recordPage(MILL, MILL_FIELDS) };
+  await gather(dir);
+  expect(asked()).toEqual([HALL, `${HALL}_text`, MILL]);
+  expect((await millIn(dir)).period).toBe('1875-1899; 1900-1924');
+});
+
+test('stops when five places in a row are refused', async () => {
+  const { archives, asked } = await startServices();
+  archives.failures = { all: 'forbidden' };
+  const rows = Array.from({ length: 8 }, (_, index) => ({ 'Ref#': index + 1 }));
+  await expect(gather(makeSource({ rows }))).rejects.toThrow(/5 places failed in a row.* 8 to go/);
+  expect(asked().filter((name) => /^\d+$/.test(name))).toHaveLength(5);
+});
+
+test('a damaged line stops the build, and is named', async () => {
+  const dir = makeSource({});
+  const opening = { text: 'A hall.', page: 1, url: 'https://example.org/' };
+  writeFileSync(
+    join(dir, 'gathered.jsonl'),
+    `{"id":"1"}\n${JSON.stringify({ id: HALL, opening })}\n`,
+  );
+  await expect(assembleFolder(dir)).rejects.toThrow(/line 2.*not a federal address/);
+});
+
+const ID_LABEL = 'National Register Information System ID';
+
+test.each([
+  `<b>${ID_LABEL}:</b> 1 <b>Architects:</b> Oak,Ira; Elm &amp; Ash <b>Rating:</b> none`,
+  `<tr><th>${ID_LABEL}</th><td>:</td><td>1</td><th>Architects :</th><td><a>Oak,Ira</a>\n<a>Elm &amp; Ash</a></td><th>File Size (bytes):</th></tr>`,
+  `<script>Architects: no</script><p>${ID_LABEL}: 1</p><p>Architects: Oak,Ira<br>Elm &amp; Ash</p><p>Parks: none</p>`,
+])('reads a record page by its labels: %s', (html) => {
+  expect(readRecordPage(html, '1').architects).toEqual(['Oak,Ira', 'Elm & Ash']);
+  expect(readRecordPage(html, '2')).toBeNull();
+});
+
+test('runs from the command line, and refuses a limit that is no count', async () => {
+  const { archives, gallery } = await startServices();
+  const dir = makeSource({ rows: [{}, MILL_ROW] });
+  const preload = pathToFileURL(fromRoot('__tests__/nomination/routeProcessToStandIns.js')).href;
+  const STAND_INS = JSON.stringify(
+    [archives, gallery].map(({ hosts, origin }) => ({ hosts, origin })),
+  );
+  const run = (limit) =>
+    promisify(execFile)(
+      process.execPath,
+      ['--import', preload, 'pipeline/cli.js', 'gather', '--in', dir, '--limit', limit],
+      { env: { STAND_INS } },
+    );
+  await expect(run('ten')).rejects.toThrow('whole number');
+  expect((await run('1')).stdout).toContain('Asked about 1 place: found 1 opening');
+  expect(readFileSync(join(dir, 'gathered.jsonl'), 'utf8')).toContain('lantern');
+});
