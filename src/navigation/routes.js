@@ -70,6 +70,7 @@ export const STACK_ROUTES = [
     path: 'tagged/:field/:value',
     load: () => require('../screens/TaggedScreen.js'),
   },
+  { name: 'Topic', path: 'topic', load: () => require('../screens/TopicScreen.js') },
   { name: 'MapFocus', path: 'map/show', load: () => require('../screens/MapFocusScreen.js') },
   { name: 'MapList', path: 'map/list', load: () => require('../screens/MapListScreen.js') },
   { name: 'Lists', path: 'lists', load: () => require('../screens/ListsScreen.js') },
