@@ -21,7 +21,13 @@ async function startServices() {
   const entry = { refNumber: '66000004', text, contributedText: text, file: MILL_PAGES };
   const files = { 95000531: MILL_PAGES, 85002934: MILL_PAGES };
   return [
-    await connect(startArchives({ files, catalog: { 41374786: entry } })),
+    await connect(
+      startArchives({
+        files,
+        landmarkFiles: { 66000004: MILL_PAGES },
+        catalog: { 41374786: entry },
+      }),
+    ),
     await connect(startLibrary({ surveys: hits, pictures: hits })),
   ];
 }
@@ -39,7 +45,7 @@ function checkServices(standIns) {
 test('passes when every route answers', async () => {
   const { code, output } = await checkServices(await startServices());
   expect(output).toContain('first address: 5 pages, statement of significance on page 4');
-  expect(output).toContain('10 of 10 checks passed');
+  expect(output).toContain('11 of 11 checks passed');
   expect(code).toBe(0);
 });
 
@@ -52,7 +58,7 @@ test('names each route that fails, and leaves a blocking Library alone in later 
   await checkServices([archives, library]);
 
   expect(output).toMatch(/FAILED {2}NPGallery, second address: .*\(blocked\)/);
-  expect(output).toContain('6 of 10 checks passed');
+  expect(output).toContain('7 of 11 checks passed');
   expect(code).toBe(1);
   expect(library.requests).toHaveLength(1);
 });

@@ -5,6 +5,7 @@ import {
   fetchCatalogText,
 } from '../../src/services/archives/nominations/catalog.js';
 import {
+  landmarkUrl,
   npGalleryUrls,
   readFileAt,
   usualArchivesUrl,
@@ -49,6 +50,7 @@ function checkText(text) {
 export const ARCHIVE_CHECKS = {
   'NPGallery, first address': () => checkFile(npGalleryUrls(ARCHITECTS_BUILDING)[0]),
   'NPGallery, second address': () => checkFile(npGalleryUrls(BAGLEY_HOUSE)[1]),
+  'NPGallery, landmarks’ address': () => checkFile(landmarkUrl(STUART_BIRTHPLACE)),
   async 'NPGallery, unknown number'() {
     const found = await readFileAt(npGalleryUrls(NO_SUCH_PLACE)[0], OPTIONS);
     ok(!found, 'Its answer was taken for a nomination.');
