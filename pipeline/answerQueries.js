@@ -1,6 +1,6 @@
 import { createInterface } from 'node:readline';
 import { InputError } from './InputError.js';
-import { answerView } from './map/answerView.js';
+import { answerGround, answerView } from './map/answerView.js';
 import { openRegisterFile } from './openRegisterFile.js';
 import { answerPlace } from './places/answerPlace.js';
 import { answerAlong } from './roads/answerAlong.js';
@@ -10,6 +10,7 @@ const ANSWERS = {
   search: answerSearch,
   nearest: answerNearest,
   view: answerView,
+  ground: answerGround,
   along: answerAlong,
   place: answerPlace,
 };
@@ -28,7 +29,7 @@ function answerLine(register, line) {
     const asked = Object.keys(ANSWERS).filter((name) => Object.hasOwn(query, name));
     if (asked.length !== 1) {
       throw new InputError(
-        'A query is an object with one of "search", "nearest", "view", "along" and "place".',
+        'A query is an object with one of "search", "nearest", "view", "ground", "along" and "place".',
       );
     }
     const started = performance.now();

@@ -8,9 +8,10 @@ program
   .command('download')
   .description('fill a source folder from the Park Service, or finish an interrupted download')
   .requiredOption('--to <dir>', 'the source folder')
-  .action(async ({ to }) => {
+  .option('--streets', "also fetch every county's streets and water (several GB)")
+  .action(async ({ to, streets }) => {
     const { downloadRegister } = await import('./download/downloadRegister.js');
-    console.log(await downloadRegister(to));
+    console.log(await downloadRegister(to, { streets }));
   });
 
 program

@@ -6,8 +6,10 @@ import { buildRegister } from '../../pipeline/buildRegister.js';
 import { assemblePlaces } from '../../pipeline/places/assemblePlaces.js';
 import { readSource } from '../../pipeline/source/readSource.js';
 
-// The backdrop is the same for every source, and cutting it would take most of each build.
-jest.mock('../../pipeline/map/writeTiles.js', () => ({ writeTiles: () => {} }));
+// The ground has tests of its own, and cutting it would take most of each build.
+jest.mock('../../pipeline/basemap/buildGround.js', () => ({
+  buildGround: async () => ({ bytes: Buffer.alloc(0), report: [] }),
+}));
 
 const folders = [];
 afterAll(() => folders.forEach((dir) => rmSync(dir, { recursive: true })));

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ScreenBoundary from '../components/startup/ScreenBoundary.js';
 import { useOfflineCopy } from '../hooks/startup/useOfflineCopy.js';
+import { useGroundOpened } from '../hooks/startup/useGroundOpened.js';
 import { useUserDatabaseOpened } from '../hooks/startup/useUserDatabaseOpened.js';
 import { useColors } from '../theme/useTheme.js';
 import { createBottomTabs } from './createBottomTabs.js';
@@ -50,6 +51,7 @@ function AllTabs() {
 export default function AppNavigator() {
   useLoadedAhead(ALL_ROUTES);
   useUserDatabaseOpened();
+  useGroundOpened();
   useOfflineCopy();
   const colors = useColors();
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } };
