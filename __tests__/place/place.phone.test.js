@@ -91,3 +91,12 @@ test('the page tells what to look for in the style, and ends with the nearest pl
   fireEvent.press(screen.getByTestId('place-row-95000531'));
   expect(await screen.findByTestId('place-name')).toHaveTextContent('Architects Building');
 });
+
+test('an amendment to a withheld place says why it has no pin, and offers no way there', async () => {
+  await renderApp('/place/93001622');
+  expect(screen.getByTestId('no-pin')).toHaveTextContent(/location is withheld/);
+  expect([screen.queryByTestId('directions'), screen.queryByTestId('nearest')]).toEqual([
+    null,
+    null,
+  ]);
+});

@@ -22,3 +22,8 @@ test('a full record uses each field once', () => {
     'This building near Taos, New Mexico, built in 1911 and credited to A, B, C and others, joined the National Register in 1980 for its significance in Black heritage and social history and is a National Historic Landmark.',
   );
 });
+
+test('"Other" is not given as a reason for listing', () => {
+  const place = { kind: 'site', state: 'Ohio', significance: 'Other' };
+  expect(placeSentence(place)).toBe('This site in Ohio is on the National Register.');
+});

@@ -18,7 +18,7 @@ export default function HeroPhoto({ place }) {
   if (!uri) return null;
   return (
     <Tappable
-      aria-label={`${photo.title}. Open the photograph`}
+      aria-label={`Photograph from the Library of Congress: ${photo.title}`}
       style={styles.photo}
       onPress={() => navigation.push('Photo', { refNumber: place.refNumber, photoId: photo.id })}
       testID="hero-photo"

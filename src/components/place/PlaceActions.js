@@ -11,7 +11,13 @@ import ThenAndNowButton from '../thenAndNow/ThenAndNowButton.js';
 import PlaceSharing from './PlaceSharing.js';
 import { placeShape } from './placeShape.js';
 
-const NO_POSITION = 'The register gives no reliable position for it';
+const WRONG_POSITION = 'The position that the register gives for it is plainly wrong';
+const WHY_NO_PIN = {
+  noPosition: 'The register gives no position for it',
+  outsideState: WRONG_POSITION,
+  outsideCounty: WRONG_POSITION,
+  concealed: 'Its location is withheld to protect it',
+};
 
 export default function PlaceActions({ place }) {
   const navigation = useNavigation();
@@ -23,7 +29,7 @@ export default function PlaceActions({ place }) {
       {!hasPin && (
         <Notice
           title="This place has no pin on the map"
-          detail={`${NO_POSITION}${place.address ? ', so Directions uses its address' : ''}.`}
+          detail={`${WHY_NO_PIN[place.gap] ?? WHY_NO_PIN.noPosition}${place.address ? ', so Directions uses its address' : ''}.`}
           testID="no-pin"
         />
       )}

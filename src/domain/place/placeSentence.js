@@ -5,6 +5,7 @@ const BUILT_KINDS = ['building', 'structure', 'ship'];
 
 // "Black heritage" keeps its capital; "Engineering" does not.
 const NAMES_A_PEOPLE = /^(?!Ethnic).* heritage$/;
+const isNamedArea = (area) => area !== 'Other';
 const midSentence = (area) => (NAMES_A_PEOPLE.test(area) ? area : area.toLowerCase());
 
 function inWords(items) {
@@ -24,7 +25,7 @@ function originOf({ kind, yearBuilt, architect }) {
 }
 
 function standingOf({ listedDate, significance, isLandmark }) {
-  const areas = inWords(itemsOf(significance).map(midSentence));
+  const areas = inWords(itemsOf(significance).filter(isNamedArea).map(midSentence));
   return [
     listedDate
       ? `joined the National Register in ${listedDate.slice(0, 4)}`
