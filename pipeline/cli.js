@@ -1,4 +1,4 @@
-import { program } from 'commander';
+import { InvalidArgumentError, program } from 'commander';
 import { InputError } from './InputError.js';
 
 program.name('node pipeline/cli.js').description('Download, build and query the register.');
@@ -12,6 +12,21 @@ program
   .action(async ({ to, streets }) => {
     const { downloadRegister } = await import('./download/downloadRegister.js');
     console.log(await downloadRegister(to, { streets }));
+  });
+
+function toCount(text) {
+  if (!/^[1-9]\d*$/.test(text)) throw new InvalidArgumentError('Give a whole number above zero.');
+  return Number(text);
+}
+
+program
+  .command('gather')
+  .description("add each place's nomination opening and federal details, or carry on doing so")
+  .requiredOption('--in <dir>', 'the source folder')
+  .option('--limit <count>', 'stop after this many places', toCount)
+  .action(async ({ in: dir, limit }) => {
+    const { gatherPlaces } = await import('./gather/gatherPlaces.js');
+    console.log(await gatherPlaces(dir, { limit }));
   });
 
 program

@@ -6,6 +6,7 @@ import { pathToFileURL } from 'node:url';
 import { fromRoot } from '../../scripts/lib/paths.js';
 import { startArchives } from '../standIns/archives.js';
 import { startLibrary } from '../standIns/library.js';
+import { recordPage, startRecordPages } from '../standIns/recordPages.js';
 import { connect } from '../support/network.js';
 import { MILL_PAGES } from './support.js';
 
@@ -20,15 +21,18 @@ async function startServices() {
   const hits = [{ id: 'ny0001', title: 'Brooklyn Bridge, New York, NY' }];
   const entry = { refNumber: '66000004', text, contributedText: text, file: MILL_PAGES };
   const files = { 95000531: MILL_PAGES, 85002934: MILL_PAGES };
+  const archives = await connect(
+    startArchives({ files, landmarkFiles: { 66000004: MILL_PAGES }, catalog: { 41374786: entry } }),
+  );
+  const temple = recordPage('85000942', {
+    'Architectural Styles': ['CLASSICAL REVIVAL'],
+    Architects: ['Smith,Rea &amp; Lovitt'],
+    'Periods Of Significance': ['1900-1924'],
+  });
   return [
-    await connect(
-      startArchives({
-        files,
-        landmarkFiles: { 66000004: MILL_PAGES },
-        catalog: { 41374786: entry },
-      }),
-    ),
+    archives,
     await connect(startLibrary({ surveys: hits, pictures: hits })),
+    await connect(startRecordPages(archives, { 85000942: temple })),
   ];
 }
 
@@ -45,20 +49,20 @@ function checkServices(standIns) {
 test('passes when every route answers', async () => {
   const { code, output } = await checkServices(await startServices());
   expect(output).toContain('first address: 5 pages, statement of significance on page 4');
-  expect(output).toContain('11 of 11 checks passed');
+  expect(output).toContain('14 of 14 checks passed');
   expect(code).toBe(0);
 });
 
 test('names each route that fails, and leaves a blocking Library alone in later runs', async () => {
-  const [archives, library] = await startServices();
+  const [archives, library, gallery] = await startServices();
   archives.failures = { pdfHost: 'webPage' };
   library.fail('tooMany');
 
-  const { code, output } = await checkServices([archives, library]);
-  await checkServices([archives, library]);
+  const { code, output } = await checkServices([archives, library, gallery]);
+  await checkServices([archives, library, gallery]);
 
   expect(output).toMatch(/FAILED {2}NPGallery, second address: .*\(blocked\)/);
-  expect(output).toContain('7 of 11 checks passed');
+  expect(output).toContain('10 of 14 checks passed');
   expect(code).toBe(1);
   expect(library.requests).toHaveLength(1);
 });
