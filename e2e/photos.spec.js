@@ -42,7 +42,7 @@ test('offline, failed, blocked and none found are each explained accessibly', as
   async function expectState(testId, text) {
     await expect(shown(page.getByTestId(testId))).toContainText(text);
     // Further down, the header repeats the place's name and shortens it on purpose.
-    await page.getByTestId('place-sentence').evaluate((sentence) => sentence.scrollIntoView(false));
+    await page.getByTestId('place-hero').evaluate((hero) => hero.scrollIntoView());
     for (const colorScheme of ['light', 'dark']) {
       await page.emulateMedia({ colorScheme });
       await expectAccessible(page);
