@@ -6,6 +6,8 @@ import { countInArea, listArea } from '../../src/services/register/map/area.js';
 import { districtsContaining } from '../../src/services/register/map/districts.js';
 import { placesInView, withOverscan } from '../../src/services/register/map/placesInView.js';
 import { tallyScreen } from '../../src/services/register/map/tally.js';
+import { findFocus } from '../../src/services/register/map/focus.js';
+import { boxInSight, cameraForFrame } from '../../src/domain/map/framing.js';
 import { onScreen } from '../../src/domain/map/onScreen.js';
 import { polygonsOf } from '../../src/utils/geo.js';
 import { boxHolds, boxInView, middleOf } from '../../src/domain/map/camera.js';
@@ -118,6 +120,15 @@ function testRegister(open) {
     const screen = { box: boxInView(camera, PHONE), zoom: camera.zoom };
     const { length } = places.filter((place) => boxHolds(withOverscan(screen).box, place));
     expect(countInArea(register, screen)).toBeLessThanOrEqual(length);
+  });
+
+  test('Alaska counts and lists Alaska, and nothing that the buttons cover', () => {
+    const opening = { x: 0, y: 52, width: 390, height: 584 };
+    const camera = cameraForFrame(findFocus(register, { state: 'AK' }).frame, PHONE, opening);
+    const sight = boxInSight(camera, PHONE, opening);
+    const area = { box: boxInView(camera, PHONE), zoom: camera.zoom, sight };
+    const states = listArea(register, area, 1000).places.map(({ state }) => state);
+    expect(new Set(states)).toEqual(new Set(['Alaska']));
   });
 
   test('a filter offers the counts that choosing it then gives', () => {

@@ -7,6 +7,7 @@ const SCHEMA = `
     cellKey INTEGER PRIMARY KEY,
     x INTEGER NOT NULL,
     y INTEGER NOT NULL,
+    aloneAt INTEGER NOT NULL,    -- the level from which it has a pin of its own
     rank INTEGER NOT NULL,       -- this and the rest repeat Place, so that filters need no join
     isLandmark INTEGER NOT NULL,
     isDistrict INTEGER NOT NULL,
@@ -46,20 +47,28 @@ function buildTree(points) {
 /** `points` are `{ x, y, place }`. */
 export function writeClusters(database, points) {
   database.exec(SCHEMA);
-  const insertPoint = database.prepare('INSERT INTO MapPoint VALUES (?, ?, ?, ?, ?, ?, ?)');
+  const insertPoint = database.prepare('INSERT INTO MapPoint VALUES (?, ?, ?, ?, ?, ?, ?, ?)');
   const insertCluster = database.prepare('INSERT INTO MapCluster VALUES (?, ?, ?, ?, ?, ?, ?, ?)');
   const written = [];
 
-  function writePoint({ x, y, place }) {
+  function writePoint({ x, y, place }, aloneAt) {
     const { rank, isLandmark, isDistrict, kind } = place;
     const flags = [isLandmark, isDistrict].map(Number);
-    insertPoint.run(written.length, x, y, rank, ...flags, kind === 'building' ? null : kind);
+    insertPoint.run(
+      written.length,
+      x,
+      y,
+      aloneAt,
+      rank,
+      ...flags,
+      kind === 'building' ? null : kind,
+    );
     written.push({ x, y });
   }
 
   function writeCluster({ x, y, count, opensAt, parts }, depth, origin) {
     const firstKey = written.length;
-    for (const part of parts) if (part.point) writePoint(part.point);
+    for (const part of parts) if (part.point) writePoint(part.point, opensAt);
     const loose = written.length - firstKey;
     for (const part of parts) if (!part.point) writeCluster(part, depth + 1, { x, y });
 

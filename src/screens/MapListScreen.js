@@ -13,6 +13,8 @@ import { usePosition } from '../hooks/nearby/usePosition.js';
 import { countOf } from '../utils/format.js';
 
 const TITLE = 'Places here';
+// Rows with an address are tall, so few fill a screen.
+const FIRST_ROWS = 7;
 
 function AreaList({ area, focus }) {
   const { count, places, showMore, getAll } = useAreaList(area, focus.onlyIds);
@@ -34,6 +36,7 @@ function AreaList({ area, focus }) {
         places={places}
         detailFor={addressLineOf}
         valueFor={(place) => wayFrom(position, place)}
+        initialNumToRender={FIRST_ROWS}
         onEndReached={showMore}
         ListEmptyComponent={
           <EmptyState

@@ -27,6 +27,7 @@ export const useStyles = themedStyles((colors) => {
       ...SEE_THROUGH,
       flexDirection: 'row',
       alignItems: 'center',
+      justifyContent: 'space-between',
       gap: space.sm,
       paddingHorizontal: space.md,
       paddingTop: space.sm,
@@ -40,9 +41,10 @@ export const useStyles = themedStyles((colors) => {
       alignItems: 'center',
       gap: space.xs + space.xxs,
       paddingHorizontal: space.md,
+      paddingVertical: space.xs,
       backgroundColor: colors.primary,
     },
     label: { flexShrink: 1 },
-    locate: { ...floating, alignItems: 'center', marginLeft: 'auto' },
+    locate: { ...floating, alignItems: 'center' },
   };
 });

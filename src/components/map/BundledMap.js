@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { PixelRatio, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -65,11 +65,11 @@ Ground.propTypes = {
 };
 
 /** The map that the app carries. It needs no key and fetches nothing. */
-export default function BundledMap({ map, places, position }) {
+function BundledMap({ map, places, position }) {
   const styles = useStyles();
   const { camera, size } = map;
-  // The markers are painted first, so that opening a map never waits for its ground.
-  const hasGround = useDeferredValue(true, false);
+  // The markers in sight are painted first, so that opening a map waits for nothing else.
+  const isWhole = useDeferredValue(true, false);
   const { live, gesture, onWheel, hasDragged } = useMapGestures(map);
 
   // A new anchor mounts new layers, so that a drawing and its motion change in the same frame.
@@ -114,7 +114,7 @@ export default function BundledMap({ map, places, position }) {
       <GestureDetector gesture={gesture}>
         <View style={styles.map} collapsable={false} onWheel={onWheel} testID="bundled-map">
           <MovingLayer key={`canvas ${anchorKey}`} anchor={anchor} live={live}>
-            {hasGround && <Ground map={map} places={places} offsetOf={offsetOf} />}
+            {isWhole && <Ground map={map} places={places} offsetOf={offsetOf} />}
           </MovingLayer>
           <GestureDetector gesture={taps}>
             <View style={styles.ground} collapsable={false} />
@@ -125,6 +125,7 @@ export default function BundledMap({ map, places, position }) {
               places={places}
               position={position}
               offsetOf={offsetOf}
+              hasOverscan={isWhole}
               onPress={pressMarker}
             />
           </MovingLayer>
@@ -139,3 +140,5 @@ BundledMap.propTypes = {
   places: placesShape.isRequired,
   position: PropTypes.object,
 };
+
+export default memo(BundledMap);

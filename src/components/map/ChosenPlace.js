@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useWindowDimensions } from 'react-native';
+import { KINDS } from '../../data/kinds.js';
 import { addressLineOf, wayFrom } from '../../domain/map/whereabouts.js';
 import { firstSentence } from '../../domain/place/firstSentence.js';
-import { kindAndYearOf } from '../../domain/place/placeText.js';
 import { useVisitedIds } from '../../hooks/passport/useVisitedIds.js';
 import { usePlaceSummary } from '../../hooks/place/usePlaceSummary.js';
 import AppText from '../common/AppText.js';
@@ -22,7 +22,7 @@ export default function ChosenPlace({ place, number, position, isLeftOut }) {
   const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const facts = [
     wayFrom(position, place),
-    kindAndYearOf(place),
+    KINDS[place.kind].label,
     place.boundary && 'Approximate outline',
     isVisited && 'Visited',
     isLeftOut && 'Outside your filters',
@@ -33,7 +33,7 @@ export default function ChosenPlace({ place, number, position, isLeftOut }) {
       onPress={() => navigation.push('Place', { refNumber: place.refNumber })}
       testID="map-card"
     >
-      <AppText variant="caption" color="muted" numberOfLines={2}>
+      <AppText variant="caption" color="muted" numberOfLines={isShort ? 1 : 2}>
         {addressLineOf(place)}
       </AppText>
       <Wrap>

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/settings.js';
-import { useScreenTally } from '../../hooks/map/useMapQueries.js';
+import { useMapTally } from '../../hooks/map/useMapQueries.js';
 import { useStyles } from '../../styles/MapControls_styles.js';
 import IconButton from '../common/IconButton.js';
 import FilterBar from '../filters/FilterBar.js';
@@ -45,7 +45,7 @@ ZoomButtons.propTypes = { map: mapShape.isRequired };
  */
 export default function MapControls({ map, streets, location, bottomInset }) {
   const styles = useStyles();
-  const tally = useScreenTally(map.screen);
+  const tally = useMapTally(map);
   return (
     <View style={[styles.overlay, { paddingBottom: bottomInset }]}>
       <FilterBar tally={tally} />

@@ -12,13 +12,13 @@ import MapExplorer from './MapExplorer.js';
 export default function MapPage({ focus, isRoot }) {
   const insets = useSafeAreaInsets();
   const map = useMapView(focus);
-  const places = usePlacesInView(map.screen);
+  const { places, count } = usePlacesInView(map);
   const total = map.selection.onlyIds?.length;
   return (
     <Screen
       title={focus.title}
       titleLines={2}
-      subtitle={places ? describeCount(places.count, total) : 'Drawing the map'}
+      subtitle={places ? describeCount(count, total) : 'Drawing the map'}
       isRoot={isRoot}
       testID="map-screen"
     >

@@ -23,11 +23,13 @@ export function ChosenPin({ place, style }) {
 ChosenPin.propTypes = { place: PropTypes.object, style: PropTypes.any };
 
 /** Clusters, pins and the user's position. `offsetOf` turns a position into `{ left, top }`. */
-export default function MarkerLayer({ map, places, position, offsetOf, onPress }) {
+export default function MarkerLayer({ map, places, position, offsetOf, hasOverscan, onPress }) {
   const styles = useStyles();
   const { camera, size, chosen, focus } = map;
   const lookOf = usePinLook(focus);
-  const markers = [...places.clusters, ...places.pins];
+  const markers = [...places.clusters, ...places.pins].filter(
+    (marker) => hasOverscan || boxHolds(map.screen.box, marker),
+  );
   // A chosen place inside a cluster is shown by a ring round that: a pin would cover its count.
   const chosenCluster = places.clusters.find(map.holdsChosen);
 
@@ -80,5 +82,6 @@ MarkerLayer.propTypes = {
   places: placesShape.isRequired,
   position: PropTypes.object,
   offsetOf: PropTypes.func.isRequired,
+  hasOverscan: PropTypes.bool.isRequired,
   onPress: PropTypes.func.isRequired,
 };

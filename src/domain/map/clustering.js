@@ -1,4 +1,4 @@
-import { MAX_ZOOM } from './settings.js';
+import { MAX_ZOOM, STREET_ZOOM } from './settings.js';
 import { scaleAt } from './mercator.js';
 
 // Clusters are prepared for every half zoom; such a step is called a level.
@@ -17,6 +17,10 @@ const [FIRST_AIRY_ZOOM, LAST_AIRY_ZOOM] = [3.5, 12];
 /** The level whose clusters a map shows at a zoom. */
 export const levelShownAt = (zoom) =>
   levelAt(zoom) - (zoom >= FIRST_AIRY_ZOOM && zoom < LAST_AIRY_ZOOM ? 1 : 0);
+
+/** The widest street zoom that shows a level. Places that share a spot are beyond every level. */
+export const streetZoomFor = (level) =>
+  level > LAST_LEVEL ? STREET_ZOOM : Math.max(STREET_ZOOM, Math.ceil(level / LEVELS_PER_ZOOM));
 
 /** The least distance between two markers, in units. */
 export const spacingAt = (level) => SPACING / scaleAt(level / LEVELS_PER_ZOOM);

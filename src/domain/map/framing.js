@@ -1,5 +1,5 @@
 import { clamp } from '../../utils/clamp.js';
-import { fitBox, MAINLAND_BOX, middleOf, panBy, pointAt, zoomToFit } from './camera.js';
+import { fitBox, MAINLAND_BOX, middleOf, panBy, pointAt, positionAt, zoomToFit } from './camera.js';
 import { boxOfPoints, project, scaleAt, zoomToSpan } from './mercator.js';
 import { MAX_ZOOM, MIN_ZOOM, STREET_ZOOM } from './settings.js';
 
@@ -14,10 +14,21 @@ const NAME = { fromZoom: 15, width: 130 };
 
 export const WHOLE_MAINLAND = { box: MAINLAND_BOX, padding: 8 };
 
+export const boxOfPositions = (positions) => boxOfPoints(positions.map(({ x, y }) => [x, y]));
+
 export const middleOfOpening = ({ x, y, width, height }) => ({
   x: x + width / 2,
   y: y + height / 2,
 });
+
+/** The box that shows in the opening. */
+export function boxInSight(camera, size, { x, y, width, height }) {
+  const corners = [
+    { x, y },
+    { x: x + width, y: y + height },
+  ];
+  return boxOfPositions(corners.map((corner) => positionAt(camera, corner, size))).map(Math.round);
+}
 
 /** The camera that puts a position at the middle of a part of the screen. */
 function centredIn(part, position, zoom, size) {
@@ -77,8 +88,6 @@ const LEAST_STRAY = 70000;
 
 const quantile = (numbers, share) =>
   [...numbers].sort((a, b) => a - b)[Math.floor((numbers.length - 1) * share)];
-
-export const boxOfPositions = (positions) => boxOfPoints(positions.map(({ x, y }) => [x, y]));
 
 /** The box of a town's or a county's places, without those that are far out or mistyped. */
 export function boxWithoutStrays(positions) {

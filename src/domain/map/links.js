@@ -1,3 +1,4 @@
+import { scaleAt } from './mercator.js';
 import { MAX_ZOOM, MIN_ZOOM } from './settings.js';
 
 // A link's parameters are text, or lists of text where one is repeated. The app's own may be numbers.
@@ -13,7 +14,10 @@ export const FOCUS_PARAMS = [
   'county',
   'town',
 ];
-export const AREA_PARAMS = ['box', 'zoom', 'middle', 'also'];
+export const AREA_PARAMS = ['box', 'zoom', 'sight', 'middle', 'also'];
+
+// In points. A link to more than this was not made by a map, and would be slow to answer.
+const LARGEST_SCREEN = 10000;
 
 /** Those of the named parameters that are given, as text; or else `{ problem }`. */
 export function readParams(params = {}, names) {
@@ -35,19 +39,31 @@ export function readPosition(params) {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
 }
 
-export const areaLink = ({ box, zoom, middle, alsoId }) => ({
-  box: box.join(),
-  ...(zoom && { zoom: String(zoom), middle: [middle.x, middle.y].map(Math.round).join() }),
-  ...(alsoId && { also: alsoId }),
-});
+function readBox(text) {
+  const box = readNumbers(text, 4);
+  return box && box[0] <= box[2] && box[1] <= box[3] ? box : null;
+}
+
+/** The parameters of the list of an area: a bare box, or a screen of map. */
+export function areaLink({ box, zoom, sight, middle, alsoId }) {
+  if (!zoom) return { box: box.join() };
+  return {
+    box: box.join(),
+    zoom: String(zoom),
+    sight: sight.join(),
+    middle: [middle.x, middle.y].map(Math.round).join(),
+    ...(alsoId && { also: alsoId }),
+  };
+}
 
 /** The area that `areaLink` wrote, or null. */
 export function readArea(params) {
-  const box = readNumbers(params.box, 4);
-  if (!box || box[0] > box[2] || box[1] > box[3]) return null;
-  if (!params.zoom) return { box };
+  const [box, sight] = [params.box, params.sight].map(readBox);
+  if (!params.zoom) return box && { box };
   const [zoom] = readNumbers(params.zoom, 1) ?? [];
   const [x, y] = readNumbers(params.middle, 2) ?? [];
-  const isValid = zoom >= MIN_ZOOM && zoom <= MAX_ZOOM && x !== undefined;
-  return isValid ? { box, zoom, middle: { x, y }, alsoId: params.also } : null;
+  if (!box || !sight || x === undefined || !(zoom >= MIN_ZOOM && zoom <= MAX_ZOOM)) return null;
+  const widestSide = Math.max(box[2] - box[0], box[3] - box[1]) * scaleAt(zoom);
+  if (widestSide > LARGEST_SCREEN) return null;
+  return { box, zoom, sight, middle: { x, y }, alsoId: params.also };
 }

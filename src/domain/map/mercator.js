@@ -5,6 +5,7 @@ import { degreesBetween, polygonsOf, toDegrees, toRadians, wrapDegrees } from '.
 // A box is [left, top, right, bottom] in these units.
 
 export const WORLD = 2 ** 30;
+export const WORLD_BOX = [0, 0, WORLD, WORLD];
 const WORLD_POINTS_AT_ZOOM_0 = 256;
 const FARTHEST_LATITUDE = 85.0511;
 

@@ -15,21 +15,23 @@ export function useMapSelection(onlyIds) {
   return useMemo(() => ({ filters, layers, onlyIds }), [filters, layers, onlyIds]);
 }
 
-/** What to draw for a `screen` of map, with the `count` of what is on it; null with no screen. */
-export function usePlacesInView(screen) {
+/** What to draw for a map, and the `count` of what is in sight; both null until it has a screen. */
+export function usePlacesInView({ screen, sight }) {
   const register = useRegister();
-  return useMemo(() => {
-    if (!screen) return null;
-    const places = placesInView(register, withOverscan(screen));
-    return { ...places, count: onScreen(places, screen.box).count };
-  }, [register, screen]);
+  const places = useMemo(
+    () => screen && placesInView(register, withOverscan(screen)),
+    [register, screen],
+  );
+  const count = useMemo(() => places && onScreen(places, sight).count, [places, sight]);
+  return { places, count };
 }
 
-/** FilterBar's `tally` for a screen of map. */
-export function useScreenTally(screen) {
+/** FilterBar's `tally` for a map. */
+export function useMapTally({ screen, sight }) {
   const register = useRegister();
   if (!screen) return undefined;
-  return (filters, field) => tallyScreen(register, { ...screen, filters, alsoId: null }, field);
+  return (filters, field) =>
+    tallyScreen(register, { ...screen, sight, filters, alsoId: null }, field);
 }
 
 export function useOutlyingRegions() {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { boxHolds, boxInView, pointAt, positionAt, zoomAbout } from '../../domain/map/camera.js';
-import { boxOfPositions, middleOfOpening } from '../../domain/map/framing.js';
+import { boxInSight, boxOfPositions, middleOfOpening } from '../../domain/map/framing.js';
 import { areaLink } from '../../domain/map/links.js';
 import { project } from '../../domain/map/mercator.js';
 import { MAX_ZOOM, STREET_ZOOM } from '../../domain/map/settings.js';
@@ -16,7 +16,10 @@ const CLUSTER_PADDING = 40;
 const ONE_SPOT = 100;
 const NEIGHBOURHOOD_ZOOM = 14;
 
-/** One map's camera, its card and its `screen`, and the ways to change them. It opens on `focus`. */
+/**
+ * One map's camera and card, and the ways to change them. It opens on `focus`. `screen` is the view
+ * that is drawn, and `sight` the box of it that the controls leave, which is what gets counted.
+ */
 export function useMapView(focus) {
   const navigation = useNavigation();
   const register = useRegister();
@@ -32,12 +35,15 @@ export function useMapView(focus) {
     [selection, alsoId, camera, size],
   );
 
+  const sight = useMemo(() => camera && boxInSight(camera, size, opening), [camera, size, opening]);
+
   /** The point that the user is looking at: the chosen place or marked spot, if that is in sight. */
   function pointOfInterest() {
     const subject = choice.chosen ?? focus.spot;
-    const point = subject && pointAt(camera, project(subject), size);
-    const inSight = [0, opening.y, size.width, opening.y + opening.height];
-    return point && boxHolds(inSight, point) ? point : middleOfOpening(opening);
+    const position = subject && project(subject);
+    return position && boxHolds(sight, position)
+      ? pointAt(camera, position, size)
+      : middleOfOpening(opening);
   }
 
   const openList = (area) =>
@@ -70,6 +76,7 @@ export function useMapView(focus) {
     focus,
     selection,
     screen,
+    sight,
     showsOthers,
     setShowsOthers,
     choose,
@@ -81,7 +88,8 @@ export function useMapView(focus) {
         box: boxOfPositions([project(position)]),
         maxZoom: Math.max(camera.zoom, NEIGHBOURHOOD_ZOOM),
       }),
-    listArea: () => openList({ ...screen, middle: positionAt(camera, pointOfInterest(), size) }),
+    listArea: () =>
+      openList({ ...screen, sight, middle: positionAt(camera, pointOfInterest(), size) }),
     zoomBy: (change, point = pointOfInterest()) => moveTo(zoomAbout(camera, change, point, size)),
   };
 }

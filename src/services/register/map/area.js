@@ -1,15 +1,15 @@
 import { grownBy, middleOf } from '../../../domain/map/camera.js';
 import { levelAt } from '../../../domain/map/clustering.js';
-import { splitAtEdge, zoomToSpan } from '../../../domain/map/mercator.js';
+import { splitAtEdge, WORLD_BOX, zoomToSpan } from '../../../domain/map/mercator.js';
 import { onScreen, shapesAt } from '../../../domain/map/onScreen.js';
 import { sharedRuns } from '../../../domain/map/runs.js';
 import { summariesOf } from '../summaries.js';
-import { markersAtLevel } from './markers.js';
+import { markersAtLevel, runsAround } from './markers.js';
 import { placesInView, withOverscan } from './placesInView.js';
 import { POINT_IN_BOX, pointsInRuns, selectionOf } from './selection.js';
 
-// An area is a view. With a `zoom` it is a screen of map, and holds what `onScreen` counts there.
-// Without one it holds exactly the places in its `box`.
+// An area is a view. With a `zoom` it is a screen of map, and holds what `onScreen` counts in
+// its `sight`. Without one it holds exactly the places in its `box`.
 
 // Any level would do; this one, as if the box filled a phone, keeps both the walk and the runs short.
 const PHONE_HEIGHT = 700;
@@ -18,8 +18,7 @@ const GAP = '(x - ?) * (x - ?) + (y - ?) * (y - ?)';
 
 const longerSideOf = (box) => Math.max(box[2] - box[0], box[3] - box[1], 1);
 
-const markersOver = (register, box, selection) =>
-  markersAtLevel(register, box, levelAt(zoomToSpan(longerSideOf(box), PHONE_HEIGHT)), selection);
+const levelFor = (box) => levelAt(zoomToSpan(longerSideOf(box), PHONE_HEIGHT));
 
 // A cluster on both sides of the world's edge is met twice.
 const runsOf = (markers) => [...new Map(markers.flatMap(({ runs }) => runs))];
@@ -27,28 +26,26 @@ const runsOf = (markers) => [...new Map(markers.flatMap(({ runs }) => runs))];
 /** An area's `count`. Its places are those of `runs` that lie in `box`, and a few `loose` ones. */
 function contentsOf(register, area) {
   if (area.zoom === undefined) {
-    const markers = markersOver(register, area.box, selectionOf(area));
+    const markers = markersAtLevel(register, area.box, levelFor(area.box), selectionOf(area));
     const count = markers.reduce((sum, marker) => sum + marker.count, 0);
     return { count, box: area.box, runs: runsOf(markers), loose: [] };
   }
-  const drawn = withOverscan(area);
-  const { count, clusters, pins, shapes } = onScreen(placesInView(register, drawn), area.box);
-  return { count, box: drawn.box, runs: runsOf(clusters), loose: [...pins, ...shapes] };
+  const { sight = area.box } = area;
+  const { count, clusters, pins, shapes } = onScreen(placesInView(register, withOverscan(area)), sight);
+  return { count, box: WORLD_BOX, runs: runsOf(clusters), loose: [...pins, ...shapes] };
 }
 
 export const countInArea = (register, area) => contentsOf(register, area).count;
 
 /** Looks in ever larger squares round `{ x, y }`, so that a page of the country reads few places. */
-function nearestInRuns(register, { count, box, runs }, { x, y }, limit, selection) {
+function nearestInRuns(register, area, { count, box, runs }, { x, y }, limit) {
   const parts = splitAtEdge(box);
-  const side = longerSideOf(box);
+  const side = longerSideOf(area.box);
   for (let reach = side * Math.sqrt(limit / count); ; reach *= SEARCH_GROWTH) {
-    const isLast = reach >= side;
-    const square = !isLast && markersOver(register, grownBy([x, y, x, y], reach), selection);
-    const { sql, params } = pointsInRuns(
-      isLast ? runs : sharedRuns(runs, runsOf(square)),
-      selection,
-    );
+    const isLast = count <= limit || reach >= side;
+    const square = grownBy([x, y, x, y], reach);
+    const near = isLast ? runs : sharedRuns(runs, runsAround(register, square, levelFor(square)));
+    const { sql, params } = pointsInRuns(near, selectionOf(area));
     const rows = register.all(
       `SELECT rank, ${GAP} AS gap ${sql} AND (${parts.map(() => POINT_IN_BOX).join(' OR ')})
        ORDER BY gap, rank LIMIT ?`,
@@ -77,7 +74,7 @@ function measureLoose(register, loose, middle) {
 export function listArea(register, area, limit) {
   const contents = contentsOf(register, area);
   const middle = area.middle ?? middleOf(area.box);
-  const ranks = nearestInRuns(register, contents, middle, limit, selectionOf(area))
+  const ranks = nearestInRuns(register, area, contents, middle, limit)
     .concat(measureLoose(register, contents.loose, middle))
     .sort((a, b) => a.gap - b.gap || a.rank - b.rank)
     .slice(0, limit)

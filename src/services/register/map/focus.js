@@ -1,12 +1,14 @@
 import { NO_FILTERS } from '../../../data/filters.js';
 import { STATE_NAMES } from '../../../data/states.js';
 import { countyName } from '../../../domain/browse/counties.js';
+import { streetZoomFor } from '../../../domain/map/clustering.js';
 import { boxOfPositions, boxWithoutStrays } from '../../../domain/map/framing.js';
 import { readPosition } from '../../../domain/map/links.js';
 import { boxOfPoints, project, projectRings } from '../../../domain/map/mercator.js';
+import { findRoad, placesAlong } from '../along.js';
 import { findPlace } from '../places.js';
 import { findCity, findCounty, listRegionPlaces } from '../regions.js';
-import { zoomWithOwnPin } from './chosen.js';
+import { findMapPoint } from './chosen.js';
 import { findRegionBoxes } from './regions.js';
 
 // A focus is what a map is about: its `title` and the `frame` that it opens on, or a `problem`.
@@ -34,7 +36,7 @@ function focusOnPlace(register, refNumber) {
   if (place.lat === null) return { problem: `${place.name} has no position on the map` };
   const { x, y } = project(place);
   const outline = place.boundary ? projectRings(place.boundary).flat() : [];
-  const maxZoom = zoomWithOwnPin(register, place.refNumber, { x, y });
+  const maxZoom = streetZoomFor(findMapPoint(register, place.refNumber).aloneAt);
   return {
     title: place.name,
     frame: { box: boxOfPoints([[x, y], ...outline]), maxZoom },
@@ -48,7 +50,17 @@ function focusOnSpot(spot) {
   return { title, frame: { box: boxOfPositions([project(spot)]) }, spot };
 }
 
-function focusInState(register, { state, county, town }) {
+function focusOnRoad(register, name, stateFocus) {
+  const { title: stateName, markedState: stateCode } = stateFocus;
+  const found = findRoad(register, name, stateCode);
+  if (!found) return { problem: `The map has no road named ${name} in ${stateName}` };
+  const title = `${found.title}, ${stateName}`;
+  const places = placesAlong(register, found.road, stateCode);
+  const focus = places.length > 0 ? focusOnSet(title, places) : { ...stateFocus, title };
+  return { ...focus, markedRoad: { road: found.road, stateCode } };
+}
+
+function focusInState(register, { state, road, county, town }) {
   const stateCode = state.toUpperCase();
   const [region] = findRegionBoxes(register, [stateCode]);
   if (!region) return { problem: `The map has no state or territory “${state}”` };
@@ -69,7 +81,8 @@ function focusInState(register, { state, county, town }) {
     // Someone walking round a town wants the places just over its line too.
     return { ...focusOnPart(city || town, { city }), onlyIds: undefined };
   }
-  return { title: stateName, frame: { box: region.box }, markedState: stateCode };
+  const whole = { title: stateName, frame: { box: region.box }, markedState: stateCode };
+  return road ? focusOnRoad(register, road, whole) : whole;
 }
 
 /** The focus for a link's parameters, as `readParams` gives them. */

@@ -1,11 +1,13 @@
 import { MAX_MARKERS, TALLIED_FROM } from '../../../domain/map/settings.js';
 import { levelShownAt, mergeCrowded, spacingAt } from '../../../domain/map/clustering.js';
-import { splitAtEdge } from '../../../domain/map/mercator.js';
+import { boxHolds } from '../../../domain/map/camera.js';
+import { splitAtEdge, WORLD_BOX } from '../../../domain/map/mercator.js';
 import { markersOfSet, withoutHidden } from './placeSets.js';
-import { POINT_IN_BOX } from './selection.js';
+import { POINT_IN_BOX, selectionOf } from './selection.js';
 
 // Walks down the tree, opening each cluster that reaches into the box and is open at this level.
-// It ends with closed clusters, and with the loose places of open ones.
+// It ends with closed clusters, and with the loose places of open ones. Those are read by key:
+// given a style, SQLite would go through all its places by rank instead.
 const reachedSql = (selection) => `
   WITH RECURSIVE Reached (depth, firstKey, count, loose, opensAt, x, y, reach) AS (
     SELECT * FROM MapCluster WHERE depth = 0
@@ -21,7 +23,7 @@ const reachedSql = (selection) => `
   SELECT json_group_array(json_array(firstKey, count, x, y, reach)) AS found FROM (
     SELECT firstKey, count, x, y, reach FROM Reached WHERE opensAt > ?
     UNION ALL
-    SELECT cellKey, 1, Place.x, Place.y, 0 FROM Reached CROSS JOIN MapPoint AS Place
+    SELECT cellKey, 1, Place.x, Place.y, 0 FROM Reached CROSS JOIN MapPoint AS Place NOT INDEXED
     WHERE opensAt <= ? AND cellKey >= firstKey AND cellKey < firstKey + loose
       AND ${POINT_IN_BOX} AND ${selection.sql}
   )`;
@@ -50,20 +52,23 @@ const PINS = `
 // One row of JSON crosses to JavaScript much sooner than many rows do.
 const readFound = (register, sql, params) => JSON.parse(register.get(sql, params).found);
 
-function markersInBox(register, box, level, selection) {
-  const [left, top, right, bottom] = box;
-  const reached = readFound(register, reachedSql(selection), [
-    level,
-    ...box,
-    level,
-    level,
-    ...box,
-    ...selection.params,
-  ]);
+/** The markers of the tree that reach into a box, before any is counted again. */
+const reachedIn = (register, box, level, selection) =>
+  readFound(register, reachedSql(selection), [level, ...box, level, level, ...box, ...selection.params])
+    .map(([key, count, x, y, reach]) => ({ key, count, x, y, reach, runs: [[key, key + count - 1]] }));
 
+/** Runs that hold every place in a box, and some round it. */
+export const runsAround = (register, box, level) =>
+  splitAtEdge(box)
+    .flatMap((part) => reachedIn(register, part, level, selectionOf({})))
+    .flatMap(({ runs }) => runs);
+
+/** Counts, for each marker, the selected places that lie in `box`. */
+function countSelected(register, reached, box, selection) {
+  const [left, top, right, bottom] = box;
   const [whole, tallied, partial] = [[], [], []];
-  for (const [key, count, x, y, reach] of reached) {
-    const marker = { key, count, x, y, runs: [[key, key + count - 1]] };
+  for (const marker of reached) {
+    const { count, x, y, reach } = marker;
     const isInside =
       x - reach >= left && x + reach <= right && y - reach >= top && y + reach <= bottom;
     if (count === 1 || (isInside && !selection.isNarrowed)) whole.push(marker);
@@ -91,12 +96,18 @@ function markersInBox(register, box, level, selection) {
   );
 }
 
+function markersInBox(register, box, level, selection) {
+  if (selection.onlyIds) return markersOfSet(register, box, level, selection);
+  const reached = reachedIn(register, box, level, selection);
+  const [wanted, counted] = selection.keepsClustersWhole
+    ? [reached.filter((marker) => boxHolds(box, marker)), WORLD_BOX]
+    : [reached, box];
+  const markers = countSelected(register, wanted, counted, selection);
+  return withoutHidden(register, markers, counted, selection);
+}
+
 export function markersAtLevel(register, box, level, selection) {
-  const markers = splitAtEdge(box).flatMap((part) =>
-    selection.onlyIds
-      ? markersOfSet(register, part, level, selection)
-      : withoutHidden(register, markersInBox(register, part, level, selection), part, selection),
-  );
+  const markers = splitAtEdge(box).flatMap((part) => markersInBox(register, part, level, selection));
   if (!selection.isNarrowed) return markers;
   markers.sort((a, b) => b.count - a.count || a.key - b.key);
   return mergeCrowded(markers, spacingAt(level), (a, b) => ({
@@ -112,7 +123,8 @@ export function pinsOf(register, cellKeys) {
 }
 
 /**
- * The clusters and pins that count each selected place in the box exactly once.
+ * The clusters and pins that count each selected place in the box exactly once; or, if the
+ * selection `keepsClustersWhole`, those that stand in the box, which is far quicker.
  * A cluster's `runs` are the ranges of cell keys that hold its places.
  */
 export function findMarkers(register, box, zoom, selection) {

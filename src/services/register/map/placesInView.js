@@ -19,8 +19,12 @@ export function placesInView(register, view) {
   return { clusters, pins, shapes: findShapes(register, view.box, zoom, selection) };
 }
 
-/** The view of a screen, grown by what is drawn beyond its edges to be dragged in. */
+/**
+ * The view of a screen, grown by what is drawn beyond its edges to be dragged in. Its clusters are
+ * whole, so that a number does not change as it comes into sight.
+ */
 export const withOverscan = (screen) => ({
   ...screen,
+  keepsClustersWhole: true,
   box: grownBy(screen.box, MARKER_OVERSCAN / scaleAt(screen.zoom)),
 });

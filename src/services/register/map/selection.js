@@ -15,7 +15,8 @@ const setOf = memoize((ids) => new Set(ids), { cache: new WeakMap() });
  * Two lists of reference numbers are too long for SQL to read at every view, and are kept apart:
  * `hiddenIds`, and `onlyIds` on a map of one set of places. `admits` tests a number against both.
  */
-export function selectionOf({ filters: allFilters = NO_FILTERS, layers = ALL_LAYERS, onlyIds }) {
+export function selectionOf(view) {
+  const { filters: allFilters = NO_FILTERS, layers = ALL_LAYERS, onlyIds } = view;
   const { hiddenIds, ...filters } = allFilters;
   const { style } = filters;
   const [hidden, only] = [hiddenIds, onlyIds].map((ids) => ids && setOf(ids));
@@ -38,6 +39,7 @@ export function selectionOf({ filters: allFilters = NO_FILTERS, layers = ALL_LAY
     },
     hiddenIds,
     onlyIds,
+    keepsClustersWhole: view.keepsClustersWhole,
     admits: (refNumber) => !hidden?.has(refNumber) && (!only || only.has(refNumber)),
     isNarrowed: hasFilters(allFilters) || !layers.places || !layers.districts || Boolean(onlyIds),
     isTallied: !style,

@@ -16,7 +16,7 @@ const stylesSql = ({ sql, onlyIds }) => `
 
 /** Styles are too many to draw one by one, so their places are counted by where they stand. */
 function tallyStyles(register, screen) {
-  const { box, zoom } = screen;
+  const { sight: box = screen.box, zoom } = screen;
   const selection = selectionOf(screen);
   const [hidden, members] = [selection.hiddenIds, selection.onlyIds].map((ids) =>
     ids ? pointsOf(register, ids, selection) : [],
