@@ -23,6 +23,7 @@ export function useKeyForm({ provider, keyPresent, lastKeyTest }) {
 
   async function changeKey(change) {
     testing.reset();
+    setField({ typed, isSaving: true });
     try {
       await change();
       setField({});
@@ -37,7 +38,7 @@ export function useKeyForm({ provider, keyPresent, lastKeyTest }) {
   return {
     typed,
     error,
-    hasUnsavedKey: Object.values(fields).some((field) => field.typed?.trim()),
+    hasUnsavedKey: Object.values(fields).some((field) => field.typed?.trim() && !field.isSaving),
     type(text) {
       if (testing.isError) testing.reset();
       setField({ typed: text });
