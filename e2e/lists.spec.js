@@ -23,7 +23,7 @@ test.describe('a traveller', () => {
     for (const refNumber of [HOUSE, ALAMO, BRIDGE]) {
       await page.goto(`/place/${refNumber}`);
       await tap(page, `save-${refNumber}`);
-      await expect(page.getByText('Saved · Lists')).toBeVisible();
+      await expect(page.getByRole('button', { name: 'is saved' })).toBeVisible();
     }
     await page.goto('/');
     await tap(page, 'open-lists');

@@ -38,7 +38,7 @@ describe('Save', () => {
   test('puts a place in Saved with one tap, and then in a new list instead', async () => {
     await renderApp(`/place/${BRIDGE}`);
     await press(`save-${BRIDGE}`);
-    await screen.findByText('Saved · Lists');
+    await screen.findByLabelText('Brooklyn Bridge is saved. Choose lists');
     await expectStored({ Saved: [BRIDGE] });
 
     await press(`save-${BRIDGE}`);
