@@ -42,9 +42,9 @@ async function expectImport(phone, file, outcome) {
 
 /** As an editor on Windows leaves it: a byte order mark, tabs, CRLF, and keys in another order. */
 function savedAgain(file) {
-  const passport = JSON.parse(file);
-  const keys = [...Object.keys(passport), ...passport.visits.flatMap(Object.keys)].sort();
-  return `\ufeff${JSON.stringify(passport, keys, '\t').replaceAll('\n', '\r\n')}`;
+  const sortKeys = (_, value) =>
+    value?.constructor === Object ? Object.fromEntries(Object.entries(value).sort()) : value;
+  return `\ufeff${JSON.stringify(JSON.parse(file), sortKeys, '\t').replaceAll('\n', '\r\n')}`;
 }
 
 test('a collector changes phones', async ({ page: oldPhone, browser }) => {
