@@ -37,6 +37,30 @@ test('with the network cut, Browse leads to a place, and each step has a link', 
   await expect(page.getByTestId('place-row-71000519')).toBeVisible();
 });
 
+test('a change of filter returns to the top, and Clear is in sight on a small phone', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/');
+  await scrollToSomeRow(page);
+  await page.getByTestId('filter-landmarks').click();
+  await expect(page.getByTestId('near-me')).toBeInViewport();
+  await expect(page.getByTestId('filter-clear')).toBeInViewport({ ratio: 1 });
+});
+
+test('a road is reversed with no network, and its link remembers the direction', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/along/NV/US 95');
+  const first = page.getByTestId(/^place-row-/).first();
+  const southernmost = await first.getAttribute('data-testid');
+  await context.setOffline(true);
+  await page.getByTestId('along-reverse').click();
+  await expect(first).not.toHaveAttribute('data-testid', southernmost);
+  await expect(page).toHaveURL(/reverse=yes/);
+});
+
 for (const path of ['/', '/state/NY', '/state/NY/New York']) {
   test(`the list at ${path} keeps its position on Back`, async ({ page }) => {
     test.skip(
@@ -59,7 +83,9 @@ for (const path of ['/', '/state/NY', '/state/NY/New York']) {
 for (const path of [
   '/',
   '/state/NY',
+  '/state/NY?by=county',
   '/state/MA/Boston',
+  '/along/NV/US 95',
   '/place/85002729',
   '/place/66000523',
   '/nowhere',

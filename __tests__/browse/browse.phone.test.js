@@ -2,10 +2,10 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useFilterStore } from '../../src/store/filterStore.js';
 import { openSampleRegister } from '../support/registers.js';
 import { renderApp } from '../support/renderApp.js';
+import { subtitle } from './support.js';
 
 const countWhere = (condition) =>
   openSampleRegister().get(`SELECT count(*) AS count FROM Place WHERE ${condition}`).count;
-const subtitle = () => screen.getByTestId('header-subtitle');
 
 test('drills down from a state to a town to a place, with counts from the register', async () => {
   await renderApp();

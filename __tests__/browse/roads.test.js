@@ -288,6 +288,17 @@ describeWithSharedData('on the real register', () => {
     expect([...passed].filter((town) => towns.includes(town))).toEqual(towns);
   });
 
+  test('Route 66 passes nine in ten of the listings that are named for it', () => {
+    const register = openRealRegister();
+    const named = register.all(
+      "SELECT id, stateCode FROM Place WHERE lat NOT NULL AND (name LIKE '%route 66%' OR name LIKE '%highway 66%')",
+    );
+    const passed = named.filter(({ id, stateCode }) =>
+      placesAlong(register, 'Route 66', stateCode).some(({ refNumber }) => refNumber === id),
+    );
+    expect(passed.length / named.length).toBeGreaterThanOrEqual(0.9);
+  });
+
   test('every road is found again by its own name', () => {
     const register = openRealRegister();
     const lost = register

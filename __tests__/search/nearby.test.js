@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import { nearestPlaces } from '../../src/services/register/nearby.js';
+import { nearestPlaces, placesAhead } from '../../src/services/register/nearby.js';
 import { placesWithin } from '../../src/services/register/within.js';
-import { distanceMeters } from '../../src/utils/geo.js';
+import { bearingDegrees, degreesBetween, distanceMeters } from '../../src/utils/geo.js';
 import {
   describeWithSharedData,
   openRealRegister,
@@ -44,6 +44,28 @@ function expectAllWithinRadius(register, numRuns) {
   );
 }
 
+function expectNearestAhead(register, numRuns) {
+  const all = register.all('SELECT lat, lon FROM Place WHERE lat IS NOT NULL');
+  fc.assert(
+    fc.property(fc.nat(), fc.nat(359), (index, course) => {
+      const { lat, lon } = all[index % all.length];
+      const position = { lat: lat - 0.013, lon: lon + 0.007, course };
+      const nearest = all
+        .filter(
+          (place) => Math.abs(place.lat - lat) < 1 && distanceMeters(position, place) <= 80_500,
+        )
+        .filter((place) => Math.abs(degreesBetween(course, bearingDegrees(position, place))) <= 45)
+        .map((place) => distanceMeters(position, place))
+        .sort((a, b) => a - b)
+        .slice(0, 20);
+      expect(placesAhead(register, position, {}).map(({ meters }) => meters)).toEqual(
+        nearest.map((meters) => expect.closeTo(meters, 1)),
+      );
+    }),
+    { numRuns, seed: 45 },
+  );
+}
+
 /* eslint jest/expect-expect: ["error", { "assertFunctionNames": ["expect*"] }] */
 
 test('the nearest 20 are those that measuring every place gives', () => {
@@ -52,6 +74,10 @@ test('the nearest 20 are those that measuring every place gives', () => {
 
 test('the places within a radius are those that measuring every place gives', () => {
   expectAllWithinRadius(openSampleRegister(), 200);
+});
+
+test('the nearest ahead are those that measuring every place gives', () => {
+  expectNearestAhead(openSampleRegister(), 200);
 });
 
 test('places within a radius come nearest first, with their direction', () => {
@@ -69,6 +95,10 @@ test('places within a radius come nearest first, with their direction', () => {
 describeWithSharedData('on the real register', () => {
   test('the nearest 20 agree with brute force', () => {
     expectBruteForceAnswers(openRealRegister(), 40);
+  });
+
+  test('so do the nearest ahead', () => {
+    expectNearestAhead(openRealRegister(), 40);
   });
 
   test('so do the places within a radius', () => {

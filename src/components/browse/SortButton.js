@@ -6,9 +6,7 @@ import { styles } from '../../styles/ListHeading_styles.js';
 import Button from '../common/Button.js';
 import OptionSheet from '../filters/OptionSheet.js';
 
-const OPTIONS = Object.entries(SORTS).map(([value, { label }]) => ({ value, label }));
-
-export default function SortButton({ sort, onChoose }) {
+export default function SortButton({ sort, sorts, onChoose }) {
   const [isOpen, setIsOpen] = useState(false);
 
   function open() {
@@ -36,7 +34,7 @@ export default function SortButton({ sort, onChoose }) {
         <OptionSheet
           name="sort"
           title="Sort by"
-          options={OPTIONS}
+          options={sorts.map((value) => ({ value, label: SORTS[value].label }))}
           chosen={sort}
           onChoose={choose}
           onClose={() => setIsOpen(false)}
@@ -48,5 +46,6 @@ export default function SortButton({ sort, onChoose }) {
 
 SortButton.propTypes = {
   sort: PropTypes.oneOf(Object.keys(SORTS)).isRequired,
+  sorts: PropTypes.arrayOf(PropTypes.string).isRequired,
   onChoose: PropTypes.func.isRequired,
 };

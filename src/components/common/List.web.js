@@ -26,7 +26,7 @@ export default function List({ topKey, ...listProps }) {
       keyboardShouldPersistTaps="handled"
       CellRendererComponent={Cell}
       initialNumToRender={14}
-      windowSize={7}
+      windowSize={5}
       {...listProps}
     />
   );

@@ -5,6 +5,9 @@ import List from '../common/List';
 import PlaceRow from './PlaceRow.js';
 import { placeShape } from './placeShape.js';
 
+// A phone's screen holds no more than this many.
+const FIRST_ROWS = 9;
+
 /**
  * Places down to the bottom of a screen. `valueFor` fills a row's right, and `detailFor` replaces
  * its locality. It returns to its top when a filter or `topKey` changes.
@@ -16,6 +19,7 @@ export default function PlaceList({ places, valueFor, detailFor, topKey = '', ..
     <List
       topKey={filtersKey + topKey}
       data={places}
+      initialNumToRender={FIRST_ROWS}
       keyExtractor={({ refNumber }) => refNumber}
       renderItem={({ item }) => (
         <PlaceRow place={item} value={valueFor?.(item)} detail={detailFor?.(item)} />

@@ -21,6 +21,8 @@ function PlaceRow({ place, title, detail, children, ...rowProps }) {
   const navigation = useNavigation();
   const isVisited = useVisitedIds().has(place.refNumber);
   const origin = originOf(place);
+  const lastLine = detail ?? localityOf(place);
+  const needsDistinction = place.distinction && !String(lastLine).includes(place.distinction);
   return (
     <ListRow
       icon={KINDS[place.kind].icon}
@@ -32,7 +34,7 @@ function PlaceRow({ place, title, detail, children, ...rowProps }) {
       {...rowProps}
     >
       {children}
-      {place.distinction && <AppText variant="caption">{place.distinction}</AppText>}
+      {needsDistinction && <AppText variant="caption">{place.distinction}</AppText>}
       {origin !== '' && (
         <AppText variant="caption" numberOfLines={2}>
           {origin}
@@ -40,7 +42,7 @@ function PlaceRow({ place, title, detail, children, ...rowProps }) {
       )}
       <Wrap>
         <AppText variant="caption" color="muted">
-          {detail ?? localityOf(place)}
+          {lastLine}
         </AppText>
         {place.isLandmark && <LandmarkBadge />}
         {isVisited && (

@@ -28,7 +28,7 @@ export default function SortablePlaceList({
   actions,
   ...listProps
 }) {
-  const { sortedPlaces, sort, chooseSort, position, positionStatus } = useSortedPlaces(
+  const { sortedPlaces, sort, sorts, chooseSort, position, positionStatus } = useSortedPlaces(
     places,
     firstSort,
   );
@@ -37,7 +37,7 @@ export default function SortablePlaceList({
 
   const tools = (
     <ListTools title={title} places={sortedPlaces} actions={actions}>
-      <SortButton sort={sort} onChoose={chooseSort} />
+      <SortButton sort={sort} sorts={sorts} onChoose={chooseSort} />
     </ListTools>
   );
   return (

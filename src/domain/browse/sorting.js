@@ -13,9 +13,9 @@ function nameKey({ name }) {
     .replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'));
 }
 
-/** The orders of a list of places. What lacks a year or a position comes last. */
+/** The orders of a list of places. What lacks a year or a position comes last; ties go by rank. */
 export const SORTS = {
-  known: { label: 'Best known', keyOf: ({ rank }) => rank },
+  known: { label: 'Best known', keyOf: ({ fame = 0 }) => -fame },
   oldest: { label: 'Oldest', keyOf: ({ yearBuilt }) => yearBuilt ?? Infinity },
   nearest: {
     label: 'Nearest',
@@ -23,6 +23,12 @@ export const SORTS = {
   },
   name: { label: 'Name', keyOf: nameKey },
 };
+
+/** The official register gives no year built, so not every list can be put in order of age. */
+export const sortsFor = (places) =>
+  Object.keys(SORTS).filter(
+    (sort) => sort !== 'oldest' || places.some(({ yearBuilt }) => yearBuilt),
+  );
 
 /** A sorted copy. `sort` is a key of SORTS; "nearest" needs a position. */
 export function sorted(items, sort, position) {

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { sorted } from '../../domain/browse/sorting.js';
+import { sorted, sortsFor } from '../../domain/browse/sorting.js';
 import { useFilterStore } from '../../store/filterStore.js';
 import { usePositionStore } from '../../store/positionStore.js';
 
@@ -14,7 +14,8 @@ export function useSortedPlaces(places, firstSort) {
   const positionStatus = usePositionStore((store) =>
     isByDistance && !store.position ? store.status : null,
   );
-  const sort = isByDistance && !position ? 'known' : wanted;
+  const sorts = useMemo(() => sortsFor(places), [places]);
+  const sort = sorts.includes(wanted) && (position || !isByDistance) ? wanted : 'known';
 
   function chooseSort(chosen) {
     setWanted(chosen);
@@ -23,5 +24,5 @@ export function useSortedPlaces(places, firstSort) {
   }
 
   const sortedPlaces = useMemo(() => sorted(places, sort, position), [places, sort, position]);
-  return { sortedPlaces, sort, chooseSort, position, positionStatus };
+  return { sortedPlaces, sort, sorts, chooseSort, position, positionStatus };
 }

@@ -13,7 +13,12 @@ export function useSteadyPosition(position) {
   const [isTouched, setIsTouched] = useState(false);
   const [isScrolled, setIsScrolled] = useState(false);
   const stillUntil = useRef(0);
-  if (Boolean(position) !== Boolean(steady)) setSteady(position);
+  // The list comes and goes with the position, and starts at its top.
+  if (Boolean(position) !== Boolean(steady)) {
+    setSteady(position);
+    setIsScrolled(false);
+    setIsTouched(false);
+  }
 
   function rest() {
     stillUntil.current = Date.now() + REST_MS;
