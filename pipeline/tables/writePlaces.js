@@ -1,6 +1,7 @@
 import { STATE_NAMES } from '../../src/data/states.js';
 import { itemsOf } from '../../src/domain/place/placeText.js';
 import { DETAIL_FIELDS } from '../places/details.js';
+import { learnFame } from '../search/fame.js';
 import { ARCHIVES_LINK, ARTICLE_LINK } from './shortLinks.js';
 import { writeSummaries } from './writeSummaries.js';
 
@@ -38,6 +39,7 @@ const SCHEMA = `
     listedDate TEXT,
     isLandmark INTEGER NOT NULL,
     landmarkDate TEXT,
+    fame INTEGER NOT NULL,     -- how well known it is likely to be; see fame.js
     architect TEXT,
     style TEXT,
     period TEXT,
@@ -90,7 +92,8 @@ export function writePlaces(database, { places }) {
   const insertPlace = database.prepare(
     `INSERT INTO Place (${columns}) VALUES (${columns.map(() => '?')})`,
   );
-  const readers = columns.map((column) => STORED[column] ?? ((place) => place[column]));
+  const stored = { ...STORED, fame: learnFame(places) };
+  const readers = columns.map((column) => stored[column] ?? ((place) => place[column]));
   const insertTag = database.prepare('INSERT OR IGNORE INTO PlaceTag VALUES (?, ?, ?)');
 
   for (const place of places) {

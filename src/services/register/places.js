@@ -9,6 +9,7 @@ export const SUMMARY_COLUMNS = [
   'state',
   'isVicinity',
   'isLandmark',
+  'fame',
   'listedDate',
   'yearBuilt',
   'style',
