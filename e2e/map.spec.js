@@ -1,3 +1,4 @@
+import { districtsContaining } from '../src/services/register/map/districts.js';
 import { enlargeTextOnSmallPhone, expectAccessible } from './support/accessibility.js';
 import { expect, shown, test } from './support/test.js';
 import { fingersOn } from './support/touch.js';
@@ -91,4 +92,50 @@ test('places that share a spot open as a list', async ({ page, register }) => {
   for (let step = 0; step < 3; step += 1) await page.getByTestId('map-zoom-in').click();
   await page.getByRole('button', { name: `Cluster of ${spot.count} places` }).click();
   await expect(page.getByTestId('map-list-screen')).toContainText(`${spot.count} places`);
+});
+
+const boxOf = (page, testID) => page.getByTestId(testID).boundingBox();
+const overlap = (a, b) =>
+  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+
+for (const textSize of ['100%', '200%']) {
+  test(`at 320x568 with ${textSize} text, no control covers another or the district`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await page.goto('/map/show?place=66000277');
+    await page.addStyleTag({ content: `html { font-size: ${textSize} }` });
+    const parts = ['shape-66000277', 'layers', 'list', 'locate', 'zoom-in', 'zoom-out', 'card'];
+    await expect(async () => {
+      const testIDs = ['filter-bar', ...parts.map((part) => `map-${part}`)];
+      const boxes = await Promise.all(testIDs.map((testID) => boxOf(page, testID)));
+      const covered = testIDs.filter((_, at) =>
+        boxes.slice(0, at).some((box) => overlap(box, boxes[at])),
+      );
+      expect(covered).toEqual([]);
+    }).toPass({ timeout: 20_000 });
+  });
+}
+
+test('“List this area” stays in sight, with every region on offer', async ({ page }) => {
+  await page.goto('/map');
+  await page.getByTestId('map-regions').click();
+  await page.getByTestId('map-region-UM').click();
+  await expect(page.getByTestId('map-list')).toBeInViewport({ ratio: 1 });
+});
+
+test('where districts overlap, a tap offers each of them', async ({ page, register }) => {
+  const inside = register
+    .all("SELECT lat, lon FROM Place WHERE stateCode = 'DC' AND boundary IS NOT NULL")
+    .map(({ lat, lon }) => ({ lat: lat + 0.0006, lon }))
+    .find((position) => districtsContaining(register, position).length === 2);
+  test.skip(!inside, 'No two districts of this register overlap there.');
+  const [smaller, larger] = districtsContaining(register, inside);
+  await page.goto(`/map/show?lat=${inside.lat}&lon=${inside.lon}`);
+  for (let step = 0; step < 3; step += 1) await page.getByTestId('map-zoom-in').click();
+  await page.getByTestId('map-chosen').click({ force: true });
+  await expect(page.getByTestId('map-card')).toContainText(smaller.name);
+  await page.getByTestId(`map-also-${larger.refNumber}`).click();
+  await expect(page.getByTestId('map-card')).toContainText(larger.name);
+  await expect(page.getByTestId(`map-also-${smaller.refNumber}`)).toBeVisible();
 });

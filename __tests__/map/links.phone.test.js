@@ -8,6 +8,8 @@ test.each([
   ['/map/show?state=ZZ', /no state or territory/],
   ['/map/show?state=NY&town=Nowhere', /no listed place in Nowhere/],
   ['/map/show?state=NY&county=Nowhere', /no listed place in Nowhere/],
+  ['/map/show?state=NY&road=US 999', /no road named US 999 in New York/],
+  ['/map/show?topic=zzzz', /no set of places for “zzzz”/],
   ['/map/show?town=Albany', /names no state/],
   ['/map/show?place=1', /No listed place has the number/],
   ['/map/show?lat=91&lon=0', /not a position/],

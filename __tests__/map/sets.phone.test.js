@@ -10,12 +10,12 @@ import { useMapStore } from '../../src/store/mapStore.js';
 import { useVisitedStore } from '../../src/store/visitedStore.js';
 import { openSampleRegister } from '../support/registers.js';
 import { renderApp } from '../support/renderApp.js';
-import { DRAWN, openMap, press } from './openMap.js';
+import { DRAWN, MIDDLE, openMap, press, tapGround } from './openMap.js';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: { extra: {} } } }));
 
 const [BRIDGE, FLATIRON, GRAND_CENTRAL] = ['66000523', '79001603', '75001206'];
-const EMPIRE_STATE = '82001192';
+const [EMPIRE_STATE, HOOVER_DAM, MOUNT_VERNON] = ['82001192', '81000382', '66000833'];
 const placeOf = (refNumber) => findPlace(openSampleRegister(), refNumber);
 const pin = (refNumber) => screen.queryByTestId(`map-pin-${refNumber}`);
 const rows = () => screen.getAllByTestId(/^place-row-/).map(({ props }) => props.testID.slice(10));
@@ -82,6 +82,27 @@ test('a county shows its own places, and its filters count those in view', async
   expect(screen.queryByTestId('filter-option-building')).toBeNull();
   press('filter-option-district');
   expect(await screen.findByText('1 of 2 places in view')).toBeOnTheScreen();
+});
+
+test('a topic shows its whole set', async () => {
+  await openMap('/map/show?topic=art deco');
+  expect(screen.getByText('2 places in view')).toBeOnTheScreen();
+  for (const refNumber of [EMPIRE_STATE, HOOVER_DAM]) expect(pin(refNumber)).toBeOnTheScreen();
+});
+
+test('a road shows the places along it in one state', async () => {
+  await openMap('/map/show?state=va&road=us 1');
+  expect(screen.getByText('US 1, Virginia')).toBeOnTheScreen();
+  expect(pin(MOUNT_VERNON)).toBeOnTheScreen();
+});
+
+test('a tap on a highway offers the places along it', async () => {
+  await openMap('/map/show?lat=38.3&lon=-77.47');
+  await screen.findByTestId('map-no-streets');
+  await tapGround(MIDDLE);
+  expect(screen.getByTestId('map-along')).toHaveTextContent(/US 1.*Places along it in Virginia/);
+  press('map-along');
+  expect(await screen.findByTestId(`place-row-${MOUNT_VERNON}`)).toBeOnTheScreen();
 });
 
 test('coordinates open the map on a marked spot', async () => {

@@ -4,12 +4,12 @@ import { PixelRatio, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useCanvas } from '../../hooks/ground/useCanvas.js';
+import { useGroundTap } from '../../hooks/map/useGroundTap.js';
 import { useMapGestures } from '../../hooks/map/useMapGestures.js';
 import { useStyles } from '../../styles/BundledMap_styles.js';
 import { TOUCH_TARGET } from '../../theme/sizes.js';
 import { anchorFor, boxHolds, boxInView, positionAt } from '../../domain/map/camera.js';
 import { scaleAt } from '../../domain/map/mercator.js';
-import { shapesAt } from '../../domain/map/onScreen.js';
 import MapCanvas from './MapCanvas.js';
 import { cameraShape, mapShape, placesShape } from './mapShapes.js';
 import MarkerLayer from './MarkerLayer.js';
@@ -71,6 +71,7 @@ function BundledMap({ map, places, position }) {
   // The markers in sight are painted first, so that opening a map waits for nothing else.
   const isWhole = useDeferredValue(true, false);
   const { live, gesture, onWheel, hasDragged } = useMapGestures(map);
+  const tapGround = useGroundTap(map, places);
 
   // A new anchor mounts new layers, so that a drawing and its motion change in the same frame.
   const anchor = anchorFor(camera);
@@ -92,20 +93,15 @@ function BundledMap({ map, places, position }) {
     const position = positionAt(camera, point, size);
     const underFinger = boxInView({ ...position, zoom: camera.zoom }, MARKER_TARGET);
     const isUnder = (marker) => boxHolds(underFinger, marker);
-    if (!places.pins.some(isUnder) && !places.clusters.some(isUnder)) act(point, position);
+    if (!places.pins.some(isUnder) && !places.clusters.some(isUnder)) act(position, point);
   };
-
-  function tapGround(_point, position) {
-    const refNumbers = shapesAt(places.shapes, position).map(({ refNumber }) => refNumber);
-    map.choose(refNumbers.length > 0 ? { refNumbers } : null, position);
-  }
 
   const tap = (testId) => Gesture.Tap().withTestId(testId).maxDistance(TAP_SLACK).runOnJS(true);
   const taps = Gesture.Exclusive(
     tap('map-double-tap')
       .numberOfTaps(2)
       .maxDelay(DOUBLE_TAP_MS)
-      .onStart(unlessOnMarker((point) => map.zoomBy(1, point))),
+      .onStart(unlessOnMarker((_position, point) => map.zoomBy(1, point))),
     tap('map-tap').onStart(unlessOnMarker(tapGround)),
   );
 

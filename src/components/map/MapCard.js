@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { ScrollView, View } from 'react-native';
 import { STATE_NAMES } from '../../data/states.js';
+import { roadTitle } from '../../domain/along/roads.js';
 import { usePlace } from '../../hooks/place/usePlace.js';
 import { useStyles } from '../../styles/MapCard_styles.js';
 import AppText from '../common/AppText.js';
@@ -42,7 +43,13 @@ function AlsoHere({ map: { chosen, others, road, choose }, onOpenRoad }) {
       {others.map((refNumber) => (
         <OtherDistrict key={refNumber} refNumber={refNumber} onPress={() => swapTo(refNumber)} />
       ))}
-      {road && <Chip label={`Places along ${road.road}`} onPress={onOpenRoad} testID="map-along" />}
+      {road && (
+        <Chip
+          label={`Places along ${roadTitle(road.road)}`}
+          onPress={onOpenRoad}
+          testID="map-along"
+        />
+      )}
     </ScrollView>
   );
 }
@@ -70,7 +77,7 @@ export default function MapCard({ map, position }) {
               isLeftOut={map.isLeftOut}
             />
           ) : (
-            <CardLink title={road.road} onPress={openRoad} testID="map-along">
+            <CardLink title={roadTitle(road.road)} onPress={openRoad} testID="map-along">
               <AppText variant="caption" color="accent">
                 Places along it in {STATE_NAMES[road.stateCode]}
               </AppText>

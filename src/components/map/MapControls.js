@@ -53,7 +53,7 @@ export default function MapControls({ map, streets, location, bottomInset }) {
         {map.camera && (
           <>
             <View style={styles.left}>
-              <MapNotice location={location} streets={streets} />
+              <MapNotice camera={map.camera} location={location} streets={streets} />
               <View style={styles.scale}>
                 <ScaleBar camera={map.camera} />
               </View>

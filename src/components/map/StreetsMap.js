@@ -8,7 +8,7 @@ import { useColors, useIsDark } from '../../theme/useTheme.js';
 import { polygonsOf } from '../../utils/geo.js';
 import { isSameCamera } from '../../domain/map/camera.js';
 import { project, unproject } from '../../domain/map/mercator.js';
-import { shapesAt } from '../../domain/map/onScreen.js';
+import { useGroundTap } from '../../hooks/map/useGroundTap.js';
 import { mapShape, placesShape } from './mapShapes.js';
 import StreetsMarkers, { toLatLng } from './StreetsMarkers.js';
 
@@ -26,6 +26,7 @@ export default function StreetsMap({ map, places, position }) {
   const { district } = useMapColors();
   const { shapeFill } = useColors();
   const scheme = useIsDark() ? 'dark' : 'light';
+  const tapGround = useGroundTap(map, places);
   const view = useRef(null);
   const shown = useRef(camera);
   const [isReady, setIsReady] = useState(false);
@@ -45,11 +46,11 @@ export default function StreetsMap({ map, places, position }) {
     map.moveTo(shown.current);
   }
 
-  // Google reports only the topmost shape, and not on every platform where it was tapped.
-  function pressShape(topmost, coordinate) {
-    const tapped = coordinate && project({ lat: coordinate.latitude, lon: coordinate.longitude });
-    const beneath = tapped ? shapesAt(places.shapes, tapped).map(({ refNumber }) => refNumber) : [];
-    map.choose({ refNumbers: [...new Set([topmost, ...beneath])] }, tapped);
+  // Google names only the topmost shape, and does not always say where it was tapped.
+  function press(event, refNumber) {
+    const coordinate = event?.nativeEvent?.coordinate;
+    if (coordinate) tapGround(project({ lat: coordinate.latitude, lon: coordinate.longitude }));
+    else map.choose(refNumber && { refNumbers: [refNumber] });
   }
 
   return (
@@ -69,7 +70,7 @@ export default function StreetsMap({ map, places, position }) {
       showsIndoors={false}
       onMapReady={() => setIsReady(true)}
       onRegionChangeComplete={followGoogle}
-      onPress={({ nativeEvent }) => !nativeEvent.action?.endsWith('-press') && map.choose(null)}
+      onPress={(event) => !event.nativeEvent.action?.endsWith('-press') && press(event)}
       testID="streets-map"
     >
       {places.shapes.flatMap(({ refNumber, boundary }, order) =>
@@ -83,7 +84,7 @@ export default function StreetsMap({ map, places, position }) {
             strokeWidth={refNumber === chosen?.refNumber ? 3 : 1}
             zIndex={order}
             tappable
-            onPress={(event) => pressShape(refNumber, event?.nativeEvent?.coordinate)}
+            onPress={(event) => press(event, refNumber)}
             testID={`map-shape-${refNumber}`}
           />
         )),

@@ -1,6 +1,7 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { FOCUS_PARAMS, readParams } from '../../domain/map/links.js';
 import { findFocus, focusOnSet } from '../../services/register/map/focus.js';
+import { usePositionStore } from '../../store/positionStore.js';
 import { useRegister } from '../common/useRegister.js';
 import { useList } from '../lists/useList.js';
 
@@ -14,12 +15,14 @@ function focusOnList({ list, places, error }) {
 export function useMapFocus(routeParams, { isOptional = false } = {}) {
   const register = useRegister();
   const link = useMemo(() => readParams(routeParams, FOCUS_PARAMS), [routeParams]);
+  // Taken once, so that "near me" does not change under the user as they walk.
+  const [near] = useState(() => usePositionStore.getState().position);
   const saved = useList(link.list);
   const listed = link.list ? saved : null;
   return useMemo(() => {
     if (link.problem) return link;
     if (isOptional && Object.keys(link).length === 0) return { link };
-    const focus = listed ? focusOnList(listed) : findFocus(register, link);
+    const focus = listed ? focusOnList(listed) : findFocus(register, link, near);
     return focus && { ...focus, link };
-  }, [register, link, listed, isOptional]);
+  }, [register, link, near, listed, isOptional]);
 }

@@ -31,7 +31,10 @@ function contentsOf(register, area) {
     return { count, box: area.box, runs: runsOf(markers), loose: [] };
   }
   const { sight = area.box } = area;
-  const { count, clusters, pins, shapes } = onScreen(placesInView(register, withOverscan(area)), sight);
+  const { count, clusters, pins, shapes } = onScreen(
+    placesInView(register, withOverscan(area)),
+    sight,
+  );
   return { count, box: WORLD_BOX, runs: runsOf(clusters), loose: [...pins, ...shapes] };
 }
 

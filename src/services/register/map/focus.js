@@ -8,6 +8,7 @@ import { boxOfPoints, project, projectRings } from '../../../domain/map/mercator
 import { findRoad, placesAlong } from '../along.js';
 import { findPlace } from '../places.js';
 import { findCity, findCounty, listRegionPlaces } from '../regions.js';
+import { topicPlaces } from '../search/topics.js';
 import { findMapPoint } from './chosen.js';
 import { findRegionBoxes } from './regions.js';
 
@@ -50,6 +51,12 @@ function focusOnSpot(spot) {
   return { title, frame: { box: boxOfPositions([project(spot)]) }, spot };
 }
 
+function focusOnTopic(register, text, near) {
+  const topic = topicPlaces(register, text, { near });
+  if (!topic) return { problem: `The atlas has no set of places for “${text}”` };
+  return focusOnSet(topic.title, topic.places);
+}
+
 function focusOnRoad(register, name, stateFocus) {
   const { title: stateName, markedState: stateCode } = stateFocus;
   const found = findRoad(register, name, stateCode);
@@ -85,10 +92,11 @@ function focusInState(register, { state, road, county, town }) {
   return road ? focusOnRoad(register, road, whole) : whole;
 }
 
-/** The focus for a link's parameters, as `readParams` gives them. */
-export function findFocus(register, params) {
-  const { place, lat, lon, state, road, county, town } = params;
+/** The focus for a link's parameters, as `readParams` gives them. `near` is for "near me". */
+export function findFocus(register, params, near) {
+  const { place, topic, lat, lon, state, road, county, town } = params;
   if (place) return focusOnPlace(register, place);
+  if (topic) return focusOnTopic(register, topic, near);
   if (lat || lon) return focusOnSpot(readPosition(params));
   if (state) return focusInState(register, params);
   const within = road ?? county ?? town;

@@ -54,8 +54,21 @@ const readFound = (register, sql, params) => JSON.parse(register.get(sql, params
 
 /** The markers of the tree that reach into a box, before any is counted again. */
 const reachedIn = (register, box, level, selection) =>
-  readFound(register, reachedSql(selection), [level, ...box, level, level, ...box, ...selection.params])
-    .map(([key, count, x, y, reach]) => ({ key, count, x, y, reach, runs: [[key, key + count - 1]] }));
+  readFound(register, reachedSql(selection), [
+    level,
+    ...box,
+    level,
+    level,
+    ...box,
+    ...selection.params,
+  ]).map(([key, count, x, y, reach]) => ({
+    key,
+    count,
+    x,
+    y,
+    reach,
+    runs: [[key, key + count - 1]],
+  }));
 
 /** Runs that hold every place in a box, and some round it. */
 export const runsAround = (register, box, level) =>
@@ -107,7 +120,9 @@ function markersInBox(register, box, level, selection) {
 }
 
 export function markersAtLevel(register, box, level, selection) {
-  const markers = splitAtEdge(box).flatMap((part) => markersInBox(register, part, level, selection));
+  const markers = splitAtEdge(box).flatMap((part) =>
+    markersInBox(register, part, level, selection),
+  );
   if (!selection.isNarrowed) return markers;
   markers.sort((a, b) => b.count - a.count || a.key - b.key);
   return mergeCrowded(markers, spacingAt(level), (a, b) => ({
