@@ -5,16 +5,18 @@ import { wordSet } from '../../src/utils/wordTables.js';
 import { countEach } from '../collections.js';
 
 const LEAST_PLACES = 2;
-const LEAST_BY_ONE_WORD = 4;
+const LEAST_BY_ONE_WORD = 3;
 // "Olmsted" alone means the designer; "Taylor" is in too many names to.
 const MOST_NAMES_PER_WORK = 3;
 const TRAILING = wordSet('jr sr ii iii co company brothers associates son sons architects inc');
 
-/** An architect's name in full, without middle names, and from each later word on. */
+/** An architect's name in full, without middle names, with initials, and from each later word on. */
 function waysToSay(words) {
   const ways = [words];
   const telling = words.filter((word) => !TRAILING.has(word) && word.length > 1);
   if (telling.length > 2) ways.push([telling[0], telling.at(-1)]);
+  const initials = telling.slice(0, -1).map((word) => word[0]);
+  if (initials.length > 1) ways.push([initials.join(''), telling.at(-1)]);
   for (let from = 0; from < telling.length - 1; from += 1) ways.push(telling.slice(from));
   return ways.filter((way) => way.length > 1);
 }
@@ -39,7 +41,11 @@ export function architectPhrases(texts) {
         kind: 'architect',
         title: shown,
         count,
-        members: allOf([...new Set(way)].map((word) => FIELD.architect + word)),
+        members: allOf(
+          [...new Set(way.every((word) => words.includes(word)) ? way : words)].map(
+            (word) => FIELD.architect + word,
+          ),
+        ),
       });
       const alone = title.split(/[\s,]+/).filter((shown) => isTelling(storedWords(shown).join('')));
       return [

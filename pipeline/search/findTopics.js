@@ -9,9 +9,10 @@ import { countEach, groupBy } from '../collections.js';
 const END_OF_NAME = '$';
 // "Church Street" is no church, and "Mill Creek" no mill.
 const AFTER_A_NAMESAKE = wordSet(`st street avenue road lane drive creek river run hill hills valley
-  springs point rock county township heights city grove square brook pond mountain`);
+  springs point rock county township heights city grove square brook pond mountain inn control`);
 const LEAST_OF_A_TYPE = 10;
 const LEAST_SHARE_AT_END = 0.2;
+const SCHOOL_OF_DESIGN = /^(Prairie|Chicago) school$/i;
 const NO_TYPES = wordSet('place site building structure property main north south east west');
 
 const signWords = (phrase) =>
@@ -36,7 +37,7 @@ function phraseFinder(topics, signsOf) {
 
 const valuesOf = (places, field) => [...new Set(places.flatMap((place) => itemsOf(place[field])))];
 
-/** Each word that ends many names, as a type whose places have that word. */
+/** Each word that ends many names, as a type. Only its plural asks for it: it may be a name too. */
 function derivedTypes(texts, topics) {
   const taken = new Set(topics.flatMap(({ asked }) => asked));
   const uses = countEach(texts.flatMap(({ name }) => name));
@@ -44,7 +45,12 @@ function derivedTypes(texts, topics) {
     .filter(([word, count]) => count >= LEAST_OF_A_TYPE && /^[a-z]{2,}[^s\d]$/.test(word))
     .filter(([word, count]) => count >= uses.get(word) * LEAST_SHARE_AT_END)
     .filter(([word]) => !taken.has(word) && !NO_TYPES.has(word) && !AFTER_A_NAMESAKE.has(word))
-    .map(([word]) => ({ group: 'type', title: pluralOf(word), asked: [word] }));
+    .map(([word]) => ({
+      group: 'type',
+      title: pluralOf(word),
+      asked: [pluralOf(word)],
+      named: [word],
+    }));
 }
 
 function styleGroups(styles) {
@@ -75,7 +81,12 @@ export function findTopics(texts) {
       named: [],
       [group === 'style' ? 'styles' : 'areas']: [title],
     }));
-  const styles = own('style', 'style');
+  // "Lustron house" is seldom given as a style, and names find far more of them.
+  const typeWords = new Set(TYPES.flatMap(({ asked }) => asked));
+  const styles = own('style', 'style').filter(
+    ({ title }) =>
+      !typeWords.has(title.split(' ').at(-1).toLowerCase()) || SCHOOL_OF_DESIGN.test(title),
+  );
   const topics = [
     ...listed,
     ...derivedTypes(texts, listed),

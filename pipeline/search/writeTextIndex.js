@@ -30,6 +30,7 @@ const SCHEMA = `
     words TEXT,       -- the name, unless plainName gives it
     otherWords TEXT,  -- other names, with "|" between them
     addressWords TEXT,
+    architectWords TEXT,
     aboutWords TEXT,
     aliases TEXT      -- as shown, with "; " between them
   );
@@ -70,7 +71,7 @@ function writeTerms(database, texts, topicTerms) {
 
 function writeTexts(database, texts) {
   const insertKey = database.prepare('INSERT OR IGNORE INTO SearchKey VALUES (?, ?, ?)');
-  const insertText = database.prepare('INSERT INTO SearchText VALUES (?, ?, ?, ?, ?, ?)');
+  const insertText = database.prepare('INSERT INTO SearchText VALUES (?, ?, ?, ?, ?, ?, ?)');
   for (const {
     place,
     entry,
@@ -88,7 +89,8 @@ function writeTexts(database, texts) {
       name.join(' ') === plainName(place.name) ? '' : name.join(' '),
       otherNames.map((words) => words.join(' ')).join('|'),
       address.join(' '),
-      about.concat(architect).join(' '),
+      architect.join(' '),
+      about.join(' '),
       aliases.join('; '),
     ];
     if (columns.some(Boolean)) insertText.run(place.rank, ...columns.map((text) => text || null));

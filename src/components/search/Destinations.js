@@ -27,13 +27,22 @@ function regionRow({ kind, title, stateCode: state, members, count }) {
   };
 }
 
-const topicRow = ({ title, count }, text) => ({
+const topicRow = ({ title, text, count }) => ({
   id: 'topic',
   icon: 'albums-outline',
   title,
   detail: count === 1 ? '1 place' : `See all ${countOf(count, 'place')}`,
   route: ['Topic', { q: text }],
   focus: { topic: text },
+});
+
+const roadRow = ({ road, stateCode: state, title, count }) => ({
+  id: `road-${state}-${road}`,
+  icon: 'car-outline',
+  title: `${title} in ${STATE_NAMES[state]}`,
+  detail: `${countOf(count, 'place')} along the road`,
+  route: ['Along', { state, road }],
+  focus: { state, road },
 });
 
 const pointRow = ({ lat, lon }) => ({
@@ -45,10 +54,11 @@ const pointRow = ({ lat, lon }) => ({
 });
 
 /** What a search names besides places, as rows for `Destinations`. */
-export const destinationsOf = ({ text, point, regions, topic }) => [
+export const destinationsOf = ({ point, regions, roads, topic }) => [
   ...(point ? [pointRow(point)] : []),
   ...regions.map(regionRow),
-  ...(topic?.count > 0 ? [topicRow(topic, text)] : []),
+  ...(topic?.count > 0 ? [topicRow(topic)] : []),
+  ...roads.map(roadRow),
 ];
 
 /** Towns, topics and the like, above the places. Each opens as a list, or on the map. */

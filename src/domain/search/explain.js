@@ -1,4 +1,4 @@
-import { STATE_NAMES } from '../../data/states.js';
+import { localityText } from './evidence.js';
 import { itemsOf } from '../place/placeText.js';
 import { foldedWords, formsOf, storedWords } from './words.js';
 
@@ -65,18 +65,12 @@ export function explainMatch(place, query) {
  * How the best place departs from what was typed: the text with its slips `corrected` (else null),
  * the words that were `setAside`, and whether it `isClose` only.
  */
-export function departuresOf({ query, best }) {
+export function departuresOf({ query, best, respelled }) {
+  if (respelled) return { corrected: respelled, setAside: [], isClose: false };
   if (!best || best.isExact) return { corrected: null, setAside: [], isClose: false };
-  const { name, otherNames, address, about, city, stateCode } = best.place;
-  const words = [
-    name,
-    otherNames,
-    address,
-    about,
-    ...storedWords(`${city} ${STATE_NAMES[stateCode]}`),
-  ]
-    .join(' ')
-    .split(/[ |]/);
+  const { name, otherNames, address, architect, about } = best.place;
+  const texts = [name, otherNames, address, architect, about, localityText(query, best.place)];
+  const words = texts.join(' ').split(/[ |]/);
   const found = meaningsAmong(query, words).sort((a, b) => b.quality - a.quality);
   const isAside = ({ index }) => best.setAside & (1 << index);
   const spelled = query.terms.map(

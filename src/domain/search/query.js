@@ -106,8 +106,10 @@ export function makeQuery({ typed, meanings, completion, phrases, placeCount }) 
   return {
     typed,
     terms,
+    needed: terms.filter(({ isOptional }) => !isOptional),
     meanings,
     byWord,
+    noQualities: terms.map(() => 0),
     open: { text: typed[last], meanings: [begun] },
     weight: terms.reduce((sum, { weight }) => sum + weight, 0),
     completion,

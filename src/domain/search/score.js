@@ -1,158 +1,102 @@
-import { nearnessTo, readLocality, readText, WORTH } from './evidence.js';
+import { evidenceFor, leastOf, WORTH } from './evidence.js';
 import { fameOfEntry } from './indexTerms.js';
 import { QUALITY } from './meanings.js';
 
-const BONUS = {
-  coverage: 0.3,
-  fame: 0.24,
-  everyWord: 0.05,
-  noGuess: 0.05,
-  order: 0.03,
-  wholeName: 0.04,
-};
+const BONUS = { coverage: 0.3, fame: 0.24, everyWord: 0.05, noGuess: 0.05, order: 0.03 };
+// For each word of a name that was typed whole, up to a few.
+const WHOLE_NAME_BONUS = { own: 0.04, other: 0.02 };
+const MOST_WORDS_REWARDED = 5;
 // What a word costs that the place lacks, as a share of its weight.
 const COST = { visitorWord: 0.2, afterName: 0.4, otherRegion: 0.8, otherThing: 1.5, ruledOut: 4 };
+
 const NEARLY_WHOLE = 0.7;
-const MOST_WORDS_REWARDED = 5;
-const HALF = 0.5;
+const MOSTLY = 0.5;
 const FAMOUS = 0.5;
 // A word of this quality is had and not guessed at; one below FAINT is set aside.
 const SURE = 0.795;
 const FAINT = 0.3;
 
-/** Each name's and the address's reading, and the `best` of them. */
-function readTexts(query, place) {
-  const { terms } = query;
-  const texts = [];
-  let best = null;
-  const read = (text, worth) => {
-    const reading = readText(query, text);
-    if (!reading) return;
-    let weight = 0;
-    for (let index = 0; index < terms.length; index += 1) {
-      weight += terms[index].weight * reading.qualities[index];
-    }
-    reading.worth = worth;
-    reading.share = weight / query.weight;
-    reading.merit = worth * reading.share * (1 + reading.coverage);
-    texts.push(reading);
-    if (!best || reading.merit > best.merit) best = reading;
-  };
-  read(place.name, WORTH.name);
-  if (place.otherNames) for (const name of place.otherNames.split('|')) read(name, WORTH.otherName);
-  if (place.address) read(place.address, WORTH.address);
-  return { best, texts };
-}
-
-function raise(qualities, reading, worth) {
-  for (let index = 0; reading && index < qualities.length; index += 1) {
-    const quality = reading.qualities[index] * worth;
-    if (quality > qualities[index]) qualities[index] = quality;
-  }
-}
-
-/** Adds what the rest of the record says to what the best text says. Gives the words only nearby. */
-function addSurroundings(query, place, texts, qualities) {
-  for (const text of texts) {
-    // A word of a street's name is a coincidence unless a street was asked for.
-    const isChance = text.worth === WORTH.address && !query.namesAddress;
-    raise(qualities, text, isChance ? WORTH.about : WORTH.aside);
-  }
-  raise(qualities, readLocality(query, place), WORTH.locality);
-  if (place.about) raise(qualities, readText(query, place.about), WORTH.about);
-  for (const region of query.regions) {
-    if (qualities[region.first] >= WORTH.aside && qualities[region.last] >= WORTH.aside) continue;
-    const nearness = nearnessTo(region, place);
-    for (let index = region.first; index <= region.last; index += 1) {
-      if (nearness > qualities[index]) qualities[index] = nearness;
-    }
-  }
-}
-
-/** The least quality with which a text has the words that are needed. */
-function leastQuality(terms, qualities) {
-  let least = 1;
-  for (let index = 0; index < terms.length; index += 1) {
-    if (!terms[index].isOptional && qualities[index] < least) least = qualities[index];
-  }
-  return least;
-}
-
 /** Whether a text has every typed word but the links, and has the last one whole. */
 function isAllOf(terms, qualities) {
-  const isBegun = qualities.at(-1) === QUALITY.begun || qualities.at(-1) === QUALITY.finished;
-  return !isBegun && terms.every(({ isLink, index }) => isLink || qualities[index] >= FAINT);
+  const last = qualities[qualities.length - 1];
+  if (last === QUALITY.begun || last === QUALITY.finished) return false;
+  return terms.every(({ isLink, index }) => isLink || qualities[index] >= FAINT);
 }
 
-function costOfLacking(term, isAfterName, lackedLast) {
+function costOfLacking(term, isAfterName, followsAnother) {
   if (term.isDecisive) return COST.ruledOut;
   if (term.isVisitorWord) return COST.visitorWord;
   if (term.isThing) return COST.otherThing;
   if (!isAfterName) return 1;
   // A run of words after a name is one remark, such as the name of a neighborhood.
-  if (lackedLast) return COST.visitorWord;
+  if (followsAnother) return COST.visitorWord;
   return term.isRegion ? COST.otherRegion : COST.afterName;
+}
+
+/**
+ * The `share` of the typed words' weight that a place accounts for, how many of them its best text
+ * has (`named`), and those `setAside`, as bits. A word costs less once `wordsToName` name the place.
+ */
+function weigh(terms, { best, qualities }, wordsToName) {
+  let found = 0;
+  let lacked = 0;
+  let named = 0;
+  let setAside = 0;
+  for (let index = 0; index < terms.length; index += 1) {
+    const term = terms[index];
+    const quality = qualities[index] < FAINT ? 0 : qualities[index];
+    found += term.weight * quality;
+    if (quality < 1) {
+      const cost = costOfLacking(term, named >= wordsToName, (setAside << 1) & (1 << index));
+      lacked += term.weight * (quality === 0 ? cost : Math.min(cost, 1) * (1 - quality));
+    }
+    if (term.isOptional) continue;
+    if (quality === 0) setAside |= 1 << index;
+    if (best !== null && best.qualities[index] > 0) named += 1;
+  }
+  return { share: found / (found + lacked), named, setAside };
 }
 
 /**
  * The one score of a place for a query: the share of the typed words that it accounts for, rare
  * words counting most, plus bonuses for how much of its name they cover and how well known it is.
+ * `hasStart` says that the index found its name to begin as the words do.
  */
 export function scorePlace(query, place, hasStart) {
   const { terms } = query;
-  const { best, texts } = readTexts(query, place);
+  const evidence = evidenceFor(query, place);
+  const { best, isName, inName } = evidence;
   const fame = fameOfEntry(place.id);
-  const coverage = best?.coverage ?? 0;
-  const isName = best !== null && best.worth > WORTH.address;
-  const inName = isName ? leastQuality(terms, best.qualities) : 0;
-
-  const qualities = new Array(terms.length).fill(0);
-  raise(qualities, best, best?.worth);
-  if (inName < QUALITY.begun) addSurroundings(query, place, texts, qualities);
-
+  const coverage = best === null ? 0 : best.coverage;
   const isIdentified = isName ? coverage >= NEARLY_WHOLE : terms[0].isDecisive;
-  let [found, asked, named, setAside] = [0, 0, 0, 0];
-  for (let index = 0; index < terms.length; index += 1) {
-    const term = terms[index];
-    const lackedLast = (setAside << 1) & (1 << index);
-    const isAfterName = isIdentified && named >= (fame > FAMOUS ? 1 : 2);
-    const missing = term.weight * costOfLacking(term, isAfterName, lackedLast);
-    if (qualities[index] >= FAINT) {
-      // A faint match is never worse than none.
-      found += term.weight * qualities[index];
-      asked +=
-        term.weight * qualities[index] + Math.min(missing, term.weight) * (1 - qualities[index]);
-    } else {
-      asked += missing;
-      if (!term.isOptional) setAside |= 1 << index;
-    }
-    if (best?.qualities[index] > 0 && !term.isOptional) named += 1;
+  const wordsToName = fame > FAMOUS ? 1 : 2;
+  const { share, named, setAside } = weigh(terms, evidence, isIdentified ? wordsToName : Infinity);
+  const least = leastOf(query, evidence.qualities);
+  const isWhole = isName && best.isCovered && isAllOf(terms, best.qualities);
+
+  let score = share + BONUS.fame * fame;
+  // Covering a name with a slight part of what was typed shows little.
+  if (best !== null) score += BONUS.coverage * coverage * Math.min(1, best.share / MOSTLY);
+  if (best !== null && best.isInOrder) score += BONUS.order;
+  if (setAside === 0) score += BONUS.everyWord;
+  if (least >= SURE) score += BONUS.noGuess;
+  if (isWhole) {
+    const perWord = best.worth === WORTH.name ? WHOLE_NAME_BONUS.own : WHOLE_NAME_BONUS.other;
+    score += perWord * Math.min(named, MOST_WORDS_REWARDED);
   }
 
-  const isExact = leastQuality(terms, qualities) >= SURE;
-  const isWhole = isName && best.isCovered && isAllOf(terms, best.qualities);
   return {
     place,
-    score:
-      found / asked +
-      BONUS.coverage * coverage * Math.min(1, (best?.share ?? 0) * 2) +
-      (setAside === 0 ? BONUS.everyWord : 0) +
-      (isExact ? BONUS.noGuess : 0) +
-      BONUS.fame * fame +
-      (best?.isInOrder ? BONUS.order : 0) +
-      (isWhole
-        ? BONUS.wholeName *
-          Math.min(named, MOST_WORDS_REWARDED) *
-          (best.worth === WORTH.name ? 1 : HALF)
-        : 0),
+    score,
     setAside,
     isWhole,
-    isNamed:
-      named > 0 && (isName ? setAside === 0 || coverage > HALF : isIdentified || setAside === 0),
-    isInName: inName >= SURE,
-    isExact,
-    isAsTyped: leastQuality(terms, qualities) > QUALITY.synonym,
     isNearlyWhole: coverage >= NEARLY_WHOLE,
     isPrefix: (hasStart && inName > 0) || (isWhole && best.isInOrder && inName >= QUALITY.variant),
+    isInName: inName >= SURE,
+    /** It has every word, or a synonym of it. */
+    isExact: least >= SURE,
+    isAsTyped: least > QUALITY.synonym,
+    /** Its name or address, and not only its surroundings, is what matched. */
+    isNamed: named > 0 && (setAside === 0 || (isName ? coverage > MOSTLY : isIdentified)),
   };
 }

@@ -46,6 +46,15 @@ export function slipQuality(word, meant, { uses, isGuess }) {
   return byLength * (uses <= RARE_USES ? 0.92 : 0.7);
 }
 
+/** The typed words with each likely slip put right, by the commonest word that it may be. */
+export function respelled({ terms }) {
+  return terms.map(({ text, ownUses, meanings }) => {
+    const likely = meanings.filter(({ corrects, uses }) => corrects && uses > ownUses * RARE_USES);
+    const [best] = likely.sort((a, b) => b.quality - a.quality || b.uses - a.uses);
+    return ownUses <= RARE_USES && best ? best.corrects : text;
+  });
+}
+
 /** What a word becomes with one letter dropped or swapped, and the gaps that one may fill. */
 export function slipsIn(word, positions = word.length) {
   const gaps = [];

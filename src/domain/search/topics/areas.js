@@ -6,6 +6,8 @@ export const AREAS = entryTable(`
     states: CT, ME, MA, NH, RI, VT
   the Pacific Northwest: pacific northwest, pnw
     states: OR, WA, ID
+  the Great Lakes states: great lakes
+    states: IL, IN, MI, MN, OH, WI
   the Midwest: midwest
     states: IL, IN, IA, KS, MI, MN, MO, NE, ND, OH, SD, WI
   the Southwest: southwest

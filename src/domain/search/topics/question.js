@@ -13,6 +13,7 @@ const PLACES_WORDS = wordSet(
 const WHERE_WORDS = wordSet('in near around');
 const NEAR_ME = /(?:^| )(?:(?:near|around|close to|by) (?:me|here)|nearby|near by)$/;
 const MOST_REGIONS = 3;
+const MOST_QUESTIONS = 4;
 const MOST_FREE_WORDS = 3;
 
 /** Reads the words from `first` to `last` as topics (`facets`) and `free` words; null if they are none. */
@@ -28,7 +29,8 @@ function readSubject(typed, phrases, first, last) {
     if (PLACES_WORDS.has(word) && !(facet?.last > at)) isMany = true;
     else if (facet) {
       facets.push(facet);
-      if (facet.isPlural) isMany = true;
+      if (facet.isPlural || (facet.kind === 'type' && typed[facet.last].endsWith('s')))
+        isMany = true;
       else if (facet.kind === 'type') isOne = true;
       at = facet.last;
     } else if (PLACE_WORDS.has(word)) isOne = true;
@@ -38,6 +40,19 @@ function readSubject(typed, phrases, first, last) {
   const types = facets.filter(({ kind }) => kind === 'type');
   if (!isSubject || (types.length > 1 && !isMany) || free.length > MOST_FREE_WORDS) return null;
   return { facets, free, isMeant: isMany || !isOne };
+}
+
+/**
+ * What to offer where a question has no places: those around the town, or the type alone, since few
+ * records give a style or theme. The title says which set it is.
+ */
+function widened(question) {
+  const types = question.facets.filter(({ kind }) => kind === 'type');
+  const isNarrowed = types.length > 0 && types.length < question.facets.length;
+  return [
+    question.region?.kind === 'town' && !question.isAround && { ...question, isAround: true },
+    question.region && isNarrowed && { ...question, facets: types },
+  ].filter(Boolean);
 }
 
 /**
@@ -79,7 +94,10 @@ export function topicQuestions(typed, phrases) {
     if (whole.free.length === 0) questions.unshift(whole);
     else questions.push(whole);
   }
-  return questions.sort((a, b) => a.free.length - b.free.length);
+  const likeliest = questions
+    .sort((a, b) => a.free.length - b.free.length)
+    .slice(0, MOST_QUESTIONS);
+  return likeliest[0]?.isMeant ? [...likeliest, ...widened(likeliest[0])] : likeliest;
 }
 
 const capitalized = (text) => text[0].toUpperCase() + text.slice(1);

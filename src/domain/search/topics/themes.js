@@ -108,6 +108,8 @@ export const THEMES = entryTable(`
 /** Words that the names of some styles have, and what people ask for those styles by. */
 export const STYLE_WORDS = phraseTable(`
   gothic: gothic, neo gothic, neogothic
+  greek revival: antebellum
+  antebellum: antebellum
   tudor: tudor
   romanesque: romanesque
   richardsonian: richardsonian

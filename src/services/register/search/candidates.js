@@ -70,18 +70,33 @@ export function firstOf(register, set, limit, { position, filters }) {
   return JSON.parse(entries);
 }
 
+// Figures are quicker to write and to read than fractions.
+const DEGREE = 1e6;
+
 const TEXTS = `
-  SELECT json_group_array(json_object(
-    'id', entry, 'shownName', name, 'name', words, 'otherNames', otherWords, 'address', addressWords,
-    'about', aboutWords, 'city', city, 'county', county, 'stateCode', stateCode,
-    'lat', round(lat, 6), 'lon', round(lon, 6), 'isLandmark', isLandmark)) AS places
+  SELECT json_group_array(json_array(
+    entry, name, words, otherWords, addressWords, architectWords, aboutWords, city, county,
+    stateCode, CAST(lat * ${DEGREE} AS INTEGER), CAST(lon * ${DEGREE} AS INTEGER), isLandmark)) AS texts
   FROM (SELECT value AS entry FROM json_each(?))
   CROSS JOIN Place ON Place.rank = ${RANK_OF_ENTRY} LEFT JOIN SearchText ON placeRank = Place.rank`;
 
+const toPlace = (row) => ({
+  id: row[0],
+  name: row[2] ?? plainName(row[1]),
+  otherNames: row[3],
+  address: row[4],
+  architect: row[5],
+  about: row[6],
+  city: row[7],
+  county: row[8],
+  stateCode: row[9],
+  lat: row[10] && row[10] / DEGREE,
+  lon: row[11] && row[11] / DEGREE,
+  isLandmark: row[12] === 1,
+});
+
 /** What scoring reads of each entry. */
-export function textsOf(register, entries) {
-  if (entries.length === 0) return [];
-  const places = JSON.parse(register.get(TEXTS, [JSON.stringify(entries)]).places);
-  for (const place of places) place.name ??= plainName(place.shownName);
-  return places;
-}
+export const textsOf = (register, entries) =>
+  entries.length === 0
+    ? []
+    : JSON.parse(register.get(TEXTS, [JSON.stringify(entries)]).texts).map(toPlace);

@@ -36,23 +36,20 @@ function havingAll(terms, fields, leastQuality) {
   return expression && matching(expression);
 }
 
-const neededTerms = ({ terms }) => terms.filter(({ isOptional }) => !isOptional);
-
 /** Every place that has all of the words as they were typed, as a set; null if there can be none. */
-export const havingEveryWord = (query) =>
-  havingAll(neededTerms(query), query.fields, QUALITY.begun);
+export const havingEveryWord = (query) => havingAll(query.needed, query.fields, QUALITY.begun);
 
 function addEveryWordMatches(pool, query) {
   if (pool.addFirst(havingEveryWord(query)).length < MOST_RESULTS) return;
   // Among so many, the best matches need not be the first.
-  pool.addFirst(havingAll(neededTerms(query), NAME_FIELDS, QUALITY.begun));
+  pool.addFirst(havingAll(query.needed, NAME_FIELDS, QUALITY.begun));
   pool.addBestKnown(namedExactly(partKeys(query.typed)));
 }
 
 /** Places that have every word in some sense: as a synonym, a correction or two words. */
 function addSynonymMatches(pool, query) {
   if (!query.meanings.some(({ quality, isRun }) => isRun || quality < QUALITY.begun)) return;
-  if (pool.addBestKnown(havingAll(neededTerms(query), query.fields)).length < FEW) return;
+  if (pool.addBestKnown(havingAll(query.needed, query.fields)).length < FEW) return;
   const corrected = query.meanings
     .filter(({ corrects }) => corrects)
     .sort((a, b) => b.quality - a.quality || b.uses - a.uses)
@@ -61,12 +58,12 @@ function addSynonymMatches(pool, query) {
       query.typed.map((word, index) => (index === first ? corrects : word)),
     );
   if (corrected.length > 0) pool.addBestKnown(namedExactly(corrected.flatMap(wholeKeys)));
-  pool.addFirst(havingAll(neededTerms(query), NAME_FIELDS));
+  pool.addFirst(havingAll(query.needed, NAME_FIELDS));
 }
 
 /** Places named by what is left without the words that visitors add, and without a town. */
 function addCoreMatches(pool, query, leastQuality) {
-  const terms = neededTerms(query);
+  const terms = query.needed;
   const isInRegion = ({ index }) =>
     query.regions.some(({ first, last }) => first > 1 && first <= index && index <= last);
   const core = terms.filter((term) => term.uses > 0 && !term.isVisitorWord && !isInRegion(term));
@@ -75,7 +72,7 @@ function addCoreMatches(pool, query, leastQuality) {
 
 function addCloseMatches(pool, query) {
   let total = 0;
-  const rarest = neededTerms(query)
+  const rarest = [...query.needed]
     .sort((a, b) => a.postings - b.postings)
     .filter(({ postings }) => (total += postings) <= MOST_POSTINGS);
   pool.addBestKnown(havingAnyOf(rarest, query.fields));

@@ -1,6 +1,7 @@
 import { hasFilters } from '../filters.js';
 import { SUMMARY_COLUMNS, toSummary } from '../places.js';
 import { firstOf } from './candidates.js';
+import { nearlyNamed, roadResults } from './namedSets.js';
 import { readQuery } from './readQuery.js';
 import { regionResults } from './regionResults.js';
 import { scoredPlaces } from './scoredPlaces.js';
@@ -21,7 +22,9 @@ const rowsOf = (register, ranks) =>
 const NOTHING = {
   places: [],
   regions: [],
+  roads: [],
   topic: null,
+  respelled: null,
   point: null,
   query: null,
   best: null,
@@ -55,22 +58,21 @@ function withTopic(register, matches, topic, options) {
 
 function searchByWords(register, typed, options) {
   const typedQuery = readQuery(register, typed);
-  const topic = findTopic(register, typedQuery, options);
-  const isSettled = topic?.isMeant;
+  const typedTopic = findTopic(register, typedQuery, options);
+  const isSettled = typedTopic?.isMeant;
   const { query, scored } = scoredPlaces(register, typedQuery, { ...options, isSettled });
   const matches = inOrder(worthShowing(scored, query), options.position);
-  const entries = topic
-    ? withTopic(register, matches, topic, options)
+  const named = {
+    topic: typedTopic,
+    regions: regionResults(register, query, options.position),
+    ...(!typedTopic && !matches[0]?.isPrefix && nearlyNamed(register, query, options)),
+  };
+  const entries = named.topic
+    ? withTopic(register, matches, named.topic, options)
     : matches.map(({ place }) => place.id);
   const ranks = [...new Set(entries)].slice(0, MOST_RESULTS).map(rankOfEntry);
-  return {
-    ...NOTHING,
-    places: rowsOf(register, ranks),
-    regions: regionResults(register, query, options.position),
-    topic,
-    query,
-    best: matches[0]?.place.id === entries[0] ? (matches[0] ?? null) : null,
-  };
+  const best = matches.length > 0 && matches[0].place.id === entries[0] ? matches[0] : null;
+  return { ...NOTHING, ...named, places: rowsOf(register, ranks), query, best };
 }
 
 function search(register, text, options) {
@@ -79,7 +81,8 @@ function search(register, text, options) {
   const figures = pastedReference(text);
   if (figures) return searchByNumber(register, figures, options);
   const typed = typedWords(text);
-  return typed.length > 0 ? searchByWords(register, typed, options) : NOTHING;
+  if (typed.length === 0) return NOTHING;
+  return { ...searchByWords(register, typed, options), roads: roadResults(register, text) };
 }
 
 const isSure = ({ places, best }) => places.length > 0 && (best?.isExact ?? true);
@@ -87,8 +90,8 @@ const isSure = ({ places, best }) => places.length > 0 && (best?.isExact ?? true
 /**
  * Searches the register in people's own words. Gives:
  * - `places`: up to 50 summaries, best first, with `address`, `otherNames` and `aliases`;
- * - `regions`, `topic` and `point`: the towns, set of places or coordinates that the text names;
- * - `query`, and how the `best` place scored, to explain the results by;
+ * - `regions`, `roads`, `topic` and `point`: what else the text names;
+ * - `query`, how the `best` place scored, and a topic as `respelled`, to explain the results by;
  * - `isHiddenByFilters`: whether only the filters keep the list empty.
  */
 export function searchPlaces(register, text, { position, filters } = {}) {

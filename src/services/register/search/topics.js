@@ -12,7 +12,6 @@ import { typedWords } from '../../../domain/search/typedText.js';
 import { storedWords } from '../../../domain/search/words.js';
 import { STATE_NAMES } from '../../../data/states.js';
 
-const MOST_QUESTIONS = 4;
 // Fewer than this with some word in their names are namesakes, not a topic.
 const LEAST_BY_FREE_WORDS = 3;
 const FREE_WORD_FIELDS = [FIELD.name, FIELD.architect];
@@ -80,14 +79,9 @@ function nearestOf(register, set, position) {
   return { sql: 'SELECT value AS entry FROM json_each(?)', params: [JSON.stringify(entries)] };
 }
 
-/** The topic that a query asks for, as `{ title, set, count, isMeant, isNearMe }`, or null. */
+/** The topic that a query asks for, as `{ title, text, set, count, isMeant, isNearMe }`, or null. */
 export function findTopic(register, query, { position, filters }) {
-  const questions = topicQuestions(query.typed, query.phrases).slice(0, MOST_QUESTIONS);
-  // A type that a town lacks may stand just outside it.
-  const wider = questions
-    .filter(({ region, isAround, isMeant }) => isMeant && region?.kind === 'town' && !isAround)
-    .map((question) => ({ ...question, isAround: true }));
-  for (const question of [...questions, ...wider.slice(0, 1)]) {
+  for (const question of topicQuestions(query.typed, query.phrases)) {
     const whole = setOf(query, question);
     const total = whole ? countOf(register, whole) : 0;
     if (total < (question.free.length > 0 ? LEAST_BY_FREE_WORDS : 1)) continue;
@@ -95,6 +89,7 @@ export function findTopic(register, query, { position, filters }) {
     const set = isNearMe ? nearestOf(register, whole, position) : whole;
     return {
       title: topicTitle(query.typed, { ...question, isNearMe }),
+      text: query.typed.join(' '),
       set,
       count: isNearMe || filters ? countOf(register, set, filters) : total,
       isMeant: question.isMeant,
