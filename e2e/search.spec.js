@@ -33,6 +33,32 @@ test('a filter chosen in Search is on in Browse too', async ({ page }) => {
   await expect(shown(page.getByTestId('filter-kind'))).toContainText('Districts');
 });
 
+test('a topic opens as a list and on the map', async ({ page }) => {
+  await page.goto('/search');
+  await page.getByRole('button', { name: 'Frank Lloyd Wright' }).click();
+  await expect(page.getByTestId('topic-screen')).toContainText('Places by Frank Lloyd Wright');
+  await expect(rowsOf(page).first()).toContainText('Frank Lloyd Wright');
+  await shown(page.getByTestId('show-on-map')).click();
+  await expect(page).toHaveURL(/\/map\/show\?topic=/);
+});
+
+test('pasted coordinates open the map there', async ({ page }) => {
+  await page.goto('/search');
+  await page.getByTestId('search-field').fill('geo:40.7061,-73.9969');
+  await page.getByTestId('search-point').click();
+  await expect(page).toHaveURL(/\/map\/show\?lat=40\.7061&lon=-73\.9969/);
+});
+
+test('a place that was opened is offered again', async ({ page }) => {
+  await page.goto('/search?q=hull%20house');
+  await page.getByTestId('place-row-66000315').click();
+  await expect(page).toHaveURL(/\/place\/66000315/);
+  await page.goBack();
+  await page.getByTestId('search-field').clear();
+  await expect(page.getByTestId('recent-66000315')).toBeVisible();
+  await expectAccessible(page);
+});
+
 test('Near me names the district around the user and lists the nearest places', async ({
   page,
   context,
@@ -52,6 +78,9 @@ test('Near me names the district around the user and lists the nearest places', 
 const STATES = [
   ['ideas', '/search', 'search-ideas'],
   ['results', '/search?q=montecello', 'search-results'],
+  ['a town', '/search?q=boston', 'search-town-MA-Boston'],
+  ['near me', '/search?q=bridges%20near%20me', 'search-locate'],
+  ['a topic', '/topic?q=bridges', 'topic-screen'],
   ['no match', '/search?q=eiffel%20tower', 'search-empty'],
   ['a style', '/tagged/style/Art%20Deco', 'tagged-screen'],
   ['no position', '/nearby', 'nearby-screen'],

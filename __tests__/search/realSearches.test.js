@@ -1,8 +1,11 @@
 import { readFileSync } from 'node:fs';
+import { readEverydaySearches, sharesOf } from '../../bench/support/everydaySearches.js';
 import { seededRandom } from '../../bench/support/measure.js';
 import { makeNearbySearches, makeSearches, readPlaces } from '../../bench/support/searches.js';
 import { sharedPath } from '../../scripts/lib/paths.js';
 import { searchPlaces } from '../../src/services/register/search/searchPlaces.js';
+import { tallySearch } from '../../src/services/register/search/tallySearch.js';
+import { topicPlaces } from '../../src/services/register/search/topics.js';
 import { distanceMeters } from '../../src/utils/geo.js';
 import { describeWithSharedData, openRealRegister } from '../support/registers.js';
 
@@ -34,6 +37,40 @@ describeWithSharedData('search on the real register', () => {
       return placeOf(refNumber, query, near && { lat: near[0], lon: near[1] }) <= withinTop;
     };
     expect(cases.filter((each) => !holds(each))).toEqual([]);
+  });
+
+  test.each([
+    ['tuned on', false],
+    ['held aside', true],
+  ])('everyday searches that were %s find their places', (_, isHeldAside) => {
+    const searches = readEverydaySearches().filter((each) => each.isHeldAside === isHeldAside);
+    const shares = sharesOf(searches, (text) => found(text).map(({ refNumber }) => refNumber));
+    expect(shares.firstFive).toBeGreaterThanOrEqual(0.9);
+    expect(shares.first).toBeGreaterThanOrEqual(0.8);
+    expect(shares.ofTopics).toBeGreaterThanOrEqual(0.8);
+    expect(shares.unlistedEmpty).toBeGreaterThanOrEqual(0.8);
+  });
+
+  test('a landmark whose whole name was typed is never below fifth', () => {
+    const fromNewOrleans = found('monticello', { lat: 29.95, lon: -90.07 });
+    expect(fromNewOrleans[0].isLandmark).toBe(false);
+    expect(fromNewOrleans[4].refNumber).toBe('66000826');
+  });
+
+  test('the title of a Wikipedia source is a further name', () => {
+    expect(found('hearst castle')[0]).toMatchObject({ name: 'Hearst San Simeon Estate', aliases: expect.stringContaining('Hearst Castle') });
+  });
+
+  test('an architect’s topic has every place of theirs, past the fiftieth', () => {
+    const { count } = register.get("SELECT count(*) AS count FROM Place WHERE architect LIKE '%Frank Lloyd Wright%'");
+    expect(count).toBeGreaterThan(50);
+    expect(topicPlaces(register, 'frank lloyd wright').places).toHaveLength(count);
+  });
+
+  test('a filter’s counts take in the places past the fiftieth', () => {
+    const rows = tallySearch(register, 'lighthouses', { filters: {} });
+    expect(rows.length).toBeGreaterThanOrEqual(topicPlaces(register, 'lighthouses').places.length);
+    expect(rows.length).toBeGreaterThan(50);
   });
 
   test('searches made from random places find them', () => {

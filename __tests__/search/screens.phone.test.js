@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { locationState, requestForegroundPermissionsAsync } from 'expo-location';
+import { rememberPlace } from '../../src/services/search/recentPlaces.js';
 import { renderApp } from '../support/renderApp.js';
 
 const BROOKLYN_HEIGHTS = { lat: 40.696, lon: -73.995 };
@@ -34,6 +35,41 @@ describe('Search', () => {
     expect(await screen.findByText('Showing results for “monticello”')).toBeOnTheScreen();
     type('taj mahal');
     expect(await screen.findByText('No listed place matches')).toBeOnTheScreen();
+  });
+
+  test('says which words were set aside', async () => {
+    await renderApp('/search?q=hoover%20dam%20tour');
+    expect(await screen.findByText('Close matches, without “tour”')).toBeOnTheScreen();
+  });
+
+  test('puts a town above the places, and opens it', async () => {
+    await renderApp('/search?q=philly');
+    await press('search-town-PA-Philadelphia');
+    expect(await screen.findByTestId('town-screen')).toHaveTextContent(/Independence National/);
+  });
+
+  test('opens a topic as a list', async () => {
+    await renderApp('/search?q=churches%20in%20new%20england');
+    expect(await screen.findByTestId('search-topic')).toHaveTextContent(/Churches in New England/);
+    await press('search-topic');
+    const topic = within(await screen.findByTestId('topic-screen'));
+    expect(topic.getAllByTestId(/^place-row-/)).toHaveLength(2);
+  });
+
+  test('asks for the position only when "near me" needs it', async () => {
+    locationState.position = BROOKLYN_HEIGHTS;
+    await renderApp('/search?q=bridges%20near%20me');
+    await press('search-locate');
+    expect(await screen.findByText('Bridges near you')).toBeOnTheScreen();
+    expect(rows()[0]).toHaveTextContent(/Brooklyn Bridge/);
+  });
+
+  test('offers the places last opened, until they are cleared', async () => {
+    await rememberPlace('66000315');
+    await renderApp('/search');
+    expect(await screen.findByTestId('recent-66000315')).toHaveTextContent(/Hull House/);
+    fireEvent.press(screen.getByLabelText('Clear recently opened places'));
+    await waitFor(() => expect(screen.queryByTestId('recent-places')).toBeNull());
   });
 
   test('shows distances once the position is known', async () => {

@@ -43,6 +43,13 @@ test.each([
   ['its county', 'trinity church, suffolk county', '70000733'],
   ['a half-typed "county"', 'trinity newport cou', '68000004'],
   ['"in" before its state', 'flatiron in texas', '71000964'],
+  ['a word that the listing lacks', 'hoover dam tour tickets', '81000382'],
+  ['a synonym', 'grand central station', '75001206'],
+  ['a pasted address', '350 Fifth Avenue, Suite 3300, New York, NY 10118, USA', EMPIRE_STATE],
+  ['a town’s nickname', 'flatiron nyc', '79001603'],
+  ['a better-known town nearby', 'mount vernon washington', '66000833'],
+  ['its architect', 'robie frank lloyd wright', '66000316'],
+  ['a link to NPGallery', 'https://npgallery.nps.gov/NRHP/GetAsset/NRHP/66000523_text', '66000523'],
   ['query syntax', '"hull" (house*', '66000315'],
 ])('finds a place by %s', (_, text, refNumber) => {
   expect(numbersFor(text)[0]).toBe(refNumber);
@@ -84,6 +91,19 @@ test('filters narrow the results, and say when they alone empty them', () => {
   });
 });
 
+test.each([
+  ['hoover dam tour', { isClose: true, setAside: ['tour'], corrected: null }],
+  ['fanueil hall tour', { isClose: true, setAside: ['tour'], corrected: 'faneuil hall tour' }],
+  ['grand central station', { isClose: false, setAside: [] }],
+])('"%s" says how its results depart from it', (text, departures) => {
+  expect(departuresOf(searchPlaces(register, text))).toMatchObject(departures);
+});
+
+test('a name that the filters hide does not give way to a close match', () => {
+  const filters = { hiddenIds: ['66000523'] };
+  expect(searchPlaces(register, 'brooklyn bridge', { filters })).toMatchObject({ places: [], isHiddenByFilters: true });
+});
+
 test('only a corrected search says what was searched for', () => {
   expect(departuresOf(searchPlaces(register, 'Fanueil Hall')).corrected).toBe('faneuil hall');
   expect(departuresOf(searchPlaces(register, 'Faneuil Hall')).corrected).toBeNull();
@@ -111,7 +131,7 @@ test('a typed word that the name has whole does not also highlight a piece of it
 
 test('no text makes search throw', () => {
   const awkward = fc.constantFrom(
-    ...'" \' * ^ : ( ) - + & . AND OR NOT NEAR the and an st n u s 5th 1 no2 house hous constructor'.split(
+    ...'" \' * ^ : ( ) - + & . AND OR NOT NEAR the and an st n u s 5th 1 no2 house hous constructor churches in near me nyc county'.split(
       ' ',
     ),
   );
@@ -131,7 +151,7 @@ test('no text makes search throw', () => {
         expect(name.map((piece) => piece.text).join('')).toBe(place.name);
       }
     }),
-    { numRuns: 1500 },
+    { numRuns: 1500, seed: 14 },
   );
 });
 

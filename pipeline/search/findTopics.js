@@ -25,14 +25,16 @@ function phraseFinder(topics, signsOf) {
   );
   const byFirstWord = groupBy(signs, ({ phrase }) => phrase[0]);
   return (words) =>
-    words.flatMap((word, at) =>
-      (byFirstWord.get(word) ?? [])
-        .filter(({ phrase }) =>
-          phrase.every((each, index) => each === (words[at + index] ?? END_OF_NAME)),
-        )
-        .filter(({ phrase }) => !AFTER_A_NAMESAKE.has(words[at + phrase.length]))
-        .map(({ topic }) => topic),
+    {
+    const found = [];
+    words.forEach((word, at) =>
+      byFirstWord.get(word)?.forEach(({ topic, phrase }) => {
+        const isThere = phrase.every((each, index) => each === (words[at + index] ?? END_OF_NAME));
+        if (isThere && !AFTER_A_NAMESAKE.has(words[at + phrase.length])) found.push(topic);
+      }),
     );
+    return found;
+  };
 }
 
 const valuesOf = (places, field) => [...new Set(places.flatMap((place) => itemsOf(place[field])))];

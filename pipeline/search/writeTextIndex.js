@@ -19,6 +19,8 @@ const SCHEMA = `
   );
   -- Small pages let a query leap through the places of a common word.
   INSERT INTO SearchIndex (SearchIndex, rank) VALUES ('pgsz', 490);
+  -- The whole index is made in memory and written once.
+  INSERT INTO SearchIndex (SearchIndex, rank) VALUES ('hashsize', 200000000);
   CREATE TABLE SearchKey (
     key TEXT, entry INTEGER, isOwn INTEGER NOT NULL, PRIMARY KEY (key, entry)
   ) WITHOUT ROWID;
@@ -52,8 +54,8 @@ function writeTerms(database, texts, topicTerms) {
     for (const [field, words] of wordsByField(text)) {
       for (const word of words) {
         terms.push(field + word);
-        if (!vocabulary.has(word)) vocabulary.set(word, { uses: 0, fields: '', lastUser: null });
-        const entry = vocabulary.get(word);
+        let entry = vocabulary.get(word);
+        if (!entry) vocabulary.set(word, (entry = { uses: 0, fields: '', lastUser: null }));
         if (!entry.fields.includes(field)) entry.fields += field;
         // A county counts only where it is called one, so it makes no word commoner.
         if (entry.lastUser !== text && (field !== FIELD.county || entry.uses === 0))

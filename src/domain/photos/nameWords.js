@@ -1,14 +1,14 @@
+import { range } from 'es-toolkit';
+import { ABBREVIATIONS, spelledOut } from '../words/abbreviations.js';
+import { spellingsOfNumber } from '../words/numbers.js';
 import { standardWords, wordSet } from '../../utils/wordTables.js';
 
 // The vocabulary by which names of places are compared. All words are folded and singular.
 
 /** Other spellings of a word, and words that the two catalogs use for one another. */
 export const SAME_WORDS = standardWords({
-  st: 'saint street ste sainte sts',
-  mt: 'mount',
-  ft: 'fort',
-  ave: 'avenue',
-  rd: 'road',
+  st: [...ABBREVIATIONS.get('st'), 'ste', spelledOut('ste'), 'sts'].join(' '),
+  ...Object.fromEntries(['mt', 'ft', 'ave', 'rd'].map((short) => [short, spelledOut(short)])),
   house: `home residence mansion homestead cottage cabin birthplace manor casa residencia
     farm farmstead farmhouse plantation ranch estate`,
   church: 'chapel cathedral meetinghouse meeting iglesia',
@@ -26,16 +26,7 @@ export const SAME_WORDS = standardWords({
   building: 'bldg',
   capitol: 'statehouse',
   cemetery: 'graveyard',
-  1: 'first 1st one',
-  2: 'second 2nd two',
-  3: 'third 3rd three',
-  4: 'fourth 4th four',
-  5: 'fifth 5th five',
-  6: 'sixth 6th six',
-  7: 'seventh 7th seven',
-  8: 'eighth 8th eight',
-  9: 'ninth 9th nine',
-  10: 'tenth 10th ten',
+  ...Object.fromEntries(range(1, 11).map((number) => [number, spellingsOfNumber(number).join(' ')])),
 });
 
 /** Words that either catalog may leave out. */

@@ -102,14 +102,15 @@ export function meaningsOf(typed) {
   return meanings;
 }
 
-const mayStandAlone = (half) => half.length > 2 || hasDigit(half) || SHORT_WORDS.has(half);
+const mayStandAlone = (half) => half.length > 2 || SHORT_WORDS.has(half);
 
 /** The meanings of a typed word as two words run together. */
 export function splitsOf(word, index) {
   const meanings = [];
-  for (let cut = 1; cut < word.length - 1; cut += 1) {
+  for (let cut = 1; cut < word.length; cut += 1) {
     const halves = [word.slice(0, cut), word.slice(cut)];
-    if (!halves.every(mayStandAlone) || (hasDigit(word[cut - 1]) && hasDigit(word[cut]))) continue;
+    const digitsAtCut = hasDigit(word[cut - 1]) + hasDigit(word[cut]);
+    if (digitsAtCut === 2 || (digitsAtCut === 0 && !halves.every(mayStandAlone))) continue;
     for (const head of formsOf(halves[0])) {
       for (const tail of formsOf(halves[1])) {
         const words = [head, tail].filter((half) => !isFiller(half));

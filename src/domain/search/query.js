@@ -86,7 +86,7 @@ export function makeQuery({ typed, meanings, completion, phrases, placeCount }) 
       isVisitorWord: VISITOR_WORDS.has(text),
       isRegion: regions.some(
         ({ first, last: end, count }) =>
-          first <= index && index <= end && count >= LEAST_PLACES_OF_KNOWN_REGION,
+          first <= index && end === last && count >= LEAST_PLACES_OF_KNOWN_REGION,
       ),
       isThing: THING_WORDS.has(text),
       isDecisive: ABROAD.has(text) || address.includes(index),
@@ -115,7 +115,7 @@ export function makeQuery({ typed, meanings, completion, phrases, placeCount }) 
     completion,
     placeCount,
     phrases,
-    regions: regions.filter(({ reachMeters }) => reachMeters),
+    regions: regions.filter(({ reachMeters, first, count }) => reachMeters && (count >= LEAST_PLACES_OF_KNOWN_REGION || !ABROAD.has(typed[first]))),
     mayBeAbroad: typed.some((word) => ABROAD.has(word)),
     namesAddress: namesStreet(typed) || typed.some(hasDigit),
     namesCounty: countyAt > 0,

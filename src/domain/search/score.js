@@ -7,10 +7,11 @@ const BONUS = { coverage: 0.3, fame: 0.24, everyWord: 0.05, noGuess: 0.05, order
 const WHOLE_NAME_BONUS = { own: 0.04, other: 0.02 };
 const MOST_WORDS_REWARDED = 5;
 // What a word costs that the place lacks, as a share of its weight.
-const COST = { visitorWord: 0.2, afterName: 0.4, otherRegion: 0.8, otherThing: 1.5, ruledOut: 4 };
+const COST = { visitorWord: 0.2, afterName: 0.4, contrary: 0.8, otherThing: 1.5, ruledOut: 4 };
 
 const NEARLY_WHOLE = 0.7;
 const MOSTLY = 0.5;
+const PARTLY = 0.3;
 const FAMOUS = 0.5;
 // A word of this quality is had and not guessed at; one below FAINT is set aside.
 const SURE = 0.795;
@@ -26,21 +27,22 @@ function isAllOf(terms, qualities) {
 function costOfLacking(term, isAfterName, followsAnother) {
   if (term.isDecisive) return COST.ruledOut;
   if (term.isVisitorWord) return COST.visitorWord;
-  if (term.isThing) return COST.otherThing;
-  if (!isAfterName) return 1;
+  if (!isAfterName) return term.isThing ? COST.otherThing : 1;
   // A run of words after a name is one remark, such as the name of a neighborhood.
   if (followsAnother) return COST.visitorWord;
-  return term.isRegion ? COST.otherRegion : COST.afterName;
+  return term.isRegion || term.isThing ? COST.contrary : COST.afterName;
 }
 
 /**
  * The `share` of the typed words' weight that a place accounts for, how many of them its best text
- * has (`named`), and those `setAside`, as bits. A word costs less once `wordsToName` name the place.
+ * has (`named`) and the rest of its record has (`elsewhere`), and those
+ * `setAside`, as bits. A word costs less once `wordsToName` name the place.
  */
 function weigh(terms, { best, qualities }, wordsToName) {
   let found = 0;
   let lacked = 0;
   let named = 0;
+  let elsewhere = 0;
   let setAside = 0;
   for (let index = 0; index < terms.length; index += 1) {
     const term = terms[index];
@@ -53,8 +55,9 @@ function weigh(terms, { best, qualities }, wordsToName) {
     if (term.isOptional) continue;
     if (quality === 0) setAside |= 1 << index;
     if (best !== null && best.qualities[index] > 0) named += 1;
+    else if (quality >= SURE) elsewhere += 1;
   }
-  return { share: found / (found + lacked), named, setAside };
+  return { share: found / (found + lacked), named, elsewhere, setAside };
 }
 
 /**
@@ -70,7 +73,7 @@ export function scorePlace(query, place, hasStart) {
   const coverage = best === null ? 0 : best.coverage;
   const isIdentified = isName ? coverage >= NEARLY_WHOLE : terms[0].isDecisive;
   const wordsToName = fame > FAMOUS ? 1 : 2;
-  const { share, named, setAside } = weigh(terms, evidence, isIdentified ? wordsToName : Infinity);
+  const { share, named, elsewhere, setAside } = weigh(terms, evidence, isIdentified ? wordsToName : Infinity);
   const least = leastOf(query, evidence.qualities);
   const isWhole = isName && best.isCovered && isAllOf(terms, best.qualities);
 
@@ -97,6 +100,6 @@ export function scorePlace(query, place, hasStart) {
     isExact: least >= SURE,
     isAsTyped: least > QUALITY.synonym,
     /** Its name or address, and not only its surroundings, is what matched. */
-    isNamed: named > 0 && (setAside === 0 || (isName ? coverage > MOSTLY : isIdentified)),
+    isNamed: named > 0 && (setAside === 0 || (isName ? coverage > (elsewhere > 0 ? PARTLY : MOSTLY) : isIdentified)),
   };
 }

@@ -96,7 +96,7 @@ export const SYNONYMS = phraseTable(`
 
 /** The same, where the listing's word is only sometimes what people mean. */
 export const LOOSE_SYNONYMS = phraseTable(`
-  house: birthplace, cottage, cabin, villa, castle
+  house: birthplace, cottage, cabin, villa
   home: birthplace, cabin
   homestead: birthplace, cabin
   birthplace: house, cabin

@@ -18,14 +18,16 @@ export const VISITOR_WORDS = wordSet(`
   ghost haunted bed breakfast inn hotel resort spa winery restaurant gift shop cafe wedding venue
   events exhibit gallery art arts living heritage cultural foundation society library presidential
   boyhood childhood birth birthplace cabin family grave president where lived born was is what city town village
-  neighborhood island street ship tower recreation scenic campus club company lodge`);
+  neighborhood island street ship tower recreation scenic campus club company lodge
+  settlement statue campground forest refuge wildlife interpretive reservation replica restoration
+  experience attraction entrance open today nps free`);
 
 /** Words of a listed name that people leave out, so that a name is nearly whole without them. */
 export const FORMAL_WORDS = wordSet(`
   of in at on for de del historic historical national district site monument memorial park state
   landmark military complex area house building estate home station no number jr sr doctor dr
   general colonel captain governor judge reverend us uss ss company co inc old former boundary
-  increase decrease apartments public museum gardens grounds`);
+  increase decrease apartments saint public museum gardens grounds`);
 
 /** What a thing is. Someone who asks for a palace does not want a namesake that is something else. */
 export const THING_WORDS = wordSet(`

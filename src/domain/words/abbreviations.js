@@ -32,9 +32,3 @@ export const LEADING_MEANINGS = pairs('st saint, dr doctor');
 export const COMPASS_POINTS = pairs(`
   n north, s south, e east, w west, ne northeast, nw northwest, se southeast, sw southwest
 `);
-
-/** A word and its abbreviations, as one group: "mount mt". */
-export const withShortForms = (word) => [
-  word,
-  ...[...ABBREVIATIONS].filter(([, meanings]) => meanings.includes(word)).map(([short]) => short),
-];

@@ -38,7 +38,7 @@ function readSubject(typed, phrases, first, last) {
   }
   const isSubject = free.length === 0 ? facets.length > 0 || isMany : isMany;
   const types = facets.filter(({ kind }) => kind === 'type');
-  if (!isSubject || (types.length > 1 && !isMany) || free.length > MOST_FREE_WORDS) return null;
+  if (!isSubject || (types.length > 1 && isOne && !types.at(-1).isPlural) || free.length > MOST_FREE_WORDS) return null;
   return { facets, free, isMeant: isMany || !isOne };
 }
 

@@ -93,13 +93,20 @@ function correctionsOf(register, { text, index, ownUses: uses }, typed) {
   );
 }
 
-/** The query with its rarest words also read as slips, and as two words run together. */
-export function withCorrections(register, query) {
-  const { terms, typed } = query;
-  const added = known(register, [
-    ...terms.filter(isDoubtful).flatMap(({ text, index }) => splitsOf(text, index)),
-    ...suspectsAmong(terms).flatMap((term) => correctionsOf(register, term, typed)),
-  ]);
-  if (added.length === 0) return query;
-  return makeQuery({ ...query, meanings: query.meanings.concat(added) });
+function extended(register, query, meanings) {
+  const added = known(register, meanings);
+  return added.length === 0 ? query : makeQuery({ ...query, meanings: query.meanings.concat(added) });
 }
+
+const splitsAmong = (terms) =>
+  terms.filter(isDoubtful).flatMap(({ text, index }) => splitsOf(text, index));
+
+/** The query with each rare word also read as two run together. */
+export const withSplits = (register, query) => extended(register, query, splitsAmong(query.terms));
+
+/** The same, with the rarest words also read as slips. */
+export const withCorrections = (register, query) =>
+  extended(register, query, [
+    ...splitsAmong(query.terms),
+    ...suspectsAmong(query.terms).flatMap((term) => correctionsOf(register, term, query.typed)),
+  ]);

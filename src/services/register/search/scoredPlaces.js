@@ -1,5 +1,5 @@
 import { firstOf, havingAnyOf, matching, namedExactly, namedFrom, textsOf } from './candidates.js';
-import { withCorrections } from './readQuery.js';
+import { withCorrections, withSplits } from './readQuery.js';
 import { everyTermExpression, FIELD } from '../../../domain/search/indexTerms.js';
 import { keyStarts, outrunsKey, partKeys, wholeKeys } from '../../../domain/search/keys.js';
 import { QUALITY } from '../../../domain/search/meanings.js';
@@ -85,7 +85,7 @@ const isConvincing = ({ isAsTyped, isPrefix, isNearlyWhole }) =>
 
 /**
  * The places that may answer a query, scored, and the query that they were scored by. The search
- * widens, to synonyms, slips and places that lack words, only if nothing convincing has turned up.
+ * widens to slips, and to places that lack words, only if nothing convincing has turned up.
  */
 export function scoredPlaces(register, typedQuery, options) {
   const pool = startPool(register, options);
@@ -101,14 +101,11 @@ export function scoredPlaces(register, typedQuery, options) {
   const isFull = scored.filter(({ isExact }) => isExact).length >= MOST_RESULTS;
   if (isFull || options.isSettled) return { query: typedQuery, scored };
 
-  if (scored.some(isConvincing)) {
-    addSynonymMatches(pool, typedQuery);
-    addCoreMatches(pool, typedQuery, QUALITY.begun);
-    return { query: typedQuery, scored: scored.concat(scoreBy(typedQuery, pool.takeNew())) };
-  }
-  const query = withCorrections(register, typedQuery);
+  const isConvinced = scored.some(isConvincing);
+  const query = (isConvinced ? withSplits : withCorrections)(register, typedQuery);
   addSynonymMatches(pool, query);
-  if (typed.length > 1) addCloseMatches(pool, query);
+  if (isConvinced) addCoreMatches(pool, query, QUALITY.begun);
+  else if (typed.length > 1) addCloseMatches(pool, query);
   return {
     query,
     scored: (query === typedQuery ? scored : scoreBy(query, first)).concat(

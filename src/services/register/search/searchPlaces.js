@@ -46,8 +46,8 @@ function searchByNumber(register, figures, { filters }) {
 
 /** A topic's places follow the names that match best, and lead the rest if the set was meant. */
 function withTopic(register, matches, topic, options) {
-  const leads = ({ isPrefix, isExact, isWhole }) =>
-    isPrefix || (topic.isMeant ? isWhole && isExact : isExact || isWhole);
+  const leads = ({ isPrefix, isExact, isNearlyWhole, setAside }) =>
+    isPrefix || (isNearlyWhole && setAside === 0) || (isExact && !topic.isMeant);
   const entriesOf = (some) => some.map(({ place }) => place.id);
   return [
     ...entriesOf(matches.filter(leads)),
