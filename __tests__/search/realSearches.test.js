@@ -58,11 +58,16 @@ describeWithSharedData('search on the real register', () => {
   });
 
   test('the title of a Wikipedia source is a further name', () => {
-    expect(found('hearst castle')[0]).toMatchObject({ name: 'Hearst San Simeon Estate', aliases: expect.stringContaining('Hearst Castle') });
+    expect(found('hearst castle')[0]).toMatchObject({
+      name: 'Hearst San Simeon Estate',
+      aliases: expect.stringContaining('Hearst Castle'),
+    });
   });
 
   test('an architect’s topic has every place of theirs, past the fiftieth', () => {
-    const { count } = register.get("SELECT count(*) AS count FROM Place WHERE architect LIKE '%Frank Lloyd Wright%'");
+    const { count } = register.get(
+      "SELECT count(*) AS count FROM Place WHERE architect LIKE '%Frank Lloyd Wright%'",
+    );
     expect(count).toBeGreaterThan(50);
     expect(topicPlaces(register, 'frank lloyd wright').places).toHaveLength(count);
   });

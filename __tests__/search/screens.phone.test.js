@@ -88,13 +88,15 @@ describe('Search', () => {
     expect(rows()).toHaveLength(1);
 
     await press('filter-style');
-    fireEvent.changeText(screen.getByTestId('filter-search'), 'deco');
+    expect(screen.getAllByTestId(/^filter-option-/).at(-1)).toHaveTextContent(/Art Deco1/);
+    expect(screen.queryByTestId('filter-option-Greek Revival')).toBeNull();
     await press('filter-option-Art Deco');
     expect(screen.getByLabelText('Style: Art Deco')).toBeOnTheScreen();
 
-    await press('filter-kind');
-    await press('filter-option-district');
-    expect(screen.getByText('Some places match the words, but not the filters.')).toBeOnTheScreen();
+    type('flatiron');
+    expect(
+      await screen.findByText('Some places match the words, but not the filters.'),
+    ).toBeOnTheScreen();
     fireEvent.press(screen.getByText('Clear filters'));
     await waitFor(() => expect(rows()).toHaveLength(2));
   });

@@ -48,6 +48,7 @@ test.each([
   ['a pasted address', '350 Fifth Avenue, Suite 3300, New York, NY 10118, USA', EMPIRE_STATE],
   ['a town’s nickname', 'flatiron nyc', '79001603'],
   ['a better-known town nearby', 'mount vernon washington', '66000833'],
+  ['"near me" after its name', 'faneuil hall near me', '66000368'],
   ['its architect', 'robie frank lloyd wright', '66000316'],
   ['a link to NPGallery', 'https://npgallery.nps.gov/NRHP/GetAsset/NRHP/66000523_text', '66000523'],
   ['query syntax', '"hull" (house*', '66000315'],
@@ -101,7 +102,10 @@ test.each([
 
 test('a name that the filters hide does not give way to a close match', () => {
   const filters = { hiddenIds: ['66000523'] };
-  expect(searchPlaces(register, 'brooklyn bridge', { filters })).toMatchObject({ places: [], isHiddenByFilters: true });
+  expect(searchPlaces(register, 'brooklyn bridge', { filters })).toMatchObject({
+    places: [],
+    isHiddenByFilters: true,
+  });
 });
 
 test('only a corrected search says what was searched for', () => {

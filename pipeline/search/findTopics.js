@@ -24,8 +24,7 @@ function phraseFinder(topics, signsOf) {
     signsOf(topic).map((phrase) => ({ topic, phrase: signWords(phrase) })),
   );
   const byFirstWord = groupBy(signs, ({ phrase }) => phrase[0]);
-  return (words) =>
-    {
+  return (words) => {
     const found = [];
     words.forEach((word, at) =>
       byFirstWord.get(word)?.forEach(({ topic, phrase }) => {

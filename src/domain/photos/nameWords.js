@@ -26,7 +26,9 @@ export const SAME_WORDS = standardWords({
   building: 'bldg',
   capitol: 'statehouse',
   cemetery: 'graveyard',
-  ...Object.fromEntries(range(1, 11).map((number) => [number, spellingsOfNumber(number).join(' ')])),
+  ...Object.fromEntries(
+    range(1, 11).map((number) => [number, spellingsOfNumber(number).join(' ')]),
+  ),
 });
 
 /** Words that either catalog may leave out. */

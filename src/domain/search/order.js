@@ -11,7 +11,10 @@ const LAST_PLACE_FOR_LANDMARK = 5;
 /** Those of the scored places that are worth showing. */
 export function worthShowing(scored, { mayBeAbroad }) {
   const best = scored.reduce((most, { score }) => Math.max(most, score), 0);
-  const least = Math.max(mayBeAbroad ? LEAST_SCORE_IF_ABROAD : LEAST_CLOSE_SCORE, best - CLOSE_MARGIN);
+  const least = Math.max(
+    mayBeAbroad ? LEAST_SCORE_IF_ABROAD : LEAST_CLOSE_SCORE,
+    best - CLOSE_MARGIN,
+  );
   return scored.filter(
     ({ isPrefix, isExact, isNamed, score }) => isPrefix || isExact || (isNamed && score >= least),
   );

@@ -3,7 +3,10 @@ const LONGEST_PASTE = 2000;
 const NUMBER = String.raw`\d{1,3}(?:\.\d+)?`;
 const DECIMAL = String.raw`[-+]?\d{1,3}\.\d+`;
 const SIGNED_PAIR = new RegExp(`^\\(?(${DECIMAL})°?\\s*[,;\\s]\\s*(${DECIMAL})°?\\)?$`);
-const GEO_LINK = new RegExp(`^geo:(?:0,0\\?q=|(?!0,0\\?))([-+]?${NUMBER}),\\s*([-+]?${NUMBER})`, 'i');
+const GEO_LINK = new RegExp(
+  `^geo:(?:0,0\\?q=|(?!0,0\\?))([-+]?${NUMBER}),\\s*([-+]?${NUMBER})`,
+  'i',
+);
 const MAP_LINK = new RegExp(
   `^https?://.*?(?:@|[?&](?:q|ll|query)=)(${DECIMAL})(?:,|%2C)(${DECIMAL})`,
   'i',

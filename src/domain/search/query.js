@@ -115,7 +115,10 @@ export function makeQuery({ typed, meanings, completion, phrases, placeCount }) 
     completion,
     placeCount,
     phrases,
-    regions: regions.filter(({ reachMeters, first, count }) => reachMeters && (count >= LEAST_PLACES_OF_KNOWN_REGION || !ABROAD.has(typed[first]))),
+    regions: regions.filter(
+      ({ reachMeters, first, count }) =>
+        reachMeters && (count >= LEAST_PLACES_OF_KNOWN_REGION || !ABROAD.has(typed[first])),
+    ),
     mayBeAbroad: typed.some((word) => ABROAD.has(word)),
     namesAddress: namesStreet(typed) || typed.some(hasDigit),
     namesCounty: countyAt > 0,

@@ -73,7 +73,11 @@ export function scorePlace(query, place, hasStart) {
   const coverage = best === null ? 0 : best.coverage;
   const isIdentified = isName ? coverage >= NEARLY_WHOLE : terms[0].isDecisive;
   const wordsToName = fame > FAMOUS ? 1 : 2;
-  const { share, named, elsewhere, setAside } = weigh(terms, evidence, isIdentified ? wordsToName : Infinity);
+  const { share, named, elsewhere, setAside } = weigh(
+    terms,
+    evidence,
+    isIdentified ? wordsToName : Infinity,
+  );
   const least = leastOf(query, evidence.qualities);
   const isWhole = isName && best.isCovered && isAllOf(terms, best.qualities);
 
@@ -100,6 +104,8 @@ export function scorePlace(query, place, hasStart) {
     isExact: least >= SURE,
     isAsTyped: least > QUALITY.synonym,
     /** Its name or address, and not only its surroundings, is what matched. */
-    isNamed: named > 0 && (setAside === 0 || (isName ? coverage > (elsewhere > 0 ? PARTLY : MOSTLY) : isIdentified)),
+    isNamed:
+      named > 0 &&
+      (setAside === 0 || (isName ? coverage > (elsewhere > 0 ? PARTLY : MOSTLY) : isIdentified)),
   };
 }

@@ -16,6 +16,12 @@ const MOST_REGIONS = 3;
 const MOST_QUESTIONS = 4;
 const MOST_FREE_WORDS = 3;
 
+/** The typed words without a closing "near me". */
+export function withoutNearMe(typed) {
+  const nearMe = NEAR_ME.exec(typed.join(' '));
+  return nearMe ? typed.slice(0, -nearMe[0].trim().split(' ').length) : typed;
+}
+
 /** Reads the words from `first` to `last` as topics (`facets`) and `free` words; null if they are none. */
 function readSubject(typed, phrases, first, last) {
   const facets = [];
@@ -38,7 +44,12 @@ function readSubject(typed, phrases, first, last) {
   }
   const isSubject = free.length === 0 ? facets.length > 0 || isMany : isMany;
   const types = facets.filter(({ kind }) => kind === 'type');
-  if (!isSubject || (types.length > 1 && isOne && !types.at(-1).isPlural) || free.length > MOST_FREE_WORDS) return null;
+  if (
+    !isSubject ||
+    (types.length > 1 && isOne && !types.at(-1).isPlural) ||
+    free.length > MOST_FREE_WORDS
+  )
+    return null;
   return { facets, free, isMeant: isMany || !isOne };
 }
 
@@ -61,10 +72,9 @@ function widened(question) {
  * than one place ("bridges in Brooklyn", not "Brooklyn Bridge").
  */
 export function topicQuestions(typed, phrases) {
-  const nearMe = NEAR_ME.exec(typed.join(' '))?.[0].trim().split(' ') ?? [];
-  const last = typed.length - 1 - nearMe.length;
+  const last = withoutNearMe(typed).length - 1;
   const whole = readSubject(typed, phrases, 0, last);
-  if (nearMe.length > 0) {
+  if (last < typed.length - 1) {
     const subject =
       whole ?? readSubject([...typed.slice(0, last + 1), 'places'], phrases, 0, last + 1);
     return subject ? [{ ...subject, isNearMe: true, isMeant: true }] : [];

@@ -95,7 +95,9 @@ function correctionsOf(register, { text, index, ownUses: uses }, typed) {
 
 function extended(register, query, meanings) {
   const added = known(register, meanings);
-  return added.length === 0 ? query : makeQuery({ ...query, meanings: query.meanings.concat(added) });
+  return added.length === 0
+    ? query
+    : makeQuery({ ...query, meanings: query.meanings.concat(added) });
 }
 
 const splitsAmong = (terms) =>

@@ -10,6 +10,7 @@ import { rankOfEntry } from '../../../domain/search/indexTerms.js';
 import { END } from '../../../domain/search/keys.js';
 import { inOrder, MOST_RESULTS, worthShowing } from '../../../domain/search/order.js';
 import { pastedPosition, pastedReference } from '../../../domain/search/pasted.js';
+import { withoutNearMe } from '../../../domain/search/topics/question.js';
 import { typedWords } from '../../../domain/search/typedText.js';
 
 const ROWS = `
@@ -59,6 +60,14 @@ function withTopic(register, matches, topic, options) {
 function searchByWords(register, typed, options) {
   const typedQuery = readQuery(register, typed);
   const typedTopic = findTopic(register, typedQuery, options);
+  if (typedTopic?.isNearMe || typedTopic?.needsPosition) {
+    const ranks = firstOf(register, typedTopic.set, MOST_RESULTS, options).map(rankOfEntry);
+    return { ...NOTHING, topic: typedTopic, places: rowsOf(register, ranks) };
+  }
+  // Nearer places come first anyway.
+  const sought = withoutNearMe(typed);
+  if (sought.length > 0 && sought !== typed) return searchByWords(register, sought, options);
+
   const isSettled = typedTopic?.isMeant;
   const { query, scored } = scoredPlaces(register, typedQuery, { ...options, isSettled });
   const matches = inOrder(worthShowing(scored, query), options.position);
