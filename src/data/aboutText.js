@@ -21,7 +21,7 @@ export const RECIPIENTS = {
 export const APP_CREDITS = [
   'National Park Service and National Archives: nomination files',
   'Library of Congress: photos. Rights vary, and each photo links to its source page',
-  'US Census Bureau, through us-atlas, and Natural Earth (public domain): map outlines',
+  'US Census Bureau and Natural Earth (public domain): shores, highways, streets and water',
   'The Literata Project Authors (SIL Open Font License): the typeface',
   'Ionicons (MIT License): the icons',
 ];

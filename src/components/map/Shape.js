@@ -2,13 +2,15 @@ import PropTypes from 'prop-types';
 import { Path } from 'react-native-svg';
 import { useMapColors } from '../../theme/useMapTheme.js';
 import { ringsOnCanvas } from '../../domain/map/paths.js';
-import { canvasShape } from './mapShapes.js';
+import { FIRST_STREET_ZOOM } from '../../domain/ground/sheets.js';
+import { canvasShape } from '../ground/canvasShape.js';
 
 const LOOKS = {
   district: { fillOpacity: 0.16, strokeOpacity: 0.6, strokeWidth: 1.2 },
   chosen: { fillOpacity: 0.14, strokeWidth: 2.5 },
-  state: { fillOpacity: 0.1, strokeOpacity: 0.5, strokeWidth: 1 },
 };
+// Among the streets, districts lie several deep and must not hide the way.
+const AMONG_STREETS = { fillOpacity: 0.06 };
 
 /** Shaded rings, holes and all, inside Terrain. */
 export default function Shape({ rings, canvas, look, testID }) {
@@ -23,6 +25,7 @@ export default function Shape({ rings, canvas, look, testID }) {
       strokeLinecap="round"
       testID={testID}
       {...LOOKS[look]}
+      {...(canvas.zoom >= FIRST_STREET_ZOOM && AMONG_STREETS)}
     />
   );
 }

@@ -40,11 +40,3 @@ export const streetsShape = PropTypes.shape({
   isShown: PropTypes.bool,
   ...functions('toggle'),
 });
-
-/** A box of the world at a zoom, and the tiles that cover it. */
-export const canvasShape = PropTypes.shape({
-  box: PropTypes.arrayOf(PropTypes.number).isRequired,
-  zoom: PropTypes.number.isRequired,
-  tiles: PropTypes.array.isRequired,
-  footings: PropTypes.string,
-});

@@ -14,17 +14,6 @@ export const MAX_DISTRICT_VERTICES = 5000;
 /** A district is drawn from the zoom at which it is this many points across. */
 export const SMALLEST_DISTRICT = 10;
 
-/** The bundled outlines, coarsest first: tiles of `tileZoom` are drawn from `fromZoom` on. */
-export const TILE_LEVELS = [
-  { tileZoom: 2, fromZoom: 0 },
-  { tileZoom: 4, fromZoom: 4.5 },
-  { tileZoom: 7, fromZoom: 7.5 },
-];
-export const TILE_LAYERS = ['abroad', 'land', 'counties', 'rivers', 'lakes', 'states'];
-export const FILLED_LAYERS = ['abroad', 'land', 'lakes'];
-/** A tile's paths run from 0 to this. */
-export const TILE_EXTENT = 4096;
-
 export const ALL_LAYERS = { places: true, districts: true };
 
 /** `[west, south, east, north]` of the 48 states and the District of Columbia. */
