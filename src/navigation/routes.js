@@ -70,6 +70,17 @@ export const STACK_ROUTES = [
     path: 'tagged/:field/:value',
     load: () => require('../screens/TaggedScreen.js'),
   },
+  // A town or county opened from Search, so that Back returns to the results.
+  {
+    name: 'FoundTown',
+    path: 'search/:state/:town',
+    load: () => require('../screens/TownScreen.js'),
+  },
+  {
+    name: 'FoundCounty',
+    path: 'search/:state/county/:county',
+    load: () => require('../screens/CountyScreen.js'),
+  },
   { name: 'Topic', path: 'topic', load: () => require('../screens/TopicScreen.js') },
   { name: 'MapFocus', path: 'map/show', load: () => require('../screens/MapFocusScreen.js') },
   { name: 'MapList', path: 'map/list', load: () => require('../screens/MapListScreen.js') },
