@@ -39,7 +39,7 @@ async function loadSource(sourceDir) {
  * Writes the register to `outFile` and its ground beside it, and resolves to the build's report.
  * A build that fails leaves the old databases as they were.
  */
-export async function buildRegister(sourceDir, outFile) {
+export async function buildRegister(sourceDir, outFile, { cacheDir } = {}) {
   const groundFile = groundFileOf(outFile);
   for (const file of [outFile, groundFile]) {
     if (statSync(file, { throwIfNoEntry: false })?.isFile() === false) {
@@ -48,7 +48,7 @@ export async function buildRegister(sourceDir, outFile) {
   }
   const source = await loadSource(sourceDir);
   const register = writeDatabase((database) => WRITERS.map((write) => write(database, source)));
-  const ground = await buildGround(source);
+  const ground = await buildGround(source, cacheDir);
   const save = (file, { bytes }) => {
     replaceFile(file, bytes);
     return `Wrote ${file} (${formatBytes(bytes.length)})`;

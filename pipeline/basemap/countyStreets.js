@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import { lengthOf } from '../../src/domain/ground/plane.js';
 import { STREET_LAYERS } from '../../src/domain/ground/sheets.js';
 import { isRouteName } from '../../src/domain/ground/routes.js';
 import { PATCH_GRID } from './patches.js';
@@ -22,6 +23,8 @@ const LAYERS = {
   S1830: ['path'],
 };
 const NUMBERED = /^(I-|US Hwy|US Rte|State (?:Hwy|Rte|Rd)) ?(\d+[A-Z]?)( Alt| Bus| Byp)?\b/;
+// Like "Co Rd 12", or no name at all. The signs show a street's other name, if it has one.
+const ONLY_A_NUMBER = /\d[A-Z]?$|^$/;
 const SYSTEMS = { 'I-': 'I', 'US Hwy': 'US', 'US Rte': 'US' };
 
 function describeRoad({ properties: { FULLNAME, MTFCC }, geometry }, stateCode) {
@@ -30,21 +33,11 @@ function describeRoad({ properties: { FULLNAME, MTFCC }, geometry }, stateCode) 
   const [, system, number, variant = ''] = NUMBERED.exec(FULLNAME) ?? [];
   const hasShield = system && ['freeway', 'main'].includes(layer);
   const name = hasShield ? `${SYSTEMS[system] ?? stateCode} ${number}${variant}` : (FULLNAME ?? '');
-  return linesOf(geometry).map((each) => ({
-    layer,
-    name,
-    isNumbered: Boolean(system),
-    line: projectLine(each),
-  }));
+  return linesOf(geometry).map((each) => ({ layer, name, line: projectLine(each) }));
 }
 
 export const readRoads = (features, stateCode) =>
   features.flatMap((feature) => describeRoad(feature, stateCode));
-
-function lengthOf(line) {
-  const stepTo = (to, index) => Math.hypot(to[0] - line[index][0], to[1] - line[index][1]);
-  return line.slice(1).reduce((sum, to, index) => sum + stepTo(to, index), 0);
-}
 
 /** The stretches of a line that are not in `drawn` yet, which then holds them too. */
 function newStretches(line, drawn) {
@@ -63,19 +56,19 @@ function newStretches(line, drawn) {
  * A street with two names is in the file twice, and is kept once, and once more for a route's shield.
  */
 export function streetsIn(roads, cells) {
+  const inside = (line) => PATCH_GRID.split(line, cells).inside;
   const kept = roads
-    .map((road) => ({ ...road, stretches: PATCH_GRID.split(road.line, cells).inside }))
-    .filter(({ stretches }) => stretches.length > 0)
+    .filter(({ line }) => inside(line).length > 0)
     .map((road) => ({ ...road, length: lengthOf(road.line) }));
   const order = [
     ({ layer }) => STREET_LAYERS.indexOf(layer),
-    ({ isNumbered }) => isNumbered,
+    ({ name }) => ONLY_A_NUMBER.test(name),
     ({ length }) => -length,
   ];
   const drawn = new Set();
-  return sortBy(kept, order).flatMap(({ layer, name, stretches }) =>
-    stretches
-      .flatMap((line) => (isRouteName(name) ? [line] : newStretches(line, drawn)))
-      .map((line) => ({ layer, name, line })),
+  return sortBy(kept, order).flatMap(({ layer, name, line }) =>
+    (isRouteName(name) ? [line] : newStretches(line, drawn))
+      .flatMap(inside)
+      .map((stretch) => ({ layer, name, line: stretch })),
   );
 }

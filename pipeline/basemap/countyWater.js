@@ -1,5 +1,6 @@
+import { sumBy } from 'es-toolkit';
 import polylabel from 'polylabel';
-import { signedArea } from '../../src/domain/ground/plane.js';
+import { lengthOf, signedArea } from '../../src/domain/ground/plane.js';
 import { SHEETS } from '../../src/domain/ground/sheets.js';
 import { gridOf } from './cells.js';
 import { ringsByCell } from './cutTiles.js';
@@ -11,8 +12,9 @@ export const STREET_TILES = gridOf(SHEETS.streets.levels[0].tileZoom);
 const RIVER = 'H3010';
 // Swamps and glaciers are in the same files.
 const NOT_OPEN_WATER = ['H2025', 'H2081'];
-// Water of this many square metres is drawn at every zoom. A river comes in pieces, so less will do.
-const BROAD = { river: 100_000, other: 1_000_000 };
+// Water of this many square metres is drawn at every zoom, unless it is on average too narrow to
+// see from afar. A river comes in pieces, so less of one will do.
+const BROAD = { river: 200_000, other: 2_000_000, metersAcross: 70 };
 const FULL_WORDS = {
   Chnnl: 'Channel',
   Cnl: 'Canal',
@@ -29,14 +31,17 @@ export const readWaters = (features) =>
   features.flatMap(({ properties: { FULLNAME, MTFCC }, geometry }) => {
     const rings = ringsOf(geometry);
     if (rings.length === 0 || NOT_OPEN_WATER.includes(MTFCC)) return [];
-    const area = rings.reduce((sum, ring) => sum + signedArea(ring), 0);
-    const squareMeters = area / unitsPerMeter(rings[0][0][1]) ** 2;
+    const area = sumBy(rings, signedArea);
+    const meter = unitsPerMeter(rings[0][0][1]);
+    const across = (2 * area) / sumBy(rings, lengthOf);
     return {
       name: FULLNAME?.replace(/\w+/g, (word) =>
         Object.hasOwn(FULL_WORDS, word) ? FULL_WORDS[word] : word,
       ),
       rings,
-      isBroad: squareMeters >= BROAD[MTFCC === RIVER ? 'river' : 'other'],
+      isBroad:
+        area >= BROAD[MTFCC === RIVER ? 'river' : 'other'] * meter ** 2 &&
+        across >= BROAD.metersAcross * meter,
     };
   });
 

@@ -11,7 +11,7 @@ import { readFeatures } from './readFeatures.js';
 
 // A street tile's unit is half a metre, and streets need not be truer than three.
 const STREET_COARSENESS = 2;
-const BROAD_WATER_COARSENESS = 2;
+const BROAD_WATER_COARSENESS = 2.5;
 
 async function readCensusFile(file) {
   const features = file ? await readFeatures(file) : [];
@@ -63,7 +63,9 @@ export async function cutCounty({ code, roads: roadsFile, areawater }, seedsNear
     waterBox: boxOfLines(linesOfWaters(waters)),
     pieces: cutter.pieces(),
     names: waterNames(nearWaters, tiles),
-    streetCells: [...PATCH_GRID.crossedBy(streets.map(({ line }) => line))],
+    streetCells: [...PATCH_GRID.crossedBy(streets.map(({ line }) => line))].filter((cell) =>
+      cells.has(cell),
+    ),
     waterTiles: [...waterTiles],
   };
 }

@@ -7,8 +7,9 @@ import {
   tileId,
   tileSide,
 } from '../../src/domain/ground/sheets.js';
-import { lineToPath } from '../../src/domain/ground/tilePaths.js';
+import { joinNames, lineToPath } from '../../src/domain/ground/tilePaths.js';
 import { boxOfPoints } from '../../src/domain/map/mercator.js';
+import { groupBy } from '../collections.js';
 
 // In a tile's own units, which are at most half a point until the finest level is enlarged.
 const TOLERANCE = 2.5;
@@ -56,16 +57,21 @@ export function toPath(line, [left, top], unit, isFilled) {
   return isVisible ? lineToPath(points) : null;
 }
 
+/** Lines of one name go together, so that the name is stored once. */
+function toPiece({ lines, ...place }) {
+  const sorted = [...groupBy(lines, ({ name }) => name).values()].flat();
+  const names = lines[0].name === undefined ? '' : joinNames(sorted.map(({ name }) => name));
+  return { ...place, path: sorted.map(({ path }) => path).join(''), names };
+}
+
 /** Gathers lines into `pieces()`: `{ id, sheet, layer, path, names }` for each layer of each tile. */
 export function createCutter() {
   const pieces = new Map();
 
   function keepPath(sheet, id, layer, path, name) {
     const key = `${id} ${layer}`;
-    if (!pieces.has(key)) pieces.set(key, { id, sheet, layer, path: '', names: '' });
-    const piece = pieces.get(key);
-    piece.path += path;
-    if (name !== undefined) piece.names += `${name}|`;
+    if (!pieces.has(key)) pieces.set(key, { id, sheet, layer, lines: [] });
+    pieces.get(key).lines.push({ path, name });
   }
 
   /**
@@ -81,7 +87,6 @@ export function createCutter() {
     const wanted = { finest: drawn.slice(0, 1), coarser: drawn.slice(1) }[only] ?? drawn;
     for (const item of items) {
       let { line } = item;
-      const name = item.name?.replace(/[|\n]/g, ' ');
       for (const level of wanted) {
         const { tileZoom } = level;
         const side = tileSide(tileZoom);
@@ -91,13 +96,13 @@ export function createCutter() {
         cutLine(line, { tileZoom, isFilled, overlap }, (tileX, tileY, piece) => {
           if (!isWanted(tileZoom, tileX, tileY)) return;
           const path = toPath(piece, [tileX * side, tileY * side], unit, isFilled);
-          if (path) keepPath(sheet, tileId(sheet, tileZoom, tileX, tileY), layer, path, name);
+          if (path) keepPath(sheet, tileId(sheet, tileZoom, tileX, tileY), layer, path, item.name);
         });
       }
     }
   }
 
-  return { add, pieces: () => [...pieces.values()] };
+  return { add, pieces: () => [...pieces.values()].map(toPiece) };
 }
 
 export const unnamed = (lines) => lines.map((line) => ({ line }));

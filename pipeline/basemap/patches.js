@@ -7,7 +7,7 @@ import { unitsPerMeter } from './projection.js';
 /** Streets are kept or left out by these cells, which are about 240 m across. */
 export const PATCH_GRID = gridOf(17);
 
-const PIN_METERS = 550;
+const PIN_METERS = 500;
 /** A gap of up to twice this many cells between two patches is filled. */
 const GAP_REACH = 2;
 const { side, cellOf, around, crossedBy } = PATCH_GRID;

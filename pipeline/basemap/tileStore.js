@@ -6,7 +6,7 @@ const SCHEMA = `
   CREATE TABLE GroundTile (
     id INTEGER PRIMARY KEY,     -- see tileId
     paths BLOB NOT NULL,        -- see tilePaths.js
-    names TEXT                  -- a row for each layer, in which "|" ends each line's name
+    names TEXT                  -- a row for each layer, from joinNames
   )`;
 
 const TILES = `

@@ -4,21 +4,30 @@ import { Text } from 'react-native';
 import { shieldOf } from '../../domain/ground/routes.js';
 import { useStyles } from '../../styles/Labels_styles.js';
 
+// A name's width is only estimated, and one with many wide letters must not be cut short.
+const SLACK = 24;
+
+function boxOf({ kind, lines, align, left, top, width }) {
+  const slack = kind === 'route' || lines > 1 ? 0 : SLACK;
+  const shift = slack * { left: 0, center: 0.5, right: 1 }[align];
+  return { left: left - shift, top, width: width + slack, textAlign: align };
+}
+
 /** The names and shields that `layOutLabels` gave room to, over Terrain. */
 function Labels({ labels }) {
   const styles = useStyles();
-  return labels.map(({ key, kind, text, lines, align, left, top, width, angle }) => (
+  return labels.map(({ key, text, angle, ...label }) => (
     <Text
       key={key}
-      numberOfLines={lines}
+      numberOfLines={label.lines}
       allowFontScaling={false}
       style={[
-        styles[kind],
-        kind === 'route' && styles[`${shieldOf(text)}Shield`],
-        { left, top, width, textAlign: align },
+        styles[label.kind],
+        label.kind === 'route' && styles[`${shieldOf(text)}Shield`],
+        boxOf(label),
         Boolean(angle) && { transform: [{ rotate: `${angle}deg` }] },
       ]}
-      testID={`map-label-${kind}`}
+      testID={`map-label-${label.kind}`}
     >
       {text}
     </Text>

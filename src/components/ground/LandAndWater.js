@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { G, Rect } from 'react-native-svg';
 import { FILLS } from '../../domain/ground/sheets.js';
 import { useMapColors } from '../../theme/useMapTheme.js';
@@ -11,11 +11,15 @@ const ramp = (zoom, from, to) => clamp((zoom - from) / (to - from), 0, 1);
 
 const PALEST = 0.4;
 
-function LandAndWater({ canvas: { zoom, layers, hasTrueShores } }) {
+function LandAndWater({ canvas: { zoom, layers, state, hasTrueShores } }) {
   const colors = useMapColors();
   // Close up, water that is only good to a kilometre is a pale wash, not a shore to walk by.
   const roughness = 1 - (1 - PALEST) * ramp(zoom, 12, 14);
-  const fillOf = ({ name, isWater }) => (isWater ? colors.water : (colors[name] ?? colors.land));
+  const looks = {
+    abroad: { fill: colors.abroad },
+    land: { fill: state ? colors.otherStates : colors.land },
+    roughWater: { fillOpacity: roughness },
+  };
   return (
     <>
       <Rect
@@ -24,14 +28,16 @@ function LandAndWater({ canvas: { zoom, layers, hasTrueShores } }) {
         fill={colors.water}
         fillOpacity={hasTrueShores ? 1 : roughness}
       />
-      {FILLS.map((layer) => (
-        <Drawing
-          key={layer.name}
-          of={layers[layer.name]}
-          fill={fillOf(layer)}
-          fillOpacity={layer.name === 'roughWater' ? roughness : 1}
-          testID={`map-layer-${layer.name}`}
-        />
+      {FILLS.map(({ name, isWater }) => (
+        <Fragment key={name}>
+          <Drawing
+            of={layers[name]}
+            fill={isWater ? colors.water : colors.land}
+            testID={`map-layer-${name}`}
+            {...looks[name]}
+          />
+          {name === 'land' && <Drawing of={state} fill={colors.land} />}
+        </Fragment>
       ))}
       <Drawing
         of={layers.counties}
@@ -52,6 +58,13 @@ function LandAndWater({ canvas: { zoom, layers, hasTrueShores } }) {
           width={0.6 + 0.8 * ramp(zoom, 3, 8)}
         />
       </G>
+      <Drawing
+        of={state}
+        stroke={colors.district}
+        strokeOpacity={0.75}
+        width={1.4}
+        testID="map-marked-state"
+      />
     </>
   );
 }

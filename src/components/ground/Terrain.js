@@ -3,7 +3,6 @@ import Svg from 'react-native-svg';
 import { scaleAt } from '../../domain/map/mercator.js';
 import { canvasShape } from './canvasShape.js';
 import LandAndWater from './LandAndWater.js';
-import MarkedState from './MarkedState.js';
 import Roads from './Roads.js';
 
 /**
@@ -19,7 +18,6 @@ export default function Terrain({ canvas, districts, children }) {
       {canvas.layers && <LandAndWater canvas={canvas} />}
       {districts}
       {canvas.layers && <Roads canvas={canvas} />}
-      {canvas.state && <MarkedState state={canvas.state} {...size} />}
       {children}
     </Svg>
   );

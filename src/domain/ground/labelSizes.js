@@ -1,11 +1,11 @@
-// Text is not measured: `letter` is a generous width for one character of each kind of label.
+// Text is not measured: `letter` is the usual width of one character of each kind of label.
 export const LABEL_METRICS = {
   place: { size: 12, line: 14, letter: 6.7, padding: 12 },
   state: { size: 11, line: 14, letter: 9.4, padding: 8 },
   city: { size: 14, line: 16, letter: 7.9, padding: 8 },
   town: { size: 12, line: 15, letter: 7, padding: 8 },
   water: { size: 12, line: 15, letter: 6.8, padding: 8 },
-  street: { size: 11, line: 13, letter: 6.1, padding: 10 },
+  street: { size: 11, line: 13, letter: 5.8, padding: 8 },
   route: { size: 9.5, line: 15, letter: 5.9, padding: 9 },
 };
 

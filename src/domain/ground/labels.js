@@ -15,23 +15,24 @@ const SHIELDS_APART = { any: 75, same: 130 };
 function placeShields(shields, place, scale) {
   const placed = [];
   return shields.flatMap((shield) => {
+    if (placed.length >= MOST_SHIELDS) return [];
     const isCrowded = placed.some(({ text, x, y }) => {
       const apart = Math.hypot(shield.spot.x - x, shield.spot.y - y) * scale;
       return apart < SHIELDS_APART[text === shield.text ? 'same' : 'any'];
     });
-    const labels = isCrowded || placed.length >= MOST_SHIELDS ? [] : place([shield]);
+    const labels = isCrowded ? [] : place([shield]);
     if (labels.length > 0) placed.push(shield.spot);
     return labels;
   });
 }
 
 /**
- * Gives names room where they touch no marker and no other name: big cities first, then pins,
+ * Gives names room where they touch no marker and no other name: big cities first, then main roads, pins,
  * streets, states, shields, towns and water. Labels are `{ key, kind, text, lines, align, left,
  * top, width, height, angle? }`, in points from the corner of the box.
  */
 export function layOutLabels({ box, zoom, screen }, found) {
-  const { clusters, pins, states = [], names = [], lines = [] } = found;
+  const { clusters, pins, states = [], names = [], mainRoads = [], sideStreets = [] } = found;
   const scale = scaleAt(zoom);
   const pointOf = ({ x, y }) => [(x - box[0]) * scale, (y - box[1]) * scale];
   const onCanvas = screen.map((edge, index) => (edge - box[index % 2]) * scale);
@@ -42,10 +43,12 @@ export function layOutLabels({ box, zoom, screen }, found) {
 
   const unnamedCities = [];
   const place = (wanted) =>
-    wanted.flatMap(({ spot, tries, ...label }) => {
-      const placed = placeNear({ ...label, tries }, pointOf(spot), room, onCanvas);
-      if (!placed && label.kind === 'city') unnamedCities.push(spot);
-      return placed ? { ...label, ...placed, key: `${label.kind} ${spot.x} ${spot.y}` } : [];
+    wanted.flatMap((label) => {
+      const { kind, text, lines, width, height, spot } = label;
+      const placed = placeNear(label, pointOf(spot), room, onCanvas);
+      if (!placed && kind === 'city') unnamedCities.push(spot);
+      if (!placed) return [];
+      return { key: `${kind} ${spot.x} ${spot.y}`, kind, text, lines, width, height, ...placed };
     });
   const ofKind = (wanted) => names.filter(({ kind }) => kind === wanted);
   const towns = (kind) => ofKind(kind).map((town) => townLabel(town, scale));
@@ -57,8 +60,9 @@ export function layOutLabels({ box, zoom, screen }, found) {
   namedPins.sort((a, b) => b.isLandmark - a.isLandmark || a.key - b.key);
   return [
     ...place(towns('city')),
+    ...layOutLines(mainRoads, { box, screen, scale }, room),
     ...place(namedPins.map((pin) => wantedAt(pin, 'place', pin.name))),
-    ...layOutLines(lines, { box, screen, scale }, room),
+    ...layOutLines(sideStreets, { box, screen, scale }, room),
     ...place(states.flatMap((state) => stateLabel(state, scale))),
     ...placeShields(onTheSpot('route'), place, scale),
     ...place(towns('town').filter((town) => !isInShadow(town))),

@@ -1,34 +1,40 @@
+import lineclip from 'lineclip';
 import { toDegrees } from '../../utils/geo.js';
-import { clipLines } from '../map/paths.js';
 import { measure } from './labelSizes.js';
 import { growBox, simplifyLine } from './plane.js';
+import { isRouteName } from './routes.js';
+import { pointsOfLine } from './tilePaths.js';
 
 // All in points.
 const STRAIGHT_WITHIN = 3.5;
 const BETWEEN_TRIES = 18;
 const BETWEEN_REPEATS = 340;
 const EDGE = 8;
-const MOST_LABELS = 44;
-const MOST_LINES = 160;
+const MOST_LABELS = 32;
+const MOST_LINES = 90;
 
 /**
- * Where to try a label's middle on each straight stretch, as `{ x, y, right, down }`. The spots are
- * fixed to the ground, and so is the order of trying, so that a name stays put while the map moves.
+ * Where to try a label's middle on each straight stretch, as `{ x, y, right, down, order }`. Spots
+ * and their order are fixed to the ground, so that a name stays put while the map moves.
  */
 function spotsAlong(line, length, text, scale) {
   const corners = simplifyLine(line, STRAIGHT_WITHIN / scale);
-  const [step, period] = [BETWEEN_TRIES / scale, BETWEEN_REPEATS / scale];
-  const phase = ((text.charCodeAt(0) + text.charCodeAt(1) + text.length) * 7 * step) % period;
+  const step = BETWEEN_TRIES / scale;
+  const period = BETWEEN_REPEATS / scale;
+  const half = length / 2 / scale;
+  // Neighbouring streets start from different spots, or their names would stand in a row.
+  const phase = (text.charCodeAt(0) + text.charCodeAt(1) + text.length) * 4 * step;
   const spots = [];
   for (let index = 1; index < corners.length; index += 1) {
-    const [from, to] = [corners[index - 1], corners[index]];
+    const from = corners[index - 1];
+    const to = corners[index];
     const run = Math.hypot(to[0] - from[0], to[1] - from[1]);
-    if (run * scale <= length) continue;
-    const [right, down] = [(to[0] - from[0]) / run, (to[1] - from[1]) / run];
+    if (run <= 2 * half) continue;
+    const right = (to[0] - from[0]) / run;
+    const down = (to[1] - from[1]) / run;
     const start = from[0] * right + from[1] * down;
-    const [first, last] = [length / 2 / scale, run - length / 2 / scale];
-    const aligned = Math.ceil((start + first) / step) * step - start;
-    for (let along = Math.min(aligned, last); along <= last; along += step) {
+    const aligned = Math.ceil((start + half) / step) * step - start;
+    for (let along = Math.min(aligned, run - half); along <= run - half; along += step) {
       const order = (Math.abs(start + along) + phase) % period;
       spots.push({ x: from[0] + along * right, y: from[1] + along * down, right, down, order });
     }
@@ -39,13 +45,12 @@ function spotsAlong(line, length, text, scale) {
 /** Whether `visit(box)` holds for each of a row of squares that covers a slanted label. */
 function everySquare({ width, height }, x, y, { right, down }, visit) {
   const half = height / 2;
-  const reach = width / 2 - half;
-  const count = Math.ceil(width / height);
-  for (let index = 0; index <= count; index += 1) {
-    const along = reach * ((2 * index) / count - 1);
-    const [middleX, middleY] = [x + along * right, y + along * down];
-    if (visit(middleX - half, middleY - half, middleX + half, middleY + half) === false)
-      return false;
+  const steps = Math.ceil(width / height) - 1;
+  for (let index = 0; index <= steps; index += 1) {
+    const along = (width - height) * (index / steps - 0.5);
+    const left = x + along * right - half;
+    const top = y + along * down - half;
+    if (visit(left, top, left + height, top + height) === false) return false;
   }
   return true;
 }
@@ -62,17 +67,19 @@ export function layOutLines(lines, { box, screen, scale }, room) {
   const spotsByText = new Map();
   let tried = 0;
 
-  for (const { kind, text, points } of lines) {
+  for (const { text, line } of lines) {
     if (labels.length >= MOST_LABELS || tried >= MOST_LINES) break;
+    const kind = isRouteName(text) ? 'route' : 'street';
     const label = measure(kind, text);
-    const earlier = spotsByText.get(text) ?? [];
     const length = kind === 'route' ? 0 : label.width;
+    if (Math.hypot(line.box[2] - line.box[0], line.box[3] - line.box[1]) * scale < length) continue;
     const edge = kind === 'route' ? growBox(inSight, -label.width / 2 / scale) : inSight;
-    const spots = clipLines([points], edge).flatMap((part) =>
-      spotsAlong(part, length, text, scale),
-    );
+    const spots = lineclip
+      .polyline(pointsOfLine(line), edge)
+      .flatMap((part) => spotsAlong(part, length, text, scale));
     if (spots.length > 0) tried += 1;
 
+    const earlier = spotsByText.get(text) ?? [];
     for (const spot of spots) {
       const x = (spot.x - box[0]) * scale;
       const y = (spot.y - box[1]) * scale;
@@ -84,7 +91,7 @@ export function layOutLines(lines, { box, screen, scale }, room) {
       spotsByText.set(text, earlier);
       labels.push({
         ...label,
-        key: `${text} ${earlier.length}`,
+        key: `${text} ${Math.round(spot.x)} ${Math.round(spot.y)}`,
         align: 'center',
         left: x - label.width / 2,
         top: y - label.height / 2,

@@ -17,6 +17,11 @@ export function simplifyLine(line, tolerance) {
   return simplify(points, tolerance, true).map(({ point }) => point);
 }
 
+export function lengthOf(line) {
+  const stepTo = (to, index) => Math.hypot(to[0] - line[index][0], to[1] - line[index][1]);
+  return line.slice(1).reduce((sum, to, index) => sum + stepTo(to, index), 0);
+}
+
 /** Positive for a ring that runs clockwise on the screen. It need not repeat its first point. */
 export function signedArea(ring) {
   const [originX, originY] = ring[0];

@@ -44,7 +44,9 @@ export const wantedAt = (spot, kind, text) => ({
 export function townLabel(town, scale) {
   const wanted = wantedAt(town, town.kind, town.text);
   const farthest = Math.max(PAST_A_CLUSTER, FARTHEST_FROM_TOWN * scale);
-  return { ...wanted, tries: wanted.tries.filter((attempt) => attempt[2] <= farthest) };
+  return town.kind === 'city'
+    ? { ...wanted, tries: wanted.tries.filter((attempt) => attempt[2] <= farthest) }
+    : wanted;
 }
 
 /** A state's name where it fits, else its postal code. Islands are named out at sea. */

@@ -1,4 +1,5 @@
 const CELL = 3;
+const STRIDE = 3;
 
 /** Keeps track of what is taken on a canvas. Boxes are in points, and outside it nothing is free. */
 export function createRoom(width, height) {
@@ -15,13 +16,16 @@ export function createRoom(width, height) {
   return {
     isFree(left, top, right, bottom) {
       if (left < 0 || top < 0 || right > width || bottom > height) return false;
-      const [from, to] = [Math.floor(left / CELL), Math.ceil(right / CELL)];
-      for (let row = Math.floor(top / CELL); row < bottom / CELL; row += 1) {
-        // Nothing that is taken is narrower than two cells.
-        for (let column = from; column < to; column += 2) {
-          if (taken[row * columns + column]) return false;
+      const from = Math.floor(left / CELL);
+      const to = Math.ceil(right / CELL) - 1;
+      const lastRow = Math.ceil(bottom / CELL) - 1;
+      // Nothing that is taken is under three cells across, so every third cell and the last will do.
+      for (let row = Math.floor(top / CELL); row < lastRow + STRIDE; row += STRIDE) {
+        const start = (row < lastRow ? row : lastRow) * columns;
+        for (let column = from; column < to; column += STRIDE) {
+          if (taken[start + column]) return false;
         }
-        if (taken[row * columns + to - 1]) return false;
+        if (taken[start + to]) return false;
       }
       return true;
     },

@@ -36,22 +36,59 @@ export const pathsSql = (column) =>
 /** A path whose lines start from `[left, top]`, so that many tiles can share one SVG node. */
 export const movePath = (path, left, top) => path.replaceAll('m', `M${left},${top}m`);
 
-/** Each line of a path as its list of numbers, which `stepsToPoints` adds up. */
+/** Each line of a path as its list of numbers, which `pointsOfLine` adds up. */
 export const pathToSteps = (path) =>
   path ? JSON.parse(`[[${path.slice(1).replaceAll('m', '],[')}]]`) : [];
 
-/** `{ name, points, box }` in the world's units, for a tile at `[left, top]` whose own unit is `unit`. */
-export function stepsToPoints(steps, [left, top], unit, name) {
+// The next two take a tile's `box` and `unit`, and answer in the world's units.
+
+export function boxOfSteps(steps, { box, unit }) {
+  let x = steps[0];
+  let y = steps[1];
+  let left = x;
+  let top = y;
+  let right = x;
+  let bottom = y;
+  for (let index = 2; index < steps.length; index += 2) {
+    x += steps[index];
+    y += steps[index + 1];
+    if (x < left) left = x;
+    else if (x > right) right = x;
+    if (y < top) top = y;
+    else if (y > bottom) bottom = y;
+  }
+  const west = box[0];
+  const north = box[1];
+  return [west + left * unit, north + top * unit, west + right * unit, north + bottom * unit];
+}
+
+export function pointsOfLine({ steps, tile: { box, unit } }) {
   const points = [];
-  let [x, y, minX, minY, maxX, maxY] = [left, top, Infinity, Infinity, -Infinity, -Infinity];
+  let x = box[0];
+  let y = box[1];
   for (let index = 0; index < steps.length; index += 2) {
     x += steps[index] * unit;
     y += steps[index + 1] * unit;
-    if (x < minX) minX = x;
-    if (x > maxX) maxX = x;
-    if (y < minY) minY = y;
-    if (y > maxY) maxY = y;
     points.push([x, y]);
   }
-  return { name, points, box: [minX, minY, maxX, maxY] };
+  return points;
+}
+
+const DITTO = '"';
+
+/** The names of a layer's lines as one row of text, in which "|" ends each. */
+export const joinNames = (names) =>
+  names
+    .map((name, index) =>
+      name && name === names[index - 1] ? DITTO : name.replace(/["|\n]/g, ' '),
+    )
+    .map((name) => `${name}|`)
+    .join('');
+
+export function splitNames(row) {
+  const names = row.split('|');
+  for (let index = 1; index < names.length; index += 1) {
+    if (names[index] === DITTO) names[index] = names[index - 1];
+  }
+  return names;
 }

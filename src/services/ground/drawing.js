@@ -1,12 +1,13 @@
 import { toRoadTag } from '../../domain/ground/routes.js';
 import {
+  FIRST_STREET_ZOOM,
   HIGHWAY_LAYERS,
   isDrawnAt,
   SHEETS,
   TILE_EXTENT,
   underStreets,
 } from '../../domain/ground/sheets.js';
-import { movePath, pathsSql } from '../../domain/ground/tilePaths.js';
+import { movePath, pathsSql, pointsOfLine, splitNames } from '../../domain/ground/tilePaths.js';
 import { scaleAt } from '../../domain/map/mercator.js';
 import { clipLines, encodePath, rescaleLines } from '../../domain/map/paths.js';
 import { linesNear } from './tiles.js';
@@ -21,24 +22,22 @@ const CUT_SCALE = 0.25;
 const STATE = `
   SELECT minX, minY, unit, ${pathsSql('outline')} AS path FROM GroundState WHERE stateCode = ?`;
 
-const fromCorner = (path, corner, unit, box) =>
-  movePath(path, ...corner.map((edge, axis) => Math.round((10 * (edge - box[axis])) / unit) / 10));
+function fromCorner(path, corner, unit, box) {
+  const offset = (axis) => Math.round((10 * (corner[axis] - box[axis])) / unit) / 10;
+  return movePath(path, offset(0), offset(1));
+}
 
 function drawLayer(tiles, { name, isFilled }, { box, zoom }, onlyNamed) {
   const scale = tiles[0].unit * scaleAt(zoom);
   if (scale * TILE_EXTENT > WIDEST_TILE) {
     const near = linesNear(tiles, name, box).filter((line) => !onlyNamed || onlyNamed(line.name));
-    const lines = clipLines(
-      near.map(({ points }) => points),
-      box,
-      isFilled,
-    );
+    const lines = clipLines(near.map(pointsOfLine), box, isFilled);
     const path = encodePath(rescaleLines(lines, box, scaleAt(zoom) / CUT_SCALE));
     return { path, scale: CUT_SCALE };
   }
 
   let path = '';
-  for (const { corner, unit, layers } of tiles) {
+  for (const { box: corner, unit, layers } of tiles) {
     const layer = layers[name];
     if (layer)
       path += fromCorner(onlyNamed ? pick(layer, onlyNamed) : layer.path, corner, unit, box);
@@ -47,7 +46,7 @@ function drawLayer(tiles, { name, isFilled }, { box, zoom }, onlyNamed) {
 }
 
 function pick({ path, names }, isWanted) {
-  const lineNames = names.split('|');
+  const lineNames = splitNames(names);
   return (path.match(/m[^m]*/g) ?? []).filter((_, index) => isWanted(lineNames[index])).join('');
 }
 
@@ -84,7 +83,7 @@ export function drawRoad(tiles, road, view) {
 export function drawState(ground, stateCode, { box, zoom }) {
   const state = ground.get(STATE, [stateCode]);
   const scale = state && state.unit * scaleAt(zoom);
-  if (!state || scale * TILE_EXTENT > WIDEST_TILE) return null;
+  if (!state || scale * TILE_EXTENT > WIDEST_TILE || zoom >= FIRST_STREET_ZOOM) return null;
   const path = fromCorner(state.path.replace(/E$/, ''), [state.minX, state.minY], state.unit, box);
   return { path, scale };
 }

@@ -11,6 +11,7 @@ import {
   underStreets,
   WALKING_ZOOM,
 } from '../../domain/ground/sheets.js';
+import { pointsOfLine } from '../../domain/ground/tilePaths.js';
 import { scaleAt } from '../../domain/map/mercator.js';
 import { clipLines } from '../../domain/map/paths.js';
 import { linesNear, readTiles } from './tiles.js';
@@ -24,10 +25,7 @@ export function isWaterAt(ground, { x, y }, zoom = WALKING_ZOOM) {
   const box = [x, y, x, y];
   const top = FILLS.findLast(({ name }) => {
     const tiles = readTiles(ground, sheetOfLayer(name), { box, zoom });
-    return ringsFill(
-      linesNear(tiles, name, box).map(({ points }) => points),
-      [x, y],
-    );
+    return ringsFill(linesNear(tiles, name, box).map(pointsOfLine), [x, y]);
   });
   return top?.isWater ?? true;
 }
@@ -42,7 +40,7 @@ export function highwayAt(ground, { x, y }, zoom) {
     .flatMap(({ name }) => [name, underStreets(name)])
     .flatMap((layer) => linesNear(tiles, layer, box))
     .filter(({ name }) => name)
-    .map(({ name, points }) => ({ name, distance: distanceToLine(points, [x, y]) }));
+    .map((line) => ({ name: line.name, distance: distanceToLine(pointsOfLine(line), [x, y]) }));
   const nearest = minBy(candidates, ({ distance }) => distance);
   return nearest?.distance <= reach ? fromRoadTag(nearest.name) : null;
 }
@@ -52,6 +50,6 @@ export function hasStreetsAt(ground, { x, y }, zoom = WALKING_ZOOM) {
   const box = growBox([x, y, x, y], STREETS_IN_SIGHT / scaleAt(Math.min(zoom, WALKING_ZOOM)));
   const tiles = readTiles(ground, 'streets', { box, zoom: WALKING_ZOOM });
   return STREET_LAYERS.some((layer) =>
-    linesNear(tiles, layer, box).some(({ points }) => clipLines([points], box).length > 0),
+    linesNear(tiles, layer, box).some((line) => clipLines([pointsOfLine(line)], box).length > 0),
   );
 }

@@ -33,7 +33,7 @@ export function groundInView(ground, view, markers = NO_MARKERS) {
       {
         ...markers,
         ...readNames(ground, { box: named, zoom }),
-        lines: readNamedLines(tiles, { box: screen, zoom }),
+        ...readNamedLines(tiles, { box: screen, zoom }),
       },
     ),
   };

@@ -1,17 +1,11 @@
-import { FIRST_TRACED_SHIELD_ZOOM, fromRoadTag, isRouteName } from '../../domain/ground/routes.js';
-import {
-  FIRST_STREET_ZOOM,
-  HIGHWAY_LAYERS,
-  STREET_LAYERS,
-  underStreets,
-} from '../../domain/ground/sheets.js';
+import { FIRST_TRACED_SHIELD_ZOOM, fromRoadTag } from '../../domain/ground/routes.js';
+import { FIRST_STREET_ZOOM, HIGHWAY_LAYERS, underStreets } from '../../domain/ground/sheets.js';
 import { linesNear } from './tiles.js';
 
 const LAST_STATE_NAME_ZOOM = 7;
 const LAST_TOWN_NAME_ZOOM = 15;
-/** The zoom from which each of `STREET_LAYERS` is named. */
-const STREET_NAME_ZOOMS = [FIRST_STREET_ZOOM, FIRST_STREET_ZOOM, 14.5, 16, 16];
-const MOST_OF_A_KIND = 70;
+const SIDE_STREET_ZOOMS = { street: 14.5, lane: 16, path: 16 };
+const MOST_OF_A_KIND = 56;
 
 const IN_BOX = 'x >= ? AND y >= ? AND x <= ? AND y <= ?';
 const STATES = `SELECT stateCode, x, y, room FROM GroundState WHERE ${IN_BOX} ORDER BY room DESC`;
@@ -39,25 +33,25 @@ export function readNames(ground, { box, zoom }) {
   };
 }
 
-/** The `{ kind, text, points }` of the routes and streets in a box that may be named at this zoom. */
+/** The `{ text, line }` of the `mainRoads` and `sideStreets` in a box that this zoom may name. */
 export function readNamedLines({ country, streets }, { box, zoom }) {
-  if (zoom < FIRST_TRACED_SHIELD_ZOOM) return [];
-  const named = (tiles, layers) =>
-    layers.flatMap((layer) => linesNear(tiles, layer, box)).filter(({ name }) => name);
+  if (zoom < FIRST_TRACED_SHIELD_ZOOM) return {};
+  const named = (tiles, layers, textOf = (name) => name) =>
+    layers
+      .flatMap((layer) => linesNear(tiles, layer, box))
+      .filter(({ name }) => name)
+      .map((line) => ({ text: textOf(line.name), line }));
   const highways = HIGHWAY_LAYERS.filter((layer) => layer !== 'local').flatMap((layer) =>
     zoom < FIRST_STREET_ZOOM ? [layer, underStreets(layer)] : layer,
   );
-  const streetLayers = STREET_LAYERS.filter((_, index) => zoom >= STREET_NAME_ZOOMS[index]);
-  return [
-    ...named(country, highways).map(({ name, points }) => ({
-      kind: 'route',
-      text: fromRoadTag(name).road,
-      points,
-    })),
-    ...named(streets, streetLayers).map(({ name, points }) => ({
-      kind: isRouteName(name) ? 'route' : 'street',
-      text: name,
-      points,
-    })),
-  ];
+  const sideLayers = Object.keys(SIDE_STREET_ZOOMS).filter(
+    (layer) => zoom >= SIDE_STREET_ZOOMS[layer],
+  );
+  return {
+    mainRoads: [
+      ...named(streets, ['main', 'freeway']),
+      ...named(country, highways, (tag) => fromRoadTag(tag).road),
+    ],
+    sideStreets: named(streets, sideLayers),
+  };
 }

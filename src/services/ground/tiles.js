@@ -5,7 +5,8 @@ import {
   BETWEEN_LAYERS,
   pathsSql,
   pathToSteps,
-  stepsToPoints,
+  boxOfSteps,
+  splitNames,
 } from '../../domain/ground/tilePaths.js';
 import { clamp } from '../../utils/clamp.js';
 
@@ -17,16 +18,17 @@ const TILES = `
 const KEPT_TILES = 120;
 const keptTiles = new WeakMap();
 
-function placesOfTiles(sheet, tileZoom, box) {
+function placesOfTiles(sheet, tileZoom, within) {
   const side = tileSide(tileZoom);
-  const [west, north, east, south] = box.map((edge) =>
+  const [west, north, east, south] = within.map((edge) =>
     clamp(Math.floor(edge / side), 0, 2 ** tileZoom - 1),
   );
   const places = [];
   for (let tileX = west; tileX <= east; tileX += 1) {
     for (let tileY = north; tileY <= south; tileY += 1) {
       const id = tileId(sheet, tileZoom, tileX, tileY);
-      places.push({ id, corner: [tileX * side, tileY * side], unit: side / TILE_EXTENT });
+      const box = [tileX * side, tileY * side, (tileX + 1) * side, (tileY + 1) * side];
+      places.push({ id, box, unit: side / TILE_EXTENT });
     }
   }
   return places;
@@ -42,7 +44,7 @@ function toTile(sheet, place, row) {
 }
 
 /**
- * A sheet's tiles for a box at a zoom, each `{ corner, unit, layers }`, where a layer that has
+ * A sheet's tiles for a box at a zoom, each `{ box, unit, layers }`, where a layer that has
  * anything in it is `{ path, names }`. The open sea has no tiles.
  */
 export function readTiles(ground, sheet, { box, zoom }) {
@@ -64,22 +66,22 @@ export function readTiles(ground, sheet, { box, zoom }) {
   return [...tiles.values()].filter(Boolean);
 }
 
-function linesOfLayer({ corner, unit }, layer) {
-  if (!layer.lines) {
-    const names = layer.names.split('|');
-    layer.lines = pathToSteps(layer.path).map((steps, index) =>
-      stepsToPoints(steps, corner, unit, names[index]),
-    );
+/** The `{ name, box, steps, tile }` of each line of a layer that may reach into a box. */
+export function linesNear(tiles, layerName, box) {
+  const near = [];
+  for (const tile of tiles) {
+    const layer = tile.layers[layerName];
+    if (!layer || !boxesTouch(tile.box, box)) continue;
+    if (!layer.lines) {
+      const names = splitNames(layer.names);
+      layer.lines = pathToSteps(layer.path).map((steps, index) => ({
+        name: names[index],
+        box: boxOfSteps(steps, tile),
+        steps,
+        tile,
+      }));
+    }
+    near.push(...layer.lines.filter((line) => boxesTouch(line.box, box)));
   }
-  return layer.lines;
+  return near;
 }
-
-/** The `{ name, points, box }` of each line of a layer that may reach into a box. */
-export const linesNear = (tiles, layer, box) =>
-  tiles.flatMap((tile) => {
-    const { corner, unit, layers } = tile;
-    const whole = [...corner, corner[0] + unit * TILE_EXTENT, corner[1] + unit * TILE_EXTENT];
-    return layers[layer] && boxesTouch(whole, box)
-      ? linesOfLayer(tile, layers[layer]).filter((line) => boxesTouch(line.box, box))
-      : [];
-  });

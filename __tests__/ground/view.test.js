@@ -1,0 +1,143 @@
+import { answerGround, answerView } from '../../pipeline/map/answerView.js';
+import { clusterSize, PIN_SIZE } from '../../src/domain/map/markers.js';
+import { project, scaleAt } from '../../src/domain/map/mercator.js';
+import { isWaterAt } from '../../src/services/ground/groundAt.js';
+import {
+  describeWithSharedData,
+  openRealRegister,
+  openSampleRegister,
+} from '../support/registers.js';
+import { at, look, textsOf } from './support.js';
+
+const LINCOLN = at(38.8893, -77.0502);
+
+/** Points along the middle of a label, however it is turned. */
+function spineOf({ left, top, width, height, angle = 0 }) {
+  const turn = (angle * Math.PI) / 180;
+  return Array.from({ length: 21 }, (_, step) => {
+    const along = (step / 20 - 0.5) * (width - height);
+    return [left + width / 2 + along * Math.cos(turn), top + height / 2 + along * Math.sin(turn)];
+  });
+}
+
+function clashesIn({ box, zoom, labels, clusters, pins }) {
+  const discs = [...clusters, ...pins].map(({ x, y, count }) => ({
+    text: 'a marker',
+    points: [[(x - box[0]) * scaleAt(zoom), (y - box[1]) * scaleAt(zoom)]],
+    radius: (count ? clusterSize(count) : PIN_SIZE) / 2,
+  }));
+  // Letters fill about the middle three fifths of a line.
+  const names = labels.map((label) => ({
+    ...label,
+    points: spineOf(label),
+    radius: 0.3 * label.height,
+  }));
+  const touch = (a, b) =>
+    a.points.some(([x, y]) =>
+      b.points.some((to) => Math.hypot(to[0] - x, to[1] - y) < a.radius + b.radius),
+    );
+  return names.flatMap((name, index) =>
+    [...names.slice(index + 1), ...discs]
+      .filter((other) => touch(name, other))
+      .map((other) => `${name.text} and ${other.text}`),
+  );
+}
+
+function describeAnyRegister(open) {
+  let register;
+  beforeAll(() => (register = open()));
+
+  test.each([3, 5.5, 7, 9, 12, 14.5, 15.5, 17])(
+    'no name touches another or a marker at zoom %d',
+    (zoom) => {
+      const view = look(register, LINCOLN, zoom);
+      expect(view.labels.length).toBeGreaterThan(0);
+      expect(clashesIn(view)).toEqual([]);
+    },
+  );
+
+  test('the query names streets and tells water from land', () => {
+    const { labels } = answerView(register, { view: [-77.056, 38.885, -77.044, 38.9] });
+    expect(labels.filter((text) => / (St|Ave)\b/.test(text)).length).toBeGreaterThan(3);
+    expect(answerGround(register, { ground: [38.885, -77.057] })).toEqual({ water: true });
+    expect(answerGround(register, { ground: [38.8893, -77.0502] })).toEqual({ water: false });
+    expect(() => answerGround(register, { ground: [-77, 200] })).toThrow('[lat, lon]');
+  });
+
+  test('a state and a road are marked only when asked for', () => {
+    const nevada = (marks) => look(register, at(39, -117), 6, marks);
+    const marked = nevada({ markedState: 'NV', markedRoad: { road: 'US 95', stateCode: 'NV' } });
+    expect(marked.state.path).toMatch(/^M[-\d.,Mm]+$/);
+    expect(marked.road.path.length).toBeLessThanOrEqual(marked.layers.national.path.length);
+    expect(nevada({ markedRoad: { road: 'US 1', stateCode: 'NV' } })).toMatchObject({
+      state: undefined,
+      road: null,
+    });
+  });
+}
+
+// The sample has no file of shores, so its land is the installed atlas's.
+describe('the sample', () => {
+  describeAnyRegister(openSampleRegister);
+
+  test('has land, lakes and sea with no file of shores', () => {
+    const { ground } = openSampleRegister();
+    const spots = {
+      kansas: [38.5, -98],
+      canada: [55, -105],
+      lakeMichigan: [43, -87],
+      atlantic: [35, -70],
+    };
+    const wet = Object.keys(spots).filter((name) => isWaterAt(ground, at(...spots[name])));
+    expect(wet).toEqual(['lakeMichigan', 'atlantic']);
+  });
+});
+
+describeWithSharedData('the real register', () => {
+  describeAnyRegister(openRealRegister);
+
+  let register;
+  beforeAll(() => (register = openRealRegister()));
+
+  test.each([
+    ['the Potomac at Hains Point', 38.85, -77.028, 6.5],
+    ['the Potomac at Memorial Bridge', 38.8865, -77.056, 6.5],
+    ['the Potomac at Mount Vernon', 38.695, -77.075, 6.5],
+    ['San Francisco Bay', 37.72, -122.3, 2],
+    ['Lake Tahoe', 39.1, -120.03, 2],
+  ])('%s is water at every zoom that can show it', (_name, lat, lon, from) => {
+    for (let zoom = from; zoom <= 19; zoom += 0.5) {
+      expect([zoom, isWaterAt(register.ground, at(lat, lon), zoom)]).toEqual([zoom, true]);
+    }
+  });
+
+  test('fewer than one building in a hundred stands in water', () => {
+    const buildings = register.all(
+      "SELECT lat, lon FROM Place WHERE kind = 'building' AND lat AND rank % 40 = 0",
+    );
+    const wet = buildings.filter((each) => isWaterAt(register.ground, project(each)));
+    expect(wet.length / buildings.length).toBeLessThan(0.01);
+  });
+
+  test('the Northeast names its big cities', () => {
+    const { labels } = answerView(register, { view: [-77.5, 38.5, -70, 43] });
+    expect(labels).toEqual(expect.arrayContaining(['New York', 'Philadelphia', 'Boston']));
+  });
+
+  test.each([6, 7.5, 9, 11, 13, 16])(
+    'US 50 is numbered east of Austin, Nevada at zoom %d',
+    (zoom) => {
+      expect(textsOf(look(register, at(39.5425, -116.4), zoom), 'route')).toContain('US 50');
+    },
+  );
+
+  test.each([
+    ['Georgetown', 38.9053, -77.0603, 'M St NW'],
+    ['downtown San Francisco', 37.79, -122.403, 'Montgomery St'],
+    ['Floyd', 36.9112, -80.32, 'Locust St'],
+  ])('the streets of %s are named', (_name, lat, lon, street) => {
+    const names = textsOf(look(register, at(lat, lon), 16), 'street');
+    expect(names.length).toBeGreaterThan(5);
+    expect(names.join()).toContain(street);
+  });
+});
