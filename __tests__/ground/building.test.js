@@ -24,6 +24,10 @@ const upwards = (lon) => [
   [lon, 38.7],
   [lon, 38.9],
 ];
+// It lies south of the state's outline, and has an island that the outline leaves out.
+const BAY = water('Big Bay', [-97.8, 36.8, -97.4, 36.99]);
+const [ISLAND] = water(null, [-97.61, 36.9, -97.6, 36.91]).geometry.coordinates;
+BAY.geometry.coordinates.push(ISLAND.reverse());
 const BASEMAP = {
   'cb_2024_us_state_500k.zip': [KANSAS],
   'ne_10m_roads_north_america.zip': [highway({}, across(LAT + 0.0012))],
@@ -37,6 +41,7 @@ const BASEMAP = {
   ],
   'tl_2025_20169_areawater.zip': [
     water('Smoky Riv', [-97.8, 38.79, -97.4, 38.797], 'H3010'),
+    BAY,
     ...[HALL, SECRET].map((lon) => water(null, [lon + 0.001, 38.802, lon + 0.002, 38.803])),
   ],
 };
@@ -103,6 +108,13 @@ const CLOSE = 19;
 const hasStreets = (lon, lat = LAT) =>
   Boolean(look(register, at(lat, lon), CLOSE - 2).layers.street);
 
+test('the highway is hidden only where a street is drawn in its place', () => {
+  for (let lon = HALL - 0.012; lon < HALL; lon += 0.0002) {
+    const { layers } = look(register, at(LAT + 0.0011, lon), CLOSE);
+    expect(layers.national ?? layers.main).toBeDefined();
+  }
+});
+
 test('the ground is byte for byte the same with a withheld site as without it', async () => {
   const without = readFileSync(groundFileOf(await build(PUBLIC)));
   expect(readFileSync(groundFileOf(file)).equals(without)).toBe(true);
@@ -147,6 +159,11 @@ test('a wide river is water at every zoom, near a pin or not, and a pond is near
   }
   expect(isWaterAt(register.ground, at(38.8025, HALL + 0.0015))).toBe(true);
   expect(textsOf(look(register, at(38.7935, HALL), 14), 'water')).toContain('Smoky River');
+});
+
+test("an island that only a county's water knows of is land", () => {
+  expect(isWaterAt(register.ground, at(36.905, -97.605))).toBe(false);
+  expect(isWaterAt(register.ground, at(36.905, -97.62))).toBe(true);
 });
 
 test.each([6, 10, 16])('a tap at zoom %i finds the highway under it, and no other', (zoom) => {

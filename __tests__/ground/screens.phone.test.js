@@ -15,12 +15,12 @@ async function openSmallMap(refNumber) {
 test("Place Detail's small map shows the place's own streets", async () => {
   await openSmallMap('66000030');
   expect(screen.getByText('Cobble St', DRAWN)).toBeTruthy();
-  expect(screen.queryByText(/no streets/)).toBeNull();
+  expect(screen.queryByText(/No streets/)).toBeNull();
 });
 
 test('where the build has no streets, the small map says so and shows the highways', async () => {
   await openSmallMap('81000382');
-  expect(screen.getByText(/no streets here/)).toBeOnTheScreen();
+  expect(screen.getByText(/No streets here/)).toBeOnTheScreen();
   expect(screen.getByTestId('map-layer-national', DRAWN)).toBeTruthy();
 });
 

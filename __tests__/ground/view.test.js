@@ -119,6 +119,11 @@ describeWithSharedData('the real register', () => {
     expect(wet.length / buildings.length).toBeLessThan(0.01);
   });
 
+  test('Alcatraz, which the file of shores leaves out, is an island', () => {
+    expect(isWaterAt(register.ground, at(37.8267, -122.4228))).toBe(false);
+    expect(isWaterAt(register.ground, at(37.82, -122.4228))).toBe(true);
+  });
+
   test('the Northeast names its big cities', () => {
     const { labels } = answerView(register, { view: [-77.5, 38.5, -70, 43] });
     expect(labels).toEqual(expect.arrayContaining(['New York', 'Philadelphia', 'Boston']));

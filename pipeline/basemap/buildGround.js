@@ -13,9 +13,17 @@ import { writeNames } from './writeNames.js';
 const TILE_PAGES = { pageBytes: 16_384 };
 
 /** Reads one county at a time into `tiles`, and sums up what they cover. */
-async function surveyCounties(counties, readCounty, tiles) {
+async function surveyCounties(counties, { readCounty, tiles, landIndex }) {
   const [streetCells, waterTiles] = [new Set(), new Set()];
-  const surveyed = { boxes: [], waterBoxes: [], waters: [], streetCells, waterTiles, kept: 0 };
+  const surveyed = {
+    boxes: [],
+    waterBoxes: [],
+    waters: [],
+    islands: [],
+    streetCells,
+    waterTiles,
+    kept: 0,
+  };
   for (const county of counties) {
     const cut = await readCounty(county);
     tiles.add(cut.pieces);
@@ -23,6 +31,9 @@ async function surveyCounties(counties, readCounty, tiles) {
     if (cut.waterBox) surveyed.waterBoxes.push(cut.waterBox);
     if (cut.wasKept) surveyed.kept += 1;
     surveyed.waters.push(...cut.names);
+    surveyed.islands.push(
+      ...cut.islands.filter((ring) => landIndex && !ring.some(landIndex.holds)),
+    );
     cut.streetCells.forEach((cell) => streetCells.add(cell));
     cut.waterTiles.forEach((tile) => waterTiles.add(tile));
   }
@@ -47,8 +58,12 @@ export async function buildGround({ sourceDir, places, highways }, cacheDir = CO
   const tiles = createTileStore();
   try {
     const readCounty = createCountyReader(indexSeeds(places), cacheDir);
-    const surveyed = await surveyCounties(files.counties, readCounty, tiles);
-    tiles.add(cutCountry({ shores, highways: projected, surveyed }));
+    const surveyed = await surveyCounties(files.counties, {
+      readCounty,
+      tiles,
+      landIndex: shores.landIndex,
+    });
+    tiles.add(cutCountry({ places, shores, highways: projected, surveyed }));
     return writeDatabase((database) => {
       tiles.writeTo(database);
       const { stateRings } = shores;

@@ -1,11 +1,11 @@
 import { sumBy } from 'es-toolkit';
 import polylabel from 'polylabel';
-import { lengthOf, signedArea } from '../../src/domain/ground/plane.js';
+import { lengthOf, signedArea, simplifyLine } from '../../src/domain/ground/plane.js';
 import { SHEETS } from '../../src/domain/ground/sheets.js';
 import { gridOf } from './cells.js';
 import { ringsByCell } from './cutTiles.js';
 import { PATCH_GRID } from './patches.js';
-import { ringsOf, unitsPerMeter } from './projection.js';
+import { ringsOf, unitsPerMeter, wound } from './projection.js';
 
 export const STREET_TILES = gridOf(SHEETS.streets.levels[0].tileZoom);
 
@@ -44,6 +44,15 @@ export const readWaters = (features) =>
         across >= BROAD.metersAcross * meter,
     };
   });
+
+// About 8 m, in the map's units.
+const ISLAND_TOLERANCE = 250;
+
+/** The holes in broad water, as outer rings. */
+export const islandsIn = (waters) =>
+  waters
+    .flatMap(({ isBroad, rings }) => (isBroad ? rings.filter((ring) => signedArea(ring) < 0) : []))
+    .map((hole) => wound(simplifyLine(hole, ISLAND_TOLERANCE)));
 
 export const tilesOfCells = (cells) =>
   new Set([...cells].map((cell) => STREET_TILES.cellAt(PATCH_GRID.boxOf(cell))));

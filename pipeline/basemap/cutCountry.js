@@ -4,13 +4,14 @@ import { HIGHWAY_LAYERS, underStreets } from '../../src/domain/ground/sheets.js'
 import { boxOfPoints } from '../../src/domain/map/mercator.js';
 import { STREET_TILES } from './countyWater.js';
 import { createCutter, unnamed } from './cutTiles.js';
+import { listedIslands } from './islands.js';
 import { indexLand } from './land.js';
 import { PATCH_GRID } from './patches.js';
 import { readAtlases } from './readAtlases.js';
 import { findEstuaries, sortLakes } from './roughWater.js';
 
 // Multiples of the usual tolerance. The finest highways are then true to about 40 m.
-const COARSENESS = { abroad: 2, land: 1.3, finest: 2, coarser: 2.4 };
+const COARSENESS = { abroad: 2, land: 1.3, islands: 0.3, finest: 2, coarser: 2.4 };
 
 function addHighways(cutter, highways, { boxes, streetCells }) {
   const at = (levels) => ({ levels, coarseness: COARSENESS[levels] });
@@ -28,9 +29,10 @@ function addHighways(cutter, highways, { boxes, streetCells }) {
   }
 }
 
-function addBanks(cutter, land, waterTiles) {
+function addBanks(cutter, lands, waterTiles) {
   for (const tile of waterTiles) {
-    cutter.add('bank', unnamed(land.within(STREET_TILES.boxOf(tile))), {
+    const rings = lands.flatMap((land) => land.within(STREET_TILES.boxOf(tile)));
+    cutter.add('bank', unnamed(rings), {
       isWanted: (_tileZoom, tileX, tileY) => STREET_TILES.cellOf(tileX, tileY) === tile,
     });
   }
@@ -38,13 +40,13 @@ function addBanks(cutter, land, waterTiles) {
 
 /**
  * The pieces of tiles that come from no one county. `surveyed` is what the counties have covered:
- * `{ boxes, waterBoxes, streetCells, waterTiles }`.
+ * `{ boxes, waterBoxes, islands, streetCells, waterTiles }`.
  */
-export function cutCountry({ shores, highways, surveyed }) {
+export function cutCountry({ places, shores, highways, surveyed }) {
   const atlas = readAtlases();
   const { waterBoxes } = surveyed;
-  const landRings = shores.land ?? atlas.land;
-  const land = indexLand(landRings);
+  const land = shores.landIndex ?? indexLand(atlas.land);
+  const islands = [...surveyed.islands, ...listedIslands(places, land, waterBoxes)];
   const lakes = sortLakes(atlas.lakes, land, waterBoxes);
 
   const cutter = createCutter();
@@ -53,10 +55,12 @@ export function cutCountry({ shores, highways, surveyed }) {
   add('lakesAbroad', lakes.abroad);
   add('rivers', atlas.rivers);
   add('counties', atlas.counties);
-  add('land', landRings, { coarseness: COARSENESS.land });
+  add('land', shores.land ?? atlas.land, { coarseness: COARSENESS.land });
+  add('land', islands, { coarseness: COARSENESS.islands });
   add('roughWater', lakes.home);
   add('borders', shores.borders);
   if (shores.land) {
+    add('land', atlas.minorIslands, { coarseness: COARSENESS.islands });
     add('abroad', atlas.seam, { coarseness: 0 });
     const estuaries = findEstuaries({ atlas, shores: shores.land, land, waterBoxes });
     add('roughWater', estuaries, { coarseness: 0, isWanted: (tileZoom) => tileZoom >= 6 });
@@ -65,6 +69,6 @@ export function cutCountry({ shores, highways, surveyed }) {
     add('roughWater', lakes.abroad);
   }
   addHighways(cutter, highways, surveyed);
-  addBanks(cutter, land, surveyed.waterTiles);
+  addBanks(cutter, [land, indexLand(islands)], surveyed.waterTiles);
   return cutter.pieces();
 }

@@ -4,7 +4,14 @@ import { boxOfPoints } from '../../src/domain/map/mercator.js';
 import { InputError } from '../InputError.js';
 import { stateOfCounty } from './counties.js';
 import { readRoads, streetsIn } from './countyStreets.js';
-import { readWaters, STREET_TILES, tilesOfCells, waterNames, watersNear } from './countyWater.js';
+import {
+  islandsIn,
+  readWaters,
+  STREET_TILES,
+  tilesOfCells,
+  waterNames,
+  watersNear,
+} from './countyWater.js';
 import { createCutter, unnamed } from './cutTiles.js';
 import { PATCH_GRID, patchCells } from './patches.js';
 import { readFeatures } from './readFeatures.js';
@@ -27,7 +34,7 @@ const linesOfWaters = (waters) => waters.flatMap(({ rings }) => rings);
 /**
  * Works out one county's part of the ground, as plain data that can be kept:
  * - `box`, and `waterBox` round its water, each null if there is nothing in it;
- * - `pieces` of tiles, and `names` of waters;
+ * - `pieces` of tiles, rings of `islands`, and `names` of waters;
  * - `streetCells`, the patch cells that have a street, and `waterTiles`, the street tiles with water.
  */
 export async function cutCounty({ code, roads: roadsFile, areawater }, seedsNear) {
@@ -62,6 +69,7 @@ export async function cutCounty({ code, roads: roadsFile, areawater }, seedsNear
     box,
     waterBox: boxOfLines(linesOfWaters(waters)),
     pieces: cutter.pieces(),
+    islands: islandsIn(waters),
     names: waterNames(nearWaters, tiles),
     streetCells: [...PATCH_GRID.crossedBy(streets.map(({ line }) => line))].filter((cell) =>
       cells.has(cell),

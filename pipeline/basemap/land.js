@@ -1,4 +1,4 @@
-import { growBox, ringsFill } from '../../src/domain/ground/plane.js';
+import { boxesTouch, growBox, ringsFill } from '../../src/domain/ground/plane.js';
 import { clipLines } from '../../src/domain/map/paths.js';
 import { gridOf } from './cells.js';
 import { ringsByCell } from './cutTiles.js';
@@ -16,3 +16,7 @@ export function indexLand(rings) {
     within: (box, past = MARGIN) => clipLines(near(box), growBox(box, past), true),
   };
 }
+
+/** Whether all the points lie where some county's water file has told land from water. */
+export const isSurveyed = (points, waterBoxes) =>
+  points.every((point) => waterBoxes.some((box) => boxesTouch(box, [...point, ...point])));

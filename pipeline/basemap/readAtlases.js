@@ -7,6 +7,8 @@ const { census, world, coarseWorld, waters } = atlases;
 // ISO 3166 numbers: the United States and its territories, and the countries seen beside them.
 const HOME = ['840', '016', '316', '580', '581', '630', '850'];
 const NEIGHBOURS = ['124', '484', '044', '092', '192', '214', '332', '882'];
+// Midway and Wake are in no Census file.
+const MINOR_ISLANDS = '581';
 const ANTARCTICA = '010';
 // About 1.5 km. The two publishers' borders differ by less, and no sea may show between them.
 const SEAM = 55_000;
@@ -59,6 +61,7 @@ export function readAtlases() {
     frontier,
     seam: frontier.flatMap(stripsAlong),
     land: shapesOf(world, 'countries', isHome).flat(),
+    minorIslands: shapesOf(world, 'countries', ({ id }) => id === MINOR_ISLANDS).flat(),
     counties: linesOf(census, 'counties', isCountyLine),
     rivers: linesOf(waters, 'rivers'),
     lakes: shapesOf(waters, 'lakes')

@@ -3,6 +3,7 @@ import { topology } from 'topojson-server';
 import { InputError } from '../InputError.js';
 import atlases from '../map/atlases.cjs';
 import { toStateCode } from '../places/stateCodes.js';
+import { indexLand } from './land.js';
 import { projectLine, ringsOf } from './projection.js';
 import { readFeatures } from './readFeatures.js';
 
@@ -22,7 +23,7 @@ function ringsByState(atlas) {
 export const roughStateRings = () => ringsByState(atlases.census);
 
 /**
- * `{ land, borders, stateRings }` from the Census Bureau's state outlines. With no such file the
+ * `{ land, landIndex, borders, stateRings }` from the Census Bureau's state outlines. With no such file the
  * lines are rougher, and there is no `land`.
  */
 export async function readShores(file) {
@@ -31,8 +32,10 @@ export async function readShores(file) {
   const atlas = topology({ states: { type: 'FeatureCollection', features } });
   const stateRings = ringsByState(atlas);
   if (stateRings.size === 0) throw new InputError(`${file} holds no outline with a state's NAME.`);
+  const land = ringsOf(merge(atlas, atlas.objects.states.geometries));
   return {
-    land: ringsOf(merge(atlas, atlas.objects.states.geometries)),
+    land,
+    landIndex: indexLand(land),
     borders: between(atlas),
     stateRings,
   };

@@ -1,7 +1,7 @@
 import { partition } from 'es-toolkit';
-import { boxesTouch, signedArea } from '../../src/domain/ground/plane.js';
+import { signedArea } from '../../src/domain/ground/plane.js';
 import { gridOf } from './cells.js';
-import { indexLand } from './land.js';
+import { indexLand, isSurveyed } from './land.js';
 import { ringOfBox } from './projection.js';
 import { soften } from './readAtlases.js';
 
@@ -12,9 +12,6 @@ const GRID = gridOf(14);
 // In cells of about 2 km. Nearer to the true shore than `DEEP`, a rough one is only its error.
 const DEEP = 2;
 const SPREAD = 3;
-
-const isSurveyed = (points, waterBoxes) =>
-  points.every((point) => waterBoxes.some((box) => boxesTouch(box, [...point, ...point])));
 
 /** Each lake's rings, as `{ home, abroad }`. One that lies mostly off the country's land is abroad. */
 export function sortLakes(lakes, land, waterBoxes) {

@@ -15,7 +15,7 @@ import { ChosenPin } from './MarkerLayer.js';
 import ScaleBar from './ScaleBar.js';
 import Shape from './Shape.js';
 
-const NO_STREETS = 'This edition has no streets here';
+const NO_STREETS = 'No streets here in this atlas';
 
 function StillMap({ place, canvas }) {
   const styles = useStyles();
