@@ -14,8 +14,8 @@ test('Browse does not wait for the ground, and the map draws it when it comes', 
 
   await page.goto('/');
   await expect(page.getByTestId('state-row-AL')).toBeVisible();
-  await page.getByTestId('tab-Map').click();
-  await expect(page.getByTestId(/^map-cluster/).first()).toBeVisible();
+  await page.getByTestId('tab-map').click();
+  await expect(page.getByTestId('map-cluster').first()).toBeVisible();
   await expect(page.getByTestId('map-layer-land')).toHaveCount(0);
   release();
   await expect(page.getByTestId('map-layer-land')).toBeAttached();

@@ -17,8 +17,8 @@ import { ensureBuilt } from './lib/ensureBuilt.js';
 import { fromRoot } from './lib/paths.js';
 
 const EVERYWHERE = [0, 0, WORLD, WORLD];
-// The Census Bureau's figure for the country's inland water, without the Great Lakes and the sea.
-const INLAND_WATER_KM2 = 221_800;
+// Roughly the country's inland water, without the Great Lakes and the sea.
+const INLAND_WATER_KM2 = 222_000;
 // A county with this many places is taken for a city, and a town with this many is priced as one.
 const CITY_PLACES = 100;
 const BIG_TOWN_PLACES = 10;

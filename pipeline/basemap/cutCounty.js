@@ -17,7 +17,7 @@ import { PATCH_GRID, patchCells } from './patches.js';
 import { readFeatures } from './readFeatures.js';
 
 // A street tile's unit is half a metre, and streets need not be truer than three.
-const STREET_COARSENESS = 2;
+const STREET_COARSENESS = 2.6;
 const BROAD_WATER_COARSENESS = 2.5;
 
 async function readCensusFile(file) {

@@ -5,6 +5,7 @@ import { placeNear, stateLabel, townLabel, wantedAt } from './pointLabels.js';
 import { createRoom } from './room.js';
 
 const FIRST_PLACE_NAME_ZOOM = 15;
+const ROUND_A_MARKER = 2;
 // In points. No small town is named this near to a big city that found no room for its own name.
 const CITY_SHADOW = 90;
 
@@ -38,7 +39,8 @@ export function layOutLabels({ box, zoom, screen }, found) {
   const onCanvas = screen.map((edge, index) => (edge - box[index % 2]) * scale);
   const room = createRoom(...pointOf({ x: box[2], y: box[3] }));
   for (const marker of [...clusters, ...pins]) {
-    room.takeDisc(...pointOf(marker), (marker.count ? clusterSize(marker.count) : PIN_SIZE) / 2);
+    const size = marker.count ? clusterSize(marker.count) : PIN_SIZE;
+    room.takeDisc(...pointOf(marker), size / 2 + ROUND_A_MARKER);
   }
 
   const unnamedCities = [];

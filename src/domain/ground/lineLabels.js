@@ -6,12 +6,14 @@ import { isRouteName } from './routes.js';
 import { pointsOfLine } from './tilePaths.js';
 
 // All in points.
-const STRAIGHT_WITHIN = 3.5;
+const STRAIGHT_WITHIN = 4.5;
 const BETWEEN_TRIES = 18;
 const BETWEEN_REPEATS = 340;
 const EDGE = 8;
 const MOST_LABELS = 32;
 const MOST_LINES = 90;
+// "Wisconsin Ave NW" can do without its last word where there is no room for it.
+const QUADRANT = / [NS][EW]$/;
 
 /**
  * Where to try a label's middle on each straight stretch, as `{ x, y, right, down, order }`. Spots
@@ -64,31 +66,28 @@ const angleOf = ({ right, down }) =>
 export function layOutLines(lines, { box, screen, scale }, room) {
   const labels = [];
   const inSight = growBox(screen, -EDGE / scale);
-  const spotsByText = new Map();
+  const spotsByName = new Map();
   let tried = 0;
 
-  for (const { text, line } of lines) {
-    if (labels.length >= MOST_LABELS || tried >= MOST_LINES) break;
-    const kind = isRouteName(text) ? 'route' : 'street';
-    const label = measure(kind, text);
-    const length = kind === 'route' ? 0 : label.width;
-    if (Math.hypot(line.box[2] - line.box[0], line.box[3] - line.box[1]) * scale < length) continue;
-    const edge = kind === 'route' ? growBox(inSight, -label.width / 2 / scale) : inSight;
+  /** Sets `text` wherever the line has room for it, far enough from the `earlier` spots. */
+  function setAlong(line, text, earlier) {
+    const isRoute = isRouteName(text);
+    const label = measure(isRoute ? 'route' : 'street', text);
+    const length = isRoute ? 0 : label.width;
+    if (Math.hypot(line.box[2] - line.box[0], line.box[3] - line.box[1]) * scale < length) return;
     const spots = lineclip
-      .polyline(pointsOfLine(line), edge)
+      .polyline(pointsOfLine(line), isRoute ? growBox(inSight, -label.width / 2 / scale) : inSight)
       .flatMap((part) => spotsAlong(part, length, text, scale));
     if (spots.length > 0) tried += 1;
 
-    const earlier = spotsByText.get(text) ?? [];
     for (const spot of spots) {
       const x = (spot.x - box[0]) * scale;
       const y = (spot.y - box[1]) * scale;
       if (earlier.some((other) => Math.hypot(other.x - x, other.y - y) < BETWEEN_REPEATS)) continue;
-      const heading = kind === 'route' ? LEVEL : spot;
+      const heading = isRoute ? LEVEL : spot;
       if (!everySquare(label, x, y, heading, room.isFree)) continue;
       everySquare(label, x, y, heading, room.take);
       earlier.push({ x, y });
-      spotsByText.set(text, earlier);
       labels.push({
         ...label,
         key: `${text} ${Math.round(spot.x)} ${Math.round(spot.y)}`,
@@ -97,6 +96,16 @@ export function layOutLines(lines, { box, screen, scale }, room) {
         top: y - label.height / 2,
         angle: angleOf(heading),
       });
+    }
+  }
+
+  for (const { text, line } of lines) {
+    if (labels.length >= MOST_LABELS || tried >= MOST_LINES) break;
+    if (!spotsByName.has(text)) spotsByName.set(text, []);
+    const earlier = spotsByName.get(text);
+    setAlong(line, text, earlier);
+    if (earlier.length === 0 && QUADRANT.test(text)) {
+      setAlong(line, text.replace(QUADRANT, ''), earlier);
     }
   }
   return labels;

@@ -64,15 +64,15 @@ export const SHEETS = {
 
 /**
  * The filled layers from the bottom up, over a sea that needs no layer. `bank` is the land again:
- * it hides the coarser water wherever a street tile has the exact water to put in its place.
+ * it hides `broadWater` wherever a street tile has the exact water to put in its place.
  */
 export const FILLS = [
   { name: 'abroad', isWater: false },
   { name: 'lakesAbroad', isWater: true },
   { name: 'land', isWater: false },
-  { name: 'roughWater', isWater: true },
   { name: 'broadWater', isWater: true },
   { name: 'bank', isWater: false },
+  { name: 'roughWater', isWater: true },
   { name: 'water', isWater: true },
 ];
 

@@ -3,16 +3,15 @@ import { boxOfPoints, scaleAt } from './mercator.js';
 
 // A line is a list of [x, y]. A path is lines in SVG's notation, each "M10,20l1,2,-3,4".
 
-/** Rounds to whole numbers, and leaves out steps of less than `shortestStep`. */
-function encodeLine(line, shortestStep) {
+/** Rounds to whole numbers, and leaves out steps that go nowhere. */
+function encodeLine(line) {
   let [x, y] = line[0].map(Math.round);
   const start = `M${x},${y}l`;
   const steps = [];
   for (let index = 1; index < line.length; index += 1) {
     const right = Math.round(line[index][0]) - x;
     const down = Math.round(line[index][1]) - y;
-    const length = Math.abs(right) + Math.abs(down);
-    if (length >= shortestStep || (length > 0 && index === line.length - 1)) {
+    if (right !== 0 || down !== 0) {
       steps.push(right, down);
       x += right;
       y += down;
@@ -21,24 +20,7 @@ function encodeLine(line, shortestStep) {
   return steps.length > 0 ? start + steps.join() : '';
 }
 
-export const encodePath = (lines, shortestStep = 1) =>
-  lines.map((line) => encodeLine(line, shortestStep)).join('');
-
-export function decodePath(path) {
-  return path
-    .split('M')
-    .slice(1)
-    .map((part) => {
-      const numbers = JSON.parse(`[${part.replace('l', ',')}]`);
-      const line = [];
-      for (let index = 0, x = 0, y = 0; index < numbers.length; index += 2) {
-        x += numbers[index];
-        y += numbers[index + 1];
-        line.push([x, y]);
-      }
-      return line;
-    });
-}
+export const encodePath = (lines) => lines.map(encodeLine).join('');
 
 /** The parts of some lines that lie in a box. With `isFilled` they are rings, and stay closed. */
 export function clipLines(lines, box, isFilled) {
