@@ -1,6 +1,7 @@
 import { spelledOut } from '../../src/domain/words/abbreviations.js';
 import { foldText } from '../../src/utils/fold.js';
 import { wordSet } from '../../src/utils/wordTables.js';
+import { memoize } from '../collections.js';
 import { amendedName } from '../places/amendments.js';
 import { ownNamesIn } from '../places/crossReferences.js';
 import { showName } from '../places/names.js';
@@ -9,12 +10,11 @@ const GENERIC_WORDS = wordSet(
   'the site district historic historical archeological national landmark',
 );
 
+const inOneSpelling = memoize((word) => spelledOut(word).replace(/(?<=[a-z]{3})s$/, ''));
+
 /** The words of any text, each in one spelling: "Mt. Oak Mounds" and "Mount Oak Mound" agree. */
 export const comparableWords = (text) =>
-  foldText(text)
-    .split(' ')
-    .filter(Boolean)
-    .map((word) => spelledOut(word).replace(/(?<=[a-z]{3})s$/, ''));
+  foldText(text).split(' ').filter(Boolean).map(inOneSpelling);
 
 /** The words of a listing's name, less its remarks and any that mark it as an amendment. */
 export const nameWords = (name) =>
