@@ -57,7 +57,7 @@ describe('Save', () => {
     await refuseWrites(true);
     await renderApp(`/place/${BRIDGE}`);
     await press(`save-${BRIDGE}`);
-    expect(await screen.findByText(/Free some space/)).toBeOnTheScreen();
+    expect(await screen.findByTestId('save-sheet')).toHaveTextContent(/Free some space/);
     expect(screen.getByTestId('list-choice-saved')).not.toBeChecked();
   });
 });

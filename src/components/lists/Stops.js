@@ -14,7 +14,8 @@ import SaveSheet from './SaveSheet.js';
 import StopChoice from './StopChoice.js';
 import StopRow from './StopRow.js';
 
-const keyOf = ({ placeId }) => placeId;
+// By position, so that a new order changes the rows' words and does not build them all again.
+const keyOf = ({ number }) => String(number);
 
 /** A list's stops, to read or to edit, above what the last change did. */
 export default function Stops({ stops, tools, isEditing, changes }) {
@@ -45,6 +46,7 @@ export default function Stops({ stops, tools, isEditing, changes }) {
   return (
     <>
       <List
+        key={String(isEditing)}
         data={stops}
         keyExtractor={keyOf}
         renderItem={isEditing ? renderChoice : renderStop}

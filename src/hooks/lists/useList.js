@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { placesByNumber } from '../../services/lists/listedPlaces.js';
+import { placeFinder } from '../../services/lists/listedPlaces.js';
 import { useRegister } from '../common/useRegister.js';
 import { useLists } from './useLists.js';
 
@@ -13,20 +13,17 @@ export function useList(id) {
   const { lists, error, retry } = useLists();
   const list = lists ? (lists.find((each) => each.id === id) ?? null) : undefined;
 
-  // Sorted, so that moving a stop does not ask the register again.
-  const numbers = useMemo(
-    () => JSON.stringify(list?.stops.map(({ placeId }) => placeId).sort() ?? []),
-    [list],
-  );
-  const known = useMemo(() => placesByNumber(register, JSON.parse(numbers)), [register, numbers]);
+  const findPlaces = useMemo(() => placeFinder(register), [register]);
 
   return useMemo(() => {
-    const stops = (list?.stops ?? []).map((stop, index) => ({
+    const stored = list?.stops ?? [];
+    const known = findPlaces(stored.map(({ placeId }) => placeId));
+    const stops = stored.map((stop, index) => ({
       ...stop,
       number: index + 1,
       place: known.get(stop.placeId) ?? null,
     }));
     const places = stops.flatMap(({ place, number }) => (place ? { ...place, number } : []));
     return { list, stops, places, error, retry };
-  }, [list, known, error, retry]);
+  }, [list, findPlaces, error, retry]);
 }
