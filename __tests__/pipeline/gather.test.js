@@ -16,6 +16,7 @@ import { startArchives } from '../standIns/archives.js';
 import { startParkService } from '../standIns/parkService.js';
 import { recordPage, startRecordPages } from '../standIns/recordPages.js';
 import { connect, fetchFromStandIns } from '../support/network.js';
+import { describeWithSharedData } from '../support/registers.js';
 import { assembleFolder, buildFolder, feature, makeFolder, makeSource, toGrid } from './sources.js';
 
 const [MILL, HALL] = ['70000002', '70000001'];
@@ -186,4 +187,22 @@ test('runs from the command line, and refuses a limit that is no count', async (
   await expect(run('ten')).rejects.toThrow('whole number');
   expect((await run('1')).stdout).toContain('Asked about 1 place: found 1 opening');
   expect(readFileSync(join(dir, 'gathered.jsonl'), 'utf8')).toContain('lantern');
+});
+
+describeWithSharedData('real nominations', () => {
+  test("each gives its own place's opening, and an amendment with no statement gives none", async () => {
+    await startServices();
+    const rows = [
+      { 'Ref#': '85002934', 'Property Name': 'Bagley, John N., House' },
+      { 'Ref#': '95000531', 'Property Name': 'Architects Building' },
+      { 'Ref#': '78000246', 'Property Name': 'Montpelier Historic District' },
+    ];
+    const dir = makeSource({ rows });
+    await gather(dir);
+    expect((await assembleFolder(dir)).places.map(({ summary }) => summary?.text)).toEqual([
+      expect.stringContaining('Architects Building'),
+      expect.stringContaining('Bagley'),
+      undefined,
+    ]);
+  });
 });

@@ -33,6 +33,8 @@ const townLetters = (town) =>
   letters(town.replace(/\b(?:Saint|Ste?|Mount|Mt|Fort|Ft|City|Village|Borough|The|of)\b/gi, ''));
 const beforeReferences = (cell) => cell.replace(/\bsee\b.*/i, '');
 
+const ARTICLE_MARKUP =
+  /\((?:[^()]*[ˈˌː]|pronounced|http|listen)[^)]*\)|\[[^\]]*\]| :(?:Part )?\d[\d, -]*/g;
 const STYLES_RENAMED = { 'Classical Revival': 'Neoclassical' };
 
 /** Each field's rule, as `(place, its row of each file) => whether nothing was lost`. */
@@ -87,10 +89,7 @@ const RULES = {
     decodeURI(detailsUrl ?? '') === decodeURI(detail?.['Source URL'] ?? ''),
   summary: ({ summary, gap }, { written }) =>
     gap === 'concealed' ||
-    (keepsWords(
-      summary?.text,
-      written?.Summary.replace(/\[[^\]]*\]| :(?:Part )?\d[\d, -]*/g, ''),
-    ) &&
+    (keepsWords(summary?.text, written?.Summary.replace(ARTICLE_MARKUP, '')) &&
       decodeURI(summary?.url ?? '') === decodeURI(written?.['Source URL'] ?? '')),
   // A mistyped point gives way to the place's outline, or to a stated gap.
   pin: ({ lat, lon, gap }, { point, polygon }) => {

@@ -41,6 +41,13 @@ test("drops an article's footnote marks, and keeps other brackets", async () => 
   );
 });
 
+test("drops an article's pronunciations and empty brackets", async () => {
+  const text =
+    'Elm Hall (/ˈɛlm/ (listen)), or Oak (pronounced oke) Hall ( ; ), is a hall (1850/51).';
+  const { register } = await buildWith(table(['70000001', text, ARTICLE]));
+  expect(summaryOf(register, '70000001').text).toBe('Elm Hall, or Oak Hall, is a hall (1850/51).');
+});
+
 test('summaries.csv is not taken for the sheet', async () => {
   const files = { 'listed.csv': null, 'register-2026.csv': toCsv([{}]) };
   const { places } = await buildWith(table(['70000001', 'A hall.', '']), undefined, files);
