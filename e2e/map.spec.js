@@ -94,7 +94,7 @@ test('places that share a spot open as a list', async ({ page, register }) => {
   await expect(page.getByTestId('map-list-screen')).toContainText(`${spot.count} places`);
 });
 
-const boxOf = (page, testID) => page.getByTestId(testID).boundingBox();
+const boxOf = (page, testID) => page.getByTestId('map-area').getByTestId(testID).boundingBox();
 const overlap = (a, b) =>
   a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 

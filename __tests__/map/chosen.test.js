@@ -1,3 +1,4 @@
+import { STATE_NAMES } from '../../src/data/states.js';
 import { findMapPoint } from '../../src/services/register/map/chosen.js';
 import { placesInView } from '../../src/services/register/map/placesInView.js';
 import { findFocus } from '../../src/services/register/map/focus.js';
@@ -42,6 +43,12 @@ test.each([
   expect(findMapPoint(register, BROOKLYN_BRIDGE, selection).isSelected).toBe(isSelected);
   const view = { ...viewOf(register, BROOKLYN_BRIDGE, 17), ...selection, alsoId: BROOKLYN_BRIDGE };
   expect(placesInView(register, view).pins).toMatchObject([{ name: 'Brooklyn Bridge' }]);
+});
+
+test('every state and territory has a map, with or without an outline', () => {
+  const register = openSampleRegister();
+  const problems = Object.keys(STATE_NAMES).map((state) => findFocus(register, { state }).problem);
+  expect(problems.filter(Boolean)).toEqual([]);
 });
 
 describeWithSharedData('among close neighbours', () => {

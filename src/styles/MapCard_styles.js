@@ -1,4 +1,5 @@
-import { border, column, radius, raised, space } from '../theme/sizes.js';
+import { border, column, radius, space } from '../theme/sizes.js';
+import { overMap } from './overMap.js';
 import { themedStyles } from '../theme/useTheme.js';
 
 export const useStyles = themedStyles((colors) => ({
@@ -13,8 +14,7 @@ export const useStyles = themedStyles((colors) => ({
   card: {
     flexShrink: 1,
     borderRadius: radius.card,
-    backgroundColor: colors.card,
-    ...raised(colors),
+    ...overMap(colors),
   },
   main: { flexShrink: 1, flexDirection: 'row' },
   body: { gap: space.xs, paddingVertical: space.md, paddingLeft: space.lg },

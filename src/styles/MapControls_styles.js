@@ -1,4 +1,5 @@
-import { border, radius, raised, space, TOUCH_TARGET } from '../theme/sizes.js';
+import { border, radius, space, TOUCH_TARGET } from '../theme/sizes.js';
+import { overMap } from './overMap.js';
 import { themedStyles } from '../theme/useTheme.js';
 
 // Only the controls take touches; the space between them belongs to the map.
@@ -7,7 +8,7 @@ const FILL = { ...SEE_THROUGH, position: 'absolute', top: 0, right: 0, bottom: 0
 const ZOOM_HEIGHT = 2 * TOUCH_TARGET + border.thin;
 
 export const useStyles = themedStyles((colors) => {
-  const floating = { borderRadius: radius.round, backgroundColor: colors.card, ...raised(colors) };
+  const floating = { borderRadius: radius.round, ...overMap(colors) };
   return {
     overlay: FILL,
     opening: {
@@ -19,7 +20,13 @@ export const useStyles = themedStyles((colors) => {
       paddingHorizontal: space.md,
     },
     left: { ...SEE_THROUGH, flex: 1, gap: space.xs },
-    scale: { pointerEvents: 'none', marginTop: 'auto' },
+    scale: { pointerEvents: 'none', marginTop: 'auto', alignItems: 'flex-start', gap: space.xs },
+    noStreets: {
+      borderRadius: radius.small,
+      paddingHorizontal: space.xs + space.xxs,
+      paddingVertical: space.xxs,
+      backgroundColor: colors.card,
+    },
     right: { ...SEE_THROUGH, flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
     zoom: floating,
     divider: { height: border.thin, marginHorizontal: space.sm, backgroundColor: colors.line },

@@ -1,4 +1,5 @@
-import { radius, raised, space } from '../theme/sizes.js';
+import { radius, space } from '../theme/sizes.js';
+import { overMap } from './overMap.js';
 import { themedStyles } from '../theme/useTheme.js';
 
 export const useStyles = themedStyles((colors) => ({
@@ -7,8 +8,7 @@ export const useStyles = themedStyles((colors) => ({
     alignSelf: 'flex-start',
     maxWidth: '100%',
     borderRadius: radius.control,
-    backgroundColor: colors.card,
-    ...raised(colors),
+    ...overMap(colors),
   },
   content: {
     flexDirection: 'row',

@@ -1,15 +1,32 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/settings.js';
+import { useLacksStreets } from '../../hooks/ground/useGround.js';
 import { useMapTally } from '../../hooks/map/useMapQueries.js';
 import { useStyles } from '../../styles/MapControls_styles.js';
+import AppText from '../common/AppText.js';
 import IconButton from '../common/IconButton.js';
 import FilterBar from '../filters/FilterBar.js';
 import MapCard from './MapCard.js';
 import MapNotice from './MapNotice.js';
-import { locationShape, mapShape, streetsShape } from './mapShapes.js';
+import { cameraShape, locationShape, mapShape, streetsShape } from './mapShapes.js';
 import MapToolbar from './MapToolbar.js';
 import ScaleBar from './ScaleBar.js';
+
+/** Blank ground at a walk could be taken for open country. */
+function NoStreets({ camera }) {
+  const styles = useStyles();
+  if (!useLacksStreets(camera)) return null;
+  return (
+    <View role="status" style={styles.noStreets} testID="map-no-streets">
+      <AppText variant="tab" color="muted" maxFontSizeMultiplier={1.3}>
+        The atlas has no streets here
+      </AppText>
+    </View>
+  );
+}
+
+NoStreets.propTypes = { camera: cameraShape.isRequired };
 
 function ZoomButtons({ map }) {
   const styles = useStyles();
@@ -53,8 +70,9 @@ export default function MapControls({ map, streets, location, bottomInset }) {
         {map.camera && (
           <>
             <View style={styles.left}>
-              <MapNotice camera={map.camera} location={location} streets={streets} />
+              <MapNotice location={location} streets={streets} />
               <View style={styles.scale}>
+                {!streets.isShown && <NoStreets camera={map.camera} />}
                 <ScaleBar camera={map.camera} />
               </View>
             </View>

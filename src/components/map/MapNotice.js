@@ -1,12 +1,12 @@
 import PropTypes from 'prop-types';
 import { ScrollView, View } from 'react-native';
 import { useLinks } from '../../hooks/common/useLinks.js';
-import { useGroundStatus, useLacksStreets } from '../../hooks/ground/useGround.js';
+import { useGroundStatus } from '../../hooks/ground/useGround.js';
 import { useMapStore } from '../../store/mapStore.js';
 import { useStyles } from '../../styles/MapNotice_styles.js';
 import AppText from '../common/AppText.js';
 import Tappable from '../common/Tappable.js';
-import { cameraShape, locationShape, streetsShape } from './mapShapes.js';
+import { locationShape, streetsShape } from './mapShapes.js';
 
 /** A few words over the map. `actions` are `[label, onPress, testID]`. */
 function Note({ title, detail, actions = [], testID }) {
@@ -76,11 +76,10 @@ function describeHidden({ places, districts }) {
 }
 
 /** The one thing, if any, that explains why the map is not showing what the user expects. */
-export default function MapNotice({ camera, location, streets }) {
+export default function MapNotice({ location, streets }) {
   const { layers, showAllLayers } = useMapStore();
   const hidden = describeHidden(layers);
   const ground = useGroundStatus();
-  const lacksStreets = useLacksStreets(camera);
 
   if (location.isSeeking || location.problem) return <LocationNote location={location} />;
   if (hidden) return <Note title={hidden} actions={[['Show', showAllLayers, 'map-show-layers']]} />;
@@ -95,11 +94,10 @@ export default function MapNotice({ camera, location, streets }) {
       />
     );
   }
-  return lacksStreets && <Note title="No streets here in this atlas" testID="map-no-streets" />;
+  return null;
 }
 
 MapNotice.propTypes = {
-  camera: cameraShape.isRequired,
   location: locationShape.isRequired,
   streets: streetsShape.isRequired,
 };

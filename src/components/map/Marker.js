@@ -9,7 +9,8 @@ import Pin from './Pin.js';
 // A map's symbols keep their size with large text; "List this area" is the way that grows.
 const FIXED_SIZE = { allowFontScaling: false };
 
-function Bubble({ count, isChosen }) {
+/** Among the numbered stops of a list, a count reads "×2", so as not to be taken for one. */
+function Bubble({ count, isAmongStops, isChosen }) {
   const styles = useStyles();
   const size = clusterSize(count);
   return (
@@ -23,13 +24,18 @@ function Bubble({ count, isChosen }) {
       testID={isChosen ? 'map-chosen-cluster' : undefined}
     >
       <Text style={styles.count} {...FIXED_SIZE}>
+        {isAmongStops && '×'}
         {shortCount(count)}
       </Text>
     </View>
   );
 }
 
-Bubble.propTypes = { count: PropTypes.number.isRequired, isChosen: PropTypes.bool };
+Bubble.propTypes = {
+  count: PropTypes.number.isRequired,
+  isAmongStops: PropTypes.bool,
+  isChosen: PropTypes.bool,
+};
 
 /** A cluster, if it has a `count`, or a pin. Props are plain values, so a pan redraws few markers. */
 function Marker({ id, left, top, isOnScreen, isChosen, onPress, ...marker }) {
@@ -44,7 +50,7 @@ function Marker({ id, left, top, isOnScreen, isChosen, onPress, ...marker }) {
       onPress={() => onPress(id)}
       testID={count ? 'map-cluster' : `map-pin-${refNumber}`}
     >
-      {count ? <Bubble count={count} isChosen={isChosen} /> : <Pin {...look} />}
+      {count ? <Bubble count={count} {...look} isChosen={isChosen} /> : <Pin {...look} />}
     </Tappable>
   );
 }

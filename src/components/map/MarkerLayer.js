@@ -27,6 +27,7 @@ export default function MarkerLayer({ map, places, position, offsetOf, hasOversc
   const styles = useStyles();
   const { camera, size, chosen, focus } = map;
   const lookOf = usePinLook(focus);
+  const isAmongStops = focus.numbers?.size > 0;
   const markers = [...places.clusters, ...places.pins].filter(
     (marker) => hasOverscan || boxHolds(map.screen.box, marker),
   );
@@ -57,7 +58,7 @@ export default function MarkerLayer({ map, places, position, offsetOf, hasOversc
           isChosen={marker === chosenCluster}
           onPress={press}
           {...offsetOf(marker)}
-          {...(marker.count ? { count: marker.count } : lookOf(marker))}
+          {...(marker.count ? { count: marker.count, isAmongStops } : lookOf(marker))}
         />
       ))}
       {spot && <ChosenPin style={offsetOf(spot)} />}

@@ -1,16 +1,17 @@
 import PropTypes from 'prop-types';
 import { Path } from 'react-native-svg';
 import { useMapColors } from '../../theme/useMapTheme.js';
+import { clamp } from '../../utils/clamp.js';
 import { ringsOnCanvas } from '../../domain/map/paths.js';
-import { FIRST_STREET_ZOOM } from '../../domain/ground/sheets.js';
 import { canvasShape } from '../ground/canvasShape.js';
 
 const LOOKS = {
-  district: { fillOpacity: 0.16, strokeOpacity: 0.6, strokeWidth: 1.2 },
-  chosen: { fillOpacity: 0.14, strokeWidth: 2.5 },
+  district: { strokeOpacity: 0.6, strokeWidth: 1.2 },
+  chosen: { strokeWidth: 2.5 },
 };
-// Among the streets, districts lie several deep and must not hide the way.
-const AMONG_STREETS = { fillOpacity: 0.06 };
+
+/** Districts overlap and are wider than the screen at a walk, so close up their tint is faint. */
+const tintAt = (zoom) => 0.16 - 0.115 * clamp((zoom - 11.5) / 3, 0, 1);
 
 /** Shaded rings, holes and all, inside Terrain. */
 export default function Shape({ rings, canvas, look, testID }) {
@@ -19,13 +20,13 @@ export default function Shape({ rings, canvas, look, testID }) {
     <Path
       d={ringsOnCanvas(rings, canvas)}
       fill={district}
+      fillOpacity={tintAt(canvas.zoom)}
       stroke={district}
       fillRule="evenodd"
       strokeLinejoin="round"
       strokeLinecap="round"
       testID={testID}
       {...LOOKS[look]}
-      {...(canvas.zoom >= FIRST_STREET_ZOOM && AMONG_STREETS)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { MAX_MARKERS, TALLIED_FROM } from '../../../domain/map/settings.js';
-import { levelShownAt, mergeCrowded, spacingAt } from '../../../domain/map/clustering.js';
+import { levelAt, levelShownAt, mergeCrowded, spacingAt } from '../../../domain/map/clustering.js';
 import { boxHolds } from '../../../domain/map/camera.js';
 import { splitAtEdge, WORLD_BOX } from '../../../domain/map/mercator.js';
 import { markersOfSet, withoutHidden } from './placeSets.js';
@@ -143,7 +143,8 @@ export function pinsOf(register, cellKeys) {
  * A cluster's `runs` are the ranges of cell keys that hold its places.
  */
 export function findMarkers(register, box, zoom, selection) {
-  let level = levelShownAt(zoom);
+  // One set of places is too sparse to crowd the map.
+  let level = selection.onlyIds ? levelAt(zoom) : levelShownAt(zoom);
   let markers = markersAtLevel(register, box, level, selection);
   while (markers.length > MAX_MARKERS) {
     level -= 1;
