@@ -39,7 +39,7 @@ async function loadSource(sourceDir) {
  * Writes the register to `outFile` and its ground beside it, and resolves to the build's report.
  * A build that fails leaves the old databases as they were.
  */
-export async function buildRegister(sourceDir, outFile, { cacheDir } = {}) {
+export async function buildRegister(sourceDir, outFile, { makeGround = buildGround } = {}) {
   const groundFile = groundFileOf(outFile);
   for (const file of [outFile, groundFile]) {
     if (statSync(file, { throwIfNoEntry: false })?.isFile() === false) {
@@ -47,8 +47,9 @@ export async function buildRegister(sourceDir, outFile, { cacheDir } = {}) {
     }
   }
   const source = await loadSource(sourceDir);
-  const register = writeDatabase((database) => WRITERS.map((write) => write(database, source)));
-  const ground = await buildGround(source, cacheDir);
+  const writeRegister = async () =>
+    writeDatabase((database) => WRITERS.map((write) => write(database, source)));
+  const [ground, register] = await Promise.all([makeGround(source), writeRegister()]);
   const save = (file, { bytes }) => {
     replaceFile(file, bytes);
     return `Wrote ${file} (${formatBytes(bytes.length)})`;

@@ -1,8 +1,11 @@
-import { cpSync, readFileSync, writeFileSync } from 'node:fs';
+import { spawnSync } from 'node:child_process';
+import { cpSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { buildGround } from '../../pipeline/basemap/buildGround.js';
 import { groundFileOf } from '../../pipeline/basemap/groundFile.js';
 import { buildRegister } from '../../pipeline/buildRegister.js';
 import { openRegisterFile } from '../../pipeline/openRegisterFile.js';
+import { SAMPLE_SOURCE } from '../../scripts/lib/paths.js';
 import { hasStreetsAt, highwayAt, isWaterAt } from '../../src/services/ground/groundAt.js';
 import { highway, KANSAS, street, water } from './shapefiles.js';
 import { at, look, makeBasemap, textsOf } from './support.js';
@@ -93,7 +96,9 @@ async function build(...listings) {
     writeFileSync(join(dir, `${name}.geojson`), JSON.stringify({ features }));
   }
   const file = join(dir, 'register.db');
-  await buildRegister(dir, file, { cacheDir: join(dir, 'cache') });
+  await buildRegister(dir, file, {
+    makeGround: (source) => buildGround(source, join(dir, 'cache')),
+  });
   return file;
 }
 
@@ -170,4 +175,15 @@ test.each([6, 10, 16])('a tap at zoom %i finds the highway under it, and no othe
   const found = highwayAt(register.ground, at(LAT + 0.0012, HALL), zoom);
   expect(found).toEqual({ road: 'US 81', stateCode: 'KS' });
   expect(highwayAt(register.ground, at(LAT + 0.5, HALL), zoom)).toBeNull();
+});
+
+test("a county's damaged file stops the command with one line, and writes nothing", () => {
+  const dir = makeBasemap({ 'tl_2025_20169_roads.zip': 'PK' });
+  cpSync(SAMPLE_SOURCE, dir, { recursive: true });
+  const out = join(dir, 'register.db');
+  const command = ['pipeline/cli.js', 'build', '--from', dir, '--out', out];
+  const { status, stderr } = spawnSync(process.execPath, command, { encoding: 'utf8' });
+  expect(status).toBe(1);
+  expect(stderr).toMatch(/^Error: .*tl_2025_20169_roads\.zip is damaged.*\n$/);
+  expect([out, groundFileOf(out)].filter(existsSync)).toEqual([]);
 });
