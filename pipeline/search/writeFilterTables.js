@@ -10,6 +10,13 @@ const TABLES = `
   CREATE TABLE StateTally AS
     SELECT stateCode, state, kind, isLandmark, count(*) AS count FROM Place GROUP BY 1, 3, 4;
 
+  -- A blank county stands for the places that have none.
+  CREATE TABLE CountyCount (
+    stateCode TEXT, county TEXT COLLATE NOCASE, count INTEGER NOT NULL, PRIMARY KEY (stateCode, county)
+  ) WITHOUT ROWID;
+  INSERT INTO CountyCount
+    SELECT stateCode, ifnull(county, '') COLLATE NOCASE, count(*) FROM Place GROUP BY 1, 2;
+
   CREATE INDEX PlaceByRareKind ON Place (kind) WHERE ${IS_RARE_KIND};
   CREATE INDEX PlaceByLandmark ON Place (isLandmark) WHERE isLandmark = 1;
 `;

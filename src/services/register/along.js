@@ -1,12 +1,14 @@
 import { unpackStops } from '../../domain/along/packStops.js';
 import { readRoad, roadsMeant } from '../../domain/along/readRoad.js';
 import { numberOf, roadTitle } from '../../domain/along/roads.js';
-import { summariesOf } from './summaries.js';
+import { readSummaries } from './places.js';
 
 const NUMBERED =
   'SELECT id, road, stateCode, part, miles, count FROM Road WHERE number = ? ORDER BY id';
 const STATE_RANKS = `
   SELECT json_group_array(rank) AS ranks FROM (SELECT rank FROM Place WHERE stateCode = ? ORDER BY +rank)`;
+
+const BY_RANKS = 'FROM json_each(?) AS wanted CROSS JOIN Place ON Place.rank = wanted.value';
 
 const titled = (found) => ({ ...found, title: roadTitle(found.road) });
 
@@ -55,10 +57,8 @@ export function placesAlong(register, name, stateCode) {
   const ranks = JSON.parse(register.get(STATE_RANKS, [stateCode]).ranks);
   const packed = register.get('SELECT stops FROM Road WHERE id = ?', [road.id]).stops;
   const stops = unpackStops(packed, road.count, ranks.length);
-  return summariesOf(
-    register,
-    stops.map(({ index }) => ranks[index]),
-  ).map((place, at) => {
+  const inOrder = JSON.stringify(stops.map(({ index }) => ranks[index]));
+  return readSummaries(register, BY_RANKS, [inOrder]).map((place, at) => {
     place.mile = stops[at].mile;
     place.milesOff = stops[at].tenthsOff / 10;
     return place;

@@ -1,7 +1,7 @@
 import { NO_TOWN_LABEL, STATE_NAMES } from '../../data/states.js';
 import { countyName } from '../../domain/browse/counties.js';
 import { filterCondition, hasFilters } from './filters.js';
-import { SUMMARY_COLUMNS, toSummary } from './places.js';
+import { readSummaries } from './places.js';
 
 // A region is `{}` for the whole country, or `{ stateCode }` with or without a `city` or `county`.
 // A blank city or county stands for the places that have none, or several.
@@ -24,6 +24,11 @@ function regionCondition(region, filters) {
 /** Places with these reference numbers, as the FROM of a query. Its parameter is their JSON. */
 const AMONG_IDS = 'json_each(?) AS wanted CROSS JOIN Place ON Place.id = wanted.value';
 
+const COUNTED = {
+  city: 'SELECT city AS key, count FROM RegionCount WHERE stateCode = ? AND city IS NOT NULL',
+  county: 'SELECT county AS key, count FROM CountyCount WHERE stateCode = ?',
+};
+
 function countPlaces(register, level, region, filters) {
   const { sql, params } = regionCondition(region, filters);
   if (!region.stateCode && !filters.style) {
@@ -32,12 +37,7 @@ function countPlaces(register, level, region, filters) {
       params,
     );
   }
-  if (level === 'city' && !hasFilters(filters)) {
-    return register.all(
-      'SELECT city AS key, count FROM RegionCount WHERE stateCode = ? AND city IS NOT NULL',
-      params,
-    );
-  }
+  if (level in COUNTED && !hasFilters(filters)) return register.all(COUNTED[level], params);
   // The plus stops SQLite from walking the town index, which visits rows in a slow, scattered order.
   return register.all(
     `SELECT +${COLUMNS[level]} AS key, count(*) AS count FROM Place WHERE ${sql} GROUP BY 1`,
@@ -98,14 +98,14 @@ export const findCity = (register, stateCode, name) =>
   ])?.city ?? null;
 
 export const findCounty = (register, stateCode, name) =>
-  register.get(
-    `SELECT ${COLUMNS.county} AS county FROM Place WHERE stateCode = ? AND ${COLUMNS.county} = ? LIMIT 1`,
-    [stateCode, linked(name)],
-  )?.county ?? null;
+  register.get('SELECT county FROM CountyCount WHERE stateCode = ? AND county = ?', [
+    stateCode,
+    linked(name),
+  ])?.county ?? null;
 
 export function listRegionPlaces(register, region, filters) {
   const { sql, params } = regionCondition(region, filters);
-  return register.all(`SELECT ${SUMMARY_COLUMNS} FROM Place WHERE ${sql}`, params).map(toSummary);
+  return readSummaries(register, `FROM Place WHERE ${sql}`, params);
 }
 
 /** How many of a region's places have each `kind` or each `style`, as `{ [field], count }`. */

@@ -1,12 +1,11 @@
-import { SUMMARY_COLUMNS, toSummary } from './places.js';
+import { readSummaries } from './places.js';
 
-const TAGGED = `
-  SELECT ${SUMMARY_COLUMNS} FROM PlaceTag CROSS JOIN Place ON Place.rank = placeRank
-  WHERE field = ? AND value = ?`;
+const TAGGED =
+  'FROM PlaceTag CROSS JOIN Place ON Place.rank = placeRank WHERE field = ? AND value = ?';
 
 /** The places with an architect or style. */
 export const placesTagged = (register, { field, value }) =>
-  register.all(TAGGED, [field, value]).map(toSummary);
+  readSummaries(register, TAGGED, [field, value]);
 
 /** What can be filtered by, commonest first: `{ landmarks, kinds, styles }`, each `{ value, count }[]`. */
 export function filterOptions(register) {
