@@ -35,11 +35,7 @@ function PlaceRow({ place, title, detail, children, ...rowProps }) {
     >
       {children}
       {needsDistinction && <AppText variant="caption">{place.distinction}</AppText>}
-      {origin !== '' && (
-        <AppText variant="caption" numberOfLines={2}>
-          {origin}
-        </AppText>
-      )}
+      {origin !== '' && <AppText variant="caption">{origin}</AppText>}
       <Wrap>
         <AppText variant="caption" color="muted">
           {lastLine}
