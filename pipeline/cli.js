@@ -36,7 +36,8 @@ program
   .requiredOption('--out <file>', 'the database to write')
   .action(async ({ from, out }) => {
     const { buildRegister } = await import('./buildRegister.js');
-    console.log(await buildRegister(from, out));
+    const { buildGroundAside } = await import('./basemap/groundThread.js');
+    console.log(await buildRegister(from, out, { makeGround: buildGroundAside }));
   });
 
 program
