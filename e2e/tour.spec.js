@@ -43,10 +43,19 @@ test('a tour of every screen, on a tablet, is accessible and reaches only the na
     await expectAccessible(page);
   }
 
+  const road = register.get('SELECT road, stateCode FROM Road');
   for (const [path, screen] of [
     ['/', 'browse-screen'],
     ['/state/NY', 'state-screen'],
     ['/state/NY/Albany', 'town-screen'],
+    ['/state/NY?by=county', 'state-screen'],
+    ['/state/NY/county/Albany', 'county-screen'],
+    [`/along/${road.stateCode}/${road.road}`, 'along-screen'],
+    ['/place/66000277/inside', 'inside-screen'],
+    ['/search', 'search-screen'],
+    ['/topic?q=bridges', /^place-row-/],
+    ['/map/show?topic=bridges', 'map-screen'],
+    ['/lists', 'new-list'],
     ['/nearby', /^place-row-/],
     ['/search?q=bridge', /^place-row-/],
     ['/tagged/style/Georgian', /^place-row-/],
@@ -70,6 +79,7 @@ test('a tour of every screen, on a tablet, is accessible and reaches only the na
   await tap('open-nomination');
   await arriveAt('nomination-text');
   await tap('back');
+  await tap(`save-${REF_NUMBER}`);
   await tap('mark-visited');
   await tap('open-visit');
   await arriveAt('save-visit');
@@ -80,6 +90,13 @@ test('a tour of every screen, on a tablet, is accessible and reaches only the na
   await arriveAt('guide-report');
   await page.goto(`/place/${REF_NUMBER}/then-and-now`);
   await arriveAt('movable-photo');
+  await page.goto('/lists/saved');
+  await tap('offline');
+  await tap('start-offline');
+  await arriveAt('remove-offline');
+  await tap('sheet-close');
+  await tap('export-places');
+  await arriveAt('export-gpx');
 
   const ownOrigins = [baseURL, ai.origin, archives.origin, library.origin];
   expect(

@@ -10,9 +10,10 @@ export const LEFT_OUT_LABELS = {
 export const RECIPIENTS = {
   'Your AI provider':
     'Only when you use your key. For a guide: the place’s record, nomination and photos. For Compare: the old photo and one camera frame. For Identify: one frame and the names and addresses of the listings ahead, which show roughly where you are.',
-  'Library of Congress': 'The name and town of a place that you open, to find its photos.',
+  'Library of Congress':
+    'The name and town of a place that you open or download, to find its photos.',
   'National Park Service and National Archives':
-    'The number of a place whose nomination or guide you open. The Archives serve some files from Amazon’s storage.',
+    'The number of a place whose nomination you fetch. The Archives serve some files from Amazon’s storage.',
   'Google Maps':
     'Only while Streets is on in the map: the area in view, details of your device, and the map’s own usage and crash reports.',
 };

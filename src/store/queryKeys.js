@@ -3,7 +3,6 @@ export const QUERY_ROOTS = {
   cache: 'cache',
   comparisons: 'comparisons',
   guide: 'guide',
-  lists: 'lists',
   nomination: 'nomination',
   passport: 'passport',
   photoFile: 'photoFile',
