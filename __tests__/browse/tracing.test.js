@@ -1,0 +1,225 @@
+import Database from 'better-sqlite3';
+import fc from 'fast-check';
+import { writeRoads } from '../../pipeline/roads/writeRoads.js';
+import { packStops, unpackStops } from '../../src/domain/along/packStops.js';
+
+const SEEDED = { seed: 50, numRuns: 40 };
+const MILES_PER_DEGREE = 69.09;
+
+const highway = (road, line, stateCode = 'KS', rank = 2) => ({ road, stateCode, rank, line });
+
+/** Builds roads past places at some `[lon, lat]`, and gives one's stops, indexed as the spots are. */
+function stopsOf(highways, spots, road) {
+  const database = new Database(':memory:');
+  const places = spots.map(([lon, lat]) => ({ lon, lat, stateCode: 'KS' }));
+  writeRoads(database, { places, highways });
+  const row = database.prepare("SELECT * FROM Road WHERE road = ? AND stateCode = 'KS'").get(road);
+  return unpackStops(row.stops, row.count, spots.length);
+}
+const orderOf = (...given) => stopsOf(...given).map(({ index }) => index);
+
+/** The line's segments, each either way round, in any order. */
+const piecesOf = (line) =>
+  fc
+    .tuple(...line.slice(1).map((to, at) => fc.constantFrom([line[at], to], [to, line[at]])))
+    .chain((pieces) => fc.shuffledSubarray(pieces, { minLength: pieces.length }));
+
+test.each([
+  [
+    'west to east',
+    [
+      [-100, 38],
+      [-99.5, 38.1],
+      [-99.4, 38],
+      [-98.6, 38.2],
+      [-98, 38],
+    ],
+  ],
+  [
+    'south to north',
+    [
+      [-99, 37],
+      [-99.2, 37.4],
+      [-99, 37.6],
+      [-99.1, 38.5],
+      [-99.3, 39],
+    ],
+  ],
+  [
+    'round a hook',
+    [
+      [-99, 37],
+      [-99, 38],
+      [-98.6, 38.2],
+      [-98.4, 38],
+      [-98.4, 37.7],
+    ],
+  ],
+])('a road that comes in any pieces is followed %s', (_way, line) => {
+  fc.assert(
+    fc.property(piecesOf(line), (pieces) => {
+      const highways = pieces.map((piece) => highway('US 7', piece));
+      expect(orderOf(highways, line, 'US 7')).toEqual([0, 1, 2, 3, 4]);
+    }),
+    SEEDED,
+  );
+});
+
+test('a beltway is followed round, never across', () => {
+  const ring = [
+    [-99, 38],
+    [-99, 38.3],
+    [-98.8, 38.45],
+    [-98.6, 38.3],
+    [-98.6, 38],
+    [-99, 38],
+  ];
+  const middles = ring.slice(1).map((to, at) => to.map((end, axis) => (end + ring[at][axis]) / 2));
+  fc.assert(
+    fc.property(piecesOf(ring), (pieces) => {
+      const order = orderOf(
+        pieces.map((piece) => highway('I 270', piece)),
+        middles,
+        'I 270',
+      );
+      const steps = order.slice(1).map((index, at) => (index - order[at] + 5) % 5);
+      expect(['1111', '4444']).toContain(steps.join(''));
+    }),
+    SEEDED,
+  );
+});
+
+test('a gap is crossed along the highway that carries the road, not in a straight line', () => {
+  const highways = [
+    highway('US 7', [
+      [-100, 38],
+      [-99.5, 38],
+    ]),
+    highway('US 7', [
+      [-98.5, 38],
+      [-98, 38],
+    ]),
+    highway(
+      'I 70',
+      [
+        [-99.5, 37.5],
+        [-99.5, 38],
+        [-99, 38.3],
+        [-98.5, 38],
+        [-98.5, 37.5],
+      ],
+      'KS',
+      1,
+    ),
+  ];
+  const spots = [
+    [-98, 38],
+    [-99, 38.3],
+    [-99, 38],
+    [-100, 38],
+    [-99.5, 37.5],
+  ];
+  expect(orderOf(highways, spots, 'US 7')).toEqual([3, 1, 0]);
+});
+
+test('a road goes on to the state line under another number', () => {
+  const highways = [
+    highway('US 7', [
+      [-100, 38],
+      [-99, 38],
+    ]),
+    highway('US 6', [
+      [-99, 38],
+      [-98, 38],
+    ]),
+    highway(
+      'US 6',
+      [
+        [-98, 38],
+        [-97.5, 38],
+      ],
+      'MO',
+    ),
+    highway(
+      'US 7',
+      [
+        [-97.5, 38],
+        [-96, 38],
+      ],
+      'MO',
+    ),
+  ];
+  expect(
+    orderOf(
+      highways,
+      [
+        [-99.5, 38],
+        [-98.1, 38],
+      ],
+      'US 7',
+    ),
+  ).toEqual([0, 1]);
+});
+
+test('places on a spur come where it leaves the road', () => {
+  const highways = [
+    highway('KS 4', [
+      [-100, 38],
+      [-98, 38],
+    ]),
+    highway('KS 4', [
+      [-99, 38],
+      [-99, 38.3],
+    ]),
+  ];
+  expect(
+    orderOf(
+      highways,
+      [
+        [-99.9, 38],
+        [-99, 38.3],
+        [-98.1, 38],
+      ],
+      'KS 4',
+    ),
+  ).toEqual([0, 1, 2]);
+});
+
+test('a stop knows its mile and its distance off the road, up to five miles', () => {
+  const north = (miles) => [-99, 38 + miles / MILES_PER_DEGREE];
+  const spots = [north(-2.5), north(4.9), north(5.1), [null, null]];
+  expect(
+    stopsOf(
+      [
+        highway('US 7', [
+          [-100, 38],
+          [-98, 38],
+        ]),
+      ],
+      spots,
+      'US 7',
+    ),
+  ).toEqual([
+    { index: 0, mile: 54, tenthsOff: 25 },
+    { index: 1, mile: 54, tenthsOff: 49 },
+  ]);
+});
+
+test('packed stops come back whole', () => {
+  const stopsAmong = (placeCount) =>
+    fc.array(
+      fc.record(
+        { index: fc.nat(placeCount - 1), mile: fc.nat(2000), tenthsOff: fc.nat(50) },
+        { noNullPrototype: true },
+      ),
+    );
+  const cases = fc
+    .integer({ min: 1, max: 200_000 })
+    .chain((placeCount) => fc.tuple(fc.constant(placeCount), stopsAmong(placeCount)));
+  fc.assert(
+    fc.property(cases, ([placeCount, stops]) => {
+      expect(unpackStops(packStops(stops, placeCount), stops.length, placeCount)).toEqual(stops);
+    }),
+    { ...SEEDED, numRuns: 200 },
+  );
+});
