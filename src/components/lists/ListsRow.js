@@ -17,6 +17,7 @@ const describe = (lists) =>
 export default function ListsRow() {
   const navigation = useNavigation();
   const { lists } = useLists();
+  const named = describe(lists ?? []);
   return (
     <ListRow
       icon="bookmark"
@@ -24,8 +25,8 @@ export default function ListsRow() {
       onPress={() => navigation.navigate('Lists')}
       testID="open-lists"
     >
-      <AppText variant="caption" color="muted" numberOfLines={1}>
-        {describe(lists ?? []) || 'Save places and plan a day out.'}
+      <AppText variant="caption" color="muted" numberOfLines={named ? 1 : undefined}>
+        {named || 'Save places and plan a day out.'}
       </AppText>
     </ListRow>
   );
