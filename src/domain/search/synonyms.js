@@ -102,7 +102,7 @@ export const LOOSE_SYNONYMS = phraseTable(`
   birthplace: house, cabin
   mansion: castle
   estate: castle
-  hall: house, mansion
+  hall: mansion
   plantation: house, home, mansion
   historic site: house, home
   historical park: house, home, battlefield

@@ -1,5 +1,5 @@
+import { partition, range } from 'es-toolkit';
 import { isRegion, LEAST_PLACES_OF_KNOWN_REGION, regionsNamed } from '../phrases.js';
-import { STATE_NAMES } from '../../../data/states.js';
 import { wordSet } from '../../../utils/wordTables.js';
 
 const ASKING_WORDS = wordSet(`
@@ -80,59 +80,29 @@ export function topicQuestions(typed, phrases) {
     return subject ? [{ ...subject, isNearMe: true, isMeant: true }] : [];
   }
 
-  const questions = [];
-  const add = (regions, first, end, link) => {
+  const inRegions = (regions, first, end, link) => {
     const subject = regions.length > 0 && readSubject(typed, phrases, first, end);
-    for (const region of subject ? regions.slice(0, MOST_REGIONS) : []) {
-      const isMeant = subject.isMeant || WHERE_WORDS.has(link);
-      questions.push({
-        ...subject,
-        region,
-        isMeant,
-        isAround: link === 'near' || link === 'around',
-      });
-    }
+    return (subject ? regions.slice(0, MOST_REGIONS) : []).map((region) => ({
+      ...subject,
+      region,
+      isMeant: subject.isMeant || WHERE_WORDS.has(link),
+      isAround: link === 'near' || link === 'around',
+    }));
   };
-  for (let at = 1; at <= last; at += 1)
-    add(regionsNamed(phrases, at, last), 0, at - 1, typed[at - 1]);
-  for (let at = last - 1; at >= 0; at -= 1) {
-    // "Carnegie libraries" are not those of the town of Carnegie.
-    const isKnown = ({ kind, count }) => kind !== 'town' || count >= LEAST_PLACES_OF_KNOWN_REGION;
-    add(regionsNamed(phrases, 0, at).filter(isKnown), at + 1, last);
-  }
-  if (whole && whole.facets.length + whole.free.length > 0) {
-    if (whole.free.length === 0) questions.unshift(whole);
-    else questions.push(whole);
-  }
-  const likeliest = questions
-    .sort((a, b) => a.free.length - b.free.length)
-    .slice(0, MOST_QUESTIONS);
+  const trailing = range(1, last + 1).flatMap((at) =>
+    inRegions(regionsNamed(phrases, at, last), 0, at - 1, typed[at - 1]),
+  );
+  // A small town's name before a type is more often part of one place's: "Mount Vernon gardens".
+  const [leading, doubtful] = partition(
+    range(0, last).flatMap((at) => inRegions(regionsNamed(phrases, 0, at), at + 1, last)),
+    ({ region }) => region.kind !== 'town' || region.count >= LEAST_PLACES_OF_KNOWN_REGION,
+  );
+  const anywhere = whole && whole.facets.length + whole.free.length > 0 ? [whole] : [];
+  const likeliest = [
+    ...[...anywhere, ...trailing, ...leading].sort((a, b) => a.free.length - b.free.length),
+    ...doubtful
+      .filter(({ isMeant }) => isMeant)
+      .map((question) => ({ ...question, isMeant: false })),
+  ].slice(0, MOST_QUESTIONS);
   return likeliest[0]?.isMeant ? [...likeliest, ...widened(likeliest[0])] : likeliest;
-}
-
-const capitalized = (text) => text[0].toUpperCase() + text.slice(1);
-const lowered = (title) => title[0].toLowerCase() + title.slice(1);
-
-/** "Maine", "Portland, Maine" or "Cape Cod". */
-export const regionTitle = ({ kind, title, stateCode }) =>
-  kind === 'town' || kind === 'county' ? `${title}, ${STATE_NAMES[stateCode]}` : title;
-
-/** "Greek Revival churches in Alabama", "Houses by Frank Lloyd Wright near you". */
-export function topicTitle(typed, { facets, free, region, isAround, isNearMe }) {
-  const titlesOf = (kind) => facets.filter((each) => each.kind === kind).map(({ title }) => title);
-  const [themes, types, architects] = ['theme', 'type', 'architect'].map(titlesOf);
-  const before = [...titlesOf('style'), ...free.map((at) => capitalized(typed[at]))];
-  const things = types.length > 0 ? types.map(lowered).join(' and ') : 'places';
-  const isThemeAlone = themes.length > 0 && facets.length === themes.length && free.length === 0;
-  const subject = isThemeAlone
-    ? themes.join(', ')
-    : [themes.length > 0 && `${themes.join(', ')}:`, ...before, things].filter(Boolean).join(' ');
-  return [
-    capitalized(subject),
-    architects.length > 0 && `by ${architects.join(' and ')}`,
-    region && `${isAround ? 'near' : 'in'} ${regionTitle(region)}`,
-    isNearMe && 'near you',
-  ]
-    .filter(Boolean)
-    .join(' ');
 }

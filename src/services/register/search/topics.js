@@ -7,7 +7,8 @@ import { allOf, anyOf, FIELD, termExpression } from '../../../domain/search/inde
 import { QUALITY } from '../../../domain/search/meanings.js';
 import { MOST_RESULTS } from '../../../domain/search/order.js';
 import { isRegion } from '../../../domain/search/phrases.js';
-import { topicQuestions, topicTitle } from '../../../domain/search/topics/question.js';
+import { topicQuestions } from '../../../domain/search/topics/question.js';
+import { topicTitle } from '../../../domain/search/topics/title.js';
 import { typedWords } from '../../../domain/search/typedText.js';
 import { storedWords } from '../../../domain/search/words.js';
 import { STATE_NAMES } from '../../../data/states.js';
