@@ -1,5 +1,6 @@
 import { codeKey } from '../../src/domain/search/phrases.js';
 import { foldedWords, phraseKey } from '../../src/domain/search/words.js';
+import { IS_LARGE_REGION } from '../../src/services/register/search/phrases.js';
 
 const SCHEMA = `
   CREATE TABLE SearchPhrase (
@@ -9,6 +10,7 @@ const SCHEMA = `
     members TEXT,              -- a topic's FTS expression, or a region's counties or states as JSON
     PRIMARY KEY (phrase, kind, stateCode)
   ) WITHOUT ROWID;
+  CREATE INDEX LargeRegion ON SearchPhrase (phrase) WHERE ${IS_LARGE_REGION};
 `;
 
 const rounded = (value, scale = 1) => (value === undefined ? null : Math.round(value * scale));

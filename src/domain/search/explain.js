@@ -1,4 +1,5 @@
 import { localityText } from './evidence.js';
+import { QUALITY } from './meanings.js';
 import { itemsOf } from '../place/placeText.js';
 import { foldedWords, formsOf, storedWords } from './words.js';
 
@@ -20,7 +21,7 @@ function mark(query, text) {
   const found = meaningsAmong(
     query,
     parts.flatMap(({ words }) => words),
-  );
+  ).filter(({ quality, corrects }) => corrects || quality > QUALITY.loose);
   const matched = found.flatMap(({ words }) => words);
   let span = found.reduce((bits, meaning) => bits | meaning.span, 0);
 

@@ -73,7 +73,9 @@ export function meaningsOf(typed) {
     const forms = formsOf(word);
     // "mt" and "ct" are states as well as abbreviations.
     addEach(span, forms.includes(word) ? forms : [...forms, word], QUALITY.exact);
-    addEach(span, variantsOf(word), QUALITY.variant);
+    // On its own, "Starbucks" is not Starbuck.
+    const isLoneName = typed.length === 1 && !NUMBERS.has(word);
+    addEach(span, variantsOf(word), isLoneName ? QUALITY.loose : QUALITY.variant);
     if (index === typed.length - 1 && (index > 0 || word.length > 2)) {
       addEach(span, completionsOf(word), QUALITY.begun);
     }
@@ -85,7 +87,7 @@ export function meaningsOf(typed) {
       const joinsNumbers = hasDigit(next) && hasDigit(joined);
       phrase += count > 1 ? ` ${next}` : next;
       joined += next;
-      for (const meaning of PHRASES.get(phrase) ?? []) {
+      for (const meaning of PHRASES.get(phrase) ?? PHRASES.get(singularsOf(phrase)[0]) ?? []) {
         meanings.push({ span: spanOf(index, count), ...meaning });
       }
       if (count === 2) {

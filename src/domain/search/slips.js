@@ -7,6 +7,7 @@ const LONGEST = 24;
 const QUALITY_BY_LENGTH = [0, 0, 0, 0.45, 0.6, 0.72, 0.78];
 const RARE_USES = 5;
 const COMMON_USES = 20;
+const EVERYDAY_USES = 200;
 const MOST_SUSPECTS = 2;
 
 const mayBeSlip = (word) =>
@@ -23,8 +24,8 @@ export function suspectsAmong(terms) {
     .sort((a, b) => a.ownUses - b.ownUses);
   const doubtful = possible.filter(isDoubtful);
   // In a short search a common word is meant: "winter palace" is no slip.
-  if (doubtful.length === 0) return terms.length > 2 ? possible.slice(0, 1) : [];
-  return doubtful.slice(0, MOST_SUSPECTS);
+  if (doubtful.length > 0 || terms.length <= 2) return doubtful.slice(0, MOST_SUSPECTS);
+  return possible.slice(0, 1).filter(({ ownUses }) => ownUses < EVERYDAY_USES);
 }
 
 /** A wilder guess needs a long word, or other words to bear it out. */

@@ -100,8 +100,6 @@ export const LOOSE_SYNONYMS = phraseTable(`
   home: birthplace, cabin
   homestead: birthplace, cabin
   birthplace: house, cabin
-  mansion: castle
-  estate: castle
   hall: mansion
   plantation: house, home, mansion
   historic site: house, home

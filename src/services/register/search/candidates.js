@@ -22,9 +22,9 @@ export const namedExactly = (keys) => ({
   params: [JSON.stringify(keys)],
 });
 
-/** Places whose own name, as shown or as listed, has one of the starts. */
+/** Places whose own name, as shown or as listed, has one of the starts. Both may, and so come twice. */
 export const namedFrom = (starts) => ({
-  sql: `SELECT DISTINCT entry FROM json_each(?) AS typed CROSS JOIN SearchKey
+  sql: `SELECT entry FROM json_each(?) AS typed CROSS JOIN SearchKey
     ON SearchKey.key >= typed.value AND SearchKey.key < typed.value || '${END}' WHERE isOwn`,
   params: [JSON.stringify(starts)],
 });
@@ -63,9 +63,10 @@ export function firstOf(register, set, limit, { position, filters }) {
   const joins = position ? `LEFT JOIN PlacePoint ON pointRank = ${RANK_OF_ENTRY}` : '';
   const order = position ? `${SQUARED_DISTANCE} NULLS LAST, entry` : (set.order ?? 'entry');
   const { sql, params } = passing(set, filters, { joins });
+  // SQLite plans a statement anew each time that its LIMIT is bound.
   const { entries } = register.get(
-    `SELECT json_group_array(entry) AS entries FROM (SELECT entry ${sql} ORDER BY ${order} LIMIT ?)`,
-    [...params, ...(position ? toPoint(position) : []), limit],
+    `SELECT json_group_array(entry) AS entries FROM (SELECT entry ${sql} ORDER BY ${order} LIMIT ${limit})`,
+    [...params, ...(position ? toPoint(position) : [])],
   );
   return JSON.parse(entries);
 }

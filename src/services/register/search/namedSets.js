@@ -9,7 +9,6 @@ import { respelled } from '../../../domain/search/slips.js';
 import { foldedWords } from '../../../domain/search/words.js';
 
 const SHORTEST_START = 3;
-const LARGE_REGION = { leastPlaces: 100, limit: 1 };
 // A bare "highway 1" is some 45 roads in as many states.
 const MOST_ROADS = 12;
 
@@ -20,7 +19,7 @@ function completed(register, { typed, phrases }) {
     (phrase) => !isRegion(phrase) && phrase.first === 0 && phrase.last < last,
   );
   if (!followsTopic || typed[last].length < SHORTEST_START) return typed;
-  const [region] = regionsBeginning(register, typed[last], LARGE_REGION);
+  const [region] = regionsBeginning(register, typed[last]);
   return region ? [...typed.slice(0, last), ...foldedWords(region.title)] : typed;
 }
 

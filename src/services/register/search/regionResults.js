@@ -5,14 +5,13 @@ import { distanceMeters } from '../../../utils/geo.js';
 
 const MOST_REGIONS = 3;
 const SHORTEST_START = 4;
-const BEGUN = { leastPlaces: 25, limit: 2 };
 const CLOSE_BY_METERS = 100000;
 
 /** The states, towns and counties that a query names or begins: close by first, then the largest. */
 export function regionResults(register, { typed, phrases }, position) {
   const named = regionsNamed(phrases, 0, typed.length - 1).filter(({ kind }) => kind !== 'area');
   const key = phraseKey(typed);
-  const begun = key.length >= SHORTEST_START ? regionsBeginning(register, key, BEGUN) : [];
+  const begun = key.length >= SHORTEST_START ? regionsBeginning(register, key) : [];
   const isFirst = (region) =>
     region.kind === 'state' ||
     Boolean(position && region.lat !== null && distanceMeters(position, region) < CLOSE_BY_METERS);

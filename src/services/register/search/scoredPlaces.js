@@ -7,7 +7,8 @@ import { MOST_RESULTS } from '../../../domain/search/order.js';
 import { scorePlace } from '../../../domain/search/score.js';
 
 // Scoring is the costly part, so each way of finding candidates gives only so many.
-const FEW = 20;
+const SPARE_STARTS = 4;
+const FEW = 16;
 const MOST_POSTINGS = 600;
 const MOST_CORRECTED_NAMES = 6;
 const NAME_FIELDS = [FIELD.name];
@@ -16,17 +17,20 @@ const NAME_FIELDS = [FIELD.name];
 function startPool(register, { position, filters }) {
   const seen = new Set();
   const waiting = [];
-  const add = (set, limit, order) => {
-    const entries = set ? firstOf(register, set, limit, { ...order, filters }) : [];
+  const add = (entries) => {
     for (const entry of entries) {
       if (!seen.has(entry)) waiting.push(entry);
       seen.add(entry);
     }
     return entries;
   };
+  const find = (set, limit, from) =>
+    set ? firstOf(register, set, limit, { position: from, filters }) : [];
   return {
-    addFirst: (set) => add(set, MOST_RESULTS, { position }),
-    addBestKnown: (set) => add(set, FEW),
+    add,
+    bestKnown: (set) => find(set, MOST_RESULTS),
+    addFirst: (set, limit = MOST_RESULTS) => add(find(set, limit, position)),
+    addBestKnown: (set) => add(find(set, FEW)),
     takeNew: () => textsOf(register, waiting.splice(0)),
   };
 }
@@ -40,10 +44,18 @@ function havingAll(terms, fields, leastQuality) {
 export const havingEveryWord = (query) => havingAll(query.needed, query.fields, QUALITY.begun);
 
 function addEveryWordMatches(pool, query) {
-  if (pool.addFirst(havingEveryWord(query)).length < MOST_RESULTS) return;
-  // Among so many, the best matches need not be the first.
-  pool.addFirst(havingAll(query.needed, NAME_FIELDS, QUALITY.begun));
-  pool.addBestKnown(namedExactly(partKeys(query.typed)));
+  const anywhere = havingEveryWord(query);
+  // This stops at the fiftieth, where finding the nearest reads them all.
+  const some = pool.bestKnown(anywhere);
+  if (some.length < MOST_RESULTS) {
+    pool.add(some);
+  } else if (
+    pool.addFirst(havingAll(query.needed, NAME_FIELDS, QUALITY.begun)).length < MOST_RESULTS
+  ) {
+    pool.addFirst(anywhere);
+    // Among so many, a whole name with its town need not be among the first.
+    pool.addBestKnown(namedExactly(partKeys(query.typed)));
+  }
 }
 
 /** Places that have every word in some sense: as a synonym, a correction or two words. */
@@ -58,7 +70,7 @@ function addSynonymMatches(pool, query) {
       query.typed.map((word, index) => (index === first ? corrects : word)),
     );
   if (corrected.length > 0) pool.addBestKnown(namedExactly(corrected.flatMap(wholeKeys)));
-  pool.addFirst(havingAll(query.needed, NAME_FIELDS));
+  pool.addBestKnown(havingAll(query.needed, NAME_FIELDS));
 }
 
 /** Places named by what is left without the words that visitors add, and without a town. */
@@ -90,7 +102,7 @@ const isConvincing = ({ isAsTyped, isPrefix, isNearlyWhole }) =>
 export function scoredPlaces(register, typedQuery, options) {
   const pool = startPool(register, options);
   const { typed } = typedQuery;
-  const started = new Set(pool.addFirst(namedFrom(keyStarts(typed))));
+  const started = new Set(pool.addFirst(namedFrom(keyStarts(typed)), MOST_RESULTS + SPARE_STARTS));
   const scoreBy = (query, places) =>
     places.map((place) => scorePlace(query, place, started.has(place.id)));
 
@@ -103,7 +115,7 @@ export function scoredPlaces(register, typedQuery, options) {
 
   const isConvinced = scored.some(isConvincing);
   const query = (isConvinced ? withSplits : withCorrections)(register, typedQuery);
-  addSynonymMatches(pool, query);
+  if (!isConvinced || scored.length < FEW) addSynonymMatches(pool, query);
   if (isConvinced) addCoreMatches(pool, query, QUALITY.begun);
   else if (typed.length > 1) addCloseMatches(pool, query);
   return {

@@ -13,12 +13,19 @@ import { pastedPosition, pastedReference } from '../../../domain/search/pasted.j
 import { withoutNearMe } from '../../../domain/search/topics/question.js';
 import { typedWords } from '../../../domain/search/typedText.js';
 
+const FIELDS = [...SUMMARY_COLUMNS.split(', '), 'address', 'otherNames', 'aliases'].map(
+  (column) => `'${column.replace('Place.', '')}', ${column}`,
+);
+
+// One JSON text crosses from SQLite far sooner than 50 rows of 18 columns.
 const ROWS = `
-  SELECT ${SUMMARY_COLUMNS}, address, otherNames, aliases FROM json_each(?) AS wanted
+  SELECT json_group_array(json_object(${FIELDS})) AS places FROM json_each(?) AS wanted
   CROSS JOIN Place ON Place.rank = wanted.value LEFT JOIN SearchText ON placeRank = Place.rank`;
 
 const rowsOf = (register, ranks) =>
-  ranks.length === 0 ? [] : register.all(ROWS, [JSON.stringify(ranks)]).map(toSummary);
+  ranks.length === 0
+    ? []
+    : JSON.parse(register.get(ROWS, [JSON.stringify(ranks)]).places).map(toSummary);
 
 const NOTHING = {
   places: [],

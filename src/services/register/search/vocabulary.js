@@ -14,8 +14,9 @@ const selecting = (from) =>
 
 const KNOWN = selecting('json_each(?) AS typed CROSS JOIN SearchWord ON word = typed.value');
 
+// With a bare parameter as a bound, SQLite would plan the statement anew for each value.
 const BEGINNING_WITH = selecting(
-  `(SELECT * FROM SearchWord WHERE word > ? AND word < ? LIMIT ${MOST_ENDINGS + 1})`,
+  `(SELECT * FROM SearchWord WHERE word > ? || '' AND word < ? || '' LIMIT ${MOST_ENDINGS + 1})`,
 );
 
 const SLIPS = `
@@ -32,7 +33,7 @@ const BEGINNING_WITH_SLIP = selecting(`(
 
 const ABOUT_AS_LONG = `
   SELECT json_group_array(word) AS entries FROM SearchWord
-  WHERE word >= ? AND word < ? AND abs(length(word) - ?) <= 2`;
+  WHERE word >= ? || '' AND word < ? || '' AND abs(length(word) - ?) <= 2`;
 
 const select = (register, sql, params) => JSON.parse(register.get(sql, params).entries);
 const wordsOnly = (entries) => [...new Set(entries.map(([word]) => word))];
