@@ -6,24 +6,24 @@ import AppText from '../common/AppText.js';
 import IconButton from '../common/IconButton.js';
 import ListRow from '../common/ListRow.js';
 
-const inBrowse = (screen, params) => [
-  'Tabs',
-  { screen: 'Browse', params: { screen, params, initial: false } },
-];
+function regionLinks({ kind, title, stateCode: state, members }) {
+  if (kind === 'state') {
+    const params = { screen: 'State', params: { state }, initial: false };
+    return { route: ['Tabs', { screen: 'Browse', params }], focus: { state } };
+  }
+  const focus =
+    kind === 'town' ? { state, town: title } : { state, county: JSON.parse(members)[0] };
+  return { route: [kind === 'town' ? 'FoundTown' : 'FoundCounty', focus], focus };
+}
 
-function regionRow({ kind, title, stateCode: state, members, count }) {
-  const [screen, focus] = {
-    state: () => ['State', { state }],
-    town: () => ['Town', { state, town: title }],
-    county: () => ['County', { state, county: JSON.parse(members)[0] }],
-  }[kind]();
+function regionRow(region) {
+  const { kind, title, stateCode: state, count } = region;
   return {
     id: `${kind}-${state}-${title}`,
     icon: 'location-outline',
     title: kind === 'state' ? title : `${title}, ${STATE_NAMES[state]}`,
     detail: countOf(count, 'listed place'),
-    route: inBrowse(screen, focus),
-    focus,
+    ...regionLinks(region),
   };
 }
 
