@@ -13,6 +13,7 @@ import { fromRoot } from '../../scripts/lib/paths.js';
 import { summaryOf } from '../../src/services/register/placeSummary.js';
 import { MILL_PAGES, SIGNIFICANCE } from '../nomination/support.js';
 import { startArchives } from '../standIns/archives.js';
+import { startMapPublishers } from '../standIns/mapPublishers.js';
 import { startParkService } from '../standIns/parkService.js';
 import { recordPage, startRecordPages } from '../standIns/recordPages.js';
 import { connect, fetchFromStandIns } from '../support/network.js';
@@ -47,6 +48,7 @@ test('fills an official register from federal sources, and a new download keeps 
   const workbook = await writeWorkbook(toGrid([{}, MILL_ROW])).toBuffer();
   const layers = [[feature(MILL, 'Point', [-97.6, 38.8])], [feature(MILL, 'Polygon', [])]];
   await connect(startParkService({ workbook, layers }));
+  await connect(startMapPublishers());
   await startServices();
   const dir = makeFolder();
   const progressStream = new PassThrough();

@@ -120,7 +120,7 @@ function findLosses(dir, register) {
     place.summary = summaryOf(register, id);
     const source = {
       row: rows[id].find(({ Status }) => Status === 'Listed'),
-      detail: details[id]?.[0],
+      detail: place.gap === 'concealed' ? undefined : details[id]?.[0],
       written: summaries[id]?.[0],
       point: points[id]?.[0].geometry?.coordinates,
       polygon: polygons[id]?.[0].geometry,
