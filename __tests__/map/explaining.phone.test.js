@@ -38,9 +38,10 @@ test('inside a district, away from its pin, it is counted and listed', async () 
 
 test('dragged round to Europe, the map counts nothing on the far side of the world', async () => {
   await openMap('/map');
+  await drag(20_000);
   for (let step = 0; step < 4; step += 1) press('map-zoom-out');
-  await drag(2000);
-  expect(await screen.findByText(/No places in view/)).toBeOnTheScreen();
+  await act(async () => {});
+  expect(screen.getByText(/No places in view/)).toBeOnTheScreen();
 });
 
 test('a place that the filters leave out is still named, counted and listed', async () => {

@@ -1,11 +1,19 @@
-import { expect, shown, test } from '../support/test.js';
+import { serveWebBuild } from '../../scripts/lib/serveWebBuild.js';
+import { test, visitOnce } from '../support/installedApp.js';
+import { expect, shown } from '../support/test.js';
 
-test('Check 4. Offline map', async ({ page, context, baseURL }) => {
+test('Check 4. Offline map', async ({ startBrowser }) => {
+  const site = await serveWebBuild();
+  await visitOnce(await startBrowser(), site.url);
+  site.close();
+
+  const page = await startBrowser({ offline: true });
   const outside = [];
-  page.on('request', (request) => request.url().startsWith(baseURL) || outside.push(request.url()));
-  await page.goto('/');
-  await shown(page.getByTestId('browse-screen')).waitFor();
-  await context.setOffline(true);
+  page.on(
+    'request',
+    (request) => request.url().startsWith(site.url) || outside.push(request.url()),
+  );
+  await page.goto(site.url);
   await page.getByTestId('tab-map').click();
   await expect(page.getByTestId('map-layer-states').locator('path').first()).toBeAttached();
 

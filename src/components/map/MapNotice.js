@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 import { useLinks } from '../../hooks/common/useLinks.js';
 import { useGroundStatus } from '../../hooks/ground/useGround.js';
 import { useMapStore } from '../../store/mapStore.js';
@@ -7,6 +7,11 @@ import { useStyles } from '../../styles/MapNotice_styles.js';
 import AppText from '../common/AppText.js';
 import Tappable from '../common/Tappable.js';
 import { locationShape, streetsShape } from './mapShapes.js';
+
+const GROUND_ADVICE = Platform.select({
+  web: 'A browser needs a connection until it has stored them.',
+  default: 'The phone may be short of space.',
+});
 
 /** A few words over the map. `actions` are `[label, onPress, testID]`. */
 function Note({ title, detail, actions = [], testID }) {
@@ -89,7 +94,7 @@ export default function MapNotice({ location, streets }) {
     return (
       <Note
         title="Land and roads could not be opened"
-        detail="The phone may be short of space."
+        detail={GROUND_ADVICE}
         actions={[['Try again', ground.retry, 'map-ground-retry']]}
       />
     );
