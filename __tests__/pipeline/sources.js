@@ -7,9 +7,14 @@ import { assemblePlaces } from '../../pipeline/places/assemblePlaces.js';
 import { readSource } from '../../pipeline/source/readSource.js';
 
 // The ground has tests of its own, and cutting it would take most of each build.
-jest.mock('../../pipeline/basemap/buildGround.js', () => ({
-  buildGround: async () => ({ bytes: Buffer.alloc(0), report: [] }),
-}));
+jest.mock('../../pipeline/basemap/buildGround.js', () => {
+  const { writeDatabase } = jest.requireActual('../../pipeline/basemap/writeDatabase.js');
+  const writeBlank = (database) => {
+    database.exec('CREATE TABLE Ground (hasTrueShores)');
+    return [];
+  };
+  return { buildGround: async () => writeDatabase(writeBlank) };
+});
 
 const folders = [];
 afterAll(() => folders.forEach((dir) => rmSync(dir, { recursive: true })));
