@@ -29,6 +29,15 @@ test.each([
   ['digits for words', fact('The flour won 24 medals.', 'N2', 'won twenty-four medals')],
   ['the end of a range', fact('It was sold by 1933.', 'N2', '1932-33 the adninistration sold')],
   ['a number beside the quote', fact('Ward built it in 1871 for $12,500.', 'N2', BUILT)],
+  [
+    'a count of what it quotes',
+    fact(
+      'Two crafts are named.',
+      'N1',
+      'structure of coursed limestone',
+      'door was carved by the sculptor',
+    ),
+  ],
   ['a decade for a year', fact('Ward built the mill in the 1870s.', 'N2', BUILT)],
   ['a fair ellipsis', fact('It cost $12,500.', 'N2', 'built the mill … a cost of $12,500')],
   ['its own address', fact('Ward built the mill at 40 River Street.', 'N2', 'Ward built the mill')],

@@ -71,6 +71,8 @@ function checkFact(claim, words, shelf) {
 
   const quotes = found.filter(({ source }) => isText(source));
   const numbers = [shelf.identity, ...indexes].flatMap((index) => numbersIn(index.words));
+  // "Two histories are cited" counts the things that it quotes.
+  if (quotes.length > 1) numbers.push(quotes.length);
   const holds =
     quotes.some(isSubstantial) &&
     hasOnlyNumbers(words, numbers) &&
