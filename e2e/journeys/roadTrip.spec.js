@@ -32,10 +32,12 @@ test('A road trip with no signal', async ({ page, context, baseURL, register }) 
   }
 
   await driveTo(SAVANNAH_DISTRICT);
-  // The last thing that a browser fetches, unasked, is the user database's engine.
-  const loaded = context.waitForEvent('requestfinished', (sent) => /wa-sqlite/.test(sent.url()));
+  // The last things that a browser fetches, unasked: the user database's engine, and the ground.
+  const loaded = [/wa-sqlite/, /register-ground/].map((file) =>
+    context.waitForEvent('requestfinished', (sent) => file.test(sent.url())),
+  );
   await page.goto('/');
-  await loaded;
+  await Promise.all(loaded);
   await context.setOffline(true);
 
   await test.step('Savannah: Near me knows the district', async () => {
