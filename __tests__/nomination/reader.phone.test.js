@@ -70,6 +70,17 @@ test('find counts matches and wraps both ways', async () => {
   await see('No matches');
 });
 
+test.each(['next-page', 'previous-page', 'find-next', 'find-previous'])(
+  '%s can be tapped again at once',
+  async (testID) => {
+    await serve(MILL_PAGES);
+    await renderApp(`${READER}?page=2&find=mill`);
+    await screen.findByTestId('current-match');
+    fireEvent.press(screen.getByTestId(testID), { nativeEvent: { pageX: 300, pageY: 700 } });
+    expect(screen.queryByTestId('double-tap-shield', { includeHiddenElements: true })).toBeNull();
+  },
+);
+
 test('a page beyond the end is refused in the sheet, and read as the last in a link', async () => {
   await serve(MILL_PAGES);
   await renderApp(`${READER}?page=90`);

@@ -18,6 +18,7 @@ export default function FindBar({ query, count, current, change, next, previous 
       icon={icon}
       label={label}
       color="onHeader"
+      repeats
       disabled={!count}
       onPress={() => {
         Keyboard.dismiss();

@@ -19,6 +19,7 @@ export default function Pager({ unit, page, pageCount, sections, onGo, children 
         <IconButton
           icon="arrow-back"
           label={`Previous ${unit.toLowerCase()}`}
+          repeats
           disabled={page === 1}
           onPress={() => onGo({ page: page - 1 })}
           testID="previous-page"
@@ -35,6 +36,7 @@ export default function Pager({ unit, page, pageCount, sections, onGo, children 
         <IconButton
           icon="arrow-forward"
           label={`Next ${unit.toLowerCase()}`}
+          repeats
           disabled={page === pageCount}
           onPress={() => onGo({ page: page + 1 })}
           testID="next-page"
