@@ -96,6 +96,15 @@ describe('Listen', () => {
     expect(speechQueue).toEqual([]);
   });
 
+  test('is heard on an iPhone that is set to silent', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+    const reading = readAloud(DESCRIPTION);
+    platform.restore();
+    await act(async () => {});
+    expect(speechQueue[0].options.useApplicationAudioSession).toBe(false);
+    reading.stop();
+  });
+
   test('gives the device a long text in pieces, and a new reading ends the last', async () => {
     const earlier = readAloud('Something else.');
     const long = Array(60).fill(DESCRIPTION).join(' ');

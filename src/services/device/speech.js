@@ -12,7 +12,8 @@ const isOnDevice = ({ localService, identifier }) => localService ?? !/network/i
 
 /** The options that keep the text on the device. Every iOS voice does. */
 async function chooseVoice() {
-  if (Platform.OS === 'ios') return { language: LANGUAGE };
+  // The app's own audio session obeys the silent switch, and stops the user's music for good.
+  if (Platform.OS === 'ios') return { language: LANGUAGE, useApplicationAudioSession: false };
   const voices = await pTimeout(Speech.getAvailableVoicesAsync(), {
     milliseconds: VOICES_TIMEOUT_MS,
   });
