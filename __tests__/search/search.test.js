@@ -49,6 +49,13 @@ test.each([
   ['a town’s nickname', 'flatiron nyc', '79001603'],
   ['a better-known town nearby', 'mount vernon washington', '66000833'],
   ['"near me" after its name', 'faneuil hall near me', '66000368'],
+  [
+    'a map’s card',
+    'Hull House 4.7 (3,412) 12 Other St, Chicago, IL 60607 (312) 555-0100',
+    '66000315',
+  ],
+  ['its street, where it has no house number', '12 Dock Square, Boston, MA 02109', '66000368'],
+  ['a link to its article', 'https://en.wikipedia.org/wiki/St._Patrick%27s_Cathedral', '76001250'],
   ['its architect', 'robie frank lloyd wright', '66000316'],
   ['a link to NPGallery', 'https://npgallery.nps.gov/NRHP/GetAsset/NRHP/66000523_text', '66000523'],
   ['query syntax', '"hull" (house*', '66000315'],

@@ -49,6 +49,13 @@ CARDINALS.forEach((word, index) => {
   }
 });
 
+for (const spellings of [
+  ['hundred', '100'],
+  ['thousand', '1000'],
+]) {
+  for (const spelling of spellings) NUMBERS.set(spelling, spellings);
+}
+
 /** The bits of `count` typed words from `index`. */
 export const spanOf = (index, count = 1) => (2 ** count - 1) << index;
 

@@ -3,8 +3,7 @@ import { distanceMeters } from '../../utils/geo.js';
 export const MOST_RESULTS = 50;
 
 // A place that lacks a word, or has it only as a guess, needs this score, and must be near the best.
-const LEAST_CLOSE_SCORE = 0.95;
-const LEAST_SCORE_IF_ABROAD = 1.1;
+const LEAST_SCORE = { close: 0.95, ifAbroad: 1.15 };
 const CLOSE_MARGIN = 0.4;
 const LAST_PLACE_FOR_LANDMARK = 5;
 
@@ -12,7 +11,7 @@ const LAST_PLACE_FOR_LANDMARK = 5;
 export function worthShowing(scored, { mayBeAbroad }) {
   const best = scored.reduce((most, { score }) => Math.max(most, score), 0);
   const least = Math.max(
-    mayBeAbroad ? LEAST_SCORE_IF_ABROAD : LEAST_CLOSE_SCORE,
+    mayBeAbroad ? LEAST_SCORE.ifAbroad : LEAST_SCORE.close,
     best - CLOSE_MARGIN,
   );
   return scored.filter(

@@ -1,22 +1,13 @@
+import { addressRoles, isStreetWord } from './address.js';
 import { FIELD } from './indexTerms.js';
 import { QUALITY, spanOf } from './meanings.js';
 import { isRegion, LEAST_PLACES_OF_KNOWN_REGION } from './phrases.js';
-import {
-  ABROAD,
-  COUNTY_WORDS,
-  LINKING_WORDS,
-  STREET_WORDS,
-  THING_WORDS,
-  VISITOR_WORDS,
-} from './wordKinds.js';
-import { formsOf, hasDigit, isInitial } from './words.js';
-import { COMPASS_POINTS } from '../words/abbreviations.js';
+import { ABROAD, COUNTY_WORDS, LINKING_WORDS, THING_WORDS, VISITOR_WORDS } from './wordKinds.js';
+import { formsOf, hasDigit, isInitial, singularsOf } from './words.js';
 
 const RARE_USES = 5;
 const LINK_WEIGHT = 0.04;
 const LETTERS_WEIGHT = 0.25;
-const HOUSE_NUMBER = /^\d+$/;
-const COMPASS_WORDS = new Set([...COMPASS_POINTS].flat(2));
 
 /** From 1 for a word that one place has, down towards 0 for one that they all have. */
 const rarityOf = (uses, placeCount) =>
@@ -27,20 +18,11 @@ const isCountyWord = (word, isLast) =>
     (each) => formsOf(word).includes(each) || (isLast && word.length > 1 && each.startsWith(word)),
   );
 
-/** The indexes of an address's number and street, without which it is another address. */
-function addressIndexes(typed) {
-  if (!HOUSE_NUMBER.test(typed[0]) || !(namesStreet(typed) || typed.length === 2)) return [];
-  return [0, typed.findIndex((word, index) => index > 0 && !COMPASS_WORDS.has(word))];
-}
-
 /** A word that is commoner than all that begin with it is probably finished, and "Paris" surely is. */
 function qualityOfStart({ text, ownUses }, completion) {
   if (ABROAD.has(text)) return QUALITY.unlikely;
   return ownUses > completion.uses ? QUALITY.finished : QUALITY.begun;
 }
-
-const namesStreet = (typed) =>
-  typed.some((word) => formsOf(word).some((form) => STREET_WORDS.has(form)));
 
 const mostUses = (meanings) => meanings.reduce((most, { uses }) => Math.max(most, uses), 0);
 
@@ -54,7 +36,7 @@ export function makeQuery({ typed, meanings, completion, phrases, placeCount }) 
   const counties = phrases.filter(({ kind }) => kind === 'county');
   const countyAt = typed.findIndex((word, at) => at > 0 && isCountyWord(word, at === last));
 
-  const address = addressIndexes(typed);
+  const roles = addressRoles(typed);
   const regions = phrases.filter(isRegion);
 
   const terms = typed.map((text, index) => {
@@ -83,13 +65,17 @@ export function makeQuery({ typed, meanings, completion, phrases, placeCount }) 
       weight: isOptional ? (isLink ? LINK_WEIGHT : LETTERS_WEIGHT) : rarityOf(uses, placeCount),
       isLink: isOptional && isLink,
       isOptional,
-      isVisitorWord: VISITOR_WORDS.has(text),
+      isVisitorWord:
+        roles[index] === 'afterthought' ||
+        roles[index] === 'formality' ||
+        [text, ...singularsOf(text)].some((word) => VISITOR_WORDS.has(word)),
+      addressRole: roles[index],
       isRegion: regions.some(
         ({ first, last: end, count }) =>
           first <= index && end === last && count >= LEAST_PLACES_OF_KNOWN_REGION,
       ),
       isThing: THING_WORDS.has(text),
-      isDecisive: ABROAD.has(text) || address.includes(index),
+      isDecisive: ABROAD.has(text) || roles[index] === 'number' || roles[index] === 'street',
     };
   });
   if (terms.every(({ isOptional }) => isOptional)) terms[last].isOptional = false;
@@ -120,7 +106,7 @@ export function makeQuery({ typed, meanings, completion, phrases, placeCount }) 
         reachMeters && (count >= LEAST_PLACES_OF_KNOWN_REGION || !ABROAD.has(typed[first])),
     ),
     mayBeAbroad: typed.some((word) => ABROAD.has(word)),
-    namesAddress: namesStreet(typed) || typed.some(hasDigit),
+    namesAddress: typed.some(isStreetWord) || typed.some(hasDigit),
     namesCounty: countyAt > 0,
     fields: [FIELD.name, FIELD.other, ...(countyAt > 0 ? [FIELD.county] : [])],
   };

@@ -15,7 +15,8 @@ function hasAll(words, at, { words: wanted, isRun }) {
 
 /**
  * What one text says for the typed words, or null if nothing: the quality of each (`qualities`),
- * the share of the text that they cover, and whether they come in its order.
+ * the share of the text that they cover, how many of its first words they are (`lead`), and
+ * whether they come in its order.
  */
 export function readText(query, text) {
   const { byWord, open } = query;
@@ -24,6 +25,7 @@ export function readText(query, text) {
   let later = null;
   let covered = 0;
   let length = 0;
+  let lead = 0;
   let lastSpan = 0;
   let isInOrder = true;
   let isCovered = true;
@@ -51,8 +53,9 @@ export function readText(query, text) {
     length += weight;
     covered += best >= QUALITY.finished ? weight : weight * best;
     if (best === 0) isCovered = false;
+    if (isCovered && best >= QUALITY.variant) lead += 1;
     if (span > 0 && span < lastSpan) isInOrder = false;
     if (span > 0) lastSpan = span & -span;
   }
-  return qualities && { qualities, coverage: covered / length, isCovered, isInOrder };
+  return qualities && { qualities, coverage: covered / length, lead, isCovered, isInOrder };
 }

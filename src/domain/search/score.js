@@ -9,6 +9,7 @@ const MOST_WORDS_REWARDED = 5;
 // What a word costs that the place lacks, as a share of its weight.
 const COST = { visitorWord: 0.2, afterName: 0.4, contrary: 0.8, otherThing: 1.5, ruledOut: 4 };
 
+const NUMBERED = /^\d+ (?!mile)/;
 const NEARLY_WHOLE = 0.7;
 const MOSTLY = 0.5;
 const PARTLY = 0.3;
@@ -24,7 +25,8 @@ function isAllOf(terms, qualities) {
   return terms.every(({ isLink, index }) => isLink || qualities[index] >= FAINT);
 }
 
-function costOfLacking(term, isAfterName, followsAnother) {
+function costOfLacking(term, isAfterName, followsAnother, isOnStreet) {
+  if (isOnStreet && term.addressRole === 'number') return COST.visitorWord;
   if (term.isDecisive) return COST.ruledOut;
   if (term.isVisitorWord) return COST.visitorWord;
   if (!isAfterName) return term.isThing ? COST.otherThing : 1;
@@ -38,7 +40,7 @@ function costOfLacking(term, isAfterName, followsAnother) {
  * has (`named`) and the rest of its record has (`elsewhere`), and those
  * `setAside`, as bits. A word costs less once `wordsToName` name the place.
  */
-function weigh(terms, { best, qualities }, wordsToName) {
+function weigh(terms, { best, qualities }, wordsToName, isOnStreet) {
   let found = 0;
   let lacked = 0;
   let named = 0;
@@ -49,7 +51,12 @@ function weigh(terms, { best, qualities }, wordsToName) {
     const quality = qualities[index] < FAINT ? 0 : qualities[index];
     found += term.weight * quality;
     if (quality < 1) {
-      const cost = costOfLacking(term, named >= wordsToName, (setAside << 1) & (1 << index));
+      const cost = costOfLacking(
+        term,
+        named >= wordsToName,
+        (setAside << 1) & (1 << index),
+        isOnStreet,
+      );
       lacked += term.weight * (quality === 0 ? cost : Math.min(cost, 1) * (1 - quality));
     }
     if (term.isOptional) continue;
@@ -71,12 +78,22 @@ export function scorePlace(query, place, hasStart) {
   const { best, isName, inName } = evidence;
   const fame = fameOfEntry(place.id);
   const coverage = best === null ? 0 : best.coverage;
-  const isIdentified = isName ? coverage >= NEARLY_WHOLE : terms[0].isDecisive;
+  const isIdentified = isName
+    ? coverage >= NEARLY_WHOLE || (best.lead > 1 && fame > FAMOUS)
+    : terms[0].isDecisive || coverage >= NEARLY_WHOLE;
+  // In the right town, a place with no house number may be meant, or one named like the street.
+  const last = terms.length - 1;
+  const isOnStreet =
+    best !== null &&
+    best.qualities[last] === 0 &&
+    evidence.qualities[last] >= SURE &&
+    (isName || !NUMBERED.test(place.address));
   const wordsToName = fame > FAMOUS ? 1 : 2;
   const { share, named, elsewhere, setAside } = weigh(
     terms,
     evidence,
     isIdentified ? wordsToName : Infinity,
+    isOnStreet,
   );
   const least = leastOf(query, evidence.qualities);
   const isWhole = isName && best.isCovered && isAllOf(terms, best.qualities);
@@ -106,6 +123,6 @@ export function scorePlace(query, place, hasStart) {
     /** Its name or address, and not only its surroundings, is what matched. */
     isNamed:
       named > 0 &&
-      (setAside === 0 || (isName ? coverage > (elsewhere > 0 ? PARTLY : MOSTLY) : isIdentified)),
+      (setAside === 0 || isIdentified || coverage > (isName && elsewhere > 0 ? PARTLY : MOSTLY)),
   };
 }

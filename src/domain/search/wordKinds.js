@@ -20,7 +20,11 @@ export const VISITOR_WORDS = wordSet(`
   boyhood childhood birth birthplace cabin family grave president where lived born was is what city town village
   neighborhood island street ship tower recreation scenic campus club company lodge
   settlement statue campground forest refuge wildlife interpretive reservation replica restoration
-  experience attraction entrance open today nps free`);
+  experience attraction entrance open today nps free night day sunset sunrise evening walking guided
+  self climb hike hiking concert show cruise ferry boat ride schedule price cost fee review picture
+  christmas festival program reenactment camping cabin rental stay room dinner lunch brunch tasting
+  how get see thing do info information website phone location inside interior legend story fact
+  official wikipedia tripadvisor service`);
 
 /** Words of a listed name that people leave out, so that a name is nearly whole without them. */
 export const FORMAL_WORDS = wordSet(`

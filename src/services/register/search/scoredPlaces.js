@@ -73,13 +73,18 @@ function addSynonymMatches(pool, query) {
   pool.addBestKnown(havingAll(query.needed, NAME_FIELDS));
 }
 
-/** Places named by what is left without the words that visitors add, and without a town. */
+/** Places that have what is left without visitors' words, and without a town or house number. */
 function addCoreMatches(pool, query, leastQuality) {
   const terms = query.needed;
   const isInRegion = ({ index }) =>
     query.regions.some(({ first, last }) => first > 1 && first <= index && index <= last);
-  const core = terms.filter((term) => term.uses > 0 && !term.isVisitorWord && !isInRegion(term));
-  if (core.length < terms.length) pool.addBestKnown(havingAll(core, NAME_FIELDS, leastQuality));
+  const isAddress = terms[0].addressRole === 'number';
+  const core = terms.filter(
+    (term) =>
+      term.uses > 0 && !term.isVisitorWord && (isAddress ? term !== terms[0] : !isInRegion(term)),
+  );
+  if (core.length === terms.length) return;
+  pool.addBestKnown(havingAll(core, isAddress ? query.fields : NAME_FIELDS, leastQuality));
 }
 
 function addCloseMatches(pool, query) {
@@ -89,6 +94,7 @@ function addCloseMatches(pool, query) {
     .filter(({ postings }) => (total += postings) <= MOST_POSTINGS);
   pool.addBestKnown(havingAnyOf(rarest, query.fields));
   pool.addBestKnown(namedExactly(partKeys(query.typed)));
+  if (query.typed.length > 2) pool.addBestKnown(namedFrom(wholeKeys(query.typed.slice(0, 2))));
   addCoreMatches(pool, query);
 }
 
