@@ -30,3 +30,14 @@ test('a walk from the Lincoln Memorial has named streets and a river, in few SVG
   const paths = page.getByTestId('bundled-map').locator('path:not([data-testid^=map-shape])');
   expect(await paths.count()).toBeLessThan(32);
 });
+
+test('a signal lost as soon as Browse is up does not cost the map its ground', async ({
+  page,
+  context,
+}) => {
+  await page.goto('/');
+  await shown(page.getByTestId('browse-screen')).waitFor();
+  await context.setOffline(true);
+  await page.getByTestId('tab-map').click();
+  await expect(page.getByTestId('map-layer-land')).toBeAttached();
+});

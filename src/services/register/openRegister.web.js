@@ -4,10 +4,10 @@ import { Asset } from 'expo-asset';
 import { GROUND_FILE, REGISTER_FILE } from './bundledFiles.js';
 import { connectRegister, READ_PRAGMAS } from './registerConnection.js';
 
-async function fetchFile({ name, module }) {
-  const response = await fetch(Asset.fromModule(module).uri);
+async function fetchFile({ name, module }, options) {
+  const response = await fetch(Asset.fromModule(module).uri, options);
   if (!response.ok) throw new Error(`The ${name} did not load (status ${response.status}).`);
-  return response.body.getReader();
+  return response;
 }
 
 /** Writes each piece into SQLite's memory as it arrives, so the file is never held twice. */
@@ -47,9 +47,9 @@ function readRows(statement, params) {
   return rows;
 }
 
-async function openInMemory(bundled, starting) {
-  const [{ capi, oo1, wasm }, reader] = await Promise.all([starting, fetchFile(bundled)]);
-  const pointer = await readIntoMemory(reader, wasm, bundled);
+async function openInMemory(bundled, starting, streaming) {
+  const [{ capi, oo1, wasm }, stream] = await Promise.all([starting, streaming]);
+  const pointer = await readIntoMemory(stream.getReader(), wasm, bundled);
   const database = new oo1.DB();
   database.checkRc(
     capi.sqlite3_deserialize(
@@ -76,6 +76,17 @@ async function openInMemory(bundled, starting) {
  */
 export async function openRegister() {
   const starting = startSqlite({ locateFile: () => Asset.fromModule(sqliteWasm).uri });
-  const register = await openInMemory(REGISTER_FILE, starting);
-  return { ...register, openGround: () => openInMemory(GROUND_FILE, starting) };
+  const registerStream = fetchFile(REGISTER_FILE).then(({ body }) => body);
+  // The smaller file arrives meanwhile, so a signal lost once Browse is up does not cost the map.
+  const fetchGround = async () => (await fetchFile(GROUND_FILE, { priority: 'low' })).blob();
+  let early = fetchGround().catch(() => null);
+
+  async function streamGround() {
+    const blob = (await early) ?? (await fetchGround());
+    early = null;
+    return blob.stream();
+  }
+
+  const register = await openInMemory(REGISTER_FILE, starting, registerStream);
+  return { ...register, openGround: () => openInMemory(GROUND_FILE, starting, streamGround()) };
 }
