@@ -1,9 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { pickNext } from 'expo-document-picker';
 import { shareAsync } from 'expo-sharing';
+import { openDatabaseAsync } from 'expo-sqlite';
 import { importPassport } from '../../src/services/passport/transfer.js';
 import { listVisits } from '../../src/services/passport/visits.js';
-import { closeUserDatabase, userDatabase } from '../../src/services/storage/userDatabase.js';
+import {
+  closeUserDatabase,
+  USER_DATABASE_NAME,
+  userDatabase,
+} from '../../src/services/storage/userDatabase.js';
 import { renderApp } from '../support/renderApp.js';
 import { exportedVisit, manyVisits, passportJson } from './support.js';
 
@@ -111,6 +116,24 @@ describe('the passport', () => {
     await renderApp('/passport');
     fireEvent.press(await screen.findByText('Try again'));
     expect(await screen.findByText(/comes from a newer release/)).toBeOnTheScreen();
+  });
+
+  test('that opens only at a later try still gives its ticks and bookmarks', async () => {
+    const stops = [{ placeId: BRIDGE, placeName: 'Brooklyn Bridge', locality: 'New York' }];
+    pickNext(passportJson([BRIDGE_VISIT], { lists: [{ id: 'saved', name: 'Saved', stops }] }));
+    await importPassport();
+    await closeUserDatabase();
+    const holder = await openDatabaseAsync(USER_DATABASE_NAME);
+    await holder.execAsync('BEGIN EXCLUSIVE');
+    await renderApp('/lists');
+    await screen.findByText('Your lists did not open');
+
+    await holder.closeAsync();
+    await press('back');
+    await press('tab-passport');
+    await press(`visit-row-${BRIDGE}`);
+    expect(await screen.findByText('Visited')).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/is saved/)).toBeOnTheScreen();
   });
 });
 

@@ -33,7 +33,8 @@ export const useListsStore = create((set, get) => {
     read: () =>
       readLists().then(
         (lists) => set(holding(lists)),
-        (error) => set({ error }),
+        // The database may open later, so the next screen asks again.
+        (error) => set({ error, isWanted: false }),
       ),
     readOnce() {
       if (get().isWanted) return;
