@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
 import { bytesOf, gapsAmong, unsettledAmong } from '../../src/domain/offline/contents.js';
 import { loadNomination } from '../../src/services/archives/nominations/loadNomination.js';
@@ -157,4 +158,22 @@ test('removing a download keeps what another one has', async () => {
       .list()
       .map(({ name }) => name),
   ).toEqual(['contents.json']);
+});
+
+test('a download killed among its photographs leaves none that cannot be removed', async () => {
+  const { library } = await connectSources();
+  const some = places.slice(0, 1);
+  library.fail('silent', '/photos/3p');
+  let stop;
+  const running = download({ some, onProgress: (_, controller) => (stop = controller) });
+  await waitFor(async () => {
+    expect(library.requests.at(-1).url.href).toContain('/photos/3p');
+    expect((await readContents()).places[some[0].refNumber].nomination.count).toBe(1);
+  });
+
+  await removePack('day');
+  const left = keptFolder().list();
+  stop.abort();
+  await running;
+  expect(left.map(({ name }) => name)).toEqual(['contents.json']);
 });

@@ -59,6 +59,13 @@ export function withOutcome(contents, refNumber, part, outcome) {
   return { ...contents, places: { ...contents.places, [refNumber]: place } };
 }
 
+/** Lists files before they come, so that those of a download that was killed can be removed. */
+export function withExpected(contents, refNumber, part, keys) {
+  const { files, count = 0 } = contents.places[refNumber]?.[part] ?? {};
+  const expected = Object.fromEntries(keys.map((key) => [key, files?.[key] ?? 0]));
+  return withOutcome(contents, refNumber, part, { files: expected, count });
+}
+
 /** Without a pack, and without the places that no other pack has. */
 export function withoutPack(contents, id) {
   const { [id]: removed, ...packs } = contents.packs;

@@ -1,4 +1,10 @@
-import { PARTS, unsettledAmong, withOutcome, withPack } from '../../domain/offline/contents.js';
+import {
+  PARTS,
+  unsettledAmong,
+  withExpected,
+  withOutcome,
+  withPack,
+} from '../../domain/offline/contents.js';
 import { isOnline } from '../device/connection.js';
 import { askUser } from '../jobs/askUser.js';
 import { findPlace } from '../register/places.js';
@@ -40,7 +46,9 @@ export async function downloadPack(register, pack, { onContents, ...job }) {
 
   async function keepPart(place, part) {
     if (contents.places[place.refNumber]?.[part]?.isSettled) return;
-    const outcome = await KEEPERS[part](register, place, options);
+    const onListed = (keys) =>
+      note((earlier) => withExpected(earlier, place.refNumber, part, keys));
+    const outcome = await KEEPERS[part](register, place, { ...options, onListed });
     // To have been stopped is not a fault of the place's.
     if (!outcome.isSettled && (job.signal.aborted || !isOnline())) outcome.problem = undefined;
     await note((earlier) => withOutcome(earlier, place.refNumber, part, outcome));

@@ -42,18 +42,20 @@ const keepNomination = (_register, place, options) =>
     return undefined;
   });
 
-const keepPhotos = (register, place, { signal }) =>
+const keepPhotos = (register, place, { signal, onListed }) =>
   outcomeOf('Photographs', async (outcome, keep) => {
     const photos = await findPhotos(register, place, { signal });
+    // The middle size is sharp enough on a phone, and stands in for the large one when offline.
+    const urls = photos.slice(0, MOST_KEPT_PHOTOS).map(({ thumbUrl }) => thumbUrl);
+    if (urls.length > 0) await onListed([photoListKey(place), ...urls.map(photoKey)]);
     await keep(photoListKey(place));
     const failures = [];
     async function keepImage(url) {
       await storePhoto(url, { signal });
       await keep(photoKey(url));
     }
-    // The middle size is sharp enough on a phone, and stands in for the large one when offline.
-    for (const { thumbUrl } of photos.slice(0, MOST_KEPT_PHOTOS)) {
-      await keepImage(thumbUrl).then(
+    for (const url of urls) {
+      await keepImage(url).then(
         () => (outcome.count += 1),
         (error) => failures.push(error),
       );
