@@ -1,4 +1,5 @@
 import { answerGround, answerView } from '../../pipeline/map/answerView.js';
+import { boxInView } from '../../src/domain/map/camera.js';
 import { clusterSize, PIN_SIZE } from '../../src/domain/map/markers.js';
 import { project, scaleAt } from '../../src/domain/map/mercator.js';
 import { isWaterAt } from '../../src/services/ground/groundAt.js';
@@ -55,6 +56,13 @@ function describeAnyRegister(open) {
       expect(clashesIn(view)).toEqual([]);
     },
   );
+
+  test.each([40, 0, -30])('a screen with %i points in sight is still drawn', (height) => {
+    const screen = boxInView({ ...LINCOLN, zoom: 15 }, { width: 320, height });
+    const view = look(register, LINCOLN, 15, { screen });
+    expect(view.layers.street).toBeDefined();
+    expect(textsOf(view, 'route')).toEqual([]);
+  });
 
   test('the query names streets and tells water from land', () => {
     const { labels } = answerView(register, { view: [-77.056, 38.885, -77.044, 38.9] });
