@@ -68,7 +68,15 @@ export default defineConfig([
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: [{ group: TWINNED_FILES, message: 'It has a web twin: leave out ".js".' }] },
+        {
+          patterns: [
+            { group: TWINNED_FILES, message: 'It has a web twin: leave out ".js".' },
+            {
+              regex: '^(date-fns|es-toolkit(/\\w+)?)$',
+              message: 'Import the one function: the bundler would take the whole library.',
+            },
+          ],
+        },
       ],
       'no-restricted-syntax': [
         'error',

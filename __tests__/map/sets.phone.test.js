@@ -69,6 +69,7 @@ test('the places round a set are one switch away', async () => {
 test('a list that is empty or gone says so', async () => {
   await renderApp(`/map/show?list=${await makeList([])}`);
   expect(screen.getByText('The map has no listed place in A walk')).toBeOnTheScreen();
+  screen.unmount();
   await renderApp('/map/show?list=gone');
   expect(screen.getByText('There is no such list on this phone')).toBeOnTheScreen();
 });

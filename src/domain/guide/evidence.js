@@ -1,4 +1,5 @@
-import { sumBy, uniq } from 'es-toolkit';
+import { sumBy } from 'es-toolkit/math/sumBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { foldText } from '../../utils/fold.js';
 import { findQuote, indexSource } from './check/quotes.js';
 import { standingOf } from './guideViews.js';

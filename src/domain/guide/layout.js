@@ -1,4 +1,5 @@
-import { chunk, groupBy } from 'es-toolkit';
+import { chunk } from 'es-toolkit/array/chunk';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 const LONGEST_WITHOUT_HEADINGS = 4;
 const LONGEST_PARAGRAPH = 3;

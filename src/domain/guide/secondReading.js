@@ -1,4 +1,5 @@
-import { omit, uniq } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 import { localityOf } from '../place/placeText.js';
 import { uncheckedIn } from './guideViews.js';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { foldText } from '../../utils/fold.js';
 
 const SHORTEST_QUERY = 2;

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { ABBREVIATIONS, spelledOut } from '../words/abbreviations.js';
 import { spellingsOfNumber } from '../words/numbers.js';
 import { standardWords, wordSet } from '../../utils/wordTables.js';

@@ -1,4 +1,4 @@
-import { minBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit/array/minBy';
 import { distanceToLine, growBox, ringsFill } from '../../domain/ground/plane.js';
 import { fromRoadTag } from '../../domain/ground/routes.js';
 import {

@@ -1,4 +1,5 @@
-import { partition, range } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
+import { range } from 'es-toolkit/math/range';
 import { isRegion, LEAST_PLACES_OF_KNOWN_REGION, regionsNamed } from '../phrases.js';
 import { wordSet } from '../../../utils/wordTables.js';
 
