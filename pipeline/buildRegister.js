@@ -13,7 +13,7 @@ import { readSource } from './source/readSource.js';
 import { writeSurveys } from './surveys/writeSurveys.js';
 import { writeAbout } from './tables/writeAbout.js';
 import { writePlaces } from './tables/writePlaces.js';
-import { writeDatabase } from './basemap/writeDatabase.js';
+import { writeDatabase } from './writeDatabase.js';
 
 // Each takes `(database, source)` and may return lines for the build's report.
 const WRITERS = [

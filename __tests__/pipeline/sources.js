@@ -8,7 +8,7 @@ import { readSource } from '../../pipeline/source/readSource.js';
 
 // The ground has tests of its own, and cutting it would take most of each build.
 jest.mock('../../pipeline/basemap/buildGround.js', () => {
-  const { writeDatabase } = jest.requireActual('../../pipeline/basemap/writeDatabase.js');
+  const { writeDatabase } = jest.requireActual('../../pipeline/writeDatabase.js');
   const writeBlank = (database) => {
     database.exec('CREATE TABLE Ground (hasTrueShores)');
     return [];

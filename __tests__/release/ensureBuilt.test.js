@@ -1,7 +1,7 @@
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { codeFrom } from '../../pipeline/basemap/codeFrom.js';
+import { codeFrom } from '../../pipeline/codeFrom.js';
 import { groundFileOf } from '../../pipeline/basemap/groundFile.js';
 import { ensureBuilt } from '../../scripts/lib/ensureBuilt.js';
 import { SAMPLE_SOURCE } from '../../scripts/lib/paths.js';

@@ -1,5 +1,5 @@
 import { countOf } from '../../src/utils/format.js';
-import { writeDatabase } from './writeDatabase.js';
+import { writeDatabase } from '../writeDatabase.js';
 import { findBasemapFiles } from './basemapFiles.js';
 import { COUNTY_CACHE, createCountyReader } from './countyCache.js';
 import { cutCountry } from './cutCountry.js';

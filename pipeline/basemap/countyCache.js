@@ -3,8 +3,8 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { deflateSync, inflateSync } from 'node:zlib';
 import { attempt } from 'es-toolkit';
-import { codeFrom } from './codeFrom.js';
-import projectRoot from './projectRoot.cjs';
+import { codeFrom } from '../codeFrom.js';
+import projectRoot from '../projectRoot.cjs';
 import { replaceFile } from '../replaceFile.js';
 import { cutCounty } from './cutCounty.js';
 

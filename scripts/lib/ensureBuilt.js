@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { codeFrom } from '../../pipeline/basemap/codeFrom.js';
+import { codeFrom } from '../../pipeline/codeFrom.js';
 import { groundFileOf } from '../../pipeline/basemap/groundFile.js';
 import { fromRoot } from './paths.js';
 import { run } from './run.js';
