@@ -1,10 +1,11 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { finishSpeaking, getAvailableVoicesAsync, speechQueue } from 'expo-speech';
-import { Platform } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { loadPdfJs } from '../../src/services/archives/nominations/pdf/openPdf.js';
 import { readAloud } from '../../src/services/device/speech.js';
 import { DESCRIPTION, MILL_PAGES, SIGNIFICANCE } from '../nomination/support.js';
 import { startArchives } from '../standIns/archives.js';
+import { makePdf } from '../standIns/makePdf.js';
 import { closeStandIns, connect } from '../support/network.js';
 import { renderApp, setOnline } from '../support/renderApp.js';
 
@@ -61,6 +62,20 @@ test.each([
   expect(await screen.findByTestId('story-credit')).toHaveTextContent(why);
   expect(story()).toHaveTextContent(/^This building in Fort Worth/);
   expect(screen.queryByTestId('fetch-opening')).toBeNull();
+});
+
+// iOS never shows a second Modal that opens beside another.
+test('the question about a large file can arrive while a sheet is open', async () => {
+  await serve(await makePdf(MILL_PAGES, { paddingBytes: 16e6 }));
+  await renderApp(`/place/${WITHOUT}`);
+  await press('fetch-opening');
+  fireEvent(screen.getByTestId(`save-${WITHOUT}`), 'longPress');
+  await screen.findByText(/This nomination is 16\.0 MB/);
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+
+  await press('save-done');
+  await press('opening-choice-download');
+  expect(await screen.findByText(SIGNIFICANCE)).toBeOnTheScreen();
 });
 
 test('a failed fetch is explained, and Retry recovers', async () => {

@@ -4,9 +4,8 @@ import { useSecondsSince } from '../../hooks/ai/useSecondsSince.js';
 import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Card from '../common/Card.js';
-import Notice from '../common/Notice.js';
 import Progress from '../common/Progress.js';
-import Wrap from '../common/Wrap.js';
+import QuestionNotice from '../common/QuestionNotice.js';
 import { jobShape } from './guideShapes.js';
 
 function Waiting({ since }) {
@@ -24,20 +23,9 @@ export default function Writing({ job: { progress, cancel } }) {
   const { question } = progress;
   if (question) {
     return (
-      <Notice title={question.title} detail={question.detail} testID="guide-question">
-        <Wrap>
-          {question.choices.map(({ id, label }) => (
-            <Button
-              key={id}
-              label={label}
-              variant="outlined"
-              onPress={() => question.answer(id)}
-              testID={`guide-choice-${id}`}
-            />
-          ))}
-          <Button label="Cancel" variant="plain" onPress={cancel} />
-        </Wrap>
-      </Notice>
+      <QuestionNotice question={question} testID="guide">
+        <Button label="Cancel" variant="plain" onPress={cancel} />
+      </QuestionNotice>
     );
   }
   return (

@@ -5,8 +5,8 @@ import { useNomination } from '../../hooks/nomination/useNomination.js';
 import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';
 import Progress from '../common/Progress.js';
+import QuestionNotice from '../common/QuestionNotice.js';
 import { placeShape } from '../place/placeShape.js';
-import LargeFileQuestion from './LargeFileQuestion.js';
 
 const FetchButton = (buttonProps) => (
   <Button
@@ -26,7 +26,7 @@ function Fetching({ place, onCancel }) {
     return (
       <>
         <Progress label={label} fraction={fraction} onCancel={onCancel} testID="opening-progress" />
-        <LargeFileQuestion question={question} />
+        {question && <QuestionNotice question={question} testID="opening" />}
       </>
     );
   }

@@ -8,8 +8,8 @@ import AppText from '../common/AppText.js';
 import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';
 import Progress from '../common/Progress.js';
+import QuestionNotice from '../common/QuestionNotice.js';
 import Sheet from '../common/Sheet.js';
-import Wrap from '../common/Wrap.js';
 import { placeShape } from '../place/placeShape.js';
 import Gaps from './Gaps.js';
 import RemovePackButton from './RemovePackButton.js';
@@ -19,20 +19,7 @@ function Downloading({ job: { progress, cancel } }) {
   return (
     <>
       <Progress {...progress} onCancel={cancel} testID="offline-progress" />
-      {question && (
-        <Notice title={question.title} detail={question.detail}>
-          <Wrap>
-            {question.choices.map(({ id, label }) => (
-              <Button
-                key={id}
-                label={label}
-                variant="outlined"
-                onPress={() => question.answer(id)}
-              />
-            ))}
-          </Wrap>
-        </Notice>
-      )}
+      {question && <QuestionNotice question={question} testID="offline" />}
       <AppText variant="caption" color="muted">
         You can close this and go on using the atlas. Keep the app open until it ends.
       </AppText>
