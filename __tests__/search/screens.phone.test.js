@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { locationState, requestForegroundPermissionsAsync } from 'expo-location';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { rememberPlace } from '../../src/services/search/recentPlaces.js';
 import { renderApp } from '../support/renderApp.js';
 
@@ -35,6 +37,14 @@ describe('Search', () => {
     expect(await screen.findByText('Showing results for “monticello”')).toBeOnTheScreen();
     type('taj mahal');
     expect(await screen.findByText('No listed place matches')).toBeOnTheScreen();
+  });
+
+  test('exports its results', async () => {
+    await renderApp('/search?q=monticello');
+    await press('export-places');
+    await press('export-gpx');
+    await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+    expect(new File(shareAsync.mock.lastCall[0]).textSync()).toMatch(/<wpt lat="38[^]*Monticello/);
   });
 
   test('says which words were set aside', async () => {

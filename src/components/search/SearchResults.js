@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import { memo } from 'react';
+import { View } from 'react-native';
 import { resultsText } from '../../domain/search/resultsText.js';
 import { useFilters } from '../../hooks/filters/useFilters.js';
 import { styles } from '../../styles/SearchResults_styles.js';
@@ -8,6 +9,7 @@ import EmptyState from '../common/EmptyState.js';
 import List from '../common/List';
 import Page from '../common/Page.js';
 import ClearFiltersButton from '../filters/ClearFiltersButton.js';
+import ExportButton from '../lists/ExportButton.js';
 import AskForPosition from './AskForPosition.js';
 import Destinations, { destinationsOf } from './Destinations.js';
 import ResultRow from './ResultRow.js';
@@ -55,16 +57,19 @@ function SearchResults({ results, position }) {
           {topic?.needsPosition && <AskForPosition />}
           <Destinations rows={destinations} />
           {places.length > 0 && (
-            <AppText
-              variant={isNotice ? 'label' : 'caption'}
-              color={isNotice ? 'ink' : 'muted'}
-              role="status"
-              aria-live="polite"
-              style={[styles.summary, destinations.length > 0 && styles.afterRows]}
-              testID="search-summary"
-            >
-              {resultsText(results)}
-            </AppText>
+            <View style={styles.summaryRow}>
+              <AppText
+                variant={isNotice ? 'label' : 'caption'}
+                color={isNotice ? 'ink' : 'muted'}
+                role="status"
+                aria-live="polite"
+                style={styles.summaryText}
+                testID="search-summary"
+              >
+                {resultsText(results)}
+              </AppText>
+              <ExportButton variant="icon" title={text} getPlaces={() => places} />
+            </View>
           )}
         </>
       }
