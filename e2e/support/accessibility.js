@@ -24,13 +24,13 @@ function smallTargets(smallest) {
     .map((control) => `too small: ${control.ariaLabel ?? control.textContent}`);
 }
 
-/** Text that leaves the screen sideways or is clipped, other than inside something that scrolls. */
+/** Text that leaves the screen sideways or is clipped, other than in a field or something that scrolls. */
 function cutOffText() {
   const scrollsSideways = (element) =>
     element &&
     (/auto|scroll/.test(getComputedStyle(element).overflowX) ||
       scrollsSideways(element.parentElement));
-  return [...document.querySelectorAll('[dir=auto]')]
+  return [...document.querySelectorAll('[dir=auto]:not(input)')]
     .filter((text) => text.checkVisibility() && !text.closest('[aria-hidden=true]'))
     .filter((text) => {
       const { left, right } = text.getBoundingClientRect();

@@ -58,7 +58,7 @@ function LocatedCard({ place }) {
   const caption = captionOf(place, canvas);
   return (
     <Tappable
-      aria-label={`${caption}. Open the map`}
+      accessibilityHint="Opens the map"
       style={styles.card}
       onPress={() => navigation.push('MapFocus', { place: place.refNumber })}
       testID="place-map-card"

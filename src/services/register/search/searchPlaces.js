@@ -57,8 +57,10 @@ function withTopic(register, matches, topic, options) {
   const leads = ({ isPrefix, isExact, isNearlyWhole, setAside }) =>
     isPrefix || (isNearlyWhole && setAside === 0) || (isExact && !topic.isMeant);
   const entriesOf = (some) => some.map(({ place }) => place.id);
+  const leading = entriesOf(matches.filter(leads));
+  if (leading.length >= MOST_RESULTS) return leading;
   return [
-    ...entriesOf(matches.filter(leads)),
+    ...leading,
     ...firstOf(register, topic.set, MOST_RESULTS, options),
     ...entriesOf(matches),
   ];

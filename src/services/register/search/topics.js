@@ -74,6 +74,12 @@ function countOf(register, set, filters) {
   return register.get(`SELECT count(*) AS count ${sql}`, params).count;
 }
 
+/** The size of one type's whole set, which for houses is too large to count at a keystroke. */
+const countedAtBuild = ({ facets, free, region }) =>
+  facets.length === 1 && facets[0].kind === 'type' && free.length === 0 && !region
+    ? facets[0].count
+    : null;
+
 /** The nearest of a set. Filters apply afterwards, so that they narrow what was in view. */
 function nearestOf(register, set, position) {
   const entries = firstOf(register, set, MOST_RESULTS, { position });
@@ -84,7 +90,7 @@ function nearestOf(register, set, position) {
 export function findTopic(register, query, { position, filters }) {
   for (const question of topicQuestions(query.typed, query.phrases)) {
     const whole = setOf(query, question);
-    const total = whole ? countOf(register, whole) : 0;
+    const total = whole ? (countedAtBuild(question) ?? countOf(register, whole)) : 0;
     if (total < (question.free.length > 0 ? LEAST_BY_FREE_WORDS : 1)) continue;
     const isNearMe = Boolean(question.isNearMe && position);
     const set = isNearMe ? nearestOf(register, whole, position) : whole;
