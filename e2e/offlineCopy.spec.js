@@ -47,7 +47,9 @@ async function makeNextRelease(folder) {
   const register = files.find((file) => /register\.\w{32}\.db$/.test(file));
   const [oldName, newName] = [basename(register), `register.${'f'.repeat(32)}.db`];
   renameSync(register, register.replace(oldName, newName));
-  const app = files.find((file) => /index-\w+\.js$/.test(file) && readFileSync(file).includes(oldName));
+  const app = files.find(
+    (file) => /index-\w+\.js$/.test(file) && readFileSync(file).includes(oldName),
+  );
   const newApp = app.replace(/\w{32}\.js$/, `${'f'.repeat(32)}.js`);
   const code = readFileSync(app, 'utf8');
   writeFileSync(
