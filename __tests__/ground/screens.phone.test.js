@@ -18,6 +18,13 @@ test("Place Detail's small map shows the place's own streets", async () => {
   expect(screen.queryByText(/No streets/)).toBeNull();
 });
 
+test("a name's halo has the offset without which iOS draws none", async () => {
+  await openSmallMap('66000030');
+  expect(screen.getByText('Cobble St', DRAWN)).toHaveStyle({
+    textShadowOffset: { width: 0, height: 0 },
+  });
+});
+
 test('where the build has no streets, the small map says so and shows the highways', async () => {
   await openSmallMap('81000382');
   expect(screen.getByText(/No streets here/)).toBeOnTheScreen();

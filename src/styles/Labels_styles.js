@@ -10,7 +10,12 @@ const SHIELD_RADIUS = 4;
 const halo = (color) =>
   Platform.select({
     web: { textShadow: Array(3).fill(`0 0 ${HALO}px ${color}`).join() },
-    default: { textShadowColor: color, textShadowRadius: HALO },
+    // iOS draws no shadow at all unless it is given an offset.
+    default: {
+      textShadowColor: color,
+      textShadowRadius: HALO,
+      textShadowOffset: { width: 0, height: 0 },
+    },
   });
 
 const label = (kind, color, ground) => ({
