@@ -64,6 +64,16 @@ function describeAnyRegister(open) {
     expect(textsOf(view, 'route')).toEqual([]);
   });
 
+  test('no name is put where something stands over the ground', () => {
+    const { box, labels } = look(register, LINCOLN, 16);
+    const hidden = [[box[0], box[1], box[2], LINCOLN.y]];
+    const isNorth = ({ top }) => top < (LINCOLN.y - box[1]) * scaleAt(16) - 3;
+    const moved = look(register, LINCOLN, 16, { hidden }).labels;
+    expect(labels.some(isNorth)).toBe(true);
+    expect(moved.length).toBeGreaterThan(0);
+    expect(moved.filter(isNorth)).toEqual([]);
+  });
+
   test('the query names streets and tells water from land', () => {
     const { labels } = answerView(register, { view: [-77.056, 38.885, -77.044, 38.9] });
     expect(labels.filter((text) => / (St|Ave)\b/.test(text)).length).toBeGreaterThan(3);

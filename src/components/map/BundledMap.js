@@ -45,9 +45,8 @@ MovingLayer.propTypes = {
 };
 
 function Ground({ map, places, offsetOf }) {
-  const { camera, size, selection, covered, chosen } = map;
-  const { markedState, markedRoad } = map.focus;
-  const canvas = useCanvas({ camera, size, places, selection, markedState, markedRoad, covered });
+  const { camera, size, selection, focus, covered, chosen } = map;
+  const canvas = useCanvas({ camera, size, places, selection, focus, covered });
   return (
     <MapCanvas
       canvas={canvas}

@@ -32,12 +32,14 @@ function placeShields(shields, place, scale) {
  * streets, states, shields, towns and water. Labels are `{ key, kind, text, lines, align, left,
  * top, width, height, angle? }`, in points from the corner of the box.
  */
-export function layOutLabels({ box, zoom, screen }, found) {
+export function layOutLabels({ box, zoom, screen = box, hidden = [] }, found) {
   const { clusters, pins, states = [], names = [], mainRoads = [], sideStreets = [] } = found;
   const scale = scaleAt(zoom);
   const pointOf = ({ x, y }) => [(x - box[0]) * scale, (y - box[1]) * scale];
-  const onCanvas = screen.map((edge, index) => (edge - box[index % 2]) * scale);
+  const inPoints = (edges) => edges.map((edge, index) => (edge - box[index % 2]) * scale);
+  const onCanvas = inPoints(screen);
   const room = createRoom(...pointOf({ x: box[2], y: box[3] }));
+  for (const part of hidden) room.take(...inPoints(part));
   for (const marker of [...clusters, ...pins]) {
     const size = marker.count ? clusterSize(marker.count) : PIN_SIZE;
     room.takeDisc(...pointOf(marker), size / 2 + ROUND_A_MARKER);

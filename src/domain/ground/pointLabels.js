@@ -21,7 +21,12 @@ const NEARBY = [ON_THE_SPOT, ...[8, 17, 24].flatMap(around)];
 const PAST_A_PIN = CHOSEN_PIN_SIZE / 2 + CHOSEN_RING + GAP;
 
 const TRIES = {
-  place: [...beside(PAST_A_PIN), [0, 1, PAST_A_PIN], [0, -1, PAST_A_PIN]],
+  place: [
+    ...beside(PAST_A_PIN),
+    [0, 1, PAST_A_PIN],
+    [0, -1, PAST_A_PIN],
+    ...corners(PAST_A_PIN * Math.SQRT1_2),
+  ],
   // A big city lies under its own cluster, with others all round it.
   city: [
     ON_THE_SPOT,

@@ -1,5 +1,15 @@
 import { clamp } from '../../utils/clamp.js';
-import { fitBox, MAINLAND_BOX, middleOf, panBy, pointAt, positionAt, zoomToFit } from './camera.js';
+import {
+  fitBox,
+  grownBy,
+  MAINLAND_BOX,
+  middleOf,
+  panBy,
+  pointAt,
+  positionAt,
+  zoomToFit,
+} from './camera.js';
+import { CHOSEN_PIN_SIZE, CHOSEN_RING } from './markers.js';
 import { boxOfPoints, project, scaleAt, zoomToSpan } from './mercator.js';
 import { MAX_ZOOM, MIN_ZOOM, STREET_ZOOM } from './settings.js';
 
@@ -9,6 +19,8 @@ import { MAX_ZOOM, MIN_ZOOM, STREET_ZOOM } from './settings.js';
 const PADDING = 28;
 // The zoom buttons stand in the opening's lower right corner, and take this much of it.
 const BUTTONS = { width: 60, height: 96 };
+// The scale bar lies in its lower left corner.
+const SCALE_BAR = { width: 108, height: 22 };
 // Close up, a pin has its name beside it.
 const NAME = { fromZoom: 15, width: 130 };
 
@@ -29,6 +41,21 @@ export function boxInSight(camera, size, { x, y, width, height }) {
   ];
   return boxOfPositions(corners.map((corner) => positionAt(camera, corner, size))).map(Math.round);
 }
+
+// The next three give a box that something stands over, which no name should be put in.
+
+export function underButtons([, , right, bottom], zoom) {
+  const scale = scaleAt(zoom);
+  return [right - BUTTONS.width / scale, bottom - BUTTONS.height / scale, right, bottom];
+}
+
+export function underScaleBar([left, , , bottom], zoom) {
+  const scale = scaleAt(zoom);
+  return [left, bottom - SCALE_BAR.height / scale, left + SCALE_BAR.width / scale, bottom];
+}
+
+export const underChosenPin = ({ x, y }, zoom) =>
+  grownBy([x, y, x, y], (CHOSEN_PIN_SIZE / 2 + CHOSEN_RING) / scaleAt(zoom));
 
 /** The camera that puts a position at the middle of a part of the screen. */
 function centredIn(part, position, zoom, size) {

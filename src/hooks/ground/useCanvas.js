@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { boxInView } from '../../domain/map/camera.js';
-import { scaleAt } from '../../domain/map/mercator.js';
+import { underButtons, underChosenPin, underScaleBar } from '../../domain/map/framing.js';
+import { project, scaleAt } from '../../domain/map/mercator.js';
 import { CANVAS_OVERSCAN } from '../../domain/map/settings.js';
 import { groundInView } from '../../services/ground/groundInView.js';
 import { dotsInView } from '../../services/ground/dots.js';
@@ -9,12 +10,13 @@ import { useGround } from './useGround.js';
 
 /**
  * What MapCanvas draws beneath `places`, with the `box` and `zoom` that it covers. Names keep clear
- * of the points at the `top` and `bottom` of the screen that are `covered`.
+ * of the controls, a marked spot, and the points at the `top` and `bottom` that are `covered`.
  */
-export function useCanvas({ camera, size, places, selection, markedState, markedRoad, covered }) {
+export function useCanvas({ camera, size, places, selection, focus, covered }) {
   const register = useRegister();
   const ground = useGround();
   const { top = 0, bottom = 0 } = covered ?? {};
+  const { markedState, markedRoad, spot } = focus;
   const { road, stateCode } = markedRoad ?? {};
   return useMemo(() => {
     const { zoom } = camera;
@@ -22,7 +24,16 @@ export function useCanvas({ camera, size, places, selection, markedState, marked
     const screen = boxInView(camera, size);
     screen[1] += top / scaleAt(zoom);
     screen[3] -= bottom / scaleAt(zoom);
-    const view = { box, zoom, screen, markedState, markedRoad: road && { road, stateCode } };
+    const hidden = [underButtons(screen, zoom), underScaleBar(screen, zoom)];
+    if (spot) hidden.push(underChosenPin(project(spot), zoom));
+    const view = {
+      box,
+      zoom,
+      screen,
+      hidden,
+      markedState,
+      markedRoad: road && { road, stateCode },
+    };
     const dots = dotsInView(register, { ...selection, box, zoom }, places.clusters);
     return { box, zoom, dots, ...groundInView(ground, view, places) };
   }, [
@@ -33,6 +44,7 @@ export function useCanvas({ camera, size, places, selection, markedState, marked
     places,
     selection,
     markedState,
+    spot,
     road,
     stateCode,
     top,

@@ -15,13 +15,14 @@ function useOpening() {
 }
 
 function resolve({ frame, camera, covered, reveal }, size, opening) {
-  if (frame) {
-    return {
-      camera: cameraForFrame(frame, size, opening),
-      covered: { top: opening.y, bottom: size.height - opening.y - opening.height },
-    };
-  }
-  return { camera: reveal ? revealing(reveal, camera, size, opening) : camera, covered };
+  const aimed = frame ? cameraForFrame(frame, size, opening) : camera;
+  return {
+    camera: reveal ? revealing(reveal, aimed, size, opening) : aimed,
+    // Names stay where they are when a card opens, and fill the room that it leaves when it closes.
+    covered: reveal
+      ? covered
+      : { top: opening.y, bottom: size.height - opening.y - opening.height },
+  };
 }
 
 /**

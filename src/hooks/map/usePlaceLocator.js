@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { WALKING_ZOOM } from '../../domain/ground/sheets.js';
 import { boxInView, fitBox } from '../../domain/map/camera.js';
+import { underChosenPin, underScaleBar } from '../../domain/map/framing.js';
 import { boxOfPoints, project, projectRings } from '../../domain/map/mercator.js';
 import { hasStreetsAt } from '../../services/ground/groundAt.js';
 import { groundInView } from '../../services/ground/groundInView.js';
@@ -22,8 +23,8 @@ export function usePlaceLocator({ lat, lon, boundary }, size) {
       ? fitBox(boxOfPoints(rings.flat()), size, { padding: PADDING, maxZoom: WALKING_ZOOM })
       : { ...pin, zoom: hasStreets ? WALKING_ZOOM : DRIVING_ZOOM };
     const view = { box: boxInView(camera, size), zoom: camera.zoom };
-    // As a cluster, the pin keeps names off itself and is given none.
-    const markers = { clusters: rings ? [] : [{ ...pin, count: 1000 }], pins: [] };
-    return { ...view, camera, rings, hasStreets, ...groundInView(ground, view, markers) };
+    const hidden = [underScaleBar(view.box, view.zoom)];
+    if (!rings) hidden.push(underChosenPin(pin, view.zoom));
+    return { ...view, camera, rings, hasStreets, ...groundInView(ground, { ...view, hidden }) };
   }, [ground, lat, lon, boundary, size]);
 }

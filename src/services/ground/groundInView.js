@@ -12,12 +12,13 @@ const NO_MARKERS = { clusters: [], pins: [] };
 
 /**
  * Everything under the markers: `{ layers, labels, state, road, hasTrueShores }`. A view is
- * `{ box, zoom }`, and may add `screen`, the part of the box that is in plain sight, and a
- * `markedState` or `markedRoad`. Until the ground has opened, there are only the pins' names.
+ * `{ box, zoom }`, and may add `screen`, the part of the box that is in plain sight, the
+ * `hidden` boxes that names keep out of, and a `markedState` or `markedRoad`. Until the ground has
+ * opened, there are only the pins' names.
  */
 export function groundInView(ground, view, markers = NO_MARKERS) {
   const { box, zoom, screen = box, markedState, markedRoad } = view;
-  if (!ground) return { layers: null, labels: layOutLabels({ box, zoom, screen }, markers) };
+  if (!ground) return { layers: null, labels: layOutLabels(view, markers) };
 
   const tiles = Object.fromEntries(
     Object.keys(SHEETS).map((sheet) => [sheet, readTiles(ground, sheet, view)]),
@@ -28,13 +29,10 @@ export function groundInView(ground, view, markers = NO_MARKERS) {
     state: markedState && drawState(ground, markedState, view),
     road: markedRoad && drawRoad(tiles.country, markedRoad, view),
     hasTrueShores: Boolean(ground.get('SELECT hasTrueShores FROM Ground').hasTrueShores),
-    labels: layOutLabels(
-      { box, zoom, screen },
-      {
-        ...markers,
-        ...readNames(ground, { box: named, zoom }),
-        ...readNamedLines(tiles, { box: screen, zoom }),
-      },
-    ),
+    labels: layOutLabels(view, {
+      ...markers,
+      ...readNames(ground, { box: named, zoom }),
+      ...readNamedLines(tiles, { box: screen, zoom }),
+    }),
   };
 }
