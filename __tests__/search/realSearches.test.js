@@ -64,6 +64,14 @@ describeWithSharedData('search on the real register', () => {
     });
   });
 
+  test('a national park is found by its short name and something in it', () => {
+    expect(placeOf('66000683', 'independence hall philly')).toBeLessThanOrEqual(5);
+  });
+
+  test('a person’s place comes before houses on a street of that name', () => {
+    expect(found('mlk birthplace')[0].city).toBe('Atlanta');
+  });
+
   test('an architect’s topic has every place of theirs, past the fiftieth', () => {
     const { count } = register.get(
       "SELECT count(*) AS count FROM Place WHERE architect LIKE '%Frank Lloyd Wright%'",

@@ -44,6 +44,8 @@ test.each([
   ['a half-typed "county"', 'trinity newport cou', '68000004'],
   ['"in" before its state', 'flatiron in texas', '71000964'],
   ['a word that the listing lacks', 'hoover dam tour tickets', '81000382'],
+  ['many words that visitors add', 'twain mansion christmas evening tour', '66000884'],
+  ['a remark before a long name', 'vanderbilt concourse grand central terminal', '75001206'],
   ['a synonym', 'grand central station', '75001206'],
   ['a pasted address', '350 Fifth Avenue, Suite 3300, New York, NY 10118, USA', EMPIRE_STATE],
   ['a town’s nickname', 'flatiron nyc', '79001603'],

@@ -2,7 +2,7 @@ import { MOST_FAME } from '../../src/domain/search/indexTerms.js';
 import { countEach } from '../collections.js';
 
 const QUALIFIED = /_\(|_%28|,_|%2C_/;
-const PARK_UNIT =
+export const PARK_UNIT =
   /\bNational (?:Monument|Memorial|Battlefield|Military Park|Historic(?:al)? (?:Site|Park))\b/;
 
 /**

@@ -1,5 +1,6 @@
 import { foldText } from '../../src/utils/fold.js';
 import { countEach } from '../collections.js';
+import { PARK_UNIT } from './fame.js';
 
 const ARTICLE = /^https:\/\/en\.wikipedia\.org\/wiki\/([^#?]+)/;
 // "Swan House (Atlanta)", "Fort Jefferson, Florida", and what some extracts add after two underscores.
@@ -49,8 +50,10 @@ export function learnFurtherNames(places) {
   };
 }
 
-/** A person's place by surname alone, as the famous ones are known: "Hemingway House". */
-export const shortNameOf = ({ listedName }) =>
-  PERSONS_PLACE.exec(listedName ?? '')
-    ?.slice(1)
-    .join(' ');
+/** What a famous place is called for short: "Hemingway House", or a park without its designation. */
+export const shortNameOf = ({ name, listedName }) =>
+  PARK_UNIT.test(name)
+    ? name.split(PARK_UNIT)[0]
+    : PERSONS_PLACE.exec(listedName ?? '')
+        ?.slice(1)
+        .join(' ');

@@ -7,13 +7,21 @@ const BONUS = { coverage: 0.3, fame: 0.24, everyWord: 0.05, noGuess: 0.05, order
 const WHOLE_NAME_BONUS = { own: 0.04, other: 0.02 };
 const MOST_WORDS_REWARDED = 5;
 // What a word costs that the place lacks, as a share of its weight.
-const COST = { visitorWord: 0.2, afterName: 0.4, contrary: 0.8, otherThing: 1.5, ruledOut: 4 };
+const COST = {
+  furtherVisitorWord: 0.05,
+  visitorWord: 0.2,
+  afterName: 0.4,
+  contrary: 0.8,
+  otherThing: 1.5,
+  ruledOut: 4,
+};
 
 const NUMBERED = /^\d+ (?!mile)/;
 const NEARLY_WHOLE = 0.7;
 const MOSTLY = 0.5;
 const PARTLY = 0.3;
 const FAMOUS = 0.5;
+const LONG_NAME = 3;
 // A word of this quality is had and not guessed at; one below FAINT is set aside.
 const SURE = 0.795;
 const FAINT = 0.3;
@@ -25,10 +33,16 @@ function isAllOf(terms, qualities) {
   return terms.every(({ isLink, index }) => isLink || qualities[index] >= FAINT);
 }
 
+/** How many words of a name show what is meant. A long name, whole, does so wherever it stands. */
+function wordsToName({ isCovered, lead }, fame) {
+  if (isCovered && lead >= LONG_NAME) return 0;
+  return fame > FAMOUS ? 1 : 2;
+}
+
 function costOfLacking(term, isAfterName, followsAnother, isOnStreet) {
   if (isOnStreet && term.addressRole === 'number') return COST.visitorWord;
   if (term.isDecisive) return COST.ruledOut;
-  if (term.isVisitorWord) return COST.visitorWord;
+  if (term.isVisitorWord) return followsAnother ? COST.furtherVisitorWord : COST.visitorWord;
   if (!isAfterName) return term.isThing ? COST.otherThing : 1;
   // A run of words after a name is one remark, such as the name of a neighborhood.
   if (followsAnother) return COST.visitorWord;
@@ -38,9 +52,9 @@ function costOfLacking(term, isAfterName, followsAnother, isOnStreet) {
 /**
  * The `share` of the typed words' weight that a place accounts for, how many of them its best text
  * has (`named`) and the rest of its record has (`elsewhere`), and those
- * `setAside`, as bits. A word costs less once `wordsToName` name the place.
+ * `setAside`, as bits. A word costs less once `enoughWords` name the place.
  */
-function weigh(terms, { best, qualities }, wordsToName, isOnStreet) {
+function weigh(terms, { best, qualities }, enoughWords, isOnStreet) {
   let found = 0;
   let lacked = 0;
   let named = 0;
@@ -53,7 +67,7 @@ function weigh(terms, { best, qualities }, wordsToName, isOnStreet) {
     if (quality < 1) {
       const cost = costOfLacking(
         term,
-        named >= wordsToName,
+        named >= enoughWords,
         (setAside << 1) & (1 << index),
         isOnStreet,
       );
@@ -80,7 +94,7 @@ export function scorePlace(query, place, hasStart) {
   const coverage = best === null ? 0 : best.coverage;
   const isIdentified = isName
     ? coverage >= NEARLY_WHOLE || (best.lead > 1 && fame > FAMOUS)
-    : terms[0].isDecisive || coverage >= NEARLY_WHOLE;
+    : best !== null && (terms[0].isDecisive || coverage >= NEARLY_WHOLE);
   // In the right town, a place with no house number may be meant, or one named like the street.
   const last = terms.length - 1;
   const isOnStreet =
@@ -88,19 +102,19 @@ export function scorePlace(query, place, hasStart) {
     best.qualities[last] === 0 &&
     evidence.qualities[last] >= SURE &&
     (isName || !NUMBERED.test(place.address));
-  const wordsToName = fame > FAMOUS ? 1 : 2;
   const { share, named, elsewhere, setAside } = weigh(
     terms,
     evidence,
-    isIdentified ? wordsToName : Infinity,
+    isIdentified ? wordsToName(best, fame) : Infinity,
     isOnStreet,
   );
   const least = leastOf(query, evidence.qualities);
   const isWhole = isName && best.isCovered && isAllOf(terms, best.qualities);
 
   let score = share + BONUS.fame * fame;
-  // Covering a name with a slight part of what was typed shows little.
-  if (best !== null) score += BONUS.coverage * coverage * Math.min(1, best.share / MOSTLY);
+  // Covering shows little with a slight part of what was typed, or of a street not asked for.
+  if (isName || (best !== null && query.namesAddress))
+    score += BONUS.coverage * coverage * Math.min(1, best.share / MOSTLY);
   if (best !== null && best.isInOrder) score += BONUS.order;
   if (setAside === 0) score += BONUS.everyWord;
   if (least >= SURE) score += BONUS.noGuess;
