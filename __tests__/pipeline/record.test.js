@@ -141,7 +141,18 @@ describeWithSharedData('real data', () => {
   test('loses only articles that name a withheld site', () => {
     const details = ['88002662'];
     expect(findLosses(sharedPath('register'), openRealRegister())).toEqual({
-      summary: ['66000502', '66000566', '73001698', '88002662', '95000582', '99000207', '99000974'],
+      summary: [
+        '66000502',
+        '66000566',
+        '73001698',
+        '74000985',
+        '74000986',
+        '74000987',
+        '88002662',
+        '95000582',
+        '99000207',
+        '99000974',
+      ],
       architect: details,
       yearBuilt: details,
       detailsUrl: details,

@@ -33,6 +33,8 @@ test.each([
     ['Street & Number', 'Addr. restr.'],
     ['Street & Number', 'Not-for-publication'],
     ['Street & Number', 'CONFIDENTIAL'],
+    ['Street & Number', 'Location suppressed'],
+    ['Street & Number', 'Not for public distribution'],
     ['Street & Number', 'Location not disclosed'],
     ['Street & Number', 'Off Elm Rd. (do not publish)'],
     ['Notes', 'Location is confidential under section 304'],
@@ -48,6 +50,15 @@ test.each([
     { RESNAME: 'Quixwood Mound (Address Restricted)' },
     { County: 'Withheld' },
   ].map((fields) => [JSON.stringify(fields), { rows: [SECRET], points: [pointOf(ID, fields)] }]),
+  ...[
+    ['details.csv', 'Architect,Style,Year Built,Restricted Address', ',,1890,TRUE'],
+    ['summaries.csv', 'Summary,Restricted Address', 'A mound.,TRUE'],
+    ['summaries.csv', 'Summary,Address', 'A mound.,Restricted'],
+    ['summaries.csv', 'Summary', 'A mound. Its address is restricted.'],
+  ].map(([file, headings, cells]) => [
+    `"${cells}" in ${file}`,
+    { rows: [SECRET], files: { [file]: `Ref#,${headings}\n${ID},${cells}\n` } },
+  ]),
   ['another row of any status', { rows: [SECRET, { ...FLAGGED, Status: 'Returned' }] }],
   ["a point's address", { rows: [SECRET], points: [pointOf(ID, RESTRICTED)] }],
   ["a polygon's address", { rows: [SECRET], polygons: [feature(ID, 'Polygon', [], RESTRICTED)] }],
@@ -79,6 +90,12 @@ test.each([
 ])('the row %j is public', async (...[row, fields]) => {
   const { places } = await assemble({ rows: [row], points: [pointOf('70000001', fields)] });
   expect(places).toMatchObject([{ lat: 38.54321 }]);
+});
+
+test('a summary may use the same words innocently', async () => {
+  const text = 'A careful, sensitive, repair. Its bell is at an undisclosed location.';
+  const files = { 'summaries.csv': `Ref#,Summary\n70000001,"${text}"\n` };
+  expect((await assemble({ files })).places).toMatchObject([{ summary: { text } }]);
 });
 
 test('a public place does not say where a withheld one is', async () => {

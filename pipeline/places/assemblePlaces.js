@@ -35,7 +35,7 @@ function addOptional(place, { detail, written, gathered }, { mentions }) {
  * leave a listing out, one entry a listing.
  */
 export function assemblePlaces({ rows, features, details, summaries, gathered }) {
-  const withheld = findWithheld({ rows, features, details, gathered });
+  const withheld = findWithheld({ rows, features, details, summaries, gathered });
   const { listings, reasons } = selectListings(rows, withheld.ids);
   const context = { withheld, isGivenName: learnGivenNames(rows) };
   const featuresById = groupBy(features, ({ id }) => id);

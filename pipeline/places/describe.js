@@ -38,9 +38,7 @@ export function describePlace(listing, features, { withheld, isGivenName }) {
     id: listing.id,
     name,
     listedName: name === listedName ? null : listedName,
-    otherNames: joinTerms(
-      ownNamesIn(listing.otherNames).filter((other) => !withheld.isWithheldName(stateCode, other)),
-    ),
+    otherNames: null,
     kind,
     isDistrict,
     state: STATE_NAMES[stateCode],
@@ -69,6 +67,9 @@ export function describePlace(listing, features, { withheld, isGivenName }) {
     boundary: null,
     gap: null,
   };
-  if (place.address && withheld.mentions.isInAddress(place, place.address)) place.address = null;
+  const isSafe = (label) => !withheld.mentions.isInLabel(place, label);
+  const isSafeName = (other) => isSafe(other) && !withheld.isWithheldName(stateCode, other);
+  if (place.address && !isSafe(place.address)) place.address = null;
+  place.otherNames = joinTerms(ownNamesIn(listing.otherNames).filter(isSafeName));
   return place;
 }

@@ -11,6 +11,7 @@ const ID = required(['Ref#', 'Reference Number', 'Ref Number', 'NRIS_Refnum'], {
   read: toRefNumber,
 });
 const ADDRESS_HEADINGS = ['Street & Number', 'Street Number', 'Address'];
+const FLAG_HEADINGS = ['Restricted Address', 'Restricted'];
 const ARCHITECTS = optional(['Architects/Builders', 'Architects', 'Architect'], { read: toList });
 const STYLES = optional(
   ['Architectural Styles', 'Architectural Style', 'Architectural Classification', 'Style'],
@@ -21,7 +22,7 @@ const SHEET_COLUMNS = {
   id: ID,
   name: required(['Property Name']),
   status: required(['Status'], { read: toKeyword }),
-  isRestricted: required(['Restricted Address', 'Restricted'], { read: toFlag }),
+  isRestricted: required(FLAG_HEADINGS, { read: toFlag }),
   category: required(['Category of Property'], { read: toKeyword }),
   state: required(['State']),
   city: required(['City']),
@@ -42,20 +43,22 @@ const SHEET_COLUMNS = {
   }),
 };
 
-const DETAILS_COLUMNS = {
+// The address and the flag are read only because they may withhold the place.
+const MAINTAINERS_COLUMNS = {
   id: ID,
+  link: optional(['Source URL'], { read: toLink }),
+  address: optional(ADDRESS_HEADINGS),
+  isRestricted: optional(FLAG_HEADINGS, { read: toFlag }),
+};
+
+const DETAILS_COLUMNS = {
+  ...MAINTAINERS_COLUMNS,
   architects: { ...ARCHITECTS, isOptional: false },
   styles: { ...STYLES, isOptional: false },
   yearBuilt: required(['Year Built'], { read: toYear }),
-  link: optional(['Source URL'], { read: toLink }),
-  address: optional(ADDRESS_HEADINGS),
 };
 
-const SUMMARY_COLUMNS = {
-  id: ID,
-  text: required(['Summary']),
-  link: optional(['Source URL'], { read: toLink }),
-};
+const SUMMARY_COLUMNS = { ...MAINTAINERS_COLUMNS, text: required(['Summary']) };
 
 const readIfPresent = (file, columns) => (existsSync(file) ? readTable(file, columns) : []);
 

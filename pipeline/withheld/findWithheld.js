@@ -24,12 +24,12 @@ function hiddenRecords(ids, rows, features) {
  * their `rows`; the `revealingIds` of their amendments; and, for what public places say, `mentions`
  * and `isWithheldName(stateCode, name)`.
  */
-export function findWithheld({ rows, features, details, gathered }) {
+export function findWithheld({ rows, features, details, summaries, gathered }) {
   const recordPages = [...gathered.values()].map(({ id, record }) => ({
     id,
     address: record?.address ?? '',
   }));
-  const marked = [rows, features, details, recordPages].flatMap((records) =>
+  const marked = [rows, features, details, summaries, recordPages].flatMap((records) =>
     records.filter(isMarkedWithheld),
   );
   const ids = new Set(marked.map(({ id }) => id));

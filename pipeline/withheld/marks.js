@@ -3,13 +3,14 @@ import { foldText } from '../../src/utils/fold.js';
 import { withoutCrossReferences } from '../places/crossReferences.js';
 
 // Spares the rest of this file nearly every cell.
-const MAY_HOLD_MARK = /r\w*c\w*d\b|restr|with+eld|redact|confi|publi|releas|disclos|sensitiv/i;
+const MAY_HOLD_MARK =
+  /r\w*c\w*d\b|restr|with+eld|redact|confi|publi|releas|disclos|sensitiv|suppress/i;
 
 const OFTEN_MISSPELT = ['restricted', 'confidential'];
 const MOST_SLIPS = 2;
 const MARK = '#';
 const OTHER_MARKS =
-  /\b(?:(?:address|location)?restr(?:ict\w*)?|with+eld|redacted|undisclosed|sensitive|(?:not (?:for|to be)|do not|not|no) (?:public )?(?:publication|publish(?:ed)?|disclos\w+|released?))\b/g;
+  /\b(?:(?:address|location)?restr(?:ict\w*)?|with+eld|redacted|undisclosed|sensitive|suppressed|(?:not (?:for|to be)|do not|not|no) (?:public )?(?:publication|publish(?:ed)?|disclos\w+|distribution|released?))\b/g;
 const DENIED_MARK = /\b(?:no|not|non|never) #/g;
 
 const WHERE = '(?:ad+r\\w*|locations?)';
@@ -18,6 +19,7 @@ const ONLY_A_MARK = new RegExp(`^(?:${FILLER} )*#(?: ${FILLER})*$`);
 const MARKED_WHEREABOUTS = new RegExp(
   `\\b${WHERE} (?:is )?#(?:$| (?:under|per|by|to|due|for|at)\\b)|# ${WHERE}$`,
 );
+const MARKED_ADDRESS = /\baddress (?:is )?#/;
 const PHRASE_BREAK = /[()[\];:,*/–—]|\.(?= |$)| - |--/;
 
 const isMisspeltMark = (word) =>
@@ -39,19 +41,23 @@ const hasMarkingPhrase = (text) =>
     .map(withMarks)
     .some((phrase) => ONLY_A_MARK.test(phrase) || MARKED_WHEREABOUTS.test(phrase));
 
+const marksAddress = (prose) => /address/i.test(prose) && MARKED_ADDRESS.test(withMarks(prose));
+
 /**
  * Whether a row or feature says that it is withheld. Where a place's whereabouts belong, any such
  * word counts, since a place hidden by mistake is the lesser harm. A name or a general caveat may
- * use the words innocently, so there they must stand as a phrase of their own.
+ * use the words innocently, so there they must stand as a phrase of their own. A summary must say
+ * it of the address.
  */
 export function isMarkedWithheld(record) {
   const { isRestricted, address, city = '', county = '', remarks = [] } = record;
-  const { name = '', otherNames = '', parkName = '' } = record;
+  const { name = '', otherNames = '', parkName = '', text = '' } = record;
   return (
     isRestricted ||
     [address, city, county].some(holdsMark) ||
     [name, otherNames, parkName].some(hasMarkingPhrase) ||
-    remarks.some(hasMarkingPhrase)
+    remarks.some(hasMarkingPhrase) ||
+    marksAddress(text)
   );
 }
 

@@ -1,41 +1,64 @@
+import { unescape } from 'node:querystring';
 import { groupBy } from '../collections.js';
 import { toStateCode } from '../places/stateCodes.js';
-import { comparableWords, namesOf } from './subjects.js';
+import { siteCodesIn, siteCodesOf } from './siteCodes.js';
+import { comparableWords, namesOf, nameWords, tellingWords } from './subjects.js';
 
-const SITE_WORDS = ['site', 'archeological'];
+const SITE_WORDS = ['site', 'archeological', 'shipwreck', 'wreck'];
+const MAY_CALL_A_SITE = /site|arch|wreck/i;
 
-const asSite = (words) => SITE_WORDS.map((last) => ` ${words.join(' ')} ${last} `);
-// One word alone is often a town's or a family's too, so it counts only as "Quixwood site".
-const inAnyWay = (words) => (words.length > 1 ? [` ${words.join(' ')} `] : asSite(words));
-const spaced = (text) => ` ${comparableWords(text).join(' ')} `;
+const toPhrase = (words) => ` ${words.join(' ')} `;
+const spaced = (text) => toPhrase(comparableWords(text));
 
-function createFinder(sites, phrasesFor) {
-  const ids = new Set(sites.map(({ id }) => id));
-  const phrasesByState = new Map(
-    [...groupBy(sites, ({ state }) => toStateCode(state))].map(([stateCode, inState]) => [
-      stateCode,
-      inState.flatMap(namesOf).flatMap(phrasesFor),
-    ]),
-  );
+const asSite = (site) =>
+  namesOf(site).flatMap((words) => [
+    ...SITE_WORDS.map((last) => [...words, last]),
+    ['wreck', 'of', 'the', ...words],
+  ]);
+
+function inAnyWay(site) {
+  const whole = nameWords(site.name).filter((word, index) => index > 0 || word !== 'the');
+  const names = [...namesOf(site), tellingWords(site.name).length > 0 ? whole : []];
+  // One word alone is often a town's or a family's too, so it counts only as "Quixwood site".
+  return [...names.filter((words) => words.length > 1), ...asSite(site)];
+}
+
+/** Gives `(stateCode) => items`, for the items that `itemsOf` finds in each site of that state. */
+function collectByState(sites, itemsOf) {
+  const states = [...groupBy(sites, ({ state }) => toStateCode(state))];
+  const items = new Map(states.map(([code, inState]) => [code, inState.flatMap(itemsOf)]));
+  return (stateCode) => items.get(stateCode) ?? [];
+}
+
+function createNameFinder(sites, namesFor) {
+  const phrasesIn = collectByState(sites, (site) => namesFor(site).map(toPhrase));
   return ({ stateCode, name, city, county }, text) => {
-    if (text.match(/\d{8,9}/g)?.some((id) => ids.has(id))) return true;
     const words = spaced(text);
     // What the register itself prints about the place is no secret.
     const isSecret = (phrase) => !spaced([name, city, county].join(' ')).includes(phrase);
-    const phrases = phrasesByState.get(stateCode) ?? [];
-    return phrases.some((phrase) => words.includes(phrase) && isSecret(phrase));
+    return phrasesIn(stateCode).some((phrase) => words.includes(phrase) && isSecret(phrase));
   };
 }
 
+function createNumberFinder(sites) {
+  const ids = new Set(sites.map(({ id }) => id));
+  const codesIn = collectByState(sites, siteCodesOf);
+  return ({ stateCode }, text) =>
+    text.match(/\d{8,9}/g)?.some((id) => ids.has(id)) ||
+    siteCodesIn(text).some((code) => codesIn(stateCode).includes(code));
+}
+
 /**
- * Tests, each of `(place, text)`, for whether a public place's text names a withheld site of its
- * state, or gives one's number: "built beside X" would place X as surely as a pin. Roads and creeks
- * share their names with sites, so an address must call X a site.
+ * Tests, each of `(place, text)`, for whether a public place's text or link names a withheld site of
+ * its state, or gives one's number: "built beside X" would place X as surely as a pin. Roads and
+ * creeks share their names with sites, so a label (an address or another name) must call X a site.
  */
 export function createMentionFinders(sites) {
-  const isCalledSite = createFinder(sites, asSite);
+  const isNumbered = createNumberFinder(sites);
+  const [isNamed, isCalledSite] = [inAnyWay, asSite].map((way) => createNameFinder(sites, way));
   return {
-    isInProse: createFinder(sites, inAnyWay),
-    isInAddress: (place, text) => /site|arch/i.test(text) && isCalledSite(place, text),
+    isInProse: (place, text) => isNumbered(place, text) || isNamed(place, unescape(text)),
+    isInLabel: (place, text) =>
+      isNumbered(place, text) || (MAY_CALL_A_SITE.test(text) && isCalledSite(place, text)),
   };
 }

@@ -1,8 +1,16 @@
+import { partition } from 'es-toolkit';
 import { groupBy } from '../collections.js';
 import { changesBoundary, isPaperwork } from '../places/amendments.js';
 import { toStateCode } from '../places/stateCodes.js';
 import { comparableWords } from './subjects.js';
-import { mayAmend, mayDocument, takesNameOf, toClues } from './ties.js';
+import {
+  isAlsoKnownAs,
+  isPlainlyTied,
+  mayAmend,
+  mayDocument,
+  takesNameOf,
+  toClues,
+} from './ties.js';
 
 // The sheet also files some originals as paperwork, so that Request Type alone makes no amendment.
 const isFiledAsPaperwork = ({ requestType = '' }) => requestType.includes('doc');
@@ -16,27 +24,33 @@ const isAmendment = (row) => isBoundaryChange(row) || isPaperwork(row.name);
 function candidatesAmong(rows, sites) {
   const words = new Set(sites.map(({ telling }) => telling[0]));
   const sharesWord = ({ name }) => comparableWords(name).some((word) => words.has(word));
-  return rows.filter((row) => isAmendment(row) || isFiledAsPaperwork(row) || sharesWord(row));
+  const mayHaveAlias = ({ name, otherNames }) => otherNames || /[([\d]/.test(name);
+  return rows.filter(
+    (row) => mayHaveAlias(row) || isAmendment(row) || isFiledAsPaperwork(row) || sharesWord(row),
+  );
 }
 
 /** Whether a row that is not marked as an amendment may be a withheld site all the same. */
 function isUnmarkedTwin(listing, site) {
-  if (isAmendment(site.row)) return false;
   if (isFiledAsPaperwork(site.row) && isFiledAsNew(listing.row)) return false;
   return (
-    takesNameOf(listing, site) || (isFiledAsPaperwork(listing.row) && mayDocument(listing, site))
+    takesNameOf(listing, site) ||
+    isAlsoKnownAs(listing, site) ||
+    (isFiledAsPaperwork(listing.row) && mayDocument(listing, site))
   );
 }
 
-function revealingInState(shown, hidden) {
-  const sites = hidden.map(toClues);
+function revealingInState(shown, sites, sitesElsewhere) {
   const candidates = candidatesAmong(shown, sites).map(toClues);
+  const originals = sites.filter(({ row }) => !isAmendment(row));
   const twins = candidates.filter(
-    (listing) => !isAmendment(listing.row) && sites.some((site) => isUnmarkedTwin(listing, site)),
+    (listing) =>
+      !isAmendment(listing.row) && originals.some((site) => isUnmarkedTwin(listing, site)),
   );
-  const suspects = candidates.filter(
-    (listing) => isAmendment(listing.row) && sites.some((site) => mayAmend(listing, site)),
-  );
+  const isSuspect = (listing) =>
+    sites.some((site) => mayAmend(listing, site)) ||
+    sitesElsewhere.some((site) => isPlainlyTied(listing, site) && !isAmendment(site.row));
+  const suspects = candidates.filter((listing) => isAmendment(listing.row) && isSuspect(listing));
 
   // An amendment whose own original is public shows nothing that the original does not.
   const hasHiddenOriginal = ({ subject }) =>
@@ -60,11 +74,11 @@ function revealingInState(shown, hidden) {
  * amendment has its own number, so its names, county and references must tie it to the site.
  */
 export function findRevealingIds(shown, hidden) {
-  const byState = (rows) => groupBy(rows, ({ state }) => toStateCode(state));
-  const shownByState = byState(shown);
+  const sites = hidden.map(toClues);
   return new Set(
-    [...byState(hidden)].flatMap(([stateCode, sites]) =>
-      revealingInState(shownByState.get(stateCode) ?? [], sites),
-    ),
+    [...groupBy(shown, ({ state }) => toStateCode(state))].flatMap(([stateCode, rows]) => {
+      const isInState = ({ row }) => toStateCode(row.state) === stateCode;
+      return revealingInState(rows, ...partition(sites, isInState));
+    }),
   );
 }

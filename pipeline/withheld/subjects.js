@@ -27,5 +27,11 @@ export const tellingWords = (name) => nameWords(name).filter((word) => !GENERIC_
 export const namesOf = ({ name, otherNames = '' }) =>
   [name, ...ownNamesIn(otherNames)].map(tellingWords).filter((words) => words.length > 0);
 
+/** A row's other names and those in its name's brackets, each as its telling words run together. */
+export const aliasesOf = ({ name, otherNames }) =>
+  [...(name.match(/(?<=[([])[^()[\]]+/g) ?? []), ...ownNamesIn(otherNames)]
+    .map((alias) => tellingWords(alias).join(''))
+    .filter(Boolean);
+
 export const holdsPhrase = (words, phrase) =>
   ` ${words.join(' ')} `.includes(` ${phrase.join(' ')} `);

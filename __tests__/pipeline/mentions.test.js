@@ -1,0 +1,46 @@
+import { assemble } from './sources.js';
+
+const WIKI = 'https://en.wikipedia.org/wiki/';
+
+async function placeBeside(siteName, { row = {}, text = 'A hall.', link = '' }) {
+  const site = { 'Ref#': '71234567', 'Property Name': siteName, 'Restricted Address': 'TRUE' };
+  const files = {
+    'summaries.csv': `Ref#,Summary,Source URL\n70000001,"${text}",${link}\n`,
+    'details.csv': `Ref#,Architect,Style,Year Built,Source URL\n70000001,,,1890,${link}\n`,
+  };
+  return (await assemble({ rows: [row, site], files })).places[0];
+}
+
+test.each([
+  ['Cave of the Elms', 'A hall below the Cave of the Elms.'],
+  ['Zanvale Site No. 2', 'A hall beside Zanvale Site No. 2.'],
+  ['Zanvale Historic District', 'A hall in the Zanvale Historic District.'],
+  ['Oak Mound (14SA402)', 'A hall beside 14-Sa-402.'],
+  ['OSPREY (shipwreck)', 'A light above the wreck of the Osprey.'],
+])('a summary that places %s is left out', async (siteName, text) => {
+  expect((await placeBeside(siteName, { text })).summary).toBeNull();
+});
+
+test.each([
+  ['Oak Mound (14SA402)', 'A hall, 14SA40 in the state survey.'],
+  ['Archeological Site (14SA402)', 'A hall with an archeological site.'],
+  ['Narrows, The', 'A hall above the narrows.'],
+])('beside %s, "%s" is kept', async (siteName, text) => {
+  expect((await placeBeside(siteName, { text })).summary).toMatchObject({ text });
+});
+
+test.each([
+  ['Peña Blanca Site', `${WIKI}Pe%C3%B1a_Blanca`],
+  ["Ann's Cave", `${WIKI}Ann%27s_Cave`],
+])('an escaped link to %s is left out', async (siteName, link) => {
+  expect(await placeBeside(siteName, { link })).toMatchObject({ summary: null, detailsUrl: null });
+});
+
+test.each([
+  [{ 'Street & Number': '200 ft. N of 14SA402' }],
+  [{ 'Street & Number': 'Adjoins listing 71234567' }],
+  [{ 'Other Names': 'House on the Oak Mound Site' }],
+])('a public row loses %j', async (row) => {
+  const place = await placeBeside('Oak Mound (14SA402)', { row });
+  expect(place).toMatchObject({ address: null, otherNames: null });
+});
