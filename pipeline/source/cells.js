@@ -73,4 +73,13 @@ export function toLink(cell) {
   return url?.protocol === 'https:' && !url.username && !url.password ? url.href : null;
 }
 
+/** A link that credits a source. Other text here is a lost credit, or the end of the cell before. */
+export function toSourceLink(cell) {
+  const text = toText(cell);
+  if (!text || URL.canParse(text)) return toLink(text);
+  throw new InputError(
+    `"${text}" is not a link. Start it with https://, and quote any cell that holds the separator`,
+  );
+}
+
 export const toKeyword = memoize((cell) => foldText(toText(cell)));

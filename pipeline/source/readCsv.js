@@ -7,13 +7,14 @@ const LINE_BREAKS = ['\r\n', '\n', '\r'];
 const LINE_BREAK = /\r\n|\n|\r/;
 
 /** A stray quotation mark makes one cell of all that comes before the next, withheld rows too. */
-function holdsRows(cell, { delimiter, width }) {
+function holdsRows(cell, { delimiter, width, idIndex }) {
   if (!LINE_BREAK.test(cell)) return false;
   const lines = cell.split(LINE_BREAK).map((line) => line.split(delimiter));
-  const pieces = lines.flat();
+  // Further along a line than a reference number can be, a number is only prose: "May 4, 1970, it".
+  const mayBeIds = lines.flatMap((pieces) => pieces.slice(0, idIndex + 1));
   return (
     lines.slice(1).some(([first]) => /^\W*\d{8,9}\W*$/.test(first)) ||
-    (pieces.length > width && pieces.some((piece) => /^\W*\d+\W*$/.test(piece)))
+    (lines.flat().length > width && mayBeIds.some((piece) => /^\W*\d+\W*$/.test(piece)))
   );
 }
 
@@ -21,10 +22,11 @@ function holdsRows(cell, { delimiter, width }) {
 export function readCsv(file, { isHeader, maxTitleRows }) {
   const text = readText(file);
   const top = text.split(LINE_BREAK, maxTitleRows);
-  const headerWidth = (separator) =>
-    top.map((line) => line.split(separator)).find(isHeader)?.length ?? 0;
-  const [delimiter] = SEPARATORS.toSorted((a, b) => headerWidth(b) - headerWidth(a));
-  const layout = { delimiter, width: headerWidth(delimiter) };
+  const headerBy = (separator) => top.map((line) => line.split(separator)).find(isHeader) ?? [];
+  const [delimiter] = SEPARATORS.toSorted((a, b) => headerBy(b).length - headerBy(a).length);
+  const header = headerBy(delimiter);
+  const idIndex = header.findIndex((cell) => isHeader([cell]));
+  const layout = { delimiter, width: header.length, idIndex };
   let grid;
   try {
     grid = parse(text, {

@@ -12,7 +12,7 @@ const OTHER_TABLES = [SOURCE_FILES.details, SOURCE_FILES.summaries];
 /** listed.xlsx or listed.csv, or else the folder's only other spreadsheet, whatever its name. */
 function findSheet(dir) {
   const sheets = readdirSync(dir).filter(
-    (name) => /^[^.~].*\.(?:xlsx|csv)$/i.test(name) && !OTHER_TABLES.includes(name),
+    (name) => /^[^.~].*\.(?:xlsx|csv)$/i.test(name) && !OTHER_TABLES.includes(name.toLowerCase()),
   );
   const named = sheets.filter((name) => /^listed\.\w+$/i.test(name));
   const candidates = named.length > 0 ? named : sheets;
@@ -22,6 +22,12 @@ function findSheet(dir) {
       ? `${dir} has no listed.xlsx or listed.csv.`
       : `${dir} has more than one sheet (${candidates.join(', ')}). Keep the one to build from.`,
   );
+}
+
+/** One of the maintainer's own tables, in any letter case, if the folder has it. */
+function findTable(dir, wanted) {
+  const name = readdirSync(dir).find((each) => each.toLowerCase() === wanted);
+  return name && join(dir, name);
 }
 
 /** Everything in a source folder but the surveys, with its cells cleaned and typed. */
@@ -36,8 +42,8 @@ export async function readSource(dir) {
     features: [SOURCE_FILES.points, SOURCE_FILES.polygons].flatMap((name) =>
       readLayer(join(dir, name)),
     ),
-    details: await readDetailRows(join(dir, SOURCE_FILES.details)),
-    summaries: await readSummaryRows(join(dir, SOURCE_FILES.summaries)),
+    details: await readDetailRows(findTable(dir, SOURCE_FILES.details)),
+    summaries: await readSummaryRows(findTable(dir, SOURCE_FILES.summaries)),
     gathered: readGathered(join(dir, SOURCE_FILES.gathered)),
   };
 }

@@ -51,9 +51,12 @@ export async function readTable(file, columns) {
   const idIndex = found.find(({ field }) => field === 'id').index;
 
   // Empty rows, notes, totals and repeats of the header are not data.
+  const mostCellsOfNote = Math.min(2, header.length / 2);
   const isData = (cells) =>
     /^\W*\d[\d\W]*$/.test(cells[idIndex]) ||
-    (cells.filter(isFilled).length > 2 && !isHeader(cells) && !/^total/i.test(cells[0]));
+    (cells.filter(isFilled).length > mostCellsOfNote &&
+      !isHeader(cells) &&
+      !/^total/i.test(cells[0]));
   const rows = grid
     .map((cells, index) => ({ cells, number: index + 1 }))
     .filter(({ cells }, index) => index > headerIndex && isData(cells));

@@ -1,5 +1,4 @@
-import { existsSync } from 'node:fs';
-import { toFlag, toKeyword, toLink, toList, toRefNumber, toYear } from './cells.js';
+import { toFlag, toKeyword, toLink, toList, toRefNumber, toSourceLink, toYear } from './cells.js';
 import { createDateReader } from './dates.js';
 import { createNumberReader } from './numbers.js';
 import { readTable } from './readTable.js';
@@ -46,7 +45,7 @@ const SHEET_COLUMNS = {
 // The address and the flag are read only because they may withhold the place.
 const MAINTAINERS_COLUMNS = {
   id: ID,
-  link: optional(['Source URL'], { read: toLink }),
+  link: optional(['Source URL', 'URL'], { read: toSourceLink }),
   address: optional(ADDRESS_HEADINGS),
   isRestricted: optional(FLAG_HEADINGS, { read: toFlag }),
 };
@@ -60,7 +59,7 @@ const DETAILS_COLUMNS = {
 
 const SUMMARY_COLUMNS = { ...MAINTAINERS_COLUMNS, text: required(['Summary']) };
 
-const readIfPresent = (file, columns) => (existsSync(file) ? readTable(file, columns) : []);
+const readIfPresent = (file, columns) => (file ? readTable(file, columns) : []);
 
 export const readSheetRows = (file) => readTable(file, SHEET_COLUMNS);
 export const readDetailRows = (file) => readIfPresent(file, DETAILS_COLUMNS);
