@@ -1,5 +1,6 @@
 import { readdirSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { extname, join } from 'node:path';
+import AdmZip from 'adm-zip';
 import { findBasemapFiles } from '../../pipeline/basemap/basemapFiles.js';
 import { createCountyReader } from '../../pipeline/basemap/countyCache.js';
 import { indexSeeds } from '../../pipeline/basemap/patches.js';
@@ -15,6 +16,12 @@ const ROAD = [
 ];
 const WHOLE = zipShapefile([highway({}, ROAD)]);
 const read = (content) => readHighways(makeBasemap({ [HIGHWAYS]: content }));
+
+function withPart(name, change) {
+  const zip = new AdmZip(WHOLE);
+  zip.addFile(name, change(zip.readFile(`layer${extname(name)}`)));
+  return zip.toBuffer();
+}
 
 test('highways are named and ranked, and ferries, closed and foreign roads are left out', async () => {
   const rows = [
@@ -45,6 +52,14 @@ test('a folder with no basemap has no highways', async () => {
 test.each([
   ['cut off', WHOLE.subarray(0, WHOLE.length / 2), 'is damaged'],
   ['with a changed byte', Buffer.from(WHOLE).fill(~WHOLE[60] & 0xff, 60, 61), 'is damaged'],
+  ['whose shapes are cut off', withPart('layer.shp', (shp) => shp.subarray(0, 100)), 'is damaged'],
+  ['whose table is cut off', withPart('layer.dbf', (dbf) => dbf.subarray(0, -50)), 'is damaged'],
+  [
+    'with two layers',
+    withPart('other.shp', (shp) => shp),
+    'is damaged or is not a zipped shapefile (it holds more than one',
+  ],
+  ['of something else', [street('Iron Ave', ROAD)], 'holds no US highway'],
   ['that is empty', Buffer.alloc(0), 'is damaged'],
   [
     'in another projection',

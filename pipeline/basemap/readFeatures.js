@@ -14,6 +14,11 @@ const COLLECTION = z.object({
   features: z.array(z.object({ properties: z.looseObject({}), geometry: z.any() })),
 });
 
+/** Whether a part is shorter than its header says. The library would read what is left of it. */
+const isCutOff = (shp, dbf) =>
+  shp.length < 2 * shp.readUInt32BE(24) ||
+  dbf.length < dbf.readUInt16LE(8) + dbf.readUInt32LE(4) * dbf.readUInt16LE(10);
+
 /** A zipped shapefile's parts by extension. Throws unless each matches its checksum. */
 export function unzipParts(bytes) {
   const entries = new AdmZip(bytes).getEntries().filter(({ entryName }) => PART.test(entryName));
@@ -23,6 +28,10 @@ export function unzipParts(bytes) {
   });
   const { shp, dbf, prj } = Object.fromEntries(parts);
   if (!shp || !dbf) throw new Error('it holds no .shp and .dbf');
+  if (parts.filter(([kind]) => kind === 'shp').length > 1) {
+    throw new Error('it holds more than one layer');
+  }
+  if (isCutOff(shp, dbf)) throw new Error('its .shp or .dbf is cut off');
   return { shp, dbf, prj };
 }
 

@@ -1,3 +1,4 @@
+import { InputError } from '../InputError.js';
 import { toStateCode } from '../places/stateCodes.js';
 import { findBasemapFiles } from './basemapFiles.js';
 import { linesOf, readFeatures } from './readFeatures.js';
@@ -23,7 +24,7 @@ function nameRoad({ class: roadClass, number }, stateCode) {
 export async function readHighways(sourceDir) {
   const file = findBasemapFiles(sourceDir).highways;
   if (!file) return [];
-  return (await readFeatures(file)).flatMap(({ properties, geometry }) => {
+  const highways = (await readFeatures(file)).flatMap(({ properties, geometry }) => {
     const stateCode = properties.country === 'United States' && toStateCode(properties.state ?? '');
     const classRank = RANKS[properties.class];
     if (!stateCode || !classRank || NOT_ROADS.includes(properties.type)) return [];
@@ -31,4 +32,8 @@ export async function readHighways(sourceDir) {
     const road = nameRoad(properties, stateCode);
     return linesOf(geometry).map((line) => ({ road, stateCode, rank, line }));
   });
+  if (highways.length > 0) return highways;
+  throw new InputError(
+    `${file} holds no US highway. It needs the fields class, state and country.`,
+  );
 }
