@@ -34,7 +34,7 @@ const townLetters = (town) =>
 const beforeReferences = (cell) => cell.replace(/\bsee\b.*/i, '');
 
 const ARTICLE_MARKUP =
-  /\((?:[^()]*[ˈˌː]|pronounced|http|listen)[^)]*\)|\[[^\]]*\]| :(?:Part )?\d[\d, -]*/g;
+  /\((?:[^()]*[ˈˌː]|pronounced|http|listen)[^)]*\)|\(\w+-[A-Z]+-\w+\)| \/\S+\/| \/ [\d.]+°N[^;]+;[-−\d., (]+|\[[^\]]*\]| :(?:Part )?\d[\d, -]*/g;
 const STYLES_RENAMED = { 'Classical Revival': 'Neoclassical' };
 
 /** Each field's rule, as `(place, its row of each file) => whether nothing was lost`. */

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { openRegisterFile } from '../../pipeline/openRegisterFile.js';
 import { answerPlace } from '../../pipeline/places/answerPlace.js';
+import { toSummary } from '../../pipeline/places/summaries.js';
 import { firstSentence } from '../../src/domain/place/firstSentence.js';
 import { summaryOf } from '../../src/services/register/placeSummary.js';
 import { build, toCsv } from './sources.js';
@@ -48,6 +49,24 @@ test("drops an article's pronunciations and empty brackets", async () => {
   expect(summaryOf(register, '70000001').text).toBe('Elm Hall, or Oak Hall, is a hall (1850/51).');
 });
 
+test.each([
+  ['Elm /ˈɛlm/[a] is a hall and/or inn/shop.', 'Elm is a hall and/or inn/shop.'],
+  ['Oake Hall (oh-AH-kee) is a hall (ex-USS Oak).', 'Oake Hall is a hall (ex-USS Oak).'],
+  ['A 2-story[c] hall[N 2] of 1894. [dead link] It stands.', 'A 2-story hall of 1894. It stands.'],
+  ['On the [[National Register in 1989.', 'On the National Register in 1989.'],
+  ['On the [National Register]] in 1989.', 'On the National Register in 1989.'],
+  [
+    'A post (G.A.R. ) , .5 km from Troy . It stands.',
+    'A post (G.A.R.), .5 km from Troy. It stands.',
+  ],
+  [
+    'It lies at 45°13′N 114°6′W / 45.22°N 114.11°W / 45.22; -114.11 (45.223, −114.113), by a creek.',
+    'It lies at 45°13′N 114°6′W, by a creek.',
+  ],
+])("an article's %s reads cleanly", (text, clean) => {
+  expect(toSummary({ text, link: ARTICLE }).text).toBe(clean);
+});
+
 test('summaries.csv is not taken for the sheet', async () => {
   const files = { 'listed.csv': null, 'register-2026.csv': toCsv([{}]) };
   const { places } = await buildWith(table(['70000001', 'A hall.', '']), undefined, files);
@@ -78,6 +97,7 @@ test.each([
   ['St. Mark’s is at 5 N. Elm St. in Washington, D.C.', 'It was built in 1850.'],
   ['Dr. J.B. Oak Jr. built No. 2 (c. 1850. Or later) for Mrs. Elm.', 'Ann sold it.'],
   ['The ship was named "Osprey."', '1850 saw her launch.'],
+  ['A bridge (on Elm Road, listed in 1973.', 'It is 116 feet (35 m) long.'],
   ['A text with no full stop', ''],
 ])('the first sentence is: %s', (first, rest) => {
   expect(firstSentence(`${first} ${rest}`)).toBe(first);

@@ -9,6 +9,8 @@ const OTHER_SHORT_FORMS = wordSet(
 // After "Main St." or "D.C.", only a word like these shows that a new sentence has begun.
 const OPENS_SENTENCE =
   /^\s+(?:The|It|Its|This|These|They|There|He|She|His|Her|In|On|At|As|An?|Built|Designed|Completed|Constructed|Located|Originally)\s/;
+// A bracket that is never closed must not swallow the whole text.
+const CLOSES_BRACKET = /^(?:[^()]|\([^()]*\))*\)/;
 
 function isShortForm(word) {
   const bare = word.replace(/^.*[("“/–-]/, '').toLowerCase();
@@ -20,9 +22,10 @@ export function firstSentence(text) {
   for (const { 0: ending, 1: word, 2: mark, index } of text.matchAll(POSSIBLE_END)) {
     const end = index + ending.length;
     const sentence = text.slice(0, end);
-    const isInBrackets = sentence.lastIndexOf('(') > sentence.lastIndexOf(')');
+    const rest = text.slice(end);
+    const isInBrackets = /\([^)]*$/.test(sentence) && CLOSES_BRACKET.test(rest);
     const mayGoOn = mark !== '.' || isShortForm(word);
-    if (!isInBrackets && (!mayGoOn || OPENS_SENTENCE.test(text.slice(end)))) return sentence.trim();
+    if (!isInBrackets && (!mayGoOn || OPENS_SENTENCE.test(rest))) return sentence.trim();
   }
   return text.trim();
 }
