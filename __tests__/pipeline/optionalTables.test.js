@@ -34,3 +34,11 @@ test('the files are found in any letter case, and not taken for the sheet', asyn
   });
   expect(place).toMatchObject({ summary: { text: 'A hall.' }, yearBuilt: 1890 });
 });
+
+test.each([
+  [`${ARTICLE}__Old_Hall__1`, ARTICLE],
+  ['https://example.org/hall__1', 'https://example.org/hall__1'],
+])('details from %s are credited to %s', async (link, detailsUrl) => {
+  const details = `Ref#,Architect,Style,Year Built,Source URL\n70000001,,,1890,${link}\n`;
+  expect(await placeFrom({ 'details.csv': details })).toMatchObject({ detailsUrl });
+});

@@ -86,7 +86,7 @@ const RULES = {
   yearBuilt: ({ yearBuilt }, { detail }) =>
     String(yearBuilt ?? '') === (detail?.['Year Built'] ?? ''),
   detailsUrl: ({ detailsUrl }, { detail }) =>
-    decodeURI(detailsUrl ?? '') === decodeURI(detail?.['Source URL'] ?? ''),
+    decodeURI(detailsUrl ?? '') === decodeURI(detail?.['Source URL'] ?? '').split('__')[0],
   summary: ({ summary, gap }, { written }) =>
     gap === 'concealed' ||
     (keepsWords(summary?.text, written?.Summary.replace(ARTICLE_MARKUP, '')) &&
