@@ -3,6 +3,7 @@ import { boxInView } from '../../src/domain/map/camera.js';
 import { clusterSize, PIN_SIZE } from '../../src/domain/map/markers.js';
 import { project, scaleAt } from '../../src/domain/map/mercator.js';
 import { isWaterAt } from '../../src/services/ground/groundAt.js';
+import { placesAlong } from '../../src/services/register/along.js';
 import {
   describeWithSharedData,
   openRealRegister,
@@ -154,6 +155,13 @@ describeWithSharedData('the real register', () => {
       expect(textsOf(look(register, at(39.531, -116.317), zoom), 'route')).toContain('US 50');
     },
   );
+
+  test.each([5, 5.5, 6, 6.5, 8])('a marked road carries its own shield at zoom %d', (zoom) => {
+    const markedRoad = { road: 'US 50', stateCode: 'NV' };
+    const onlyIds = placesAlong(register, 'US 50', 'NV').map(({ refNumber }) => refNumber);
+    const view = look(register, at(39.3, -117), zoom, { markedRoad, onlyIds });
+    expect(textsOf(view, 'route')).toContain('US 50');
+  });
 
   test.each([
     ['Georgetown', 38.9053, -77.0603, 'M St NW'],

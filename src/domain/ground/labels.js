@@ -1,7 +1,7 @@
 import { clusterSize, PIN_SIZE } from '../map/markers.js';
 import { scaleAt } from '../map/mercator.js';
 import { layOutLines } from './lineLabels.js';
-import { placeNear, stateLabel, townLabel, wantedAt } from './pointLabels.js';
+import { markedShield, placeNear, stateLabel, townLabel, wantedAt } from './pointLabels.js';
 import { createRoom } from './room.js';
 
 const FIRST_PLACE_NAME_ZOOM = 15;
@@ -32,7 +32,7 @@ function placeShields(shields, place, scale) {
  * streets, states, shields, towns and water. Labels are `{ key, kind, text, lines, align, left,
  * top, width, height, angle? }`, in points from the corner of the box.
  */
-export function layOutLabels({ box, zoom, screen = box, hidden = [] }, found) {
+export function layOutLabels({ box, zoom, screen = box, hidden = [], markedRoad }, found) {
   const { clusters, pins, states = [], names = [], mainRoads = [], sideStreets = [] } = found;
   const scale = scaleAt(zoom);
   const pointOf = ({ x, y }) => [(x - box[0]) * scale, (y - box[1]) * scale];
@@ -57,6 +57,7 @@ export function layOutLabels({ box, zoom, screen = box, hidden = [] }, found) {
   const ofKind = (wanted) => names.filter(({ kind }) => kind === wanted);
   const towns = (kind) => ofKind(kind).map((town) => townLabel(town, scale));
   const onTheSpot = (kind) => ofKind(kind).map((name) => wantedAt(name, kind, name.text));
+  const marked = ofKind('route').filter(({ text }) => text === markedRoad?.road);
   const isInShadow = ({ spot }) =>
     unnamedCities.some(({ x, y }) => Math.hypot(spot.x - x, spot.y - y) * scale < CITY_SHADOW);
 
@@ -68,7 +69,7 @@ export function layOutLabels({ box, zoom, screen = box, hidden = [] }, found) {
     ...place(namedPins.map((pin) => wantedAt(pin, 'place', pin.name))),
     ...layOutLines(sideStreets, { box, screen, scale }, room),
     ...place(states.flatMap((state) => stateLabel(state, scale))),
-    ...placeShields(onTheSpot('route'), place, scale),
+    ...placeShields([...marked.map(markedShield), ...onTheSpot('route')], place, scale),
     ...place(towns('town').filter((town) => !isInShadow(town))),
     ...place(onTheSpot('water')),
   ];

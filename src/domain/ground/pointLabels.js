@@ -54,6 +54,9 @@ export function townLabel(town, scale) {
     : wanted;
 }
 
+/** A marked road is lined with markers, so its shield may stand beside it. */
+export const markedShield = (spot) => ({ ...wantedAt(spot, 'route', spot.text), tries: NEARBY });
+
 /** A state's name where it fits, else its postal code. Islands are named out at sea. */
 export function stateLabel(state, scale) {
   const room = state.room * scale;
