@@ -20,7 +20,15 @@ export const useStyles = themedStyles((colors) => {
       paddingHorizontal: space.md,
     },
     left: { ...SEE_THROUGH, flex: 1, gap: space.xs },
-    scale: { pointerEvents: 'none', marginTop: 'auto', alignItems: 'flex-start', gap: space.xs },
+    // One low row, which fits in the padding under a framed set of pins.
+    scale: {
+      pointerEvents: 'none',
+      marginTop: 'auto',
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'flex-end',
+      gap: space.sm,
+    },
     noStreets: {
       borderRadius: radius.small,
       paddingHorizontal: space.xs + space.xxs,

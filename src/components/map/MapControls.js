@@ -20,7 +20,7 @@ function NoStreets({ camera }) {
   return (
     <View role="status" style={styles.noStreets} testID="map-no-streets">
       <AppText variant="tab" color="muted" maxFontSizeMultiplier={1.3}>
-        The atlas has no streets here
+        No street map here
       </AppText>
     </View>
   );
@@ -72,8 +72,8 @@ export default function MapControls({ map, streets, location, bottomInset }) {
             <View style={styles.left}>
               <MapNotice location={location} streets={streets} />
               <View style={styles.scale}>
-                {!streets.isShown && <NoStreets camera={map.camera} />}
                 <ScaleBar camera={map.camera} />
+                {!streets.isShown && <NoStreets camera={map.camera} />}
               </View>
             </View>
             <View style={styles.right}>

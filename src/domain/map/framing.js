@@ -16,7 +16,7 @@ import { MAX_ZOOM, MIN_ZOOM, STREET_ZOOM } from './settings.js';
 // A frame is a `box` to show, with an optional `padding`, `minZoom` and `maxZoom`. It is shown in
 // the `opening`: the `{ x, y, width, height }` of the screen that the filters and the card leave.
 
-const PADDING = 28;
+const PADDING = 32;
 // The zoom buttons stand in the opening's lower right corner, and take this much of it.
 const BUTTONS = { width: 60, height: 96 };
 // The scale bar lies in its lower left corner.
