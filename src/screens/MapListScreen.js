@@ -25,11 +25,7 @@ function AreaList({ area, focus }) {
       title={title}
       titleLines={2}
       subtitle={`${countOf(count, 'place')}${count > 1 ? ', nearest the middle first' : ''}`}
-      actions={
-        count > 0 && (
-          <ExportButton title={title} getPlaces={getAll} variant="icon" color="onHeader" />
-        )
-      }
+      actions={count > 0 && <ExportButton title={title} getPlaces={getAll} color="onHeader" />}
       testID="map-list-screen"
     >
       <PlaceList

@@ -10,7 +10,7 @@ export default function ListTools({ title, places, actions, children }) {
       {children}
       <View style={styles.actions}>
         {actions}
-        <ExportButton variant="icon" title={title} getPlaces={() => places} />
+        <ExportButton title={title} getPlaces={() => places} />
       </View>
     </View>
   );

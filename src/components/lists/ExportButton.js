@@ -1,19 +1,15 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
-import Chip from '../common/Chip.js';
 import IconButton from '../common/IconButton.js';
 
-const CONTROLS = { chip: Chip, icon: IconButton };
-
 /** Offers places as GPX or CSV. `getPlaces` gives their row summaries, and is called on a tap. */
-export default function ExportButton({ title, getPlaces, variant = 'chip', ...controlProps }) {
+export default function ExportButton({ title, getPlaces, ...controlProps }) {
   const [isOpen, setIsOpen] = useState(false);
-  const Control = CONTROLS[variant];
   // Loaded on a tap, so that no list waits for the libraries that write the files.
   const ExportSheet = isOpen && require('./ExportSheet.js').default;
   return (
     <>
-      <Control
+      <IconButton
         label="Export"
         icon="share-outline"
         onPress={() => setIsOpen(true)}
@@ -30,5 +26,4 @@ export default function ExportButton({ title, getPlaces, variant = 'chip', ...co
 ExportButton.propTypes = {
   title: PropTypes.string.isRequired,
   getPlaces: PropTypes.func.isRequired,
-  variant: PropTypes.oneOf(Object.keys(CONTROLS)),
 };

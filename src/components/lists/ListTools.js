@@ -29,10 +29,10 @@ export default function ListTools({ list, stops, places, changes, onEdit }) {
         />
       )}
       <Chip label="Edit" icon="swap-vertical" onPress={onEdit} testID="edit-stops" />
-      <ExportButton title={list.name} getPlaces={() => stops.map(toExported)} />
       {places.length > 0 && (
         <OfflineButton id={`list/${list.id}`} title={list.name} places={places} />
       )}
+      <ExportButton title={list.name} getPlaces={() => stops.map(toExported)} />
       {isOrdering && (
         <WalkSheet first={pinned[0]} changes={changes} onClose={() => setIsOrdering(false)} />
       )}
