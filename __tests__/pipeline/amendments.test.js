@@ -48,6 +48,12 @@ test.each([
   ['Elm (Boundary Increase)', { 'Other Names': 'See Also:71234567' }, { site: { State: 'IOWA' } }],
   ['Elm (Boundary Increase)', { 'Street & Number': 'Swamp Rd.;See Also:71234567' }],
   [
+    'Elm (Boundary Increase)',
+    { 'Other Names': 'See Also:1234567' },
+    { site: { 'Ref#': '01234567' } },
+  ],
+  ['Elm Cave (Boundary Increase)', {}, { points: [point('71234567', { RESNAME: 'Elm Cave' })] }],
+  [
     'Elm Cave, Enlarged',
     {},
     { points: [point('5', { RESNAME: 'Elm Cave', State: 'KANSAS', Address: 'Restricted' })] },

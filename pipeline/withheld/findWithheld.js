@@ -5,18 +5,28 @@ import { isMarkedWithheld, unlessMark, withoutMark } from './marks.js';
 import { createMentionFinders } from './mentions.js';
 import { findRevealingIds, isBoundaryChange } from './revealing.js';
 
+const toRecord = (source) => ({
+  otherNames: '',
+  ...source,
+  name: withoutMark(source.name),
+  county: unlessMark(source.county),
+});
+
 /** The sheet's rows for the withheld numbers, and the features of those that it has no row for. */
 function hiddenRecords(ids, rows, features) {
   const isHidden = ({ id, name }) => name && ids.has(id);
   const inSheet = rows.filter(isHidden);
   const sheetIds = new Set(inSheet.map(({ id }) => id));
   const onlyMapped = features.filter((feature) => isHidden(feature) && !sheetIds.has(feature.id));
-  return [...inSheet, ...onlyMapped].map((record) => ({
-    otherNames: '',
-    ...record,
-    name: withoutMark(record.name),
-    county: unlessMark(record.county),
-  }));
+  return [...inSheet, ...onlyMapped].map(toRecord);
+}
+
+/** The same records under any other names that the layers give them. */
+function asMapped(hidden, features) {
+  const byId = new Map(hidden.map((record) => [record.id, record]));
+  return features
+    .filter(({ id, name }) => name && byId.has(id) && byId.get(id).name !== withoutMark(name))
+    .map(({ id, name }) => toRecord({ ...byId.get(id), name }));
 }
 
 /**
@@ -40,7 +50,7 @@ export function findWithheld({ rows, features, details, summaries, gathered }) {
   return {
     ids,
     rows: hidden,
-    revealingIds: findRevealingIds(shown, hidden),
+    revealingIds: findRevealingIds(shown, [...hidden, ...asMapped(hidden, features)]),
     mentions: createMentionFinders(hidden.filter((row) => !isBoundaryChange(row))),
     isWithheldName: (stateCode, name) => names.has(keyOf(stateCode, name)),
   };

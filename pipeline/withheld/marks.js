@@ -4,13 +4,15 @@ import { withoutCrossReferences } from '../places/crossReferences.js';
 
 // Spares the rest of this file nearly every cell.
 const MAY_HOLD_MARK =
-  /r\w*c\w*d\b|restr|with+eld|redact|confi|publi|releas|disclos|sensitiv|suppress/i;
+  /r\w*c\w*d\b|restr|with+eld|redact|confi|publi|releas|disclos|sensitiv|suppress|secret|protected/i;
 
 const OFTEN_MISSPELT = ['restricted', 'confidential'];
 const MOST_SLIPS = 2;
 const MARK = '#';
 const OTHER_MARKS =
   /\b(?:(?:address|location)?restr(?:ict\w*)?|with+eld|redacted|undisclosed|sensitive|suppressed|(?:not (?:for|to be)|do not|not|no) (?:public )?(?:publication|publish(?:ed)?|disclos\w+|distribution|released?))\b/g;
+// These also begin names, as in "Secret Pass Road".
+const CLOSING_MARK = /\b(?:secret|protected|not public)$/;
 const DENIED_MARK = /\b(?:no|not|non|never) #/g;
 
 const WHERE = '(?:ad+r\\w*|locations?)';
@@ -29,6 +31,7 @@ const isMisspeltMark = (word) =>
 const withMarks = (text) =>
   foldText(text)
     .replace(OTHER_MARKS, MARK)
+    .replace(CLOSING_MARK, MARK)
     .replace(/[a-z]{8,}/g, (word) => (isMisspeltMark(word) ? MARK : word))
     .replace(DENIED_MARK, '');
 

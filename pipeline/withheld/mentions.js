@@ -1,5 +1,6 @@
 import { unescape } from 'node:querystring';
 import { groupBy } from '../collections.js';
+import { referencesIn } from '../places/crossReferences.js';
 import { toStateCode } from '../places/stateCodes.js';
 import { siteCodesIn, siteCodesOf } from './siteCodes.js';
 import { comparableWords, namesOf, nameWords, tellingWords } from './subjects.js';
@@ -44,7 +45,7 @@ function createNumberFinder(sites) {
   const ids = new Set(sites.map(({ id }) => id));
   const codesIn = collectByState(sites, siteCodesOf);
   return ({ stateCode }, text) =>
-    text.match(/\d{8,9}/g)?.some((id) => ids.has(id)) ||
+    referencesIn(text).some((id) => ids.has(id)) ||
     siteCodesIn(text).some((code) => codesIn(stateCode).includes(code));
 }
 

@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import { wordSet } from '../../src/utils/wordTables.js';
 import { countyKeysIn } from '../places/counties.js';
+import { referencesIn } from '../places/crossReferences.js';
 import { siteCodesOf } from './siteCodes.js';
 import {
   aliasesOf,
@@ -31,12 +32,12 @@ export const toClues = (row) => ({
   names: namesOf(row),
   aliases: aliasesOf(row),
   codes: siteCodesOf(row),
+  references: referencesIn(`${row.otherNames} ${row.address}`),
   counties: countyKeysIn(row.county),
 });
 
 const holds = (words, part) => part.every((word) => words.includes(word));
-const refersTo = ({ row }, { row: { id } }) =>
-  row.otherNames.includes(id) || row.address.includes(id);
+const refersTo = ({ references }, { row }) => references.includes(row.id);
 const shareCode = (a, b) => a.codes.some((code) => b.codes.includes(code));
 const isSpeltLike = ({ letters }, site) =>
   distance(letters, site.letters) <= (MAY_BE_MISSPELT.test(site.letters) ? 1 : 0);
