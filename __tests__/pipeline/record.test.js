@@ -138,7 +138,7 @@ test('the sample loses nothing', () => {
 });
 
 describeWithSharedData('real data', () => {
-  test('loses only articles that name a withheld site', () => {
+  test('loses only articles that name a withheld site or are about a film', () => {
     const details = ['88002662'];
     expect(findLosses(sharedPath('register'), openRealRegister())).toEqual({
       summary: [
@@ -148,6 +148,7 @@ describeWithSharedData('real data', () => {
         '74000985',
         '74000986',
         '74000987',
+        '85002439',
         '88002662',
         '95000582',
         '99000207',

@@ -67,6 +67,15 @@ test.each([
   expect(toSummary({ text, link: ARTICLE }).text).toBe(clean);
 });
 
+test.each([
+  ['Town Hall is a 1938 drama film about a mayor.', false],
+  ['Town Hall is a 1938 film theater.', true],
+  ['Town Hall is a hall. Its namesake is a 1938 film about a mayor.', true],
+])('the article "%s" is about the place: %s', async (text, isKept) => {
+  const { register } = await buildWith(table(['70000001', text, ARTICLE]));
+  expect(summaryOf(register, '70000001') !== null).toBe(isKept);
+});
+
 test('summaries.csv is not taken for the sheet', async () => {
   const files = { 'listed.csv': null, 'register-2026.csv': toCsv([{}]) };
   const { places } = await buildWith(table(['70000001', 'A hall.', '']), undefined, files);
@@ -98,6 +107,7 @@ test.each([
   ['Dr. J.B. Oak Jr. built No. 2 (c. 1850. Or later) for Mrs. Elm.', 'Ann sold it.'],
   ['The ship was named "Osprey."', '1850 saw her launch.'],
   ['A bridge (on Elm Road, listed in 1973.', 'It is 116 feet (35 m) long.'],
+  ['Elm Hall is in Troy, Ohio, U.S.', 'Elm Hall is named for a tree.'],
   ['A text with no full stop', ''],
 ])('the first sentence is: %s', (first, rest) => {
   expect(firstSentence(`${first} ${rest}`)).toBe(first);

@@ -24,11 +24,15 @@ const withoutMarkup = (text) =>
 
 export const isWikipedia = (url) => /(?:^|\.)wikipedia\.org$/.test(new URL(url).hostname);
 
-/** A row of summaries.csv as a place's `summary`. Its link says whom to credit. */
+// A place's title on Wikipedia may belong to a work that was named after it.
+const ABOUT_A_WORK =
+  /^[^.]* is an? \d{4} (?:[\w-]+ )*(?:film|novel) (?:about|based|by|directed|starring)\b/;
+
+/** A row of summaries.csv as a place's `summary`, if it is one. Its link says whom to credit. */
 export function toSummary({ text, link }) {
-  return link && isWikipedia(link)
-    ? { text: withoutMarkup(text), url: link, source: 'wikipedia', page: null }
-    : { text, url: link, source: 'other', page: null };
+  if (!link || !isWikipedia(link)) return { text, url: link, source: 'other', page: null };
+  if (ABOUT_A_WORK.test(text)) return null;
+  return { text: withoutMarkup(text), url: link, source: 'wikipedia', page: null };
 }
 
 /** What `gather` took from a nomination, as a place's `summary`. */

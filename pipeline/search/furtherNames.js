@@ -3,8 +3,8 @@ import { countEach } from '../collections.js';
 import { PARK_UNIT } from './fame.js';
 
 const ARTICLE = /^https:\/\/en\.wikipedia\.org\/wiki\/([^#?]+)/;
-// "Swan House (Atlanta)", "Fort Jefferson, Florida", and what some extracts add after two underscores.
-const QUALIFIER = /__.*|_\(.*|,_.*/;
+// "Swan House (Atlanta)", "Fort Jefferson, Florida"
+const QUALIFIER = /_\(.*|,_.*/;
 const LIST = /^(List|National Register)\b/;
 // An article that so many places share is about their town or their group.
 const MOST_SHARING = 3;
