@@ -86,6 +86,26 @@ test('runs are cut and shared as sets of keys would be', () => {
 });
 
 describeWithSharedData('on the real register', () => {
+  test('a topic opens on the mainland, and keeps its far places', () => {
+    const { frame, onlyIds } = findFocus(openRealRegister(), { topic: 'lighthouses' });
+    const hawaii = findFocus(openRealRegister(), { topic: 'lighthouses in hawaii' });
+    expect(frame.box[0]).toBeGreaterThan(hawaii.frame.box[2]);
+    expect(onlyIds).toEqual(expect.arrayContaining(hawaii.onlyIds));
+  });
+
+  test('a town opens on the places that pass the filters, or on all if none does', () => {
+    function widthWith(filters) {
+      const { frame } = findFocus(
+        openRealRegister(),
+        { state: 'GA', town: 'Savannah' },
+        { filters },
+      );
+      return frame.box[2] - frame.box[0];
+    }
+    expect(widthWith({ landmarksOnly: true, kind: 'building' })).toBeLessThan(widthWith() / 2);
+    expect(widthWith({ style: 'No such style' })).toBe(widthWith());
+  });
+
   test('Gloucester opens on Gloucester, without Boston', () => {
     const { frame } = findFocus(openRealRegister(), { state: 'MA', town: 'Gloucester' });
     const box = boxInView(cameraForFrame(frame, PHONE), PHONE);

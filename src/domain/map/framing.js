@@ -1,5 +1,6 @@
 import { clamp } from '../../utils/clamp.js';
 import {
+  boxHolds,
   fitBox,
   grownBy,
   MAINLAND_BOX,
@@ -128,4 +129,14 @@ export function boxWithoutStrays(positions) {
   const gaps = positions.map((each) => Math.hypot(each.x - x, each.y - y));
   const farthest = Math.max(STRAY_FACTOR * quantile(gaps, 0.75), LEAST_STRAY);
   return boxOfPositions(positions.filter((_, index) => gaps[index] <= farthest));
+}
+
+const NEARLY_ALL = 0.8;
+
+/** The box of a set's mainland places, if that is nearly all: one on Guam would shrink the rest. */
+export function boxOnMainland(positions) {
+  const onMainland = positions.filter((position) => boxHolds(MAINLAND_BOX, position));
+  return boxOfPositions(
+    onMainland.length >= NEARLY_ALL * positions.length ? onMainland : positions,
+  );
 }

@@ -3,6 +3,7 @@ import { FOCUS_PARAMS, readParams } from '../../domain/map/links.js';
 import { findFocus, focusOnSet } from '../../services/register/map/focus.js';
 import { usePositionStore } from '../../store/positionStore.js';
 import { useRegister } from '../common/useRegister.js';
+import { useFilters } from '../filters/useFilters.js';
 import { useList } from '../lists/useList.js';
 
 function focusOnList({ list, places, error }) {
@@ -15,14 +16,15 @@ function focusOnList({ list, places, error }) {
 export function useMapFocus(routeParams, { isOptional = false } = {}) {
   const register = useRegister();
   const link = useMemo(() => readParams(routeParams, FOCUS_PARAMS), [routeParams]);
-  // Taken once, so that "near me" does not change under the user as they walk.
-  const [near] = useState(() => usePositionStore.getState().position);
+  const { filters } = useFilters();
+  // Taken once, so that the focus does not change as the user walks or tries a filter.
+  const [atOpening] = useState(() => ({ near: usePositionStore.getState().position, filters }));
   const saved = useList(link.list);
   const listed = link.list ? saved : null;
   return useMemo(() => {
     if (link.problem) return link;
     if (isOptional && Object.keys(link).length === 0) return { link };
-    const focus = listed ? focusOnList(listed) : findFocus(register, link, near);
+    const focus = listed ? focusOnList(listed) : findFocus(register, link, atOpening);
     return focus && { ...focus, link };
-  }, [register, link, near, listed, isOptional]);
+  }, [register, link, atOpening, listed, isOptional]);
 }

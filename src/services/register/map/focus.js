@@ -1,8 +1,10 @@
 import { NO_FILTERS } from '../../../data/filters.js';
 import { STATE_NAMES } from '../../../data/states.js';
 import { countyName } from '../../../domain/browse/counties.js';
+import { passesFilters } from '../../../domain/filters/passesFilters.js';
+import { boxHolds } from '../../../domain/map/camera.js';
 import { streetZoomFor } from '../../../domain/map/clustering.js';
-import { boxOfPositions, boxWithoutStrays } from '../../../domain/map/framing.js';
+import { boxOfPositions, boxOnMainland, boxWithoutStrays } from '../../../domain/map/framing.js';
 import { readPosition } from '../../../domain/map/links.js';
 import { boxOfPoints, project, projectRings } from '../../../domain/map/mercator.js';
 import { findRoad, placesAlong } from '../along.js';
@@ -18,14 +20,19 @@ import { findRegionBoxes } from './regions.js';
 
 const DEGREE_DECIMALS = 4;
 
-/** Frames some places, and shows no others. */
-export function focusOnSet(title, places, boxOf = boxOfPositions) {
+/** Shows some places and no others, and frames those that pass the `filters`, if any do. */
+export function focusOnSet(title, places, { filters = NO_FILTERS, boxOf = boxOfPositions } = {}) {
   const mapped = places.filter(({ lat }) => lat !== null);
   if (mapped.length === 0) return { problem: `The map has no listed place in ${title}` };
+  const whole = boxOf(mapped.map(project));
+  const shown = mapped
+    .filter(passesFilters(filters))
+    .map(project)
+    .filter((at) => boxHolds(whole, at));
   const numbered = mapped.filter(({ number }) => number);
   return {
     title,
-    frame: { box: boxOf(mapped.map(project)) },
+    frame: { box: shown.length > 0 ? boxOfPositions(shown) : whole },
     onlyIds: mapped.map(({ refNumber }) => refNumber),
     numbers: new Map(numbered.map(({ refNumber, number }) => [refNumber, number])),
   };
@@ -51,23 +58,24 @@ function focusOnSpot(spot) {
   return { title, frame: { box: boxOfPositions([project(spot)]) }, spot };
 }
 
-function focusOnTopic(register, text, near) {
+function focusOnTopic(register, text, near, filters) {
   const topic = topicPlaces(register, text, { near });
   if (!topic) return { problem: `The atlas has no set of places for “${text}”` };
-  return focusOnSet(topic.title, topic.places);
+  return focusOnSet(topic.title, topic.places, { filters, boxOf: boxOnMainland });
 }
 
-function focusOnRoad(register, name, stateFocus) {
+function focusOnRoad(register, name, stateFocus, filters) {
   const { title: stateName, markedState: stateCode } = stateFocus;
   const found = findRoad(register, name, stateCode);
   if (!found) return { problem: `The map has no road named ${name} in ${stateName}` };
   const title = `${found.title}, ${stateName}`;
   const places = placesAlong(register, found.road, stateCode);
-  const focus = places.length > 0 ? focusOnSet(title, places) : { ...stateFocus, title };
+  const focus =
+    places.length > 0 ? focusOnSet(title, places, { filters }) : { ...stateFocus, title };
   return { ...focus, markedRoad: { road: found.road, stateCode } };
 }
 
-function focusInState(register, { state, road, county, town }) {
+function focusInState(register, { state, road, county, town }, filters) {
   const stateCode = state.toUpperCase();
   const [region] = findRegionBoxes(register, [stateCode]);
   if (!region) return { problem: `The map has no state or territory “${state}”` };
@@ -76,7 +84,7 @@ function focusInState(register, { state, road, county, town }) {
     focusOnSet(
       `${name}, ${stateName}`,
       listRegionPlaces(register, { stateCode, ...part }, NO_FILTERS),
-      boxWithoutStrays,
+      { filters, boxOf: boxWithoutStrays },
     );
 
   if (county) {
@@ -89,16 +97,16 @@ function focusInState(register, { state, road, county, town }) {
     return { ...focusOnPart(city || town, { city }), onlyIds: undefined };
   }
   const whole = { title: stateName, frame: { box: region.box }, markedState: stateCode };
-  return road ? focusOnRoad(register, road, whole) : whole;
+  return road ? focusOnRoad(register, road, whole, filters) : whole;
 }
 
 /** The focus for a link's parameters, as `readParams` gives them. `near` is for "near me". */
-export function findFocus(register, params, near) {
+export function findFocus(register, params, { near, filters } = {}) {
   const { place, topic, lat, lon, state, road, county, town } = params;
   if (place) return focusOnPlace(register, place);
-  if (topic) return focusOnTopic(register, topic, near);
+  if (topic) return focusOnTopic(register, topic, near, filters);
   if (lat || lon) return focusOnSpot(readPosition(params));
-  if (state) return focusInState(register, params);
+  if (state) return focusInState(register, params, filters);
   const within = road ?? county ?? town;
   return {
     problem: within ? `This link names no state for ${within}` : 'This link names nothing to show',
