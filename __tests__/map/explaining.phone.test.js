@@ -84,6 +84,14 @@ test('a jump to Alaska closes the card', async () => {
   expect(screen.queryByTestId('map-card')).toBeNull();
 });
 
+test("a jump to Alaska drops a state's name from the header", async () => {
+  await openMap('/map/show?state=NV');
+  expect(screen.getByRole('heading', { name: 'Nevada' })).toBeOnTheScreen();
+  press('map-regions');
+  press('map-region-AK');
+  expect(screen.queryByRole('heading', { name: 'Nevada' })).toBeNull();
+});
+
 describe('while My position waits for a fix', () => {
   let giveUp;
   afterEach(() => act(async () => giveUp(new Error('No fix'))));

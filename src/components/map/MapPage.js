@@ -16,7 +16,7 @@ export default function MapPage({ focus, isRoot }) {
   const total = map.selection.onlyIds?.length;
   return (
     <Screen
-      title={focus.title}
+      title={map.title}
       titleLines={2}
       subtitle={places ? describeCount(count, total) : 'Drawing the map'}
       isRoot={isRoot}

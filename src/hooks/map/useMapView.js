@@ -24,6 +24,7 @@ export function useMapView(focus) {
   const navigation = useNavigation();
   const register = useRegister();
   const [showsOthers, setShowsOthers] = useState(false);
+  const [hasJumped, setHasJumped] = useState(false);
   const selection = useMapSelection(showsOthers ? undefined : focus.onlyIds);
   const { show, hold, ...lens } = useMapCamera(focus.frame);
   const { setChoice, ...choice } = useChoice(focus.refNumber, selection);
@@ -51,6 +52,7 @@ export function useMapView(focus) {
 
   function jumpTo(frame) {
     setChoice({});
+    setHasJumped(true);
     show(frame);
   }
 
@@ -74,6 +76,8 @@ export function useMapView(focus) {
     ...lens,
     ...choice,
     focus,
+    // A set's name is true wherever the map goes, but a place's or a town's is not.
+    title: hasJumped && !focus.onlyIds ? 'Map' : focus.title,
     selection,
     screen,
     sight,
