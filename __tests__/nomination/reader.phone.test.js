@@ -5,7 +5,7 @@ import { loadPdfJs } from '../../src/services/archives/nominations/pdf/openPdf.j
 import { startArchives } from '../standIns/archives.js';
 import { makePdf } from '../standIns/makePdf.js';
 import { closeStandIns, connect } from '../support/network.js';
-import { renderApp, setOnline } from '../support/renderApp.js';
+import { press, renderApp, setOnline } from '../support/renderApp.js';
 import { MILL, MILL_PAGES, SIGNIFICANCE } from './support.js';
 
 const PLACE = `/place/${MILL.refNumber}`;
@@ -13,7 +13,6 @@ const READER = `${PLACE}/nomination`;
 
 const serve = (file, failures) =>
   connect(startArchives({ files: { [MILL.refNumber]: file }, failures }));
-const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
 const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 /* eslint jest/expect-expect: ["error", { "assertFunctionNames": ["expect", "see"] }] */

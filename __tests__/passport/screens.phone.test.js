@@ -9,13 +9,12 @@ import {
   USER_DATABASE_NAME,
   userDatabase,
 } from '../../src/services/storage/userDatabase.js';
-import { renderApp } from '../support/renderApp.js';
+import { press, renderApp } from '../support/renderApp.js';
 import { exportedVisit, manyVisits, passportJson } from './support.js';
 
 const BRIDGE = '66000523';
 const BRIDGE_VISIT = exportedVisit(1, { placeId: BRIDGE, placeName: 'Brooklyn Bridge' });
 
-const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
 const type = async (testID, text) => fireEvent.changeText(await screen.findByTestId(testID), text);
 const counters = () =>
   ['places', 'styles', 'eras'].map((name) => screen.getByTestId(`count-${name}`).props.children);

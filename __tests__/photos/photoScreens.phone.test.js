@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { cameraState } from 'expo-camera';
 import { openBrowserAsync } from 'expo-web-browser';
 import { Linking } from 'react-native';
@@ -6,10 +6,9 @@ import { findPlace } from '../../src/services/register/places.js';
 import { RIGHTS, startLibrary, surveyOf } from '../standIns/library.js';
 import { connect } from '../support/network.js';
 import { openSampleRegister } from '../support/registers.js';
-import { renderApp, setOnline } from '../support/renderApp.js';
+import { press, renderApp, setOnline } from '../support/renderApp.js';
 
 const place = findPlace(openSampleRegister(), '85002934');
-const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
 
 test('after a failure and Retry, a thumbnail opens the viewer with its rights and source', async () => {
   const library = await connect(startLibrary({ surveys: [surveyOf(place)] }));

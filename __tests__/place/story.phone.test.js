@@ -7,13 +7,12 @@ import { DESCRIPTION, MILL_PAGES, SIGNIFICANCE } from '../nomination/support.js'
 import { startArchives } from '../standIns/archives.js';
 import { makePdf } from '../standIns/makePdf.js';
 import { closeStandIns, connect } from '../support/network.js';
-import { renderApp, setOnline } from '../support/renderApp.js';
+import { press, renderApp, setOnline } from '../support/renderApp.js';
 
 const [WITH_SUMMARY, WITHOUT] = ['66000523', '71000964'];
 
 const serve = (file, failures) =>
   connect(startArchives({ files: { [WITH_SUMMARY]: file, [WITHOUT]: file }, failures }));
-const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
 const story = () => screen.getByTestId('place-sentence');
 
 beforeAll(loadPdfJs);

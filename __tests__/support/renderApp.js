@@ -1,5 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, render, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import App from '../../App.js';
 import { ALL_ROUTES } from '../../src/navigation/routes.js';
@@ -16,3 +22,5 @@ export async function renderApp(path = '/') {
 }
 
 export const setOnline = (isOnline) => act(() => NetInfo.setConnected(isOnline));
+
+export const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));

@@ -9,11 +9,10 @@ import { startProviders } from '../standIns/providers.js';
 import { saveAiKey } from '../support/aiKey.js';
 import { connect } from '../support/network.js';
 import { openSampleRegister } from '../support/registers.js';
-import { renderApp, setOnline } from '../support/renderApp.js';
+import { press, renderApp, setOnline } from '../support/renderApp.js';
 
 const PATH = '/place/85002934/then-and-now';
 const place = findPlace(openSampleRegister(), '85002934');
-const press = async (testID) => fireEvent.press(await screen.findByTestId(testID));
 
 beforeEach(() => void (cameraState.status = 'granted'));
 
