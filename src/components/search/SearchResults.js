@@ -68,7 +68,7 @@ function SearchResults({ results, position }) {
               >
                 {resultsText(results)}
               </AppText>
-              <ExportButton variant="icon" title={text} getPlaces={() => places} />
+              <ExportButton title={text} getPlaces={() => places} />
             </View>
           )}
         </>
