@@ -39,3 +39,18 @@ test('files that a reloaded page still holds are waited for', async ({ page, con
   await earlier.close();
   await expect(page.getByTestId('visit-list')).toContainText('Brooklyn Bridge');
 });
+
+test('a first visit that was left while its files were being made can save later', async ({
+  page,
+}) => {
+  await page.goto('/metadata.json');
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const folder = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    await folder.getFileHandle('first', { create: true });
+  });
+
+  await page.goto('/place/66000523');
+  await page.getByTestId('mark-visited').click();
+  await expect(page.getByTestId('open-visit')).toBeVisible();
+});

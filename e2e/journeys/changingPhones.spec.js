@@ -104,6 +104,7 @@ test('a collector changes phones', async ({ page: oldPhone, browser }) => {
     await rowsOf(newPhone).last().click();
     await expect(newPhone.getByText('no longer in the atlas')).toBeVisible();
     await fillInVisit(newPhone, { takeaway: 'Gone now' });
+    await expect(newPhone).toHaveURL(/passport$/);
     await newPhone.reload();
     await expect(rowsOf(newPhone).last()).toContainText(/Old Mill.*Gone now/s);
   });

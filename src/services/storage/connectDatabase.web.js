@@ -5,6 +5,7 @@ import { StorageError } from './StorageError.js';
 // it is not started until they are free.
 
 const FOLDER = 'expo-sqlite';
+const POOL_SIZE = 6;
 const POLL_MS = 200;
 // A page that was reloaded in the middle of a write keeps its files for a few seconds more.
 const MOST_POLLS = 100;
@@ -21,9 +22,7 @@ const claimForThisTab = () =>
       .catch(() => reject(new StorageError('otherTab')));
   });
 
-async function areFilesFree() {
-  const root = await navigator.storage.getDirectory();
-  const folder = await root.getDirectoryHandle(FOLDER, { create: true });
+async function areFilesFree(folder) {
   try {
     // A stream that is aborted changes nothing, and cannot be opened on a file that is held.
     for await (const file of folder.values()) await (await file.createWritable?.())?.abort();
@@ -33,12 +32,27 @@ async function areFilesFree() {
   }
 }
 
+/**
+ * expo-sqlite makes its pool of files only in an empty folder. A first visit that is left halfway
+ * through that would have too few for a journal, and so could never save.
+ */
+async function completePool(folder) {
+  const names = [];
+  for await (const name of folder.keys()) names.push(name);
+  for (let count = names.length; count > 0 && count < POOL_SIZE; count += 1) {
+    await folder.getFileHandle(`spare-${count}`, { create: true });
+  }
+}
+
 export async function connect(name) {
   if (!isClaimed) {
     isClaimed = await claimForThisTab();
-    for (let polls = 0; polls < MOST_POLLS && !(await areFilesFree()); polls += 1) {
+    const root = await navigator.storage.getDirectory();
+    const folder = await root.getDirectoryHandle(FOLDER, { create: true });
+    for (let polls = 0; polls < MOST_POLLS && !(await areFilesFree(folder)); polls += 1) {
       await new Promise((resolve) => setTimeout(resolve, POLL_MS));
     }
+    await completePool(folder);
   }
   return openDatabaseAsync(name);
 }
