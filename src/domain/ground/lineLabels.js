@@ -1,5 +1,5 @@
-import lineclip from 'lineclip';
 import { toDegrees } from '../../utils/geo.js';
+import { clipLine } from '../map/paths.js';
 import { measure } from './labelSizes.js';
 import { growBox, simplifyLine } from './plane.js';
 import { isRouteName } from './routes.js';
@@ -57,6 +57,15 @@ function everySquare({ width, height }, x, y, { right, down }, visit) {
   return true;
 }
 
+function isRepeat(earlier, x, y) {
+  for (let index = 0; index < earlier.length; index += 1) {
+    const right = earlier[index].x - x;
+    const down = earlier[index].y - y;
+    if (right * right + down * down < BETWEEN_REPEATS * BETWEEN_REPEATS) return true;
+  }
+  return false;
+}
+
 const LEVEL = { right: 1, down: 0 };
 // Text reads from the left, and upwards on a street that runs north and south.
 const angleOf = ({ right, down }) =>
@@ -75,15 +84,16 @@ export function layOutLines(lines, { box, screen, scale }, room) {
     const label = measure(isRoute ? 'route' : 'street', text);
     const length = isRoute ? 0 : label.width;
     if (Math.hypot(line.box[2] - line.box[0], line.box[3] - line.box[1]) * scale < length) return;
-    const spots = lineclip
-      .polyline(pointsOfLine(line), isRoute ? growBox(inSight, -label.width / 2 / scale) : inSight)
-      .flatMap((part) => spotsAlong(part, length, text, scale));
+    const within = isRoute ? growBox(inSight, -label.width / 2 / scale) : inSight;
+    const spots = clipLine(pointsOfLine(line), line.box, within).flatMap((part) =>
+      spotsAlong(part, length, text, scale),
+    );
     if (spots.length > 0) tried += 1;
 
     for (const spot of spots) {
       const x = (spot.x - box[0]) * scale;
       const y = (spot.y - box[1]) * scale;
-      if (earlier.some((other) => Math.hypot(other.x - x, other.y - y) < BETWEEN_REPEATS)) continue;
+      if (isRepeat(earlier, x, y)) continue;
       const heading = isRoute ? LEVEL : spot;
       if (!everySquare(label, x, y, heading, room.isFree)) continue;
       everySquare(label, x, y, heading, room.take);

@@ -22,17 +22,17 @@ function encodeLine(line) {
 
 export const encodePath = (lines) => lines.map(encodeLine).join('');
 
-/** The parts of some lines that lie in a box. With `isFilled` they are rings, and stay closed. */
-export function clipLines(lines, box, isFilled) {
-  return lines.flatMap((line) => {
-    const [left, top, right, bottom] = boxOfPoints(line);
-    if (left > box[2] || right < box[0] || top > box[3] || bottom < box[1]) return [];
-    if (left >= box[0] && right <= box[2] && top >= box[1] && bottom <= box[3]) return [line];
-    if (!isFilled) return lineclip.polyline(line, box);
-    const ring = lineclip.polygon(line, box);
-    return ring.length > 0 ? [[...ring, ring[0]]] : [];
-  });
+/** The parts of a line, whose own box is `own`, that lie in a box. With `isFilled` it stays a ring. */
+export function clipLine(line, own, box, isFilled) {
+  if (own[0] > box[2] || own[2] < box[0] || own[1] > box[3] || own[3] < box[1]) return [];
+  if (own[0] >= box[0] && own[2] <= box[2] && own[1] >= box[1] && own[3] <= box[3]) return [line];
+  if (!isFilled) return lineclip.polyline(line, box);
+  const ring = lineclip.polygon(line, box);
+  return ring.length > 0 ? [[...ring, ring[0]]] : [];
 }
+
+export const clipLines = (lines, box, isFilled) =>
+  lines.flatMap((line) => clipLine(line, boxOfPoints(line), box, isFilled));
 
 /** Lines measured from `[left, top]` and multiplied by `scale`. */
 export const rescaleLines = (lines, [left, top], scale) =>
