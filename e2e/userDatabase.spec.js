@@ -54,3 +54,15 @@ test('a first visit that was left while its files were being made can save later
   await page.getByTestId('mark-visited').click();
   await expect(page.getByTestId('open-visit')).toBeVisible();
 });
+
+test('a slow phone is not taken for a second tab', async ({ page }) => {
+  await page.addInitScript(() => {
+    const request = navigator.locks.request.bind(navigator.locks);
+    navigator.locks.request = async (...asked) => {
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      return request(...asked);
+    };
+  });
+  await page.goto('/passport');
+  await expect(page.getByText('No visits yet')).toBeVisible();
+});

@@ -8,18 +8,25 @@ const FOLDER = 'expo-sqlite';
 const POOL_SIZE = 6;
 const POLL_MS = 200;
 // A page that was reloaded in the middle of a write keeps its files for a few seconds more.
-const MOST_POLLS = 100;
+const POLLS_FOR_FILES = 100;
 // The page before a reload may hold the lock for an instant too.
-const LOCK_PATIENCE_MS = 500;
+const POLLS_FOR_LOCK = 4;
 
 let isClaimed = false;
 
+/** Counts tries and not time, since on a slow phone a timer would run out before the first answer. */
+async function becomesTrue(check, mostPolls) {
+  for (let polls = 0; polls < mostPolls; polls += 1) {
+    if (await check()) return true;
+    await new Promise((resolve) => setTimeout(resolve, POLL_MS));
+  }
+  return false;
+}
+
 const claimForThisTab = () =>
   new Promise((resolve, reject) => {
-    const holdUntilClosed = () => new Promise(() => resolve(true));
-    navigator.locks
-      .request(FOLDER, { signal: AbortSignal.timeout(LOCK_PATIENCE_MS) }, holdUntilClosed)
-      .catch(() => reject(new StorageError('otherTab')));
+    const holdUntilClosed = (lock) => (lock ? new Promise(() => resolve(true)) : resolve(false));
+    navigator.locks.request(FOLDER, { ifAvailable: true }, holdUntilClosed).catch(reject);
   });
 
 async function areFilesFree(folder) {
@@ -46,12 +53,11 @@ async function completePool(folder) {
 
 export async function connect(name) {
   if (!isClaimed) {
-    isClaimed = await claimForThisTab();
+    isClaimed = await becomesTrue(claimForThisTab, POLLS_FOR_LOCK);
+    if (!isClaimed) throw new StorageError('otherTab');
     const root = await navigator.storage.getDirectory();
     const folder = await root.getDirectoryHandle(FOLDER, { create: true });
-    for (let polls = 0; polls < MOST_POLLS && !(await areFilesFree(folder)); polls += 1) {
-      await new Promise((resolve) => setTimeout(resolve, POLL_MS));
-    }
+    await becomesTrue(() => areFilesFree(folder), POLLS_FOR_FILES);
     await completePool(folder);
   }
   return openDatabaseAsync(name);
