@@ -8,11 +8,12 @@ test('Check 8. Cached report', async ({ page, context, connect, baseURL }) => {
   await expect(page.getByText(FACT)).toBeVisible();
 
   // Starting afresh leaves nothing in memory, so the report has to come from the database.
-  await page.goto(page.url().replace('/guide/events', ''));
-  await expect(page.getByTestId('guide-view-events')).toContainText('Saved');
+  // It starts on another tab, since Place Detail would be asking for its own photographs.
+  await page.goto(page.url().replace('/events', '/makers'));
+  await expect(page.getByTestId('add-key')).toBeVisible();
   await context.setOffline(true);
   const requests = watchRequests(page, baseURL);
-  await page.getByTestId('guide-view-events').click();
+  await page.getByTestId('guide-tab-events').click();
   await expect(page.getByText(FACT)).toBeVisible();
   await page.getByTestId('toggle-quote').click();
   await expect(page.getByTestId('source-quote')).toContainText(QUOTE);
