@@ -8,8 +8,11 @@ test('Check 8. Cached report', async ({ page, context, connect, baseURL }) => {
   await expect(page.getByText(FACT)).toBeVisible();
 
   // Starting afresh leaves nothing in memory, so the report has to come from the database.
-  // It starts on another tab, since Place Detail would be asking for its own photographs.
-  await page.goto(page.url().replace('/events', '/makers'));
+  const place = page.url().replace('/guide/events', '');
+  await page.goto(place);
+  await expect(page.getByTestId('guide-view-events')).toContainText('Saved');
+  // Requests are counted from another tab, since Place Detail asks for its own photographs.
+  await page.goto(`${place}/guide/makers`);
   await expect(page.getByTestId('add-key')).toBeVisible();
   await context.setOffline(true);
   const requests = watchRequests(page, baseURL);
