@@ -44,3 +44,23 @@ test.each([
   const place = await placeBeside('Oak Mound (14SA402)', { row });
   expect(place).toMatchObject({ address: null, otherNames: null });
 });
+
+describe('a site over the state line', () => {
+  const text = 'A hall across the river from the Oak Mound site.';
+  const label = { 'Street & Number': 'Opposite the Oak Mound Site' };
+
+  test('is placed by no summary or address next door', async () => {
+    const place = await placeBeside('Oak Mound', { row: { State: 'MISSOURI', ...label }, text });
+    expect(place).toMatchObject({ summary: null, address: null });
+  });
+
+  test('is not placed by its site number either', async () => {
+    const beside = { row: { State: 'MISSOURI' }, text: 'A hall opposite 14SA402.' };
+    expect((await placeBeside('Oak Mound (14SA402)', beside)).summary).toBeNull();
+  });
+
+  test('costs a namesake in a far state nothing', async () => {
+    const place = await placeBeside('Oak Mound', { row: { State: 'MAINE', ...label }, text });
+    expect(place).toMatchObject({ summary: { text }, address: label['Street & Number'] });
+  });
+});

@@ -1,4 +1,4 @@
-import { feature } from 'topojson-client';
+import { feature, neighbors } from 'topojson-client';
 import { distanceMeters, outlineContains, polygonsOf, toRadians } from '../../src/utils/geo.js';
 import { toStateCode } from '../places/stateCodes.js';
 import atlas from './usAtlas.cjs';
@@ -10,6 +10,15 @@ export const STATE_OUTLINES = new Map(
     geometry,
   ]),
 );
+
+const STATE_CODES = [...STATE_OUTLINES.keys()];
+const BORDERING = neighbors(atlas.states.objects.states.geometries);
+
+/** A state's postal code, and those of the states that it borders. */
+export function withNeighbours(stateCode) {
+  const bordering = BORDERING[STATE_CODES.indexOf(stateCode)] ?? [];
+  return [stateCode, ...bordering.map((index) => STATE_CODES[index])];
+}
 
 function nearestOnEdge([lonA, latA], [lonB, latB], { lat, lon }) {
   const squeeze = Math.cos(toRadians(lat)) ** 2;
