@@ -91,6 +91,7 @@ test.each([
   ['an unknown kind', { ...fact('Ward built the mill.', 'N2', BUILT), kind: 'truth' }],
   ['an invented name, as an inference', inference('It suggests the hand of Louis Sullivan.', 'N2')],
   ['an invented year, as an inference', inference('It probably burned in 1905.', 'N2')],
+  ['an invented year, as a question', question('Why was it burned in 1999?', 'N2')],
   ['no source, as a question', question('Who worked here?', [])],
 ])('drops a claim with %s', (_, claim) => expect(verdictOf(claim)).toBe('dropped'));
 

@@ -86,6 +86,21 @@ describe('the second reading', () => {
   });
 });
 
+test('a first reply of which nothing passes is a failure with Retry, also after a restart', async () => {
+  const { ai } = await setUp();
+  ai.answerWith({ claims: [fact(MISREAD, 'N2', QUOTE)] });
+  ai.answerReadingsWith(refusing(MISREAD));
+  await renderApp(GUIDE);
+  await screen.findByText('Nothing passed the check');
+  await restart();
+  await screen.findByText('Nothing passed the check');
+  expect(ai.prompts).toHaveLength(2);
+
+  ai.answerWith(NEW_ANSWER);
+  await press('ai-retry');
+  await expectFact(NEW_FACT);
+});
+
 describe('Regenerate', () => {
   async function failTheNewCheck() {
     const { ai } = await openWrittenView();
@@ -127,6 +142,7 @@ describe('Regenerate', () => {
     ['The model found nothing to say', []],
     ['Nothing passed the check', [fact(FACT, 'N2', 'words that are not there')]],
     ['Nothing passed the check', [fact(MISREAD, 'N2', QUOTE)]],
+    ['The model gave no facts', [question('Who?', 'R')]],
     ['No fact passed the check', [fact(MISREAD, 'N2', QUOTE), question('Who?', 'R')]],
   ])('fails with "%s" and keeps the earlier view', async (message, claims) => {
     const { ai } = await openWrittenView();

@@ -21,7 +21,11 @@ const promptFor = (report) => readingTask(WARD_MILL, report).parts[0].text;
 const sourcesIn = (prompt) => [...prompt.matchAll(/<source id="(\w+)"/g)].map(([, id]) => id);
 const judge = (report, ...verdicts) =>
   readingTask(WARD_MILL, report).check({
-    verdicts: verdicts.map(([statement, supported]) => ({ statement, supported })),
+    verdicts: verdicts.map(([statement, supported, problem]) => ({
+      statement,
+      supported,
+      problem,
+    })),
   }).report;
 const standingsOf = ({ claims }) => claims.map(standingOf);
 
@@ -51,7 +55,7 @@ test('a refused fact is dropped and counted, and takes its citations with it', (
 });
 
 test('a fact with no verdict stays unchecked, and is all that is asked about next', () => {
-  const half = judge(REPLY, [1, true], [7, true], [2, 'yes']);
+  const half = judge(REPLY, [1, true], [2, 'yes']);
   expect(standingsOf(half)).toEqual(['fact', 'inference', 'unchecked']);
   expect(sourcesIn(promptFor(half))).toEqual(['N2']);
   expect(standingsOf(judge(half, [1, true]))).toEqual(['fact', 'inference', 'fact']);
@@ -61,6 +65,42 @@ test.each([[null], [{}], [{ verdicts: [] }], [{ verdicts: [{ statement: 0, suppo
   'the reply %j is no reading',
   (json) => expect(() => readingTask(WARD_MILL, REPLY).check(json)).toThrow(),
 );
+
+test.each([
+  ['from 0', [0, 1]],
+  ['past the last statement', [2, 3]],
+])('verdicts numbered %s are no reading, since any may be meant for another', (_, numbers) => {
+  const verdicts = numbers.map((number) => [number, true]);
+  expect(() => judge(REPLY, ...verdicts)).toThrow();
+});
+
+test.each([
+  ['it was his son who kept it', 'unchecked'],
+  ['No ledger is mentioned', 'unchecked'],
+  ['', 'fact'],
+  ['None.', 'fact'],
+  ['n/a', 'fact'],
+  ['No problems found', 'fact'],
+])('a yes with the problem "%s" leaves a statement %s', (problem, standing) => {
+  expect(standingsOf(judge(REPLY, [1, true, problem], [2, true]))[0]).toBe(standing);
+});
+
+describe('an inference drawn from the fact before it', () => {
+  const DRAWN = inference('That probably took years.', 'N2');
+  const textsOf = ({ claims }) => claims.map(({ text }) => text);
+
+  test('goes when the fact is refused, and stays when it is confirmed', () => {
+    const reply = replyOf(BUILT, DRAWN, LEDGER);
+    const refused = judge(reply, [1, false], [2, true]);
+    expect([textsOf(refused), refused.dropped]).toEqual([[LEDGER.text], 2]);
+    expect(textsOf(judge(reply, [1, true], [2, false]))).toEqual([BUILT.text, DRAWN.text]);
+  });
+
+  test('goes when the fact fails an exact check', () => {
+    const misquoted = fact(BUILT.text, 'N2', 'words that are not there');
+    expect(textsOf(replyOf(misquoted, DRAWN, LEDGER))).toEqual([LEDGER.text]);
+  });
+});
 
 test('a fact needs a yes and no no, and every claim is accounted for', () => {
   const verdict = fc.tuple(fc.integer({ min: 1, max: 2 }), fc.boolean());

@@ -52,13 +52,11 @@ export default function GuideView({ place, view, onChoose }) {
           }
         />
       )}
-      {report?.claims.length > 0 && (
-        <Wrap>
-          <ListenButton text={reportAsSpeech(view, report)} />
-        </Wrap>
-      )}
       {report && (
         <>
+          <Wrap>
+            <ListenButton text={reportAsSpeech(view, report)} />
+          </Wrap>
           <Report
             key={`${report.createdAt} ${report.claims.length}`}
             refNumber={place.refNumber}

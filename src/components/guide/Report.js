@@ -1,12 +1,11 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { useStyles } from '../../styles/Report_styles.js';
-import { emptyReplyFailure, provenanceNotes } from '../../domain/guide/guideText.js';
+import { provenanceNotes } from '../../domain/guide/guideText.js';
 import { numberCitations, paragraphsOf, sectionsOf } from '../../domain/guide/layout.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 import Icon from '../common/Icon.js';
-import Notice from '../common/Notice.js';
 import { reportShape } from './guideShapes.js';
 import Paragraph from './Paragraph.js';
 import SourceRow from './SourceRow.js';
@@ -43,21 +42,13 @@ export default function Report({ refNumber, report }) {
         </View>
       ))}
 
-      {report.claims.length === 0 ? (
-        <Notice
-          title={emptyReplyFailure(report).message}
-          detail={emptyReplyFailure(report).reason}
-          testID="guide-empty"
-        />
-      ) : (
-        <Card title="Sources">
-          <View>
-            {[...citations.values()].map((citation) => (
-              <SourceRow key={citation.id} citation={citation} />
-            ))}
-          </View>
-        </Card>
-      )}
+      <Card title="Sources">
+        <View>
+          {[...citations.values()].map((citation) => (
+            <SourceRow key={citation.id} citation={citation} />
+          ))}
+        </View>
+      </Card>
 
       <Card title="How this was made" testID="guide-provenance">
         {Object.entries(provenanceNotes(report)).map(([topic, note]) => (

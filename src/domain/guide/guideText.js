@@ -41,13 +41,21 @@ const droppedNote = (dropped) =>
     ? 'No claims were dropped.'
     : `${countOf(dropped, 'claim')} failed the check against the sources and ${dropped === 1 ? 'was' : 'were'} dropped.`;
 
-/** Why a reply is no view: it had nothing to say, or too little of it passed. */
-export function emptyReplyFailure({ claims, dropped }) {
-  const advice = 'Try again, or choose another model in Settings.';
-  if (dropped === 0) return { message: 'The model found nothing to say', reason: advice };
-  const message = `${claims.length > 0 ? 'No fact' : 'Nothing'} passed the check`;
-  return { message, reason: `${droppedNote(dropped)} ${advice}` };
+function emptyReplyMessage({ claims, dropped }) {
+  if (claims.length > 0)
+    return dropped > 0 ? 'No fact passed the check' : 'The model gave no facts';
+  return dropped > 0 ? 'Nothing passed the check' : 'The model found nothing to say';
 }
+
+/** Why a reply is no view: it had nothing to say, or too little of it passed. */
+export const emptyReplyFailure = (reply) => ({
+  message: emptyReplyMessage(reply),
+  reason: [
+    nominationNote(reply.read),
+    ...(reply.dropped > 0 ? [droppedNote(reply.dropped)] : []),
+    'Try again, or choose another model in Settings.',
+  ].join(' '),
+});
 
 function checkNote(report) {
   const unchecked = uncheckedIn(report).length;

@@ -3,6 +3,7 @@ import { uniq } from 'es-toolkit/array/uniq';
 import { z } from 'zod';
 import { localityOf } from '../place/placeText.js';
 import { uncheckedIn } from './guideViews.js';
+import { survivorsOf } from './survivors.js';
 import { inert, tagSource } from './tags.js';
 
 export const READING_RULES = `You check statements about a historic place against the passages that they cite. A reader will take what you pass as documented fact. The statements were written by someone who sometimes misreads, and a misreading is usually one detail in a sentence that is otherwise right.
@@ -29,9 +30,15 @@ export const askedVerdicts = z.object({
 
 const givenVerdicts = z.object({
   verdicts: z.array(
-    z.object({ statement: z.int(), supported: z.boolean() }).nullable().catch(null),
+    z
+      .object({ statement: z.int(), problem: z.string().catch(''), supported: z.boolean() })
+      .nullable()
+      .catch(null),
   ),
 });
+
+const NO_PROBLEM =
+  /^\W*(?:(?:n\/?a|none|nothing|null|ok)\W*$|$|no (?:problem|issue)|(?:fully )?supported\b)/i;
 
 /** The second request: a report's unchecked facts, and only the passages that they cite. */
 export function readingPrompt(place, report) {
@@ -49,18 +56,22 @@ export function readingPrompt(place, report) {
 
 /**
  * The report after the second reading's reply: a fact is confirmed, dropped and counted or, if it
- * was given no verdict, still unchecked. Throws if the reply judges nothing.
+ * was given no clear verdict, still unchecked. Throws if the reply judges nothing, or is misnumbered.
  */
 export function applyVerdicts(report, json) {
   const facts = uncheckedIn(report);
-  const verdicts = givenVerdicts.parse(json).verdicts.filter((one) => facts[one?.statement - 1]);
+  const verdicts = givenVerdicts.parse(json).verdicts.filter(Boolean);
   if (verdicts.length === 0) throw new Error('The reply holds no verdict.');
+  // Counted from 0, say, every verdict would fall on its neighbour.
+  if (!verdicts.every(({ statement }) => facts[statement - 1])) {
+    throw new Error('The reply judges a statement that it was not given.');
+  }
 
-  const claims = report.claims.flatMap((claim) => {
+  const claims = survivorsOf(report.claims, (claim) => {
     const own = verdicts.filter(({ statement }) => facts[statement - 1] === claim);
-    if (own.length === 0) return claim;
-    const isConfirmed = own.every(({ supported }) => supported);
-    return isConfirmed ? { ...omit(claim, ['passageIds']), isConfirmed } : [];
+    if (own.some(({ supported }) => !supported)) return null;
+    const isConfirmed = own.length > 0 && own.every(({ problem }) => NO_PROBLEM.test(problem));
+    return isConfirmed ? { ...omit(claim, ['passageIds']), isConfirmed } : claim;
   });
   const stillNeeded = claims.flatMap(({ passageIds = [] }) => passageIds);
   return {

@@ -2,9 +2,9 @@ import { uncheckedIn } from './guideViews.js';
 
 const hasFact = ({ claims }) => claims.some(({ kind }) => kind === 'fact');
 
-// A question passes almost any check, so one that outlives every fact does not make a view.
+// A question passes almost any check, so a reply with no fact must not replace one that has some.
 const isGutted = (reply, earlier) =>
-  reply.claims.length === 0 || (reply.dropped > 0 && !hasFact(reply) && hasFact(earlier));
+  reply.claims.length === 0 || (!hasFact(reply) && hasFact(earlier));
 
 /**
  * A view's `{ report, draft }` once a reply has come or been checked. A reply takes the place of an

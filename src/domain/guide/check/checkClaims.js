@@ -1,4 +1,5 @@
 import { distinctiveWords } from '../entries.js';
+import { survivorsOf } from '../survivors.js';
 import { hasWord, namesIn } from './names.js';
 import { decadesIn, hasOnlyNumbers, isYear, numbersIn } from './numbers.js';
 import { findQuote, indexSource, isSubstantial } from './quotes.js';
@@ -46,23 +47,34 @@ const borrowsFrom = ({ neighbour }, words, shelf) =>
     (key) => !hasWord(shelf.identity, key) && words.some((word) => word.key.startsWith(key)),
   );
 
+const restsOnScan = (sources) => sources.some(({ type }) => type === 'file');
+
+// "The 1930s" is an estimate; an exact year has to come from somewhere.
+const exactYearsIn = (words) =>
+  words.filter(({ raw }) => isYear(Number(raw)) && !decadesIn(words).includes(Number(raw)));
+
+const areKnown = (words, sources, shelf) =>
+  words.every(({ key }) => shelf.mentions(key) || isCited(key, sources, shelf));
+
 function checkInference({ quotes, ...claim }, words, shelf) {
   const { sources } = claim;
-  const isKnown = ({ key }) => shelf.mentions(key) || isCited(key, sources, shelf);
-  // "The 1930s" is an estimate; an exact year has to come from somewhere.
-  const years = words.filter(
-    ({ raw }) => isYear(Number(raw)) && !decadesIn(words).includes(Number(raw)),
-  );
   const holds =
-    sources.some(({ type }) => type === 'file') ||
-    ([...namesIn(words).flat(), ...years].every(isKnown) &&
+    restsOnScan(sources) ||
+    (areKnown([...namesIn(words).flat(), ...exactYearsIn(words)], sources, shelf) &&
       !sources.every((source) => borrowsFrom(source, words, shelf)));
   return holds ? { ...claim, kind: 'inference', quotes: [] } : null;
 }
 
+/** Its names go unchecked, since it may well ask about people whom the record left out. */
+function checkQuestion(claim, words, shelf) {
+  const { sources } = claim;
+  const holds = restsOnScan(sources) || areKnown(exactYearsIn(words), sources, shelf);
+  return holds ? { ...claim, quotes: [] } : null;
+}
+
 function checkFact(claim, words, shelf) {
   const { sources } = claim;
-  if (sources.some(({ type }) => type === 'file')) return checkInference(claim, words, shelf);
+  if (restsOnScan(sources)) return checkInference(claim, words, shelf);
 
   const indexes = sources.map(shelf.indexOf);
   const found = claim.quotes.filter(Boolean).map((quote) => findQuote(quote, indexes));
@@ -84,7 +96,7 @@ function checkFact(claim, words, shelf) {
 const CHECKS = {
   fact: checkFact,
   inference: checkInference,
-  question: (claim) => ({ ...claim, quotes: [] }),
+  question: checkQuestion,
 };
 
 function checkClaim({ sourceIds, ...claim }, shelf) {
@@ -99,6 +111,6 @@ function checkClaim({ sourceIds, ...claim }, shelf) {
  */
 export function checkClaims(claims, supplied, place) {
   const shelf = openShelf(supplied, place);
-  const kept = claims.map((claim) => claim && checkClaim(claim, shelf)).filter(Boolean);
+  const kept = survivorsOf(claims.filter(Boolean), (claim) => checkClaim(claim, shelf));
   return { kept, dropped: claims.length - kept.length };
 }
