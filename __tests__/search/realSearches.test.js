@@ -113,6 +113,55 @@ describeWithSharedData('search on the real register', () => {
     );
   });
 
+  describe('a topic in a town or county that has namesakes', () => {
+    const topicOf = (text, position) => searchPlaces(register, text, { position }).topic;
+
+    test.each([
+      ['churches in portland', undefined, 'Portland, Oregon'],
+      ['churches in portland', { lat: 43.66, lon: -70.26 }, 'Portland, Maine'],
+      ['portland lighthouses', undefined, 'Portland, Maine'],
+      ['bridges in madison county', undefined, 'Madison County, Iowa'],
+      ['museums in washington', { lat: 38.9, lon: -77.03 }, 'Washington, District of Columbia'],
+      ['theaters in new york', { lat: 40.75, lon: -73.99 }, 'New York'],
+    ])('"%s" from %j is in %s', (text, position, where) => {
+      expect(topicOf(text, position).title.split(' in ')[1]).toBe(where);
+    });
+
+    test.each([
+      ['springfield churches', { lat: 39.8, lon: -89.65 }],
+      ['mills in washington county', undefined],
+      ['museums in washington', { lat: 38.9, lon: -77.03 }],
+      ['theaters in new york', undefined],
+      ['churches in richmond', undefined],
+    ])('"%s" offers the others, and each opens what it says', (text, near) => {
+      const { title, others } = topicOf(text, near);
+      expect(others.length).toBeGreaterThan(0);
+      for (const other of others) {
+        const opened = topicPlaces(register, other.text, { near });
+        expect([opened.title, opened.places.length]).toEqual([other.title, other.count]);
+        expect(other.title).not.toBe(title);
+      }
+    });
+  });
+
+  test.each(['cape cod', 'new england', 'places in savannah', 'places in cook county'])(
+    '"%s" opens as many places as it counts',
+    (text) => {
+      const { count } = searchPlaces(register, text).topic;
+      expect(count).toBeGreaterThan(40);
+      expect(topicPlaces(register, text).places).toHaveLength(count);
+    },
+  );
+
+  test('a city that is its own county is one result', () => {
+    expect(searchPlaces(register, 'anchorage ak').regions).toHaveLength(1);
+  });
+
+  test('Victorian takes in the styles of that age', () => {
+    const styles = topicPlaces(register, 'victorian houses').places.map(({ style }) => style);
+    expect(styles).toEqual(expect.arrayContaining(['Queen Anne', 'Second Empire']));
+  });
+
   test('results are ranked before they are cut to 50', () => {
     const position = { lat: 44.05, lon: -123.09 };
     const nearest = places

@@ -58,6 +58,11 @@ describe('Search', () => {
     expect(await screen.findByTestId('town-screen')).toHaveTextContent(/Independence National/);
   });
 
+  test('gives the places of an area that is no town or county', async () => {
+    await renderApp('/search?q=new%20england');
+    expect(await screen.findByTestId('search-topic')).toHaveTextContent(/Places in New England/);
+  });
+
   test('opens a topic as a list', async () => {
     await renderApp('/search?q=churches%20in%20new%20england');
     expect(await screen.findByTestId('search-topic')).toHaveTextContent(/Churches in New England/);

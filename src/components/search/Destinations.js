@@ -27,8 +27,8 @@ function regionRow(region) {
   };
 }
 
-const topicRow = ({ title, text, count }) => ({
-  id: 'topic',
+const topicRow = ({ title, text, count }, index) => ({
+  id: index === 0 ? 'topic' : `other-topic-${index}`,
   icon: 'albums-outline',
   title,
   detail: count === 1 ? '1 place' : `See all ${countOf(count, 'place')}`,
@@ -57,7 +57,7 @@ const pointRow = ({ lat, lon }) => ({
 export const destinationsOf = ({ point, regions, roads, topic }) => [
   ...(point ? [pointRow(point)] : []),
   ...regions.map(regionRow),
-  ...(topic?.count > 0 ? [topicRow(topic)] : []),
+  ...(topic ? [topic, ...topic.others] : []).filter(({ count }) => count > 0).map(topicRow),
   ...roads.map(roadRow),
 ];
 

@@ -68,7 +68,7 @@ function SearchResults({ results, position }) {
               >
                 {resultsText(results)}
               </AppText>
-              <ExportButton title={text} getPlaces={() => places} />
+              <ExportButton title={text} getPlaces={results.readWholeSet} />
             </View>
           )}
         </>
@@ -88,6 +88,7 @@ SearchResults.propTypes = {
     corrected: PropTypes.string,
     isClose: PropTypes.bool.isRequired,
     explain: PropTypes.func.isRequired,
+    readWholeSet: PropTypes.func.isRequired,
     isHiddenByFilters: PropTypes.bool.isRequired,
   }).isRequired,
   position: PropTypes.object,

@@ -95,7 +95,10 @@ export function meaningsOf(typed) {
       phrase += count > 1 ? ` ${next}` : next;
       joined += next;
       for (const meaning of PHRASES.get(phrase) ?? PHRASES.get(singularsOf(phrase)[0]) ?? []) {
-        meanings.push({ span: spanOf(index, count), ...meaning });
+        // On its own, "Manhattan" asks for no house that is called New York.
+        const isLoneRegion = count === typed.length && REGION_NICKNAMES.has(phrase);
+        const quality = isLoneRegion ? QUALITY.synonym : meaning.quality;
+        meanings.push({ span: spanOf(index, count), words: meaning.words, quality });
       }
       if (count === 2) {
         // "Portland Head lighthouse" is the Portland Headlight.

@@ -28,7 +28,8 @@ export function runsOf(typed) {
       for (const singular of singularsOf(word)) {
         runs.push({ key: head + phraseKey([singular]), first, last, isPlural: true });
       }
-      if (head && word.length > 1 && COUNTY_WORDS.some((each) => each.startsWith(word))) {
+      const mayBeCounty = word.length > 1 && COUNTY_WORDS.some((each) => each.startsWith(word));
+      if (head && mayBeCounty && keys[last] !== 'county') {
         runs.push({ key: `${head}county`, first, last });
       }
       head += keys[last];
@@ -46,6 +47,7 @@ export function regionsNamed(phrases, first, last) {
   // The register does not say which quarter of a town a place is in, so a quarter has no list.
   const regions = phrases.filter(({ kind }) => KIND_ORDER.includes(kind));
   const isFollowedByState = (region) =>
+    region.kind !== 'state' &&
     regions.some(
       (state) =>
         state.kind === 'state' &&

@@ -1,5 +1,6 @@
 import { partition } from 'es-toolkit/array/partition';
 import { range } from 'es-toolkit/math/range';
+import { contendersAmong } from '../namesakes.js';
 import { isRegion, LEAST_PLACES_OF_KNOWN_REGION, regionsNamed } from '../phrases.js';
 import { wordSet } from '../../../utils/wordTables.js';
 
@@ -13,8 +14,8 @@ const PLACES_WORDS = wordSet(
 );
 const WHERE_WORDS = wordSet('in near around');
 const NEAR_ME = /(?:^| )(?:(?:near|around|close to|by) (?:me|here)|nearby|near by)$/;
-const MOST_REGIONS = 3;
-const MOST_QUESTIONS = 4;
+const MOST_NAMESAKES = 8;
+const MOST_QUESTIONS = 3;
 const MOST_FREE_WORDS = 3;
 
 /** The typed words without a closing "near me". */
@@ -67,12 +68,17 @@ function widened(question) {
   ].filter(Boolean);
 }
 
+// "Cape Cod houses" are on the cape sooner than in its style.
+const isInArea = ({ region }) => region?.kind === 'area';
+const likelierFirst = (a, b) => a.free.length - b.free.length || isInArea(b) - isInArea(a);
+
 /**
  * The ways to read typed words as a topic, likeliest first. Each has its `facets`, the indexes of
  * `free` words that names must have, a `region` or `isNearMe`, and whether the set `isMeant` rather
- * than one place ("bridges in Brooklyn", not "Brooklyn Bridge").
+ * than one place ("bridges in Brooklyn", not "Brooklyn Bridge"). A region comes with its
+ * `namesakes`, which may take its place unless it `isSure`.
  */
-export function topicQuestions(typed, phrases) {
+export function topicQuestions(typed, phrases, position) {
   const last = withoutNearMe(typed).length - 1;
   const whole = readSubject(typed, phrases, 0, last);
   if (last < typed.length - 1) {
@@ -83,12 +89,18 @@ export function topicQuestions(typed, phrases) {
 
   const inRegions = (regions, first, end, link) => {
     const subject = regions.length > 0 && readSubject(typed, phrases, first, end);
-    return (subject ? regions.slice(0, MOST_REGIONS) : []).map((region) => ({
+    if (!subject) return [];
+    const { meant, regions: contenders } = contendersAmong(regions, position);
+    const region = meant ?? contenders[0];
+    return {
       ...subject,
       region,
+      namesakes: contenders.filter((each) => each !== region).slice(0, MOST_NAMESAKES),
+      isSure: Boolean(meant),
       isMeant: subject.isMeant || WHERE_WORDS.has(link),
+      isLinked: WHERE_WORDS.has(link),
       isAround: link === 'near' || link === 'around',
-    }));
+    };
   };
   const trailing = range(1, last + 1).flatMap((at) =>
     inRegions(regionsNamed(phrases, at, last), 0, at - 1, typed[at - 1]),
@@ -98,9 +110,15 @@ export function topicQuestions(typed, phrases) {
     range(0, last).flatMap((at) => inRegions(regionsNamed(phrases, 0, at), at + 1, last)),
     ({ region }) => region.kind !== 'town' || region.count >= LEAST_PLACES_OF_KNOWN_REGION,
   );
-  const anywhere = whole && whole.facets.length + whole.free.length > 0 ? [whole] : [];
+  // "Mills in Madison" are never the mills that have Madison in their names.
+  const namesWhere = trailing.some(({ isLinked }) => isLinked);
+  const anywhere =
+    whole && (whole.free.length > 0 ? !namesWhere : whole.facets.length > 0) ? [whole] : [];
+  // An area has no list in Browse, so its name alone asks for its places.
+  const areas = regionsNamed(phrases, 0, last).filter(({ kind }) => kind === 'area');
   const likeliest = [
-    ...[...anywhere, ...trailing, ...leading].sort((a, b) => a.free.length - b.free.length),
+    ...areas.map((region) => ({ facets: [], free: [], region, isMeant: false })),
+    ...[...anywhere, ...trailing, ...leading].sort(likelierFirst),
     ...doubtful
       .filter(({ isMeant }) => isMeant)
       .map((question) => ({ ...question, isMeant: false })),

@@ -108,6 +108,12 @@ export const THEMES = entryTable(`
 /** Words that the names of some styles have, and what people ask for those styles by. */
 export const STYLE_WORDS = phraseTable(`
   gothic: gothic, neo gothic, neogothic
+  victorian: victorian
+  queen anne: victorian
+  italianate: victorian
+  second empire: victorian
+  stick: victorian
+  eastlake: victorian
   greek revival: antebellum
   antebellum: antebellum
   tudor: tudor

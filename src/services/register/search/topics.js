@@ -17,6 +17,7 @@ import { STATE_NAMES } from '../../../data/states.js';
 const LEAST_BY_FREE_WORDS = 3;
 const FREE_WORD_FIELDS = [FIELD.name, FIELD.architect];
 const AROUND_METERS = 50000;
+const MOST_OTHERS = 2;
 
 const inStates = (codes) => anyOf(codes.map((code) => FIELD.other + code.toLowerCase()));
 const withWords = (field, text) => allOf(storedWords(text).map((word) => field + word));
@@ -74,11 +75,12 @@ function countOf(register, set, filters) {
   return register.get(`SELECT count(*) AS count ${sql}`, params).count;
 }
 
-/** The size of one type's whole set, which for houses is too large to count at a keystroke. */
-const countedAtBuild = ({ facets, free, region }) =>
-  facets.length === 1 && facets[0].kind === 'type' && free.length === 0 && !region
-    ? facets[0].count
-    : null;
+/** The size of a whole type or region, which may be too large to count at a keystroke. */
+function countedAtBuild({ facets, free, region, isAround }) {
+  if (free.length > 0 || isAround) return null;
+  if (region) return facets.length === 0 ? region.count : null;
+  return facets.length === 1 && facets[0].kind === 'type' ? facets[0].count : null;
+}
 
 /** The nearest of a set. Filters apply afterwards, so that they narrow what was in view. */
 function nearestOf(register, set, position) {
@@ -86,23 +88,60 @@ function nearestOf(register, set, position) {
   return { sql: 'SELECT value AS entry FROM json_each(?)', params: [JSON.stringify(entries)] };
 }
 
-/** The topic that a query asks for, as `{ title, text, set, count, isMeant, isNearMe }`, or null. */
-export function findTopic(register, query, { position, filters }) {
-  for (const question of topicQuestions(query.typed, query.phrases)) {
-    const whole = setOf(query, question);
-    const total = whole ? (countedAtBuild(question) ?? countOf(register, whole)) : 0;
-    if (total < (question.free.length > 0 ? LEAST_BY_FREE_WORDS : 1)) continue;
-    const isNearMe = Boolean(question.isNearMe && position);
-    const set = isNearMe ? nearestOf(register, whole, position) : whole;
-    return {
-      title: topicTitle(query.typed, { ...question, isNearMe }),
-      text: query.typed.join(' '),
-      set,
-      count: isNearMe || filters ? countOf(register, set, filters) : total,
-      isMeant: question.isMeant,
-      needsPosition: Boolean(question.isNearMe && !position),
-      isNearMe,
-    };
+/** A question's `{ question, whole, total }` in each region of its name that has any, best first. */
+function answersTo(register, query, asked) {
+  // What lies around a town is found by measuring every place of the topic, which is slow.
+  const { namesakes = [] } = asked.isAround ? {} : asked;
+  const answers = [asked.region, ...namesakes]
+    .map((region) => {
+      const question = { ...asked, region };
+      const whole = setOf(query, question);
+      const total = whole ? (countedAtBuild(question) ?? countOf(register, whole)) : 0;
+      return { question, whole, total };
+    })
+    .filter(({ total }) => total >= (asked.free.length > 0 ? LEAST_BY_FREE_WORDS : 1));
+  if (!asked.isSure) return answers.sort((a, b) => b.total - a.total);
+  return answers[0]?.question.region === asked.region ? answers : [];
+}
+
+/** The typed words with a region's state as its code, so that they can mean no namesake. */
+const withState = (typed, { kind, first, last, stateCode }) => [
+  ...typed.slice(0, kind === 'state' ? first : last + 1),
+  stateCode.toLowerCase(),
+  ...typed.slice(last + 1),
+];
+
+function toTopic(register, typed, { question, whole, total }, { position, filters }) {
+  const isNearMe = Boolean(question.isNearMe && position);
+  const set = isNearMe ? nearestOf(register, whole, position) : whole;
+  return {
+    title: topicTitle(typed, { ...question, isNearMe }),
+    text: typed.join(' '),
+    set,
+    count: isNearMe || filters ? countOf(register, set, filters) : total,
+    isMeant: question.isMeant,
+    needsPosition: Boolean(question.isNearMe && !position),
+    isNearMe,
+  };
+}
+
+/**
+ * The topic that a query asks for, as `{ title, text, set, count, isMeant, isNearMe }`, or null.
+ * Its `others` are the same topic in other towns or counties of that name.
+ */
+export function findTopic(register, query, options) {
+  const { typed, phrases } = query;
+  for (const question of topicQuestions(typed, phrases, options.position)) {
+    const [best, ...rest] = answersTo(register, query, question);
+    if (!best) continue;
+    const others = rest
+      .filter((answer) => answer.question.region.stateCode)
+      .slice(0, question.isMeant ? MOST_OTHERS : 0)
+      .map((answer) => ({
+        ...toTopic(register, typed, answer, options),
+        text: withState(typed, answer.question.region).join(' '),
+      }));
+    return { ...toTopic(register, typed, best, options), others };
   }
   return null;
 }
