@@ -27,12 +27,12 @@ const WRITERS = [
 
 async function loadSource(sourceDir) {
   const { snapshot, ...records } = await readSource(sourceDir);
-  const { places, reasons, withheldRows } = assemblePlaces(records);
-  if (places.length === 0) {
+  const assembled = assemblePlaces(records);
+  if (assembled.places.length === 0) {
     throw new InputError(`The sheet in ${sourceDir} has no listed place in a state or territory.`);
   }
   const highways = await readHighways(sourceDir);
-  return { sourceDir, snapshot, places, reasons, withheldRows, highways };
+  return { sourceDir, snapshot, ...assembled, highways };
 }
 
 /**

@@ -138,25 +138,15 @@ test('the sample loses nothing', () => {
 });
 
 describeWithSharedData('real data', () => {
-  test('loses only articles that name a withheld site or are about a film', () => {
-    const details = ['88002662'];
+  test('loses only articles that name a withheld site or are about something else', () => {
+    const revealing =
+      '66000502 66000566 73001698 74000985 74000986 74000987 88002662 95000582 99000207 99000974';
+    const stray = '00001533 68000049 82005034 84001307 85002439 87001200';
     expect(findLosses(sharedPath('register'), openRealRegister())).toEqual({
-      summary: [
-        '66000502',
-        '66000566',
-        '73001698',
-        '74000985',
-        '74000986',
-        '74000987',
-        '85002439',
-        '88002662',
-        '95000582',
-        '99000207',
-        '99000974',
-      ],
-      architect: details,
-      yearBuilt: details,
-      detailsUrl: details,
+      summary: `${revealing} ${stray}`.split(' ').sort(),
+      architect: ['88002662'],
+      yearBuilt: ['84001307', '88002662'],
+      detailsUrl: ['84001307', '88002662'],
     });
   });
 

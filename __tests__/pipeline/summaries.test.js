@@ -69,11 +69,55 @@ test.each([
 
 test.each([
   ['Town Hall is a 1938 drama film about a mayor.', false],
+  ['This is a list of the listings in Saline County, Kansas.', false],
+  ['Town Hall is a suburb of Salina. Its population was 44,000 at the 2010 census.', false],
+  ['Town Hall is a ghost town. Its population was 12 at the 2010 census.', true],
+  ['Town Hall is a hall in Salina, Utah.', false],
+  ['Town Hall is a copy of one in Salina, Utah. It is the oldest in Kansas.', true],
+  ['Town Hall was built by a native of Salina, Utah.', true],
+  ['TBD', false],
   ['Town Hall is a 1938 film theater.', true],
   ['Town Hall is a hall. Its namesake is a 1938 film about a mayor.', true],
 ])('the article "%s" is about the place: %s', async (text, isKept) => {
   const { register } = await buildWith(table(['70000001', text, ARTICLE]));
   expect(summaryOf(register, '70000001') !== null).toBe(isKept);
+});
+
+test('of namesakes that share an article, only the one in its town gets its text and details', async () => {
+  const text = 'Town Hall is a hall in Salina.';
+  const details = ['70000001', '70000002'].map((id) => `${id},,,1890,"${ARTICLE}"\n`);
+  const { register, places } = await buildWith(
+    table(['70000001', text, ARTICLE], ['70000002', text, ARTICLE]),
+    [{}, { 'Ref#': '70000002', 'City ': 'Abilene' }],
+    { 'details.csv': `Ref#,Architect,Style,Year Built,Source URL\n${details.join('')}` },
+  );
+  expect(places.map(({ id, yearBuilt }) => [summaryOf(register, id)?.text, yearBuilt])).toEqual([
+    [text, 1890],
+    [undefined, null],
+  ]);
+});
+
+test('the report says which summaries were left out, but prints no withheld number', async () => {
+  const { report } = await buildWith(
+    table(
+      ['70000001', 'A hall.', ''],
+      ['70000001', 'A corrected hall.', ''],
+      ['70000010', 'A mistyped hall.', ''],
+      ['71234567', 'A mound.', ''],
+    ),
+    [{}, WITHHELD],
+  );
+  expect(report).toMatch(/1 with a number that no listed place has \(70000010/);
+  expect(report).toMatch(/1 after an earlier row .*\(70000001/);
+  expect(report).toContain('1 that could give a withheld place away');
+  expect(report).not.toContain('71234567');
+});
+
+test('a short last row is refused as doubtful, and read once the advice is taken', async () => {
+  const summaries = 'Ref#,Summary,Source URL\n70000001,A hall.';
+  await expect(buildWith(summaries)).rejects.toThrow(/may be cut off.*line break/);
+  const { register } = await buildWith(`${summaries}\n`);
+  expect(summaryOf(register, '70000001').text).toBe('A hall.');
 });
 
 test('summaries.csv is not taken for the sheet', async () => {

@@ -50,6 +50,20 @@ test('one tap fetches the opening, which waits out a lost signal and is there ne
   expect(await screen.findByText('Page 4 of 5')).toBeOnTheScreen();
 });
 
+test('an amendment to a withheld place is told from its record alone', async () => {
+  await connect(startArchives({ files: { 93001622: MILL_PAGES } }));
+  await renderApp('/place/93001622');
+  await screen.findByTestId('open-nomination');
+  expect(screen.queryByTestId('fetch-opening')).toBeNull();
+
+  await press('open-nomination');
+  await screen.findByText('Page 4 of 5');
+  await press('back');
+  await screen.findByTestId('read-on');
+  expect(story()).toHaveTextContent(/^This site near Robeline/);
+  expect(screen.queryByTestId('story-credit')).toBeNull();
+});
+
 test.each([
   [null, /has not been digitized/],
   [['', ''], /is a scan with no text/],

@@ -11,6 +11,10 @@ const summary = { text: 'A mill.', source: 'wikipedia', url: 'https://en.wikiped
 
 test.each([
   [{ summary }, 'From Wikipedia contributors (CC BY-SA)'],
+  [
+    { summary: { ...summary, url: 'https://wikipedia.org/wiki/Mill' } },
+    'From Wikipedia contributors (CC BY-SA)',
+  ],
   [{ summary, opening: { text: 'A case.', page: 3 } }, 'From the nomination, page 3'],
   [{ opening: { text: 'A case.', page: null } }, 'From the nomination'],
   [{ summary: { ...summary, source: 'other', url: 'https://mills.test/a' } }, 'From mills.test'],

@@ -1,14 +1,13 @@
 import { groupBy } from '../collections.js';
 import { findWithheld } from '../withheld/findWithheld.js';
+import { addOptional } from './addOptional.js';
 import { mergeCounties } from './counties.js';
 import { describePlace } from './describe.js';
-import { addDetails, addRecord } from './details.js';
 import { addDistinctions } from './distinctions.js';
 import { selectListings } from './listings.js';
 import { locate } from './locate.js';
 import { learnGivenNames } from './personNames.js';
 import { findStrayPins, isNearCounty } from './strayPins.js';
-import { fromOpening, toSummary } from './summaries.js';
 import { mergeTerms } from './terms.js';
 import { mergeTowns } from './towns.js';
 
@@ -17,18 +16,6 @@ const ITS_COUNTY = { isNear: isNearCounty, gap: 'outsideCounty' };
 
 const byRank = (a, b) =>
   b.isLandmark - a.isLandmark || a.name.length - b.name.length || (a.id < b.id ? -1 : 1);
-
-/** Adds what the optional files say, the maintainer's first, unless it names a withheld site. */
-function addOptional(place, { detail, written, gathered }, { mentions }) {
-  const isSafe = (...texts) => !mentions.isInProse(place, texts.join(' '));
-  if (detail && isSafe(detail.link)) addDetails(place, detail);
-  if (gathered?.record) addRecord(place, gathered.record);
-  const summaries = [
-    written && toSummary(written),
-    gathered?.opening && fromOpening(gathered.opening),
-  ];
-  place.summary = summaries.find((each) => each && isSafe(each.text, each.url)) ?? null;
-}
 
 /**
  * Joins what `readSource` read into places, in rank order. `reasons` holds, for each reason to
@@ -39,21 +26,15 @@ export function assemblePlaces({ rows, features, details, summaries, gathered })
   const { listings, reasons } = selectListings(rows, withheld.ids);
   const context = { withheld, isGivenName: learnGivenNames(rows) };
   const featuresById = groupBy(features, ({ id }) => id);
-  const detailsById = groupBy(details, ({ id }) => id);
-  const summariesById = groupBy(
-    summaries.filter(({ text }) => text),
-    ({ id }) => id,
-  );
   const geometriesOf = ({ id }) => (featuresById.get(id) ?? []).map(({ geometry }) => geometry);
 
   const places = listings.map((listing) => {
     const { id } = listing;
     const place = describePlace(listing, featuresById.get(id) ?? [], context);
     if (withheld.revealingIds.has(id)) return Object.assign(place, CONCEALED);
-    const [detail, written] = [detailsById.get(id)?.[0], summariesById.get(id)?.[0]];
-    addOptional(place, { detail, written, gathered: gathered.get(id) }, withheld);
     return Object.assign(place, locate(place, geometriesOf(place)));
   });
+  const unusedSummaries = addOptional(places, { details, summaries, gathered }, withheld);
   mergeCounties(places);
   mergeTowns(places);
   for (const place of findStrayPins(places)) {
@@ -63,5 +44,5 @@ export function assemblePlaces({ rows, features, details, summaries, gathered })
   mergeTerms(places, 'style');
   addDistinctions(places);
   places.sort(byRank).forEach((place, index) => (place.rank = index + 1));
-  return { places, reasons, withheldRows: withheld.rows };
+  return { places, reasons, unusedSummaries, withheldRows: withheld.rows };
 }

@@ -1,4 +1,4 @@
-import { isWikipedia } from './summaries.js';
+import { isWikipedia } from '../../src/domain/place/wikipedia.js';
 import { joinTerms, showRecordedMaker, showStyle, withoutBlanks } from './terms.js';
 
 export const DETAIL_FIELDS = ['architect', 'style', 'yearBuilt'];

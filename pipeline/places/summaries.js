@@ -1,3 +1,5 @@
+import { isWikipedia } from '../../src/domain/place/wikipedia.js';
+
 // Plain text made from an article keeps marks such as "[citation needed]", and a footnote's page: ":5".
 const EDITORS_MARKS =
   / ?\[(?:[a-z]+ needed|[a-z ]+\?|update|dead link|(?:note |nb? )?\d+)\]|(?:(?<=[.,]) ?\[[a-z]\]|(?<=\S)\[[a-c]\])(?= |$)|(?<=[.,]) :(?:Part )?\d+(?:(?:[-–]|, ?)\d+)*/gi;
@@ -22,16 +24,9 @@ const withoutMarkup = (text) =>
     .replace(REPEATED_POSITION, '')
     .replace(STRAY_SPACE, '');
 
-export const isWikipedia = (url) => /(?:^|\.)wikipedia\.org$/.test(new URL(url).hostname);
-
-// A place's title on Wikipedia may belong to a work that was named after it.
-const ABOUT_A_WORK =
-  /^[^.]* is an? \d{4} (?:[\w-]+ )*(?:film|novel) (?:about|based|by|directed|starring)\b/;
-
-/** A row of summaries.csv as a place's `summary`, if it is one. Its link says whom to credit. */
+/** A row of summaries.csv as a place's `summary`. Its link says whom to credit. */
 export function toSummary({ text, link }) {
-  if (!link || !isWikipedia(link)) return { text, url: link, source: 'other', page: null };
-  if (ABOUT_A_WORK.test(text)) return null;
+  if (!isWikipedia(link)) return { text, url: link, source: 'other', page: null };
   return { text: withoutMarkup(text), url: link, source: 'wikipedia', page: null };
 }
 

@@ -1,8 +1,8 @@
+import { articleIn } from '../../src/domain/place/wikipedia.js';
 import { foldText } from '../../src/utils/fold.js';
 import { countEach } from '../collections.js';
 import { PARK_UNIT } from './fame.js';
 
-const ARTICLE = /^https:\/\/en\.wikipedia\.org\/wiki\/([^#?]+)/;
 // "Swan House (Atlanta)", "Fort Jefferson, Florida"
 const QUALIFIER = /_\(.*|,_.*/;
 const LIST = /^(List|National Register)\b/;
@@ -20,7 +20,7 @@ const SUBJECT = /^.{0,250}?(?= (?:is|was|are|were) )/;
 const PERSONS_PLACE = /^([^,]+), [^,]+(?:, [JS]r\.)?, ([^,(]+)$/;
 
 function titleOf(url) {
-  const [, path] = ARTICLE.exec(url ?? '') ?? [];
+  const path = articleIn(url);
   if (!path) return null;
   const title = new URLSearchParams(`title=${path.replace(/[&+]/g, encodeURIComponent)}`).get(
     'title',

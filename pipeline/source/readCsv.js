@@ -42,12 +42,14 @@ export function readCsv(file, { isHeader, maxTitleRows }) {
   const runaway = grid.findIndex((cells) => cells.some((cell) => holdsRows(cell, layout)));
   if (runaway >= 0) {
     throw new InputError(
-      `${file}, row ${runaway + 1}: a quotation mark is not closed, so the next rows run into this one.`,
+      `${file}, row ${runaway + 1}: a quotation mark seems not to be closed, since one cell holds lines that look like rows.`,
     );
   }
   const last = grid.at(-1) ?? [];
   if (!/[\r\n]$/.test(text) && /^\d/.test(last[0]) && last.length < layout.width) {
-    throw new InputError(`${file} is cut off in row ${grid.length}.`);
+    throw new InputError(
+      `${file} may be cut off: row ${grid.length} has too few cells. If it is whole, end it with a line break.`,
+    );
   }
   return grid;
 }

@@ -1,4 +1,4 @@
-import { isWikipedia } from '../places/summaries.js';
+import { isWikipedia } from '../../src/domain/place/wikipedia.js';
 import { describeBuild } from '../report.js';
 
 const COUNTS = `
@@ -11,14 +11,13 @@ const WIKIPEDIA_CREDIT = 'Wikipedia contributors (CC BY-SA): some summaries and 
 /** A download's snapshot knows nothing of the files that the maintainer adds. */
 function creditsOf({ credits }, places) {
   const isUsed = places.some(
-    ({ summary, detailsUrl }) =>
-      summary?.source === 'wikipedia' || (detailsUrl && isWikipedia(detailsUrl)),
+    ({ summary, detailsUrl }) => summary?.source === 'wikipedia' || isWikipedia(detailsUrl),
   );
   const isCredited = credits.some((credit) => credit.includes('Wikipedia'));
   return isUsed && !isCredited ? [...credits, WIKIPEDIA_CREDIT] : credits;
 }
 
-export function writeAbout(database, { snapshot, places, reasons }) {
+export function writeAbout(database, { snapshot, places, reasons, unusedSummaries }) {
   const counts = database.prepare(COUNTS).get();
   const leftOut = Object.fromEntries(
     Object.entries(reasons).map(([reason, listings]) => [reason, listings.length]),
@@ -27,5 +26,5 @@ export function writeAbout(database, { snapshot, places, reasons }) {
   database
     .prepare('INSERT INTO About VALUES (?)')
     .run(JSON.stringify({ ...snapshot, credits: creditsOf(snapshot, places), counts, leftOut }));
-  return describeBuild({ places, reasons, snapshot, counts });
+  return describeBuild({ places, reasons, unusedSummaries, snapshot, counts });
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { storyOf } from '../../domain/place/story.js';
+import { mayQuoteNomination, storyOf } from '../../domain/place/story.js';
 import { useNominationDigest } from '../../hooks/nomination/useNominationDigest.js';
 import { usePlaceSummary } from '../../hooks/place/usePlaceSummary.js';
 import { styles } from '../../styles/Story_styles.js';
@@ -49,7 +49,8 @@ export default function Story({ place }) {
   const digest = useNominationDigest(place);
   const story = storyOf(place, { opening: digest?.opening, summary: usePlaceSummary(place) });
   const [isWhole, setIsWhole] = useState(false);
-  const note = story.credit ?? WHY_NO_OPENING[digest?.status];
+  const lacksOpening = story.source === 'record' && mayQuoteNomination(place);
+  const note = lacksOpening ? WHY_NO_OPENING[digest?.status] : story.credit;
   return (
     <View style={styles.story} testID="place-story">
       <AppText variant="overline" color="accent" role="heading" aria-level={2}>
@@ -63,7 +64,7 @@ export default function Story({ place }) {
           {note}
         </AppText>
       )}
-      {story.source === 'record' && !digest && (
+      {lacksOpening && !digest && (
         <View style={styles.fetch}>
           <FetchOpening place={place} />
         </View>

@@ -1,14 +1,16 @@
 import { firstSentence } from './firstSentence.js';
 import { placeSentence } from './placeSentence.js';
+import { isWikipedia } from './wikipedia.js';
 
 // About what fits a phone's first screen with the actions in view beneath it.
 const LEAD_LENGTH = 400;
 const LEAST_WORTH_HIDING = 100;
 
-export function siteCreditOf(url) {
-  const site = new URL(url).hostname;
-  return site.endsWith('.wikipedia.org') ? 'Wikipedia contributors (CC BY-SA)' : site;
-}
+export const siteCreditOf = (url) =>
+  isWikipedia(url) ? 'Wikipedia contributors (CC BY-SA)' : new URL(url).hostname;
+
+/** The nomination of an amendment to a withheld place may well say where that place is. */
+export const mayQuoteNomination = ({ gap }) => gap !== 'concealed';
 
 function creditOf({ source, page, url }) {
   if (source === 'nomination') return `From the nomination${page ? `, page ${page}` : ''}`;
@@ -33,7 +35,8 @@ function leadOf(text) {
  * its bundled `summary`, else a sentence made from the 'record', which needs no credit.
  */
 export function storyOf(place, { opening, summary }) {
-  const told = opening ? { ...opening, source: 'nomination' } : summary;
+  const told =
+    opening && mayQuoteNomination(place) ? { ...opening, source: 'nomination' } : summary;
   if (told) return { ...told, lead: leadOf(told.text), credit: creditOf(told) };
   const text = placeSentence(place);
   return { text, lead: text, source: 'record' };

@@ -1,4 +1,5 @@
 import { foldedWords } from './words.js';
+import { articleIn } from '../place/wikipedia.js';
 
 const SHORTEST_TEXT = 2;
 // Longer than any name or address together with its town.
@@ -16,7 +17,6 @@ const ZIP_CODE =
 // What a map's card adds: a rating such as "4.7 (3,412)", a telephone number, opening hours.
 const CARD_EXTRAS =
   /\s[0-5]\.\d\s*[★☆]*\s*\([\d,.]+k?\)|(?:\+1 )?\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}\b|\b(?:opens?|closes) \d[\d:]* ?[ap]m\b/gi;
-const ARTICLE_LINK = /^\s*(?:https?:\/\/)?[a-z.]*wikipedia\.org\/wiki\/([^#?]+).*/i;
 const UNIT =
   /(?<=\d.*[a-z].*)[,\s]+(?:(?:suite|ste|apt|unit|floor|fl|room|rm)\b\.?\s*#?(?:\d{1,4}[a-z]?|[a-z])\b|#\s*\d+[a-z]?(?=,)|\d+(?:st|nd|rd|th) fl(?:oor)?\b)/i;
 
@@ -29,8 +29,8 @@ export const isLongEnough = (text) => text.trim().length >= SHORTEST_TEXT;
 /** The folded words to search for; none if the text cannot match anything. */
 export function typedWords(text) {
   if (text.length > LONGEST_TEXT || OTHER_ALPHABETS.test(text)) return [];
-  const title = ARTICLE_LINK.exec(text)?.[1]
-    .replace(/%27/g, '')
+  const title = articleIn(text)
+    ?.replace(/%27/g, '')
     .replace(/(?:%[\da-f]{2})+/gi, ' ');
   const bare = title ?? (/\d/.test(text) ? withoutPostalWords(text) : text);
   const words = foldedWords(bare).slice(0, MOST_WORDS);
