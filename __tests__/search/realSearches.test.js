@@ -6,6 +6,7 @@ import { sharedPath } from '../../scripts/lib/paths.js';
 import { searchPlaces } from '../../src/services/register/search/searchPlaces.js';
 import { tallySearch } from '../../src/services/register/search/tallySearch.js';
 import { topicPlaces } from '../../src/services/register/search/topics.js';
+import { wholeResults } from '../../src/services/register/search/wholeResults.js';
 import { distanceMeters } from '../../src/utils/geo.js';
 import { describeWithSharedData, openRealRegister } from '../support/registers.js';
 
@@ -152,6 +153,13 @@ describeWithSharedData('search on the real register', () => {
       expect(topicPlaces(register, text).places).toHaveLength(count);
     },
   );
+
+  test.each(['lighthouses in maine', 'cape cod'])('"%s" is exported past the fiftieth', (text) => {
+    const results = searchPlaces(register, text);
+    const exported = wholeResults(register, results, {});
+    expect(exported.slice(0, 50)).toEqual(results.places);
+    expect(exported.length).toBeGreaterThanOrEqual(Math.max(results.topic.count, 51));
+  });
 
   test('a city that is its own county is one result', () => {
     expect(searchPlaces(register, 'anchorage ak').regions).toHaveLength(1);

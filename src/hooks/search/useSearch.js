@@ -4,7 +4,7 @@ import { isLongEnough } from '../../domain/search/typedText.js';
 import { tallyRegion } from '../../services/register/regions.js';
 import { searchPlaces } from '../../services/register/search/searchPlaces.js';
 import { tallySearch } from '../../services/register/search/tallySearch.js';
-import { topicPlaces } from '../../services/register/search/topics.js';
+import { wholeResults } from '../../services/register/search/wholeResults.js';
 import { useFilters } from '../filters/useFilters.js';
 import { useRegister } from '../common/useRegister.js';
 
@@ -15,12 +15,6 @@ const DEBOUNCE_MS = 100;
 const WARM_UP_TEXT = 'old mills rooad tour';
 const WARM_UP_DELAY_MS = 150;
 
-/** The places found or, where they are only the start of a topic that was asked for, all of it. */
-function wholeSetOf(register, { places, topic }, { position, filters }) {
-  const isCut = topic?.isMeant && topic.count > places.length;
-  return isCut ? topicPlaces(register, topic.text, { near: position, filters }).places : places;
-}
-
 function search(register, text, options) {
   if (!isLongEnough(text)) return null;
   const found = searchPlaces(register, text, options);
@@ -28,7 +22,7 @@ function search(register, text, options) {
     ...found,
     ...departuresOf(found),
     text,
-    readWholeSet: () => wholeSetOf(register, found, options),
+    readWholeSet: () => wholeResults(register, found, options),
     explain: (place) => explainMatch(place, found.query),
   };
 }
