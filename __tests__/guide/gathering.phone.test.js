@@ -7,7 +7,7 @@ import { renderApp } from '../support/renderApp.js';
 import { startStandIn } from '../support/standIn.js';
 import { ANSWER, FACT, NOMINATION, QUOTE } from './answers.js';
 import { GUIDE, press, setUp, statusOf } from './support.js';
-import { fact } from './wardMill.js';
+import { fact, question } from './wardMill.js';
 
 test('spends nothing on a nomination that failed to load until the user chooses', async () => {
   const { ai, archives } = await setUp({ failures: { all: 'unavailable' } });
@@ -109,6 +109,14 @@ test('says so when there is no nomination and nothing passes the check', async (
   await renderApp(GUIDE);
   await screen.findByText('Nothing passed the check');
   expect(screen.getByText(/has not been digitized/)).toBeOnTheScreen();
+});
+
+test('never reads the nomination of an amendment to a withheld place', async () => {
+  const { ai, archives } = await setUp();
+  ai.answerWith({ claims: [question('Who lived here?', 'R')] });
+  await renderApp('/place/93001622/guide/events');
+  expect(await screen.findByText(/could say where a withheld place is/)).toBeOnTheScreen();
+  expect(archives.requests).toEqual([]);
 });
 
 test('goes on without a Library that never answers', async () => {

@@ -77,12 +77,26 @@ test.each([
 test.each([
   ['it was his son who kept it', 'unchecked'],
   ['No ledger is mentioned', 'unchecked'],
+  ['Supported except for the year', 'unchecked'],
+  ['The passage does not support the date', 'unchecked'],
   ['', 'fact'],
+  ['None found', 'fact'],
+  ['No discrepancies.', 'fact'],
+  ['All details match.', 'fact'],
   ['None.', 'fact'],
   ['n/a', 'fact'],
   ['No problems found', 'fact'],
 ])('a yes with the problem "%s" leaves a statement %s', (problem, standing) => {
   expect(standingsOf(judge(REPLY, [1, true, problem], [2, true]))[0]).toBe(standing);
+});
+
+test('a reading that settles nothing is a failure, not a check to be paid for again unawares', () => {
+  expect(() => judge(REPLY, [1, true, 'the wages'], [2, true, 'the mill'])).toThrow();
+});
+
+test('a question that follows a refused fact goes with it', () => {
+  const reply = replyOf(BUILT, question('Why did he build it?', 'N2'));
+  expect(judge(reply, [1, false]).claims).toEqual([]);
 });
 
 describe('an inference drawn from the fact before it', () => {

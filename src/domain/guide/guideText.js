@@ -24,6 +24,8 @@ function nominationNote({ nomination, pagesRead, pageCount }) {
       return 'The nomination is a scan with no text, and was not read.';
     case 'notDigitized':
       return 'The nomination has not been digitized, so it was not read.';
+    case 'withheld':
+      return 'The nomination was not read, since it could say where a withheld place is.';
     default:
       return 'The nomination was not loaded, so it was not read.';
   }

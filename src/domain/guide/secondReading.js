@@ -37,8 +37,15 @@ const givenVerdicts = z.object({
   ),
 });
 
-const NO_PROBLEM =
-  /^\W*(?:(?:n\/?a|none|nothing|null|ok)\W*$|$|no (?:problem|issue)|(?:fully )?supported\b)/i;
+// Asked to leave the problem empty, a model may say in words that there is none.
+const SAYS_NONE =
+  /^\W*$|^\W*(?:n\/?a|none|nothing|null|ok|no (?:problem|issue|error|discrepanc)\w*)(?: \w+ed| found)?\W*$/i;
+const AFFIRMS = /\b(?:support|match|confirm)/i;
+const HEDGES =
+  /\b(?:no|not|but|except|only|(?:al)?though|however|partly|partially|mostly|lacks?)\b|n['’]t/i;
+
+const isClearYes = ({ problem }) =>
+  SAYS_NONE.test(problem) || (AFFIRMS.test(problem) && !HEDGES.test(problem));
 
 /** The second request: a report's unchecked facts, and only the passages that they cite. */
 export function readingPrompt(place, report) {
@@ -56,12 +63,13 @@ export function readingPrompt(place, report) {
 
 /**
  * The report after the second reading's reply: a fact is confirmed, dropped and counted or, if it
- * was given no clear verdict, still unchecked. Throws if the reply judges nothing, or is misnumbered.
+ * was given no clear verdict, still unchecked. Throws if the reply settles nothing, or is misnumbered.
  */
 export function applyVerdicts(report, json) {
   const facts = uncheckedIn(report);
   const verdicts = givenVerdicts.parse(json).verdicts.filter(Boolean);
-  if (verdicts.length === 0) throw new Error('The reply holds no verdict.');
+  if (!verdicts.some((one) => !one.supported || isClearYes(one)))
+    throw new Error('The reply holds no clear verdict.');
   // Counted from 0, say, every verdict would fall on its neighbour.
   if (!verdicts.every(({ statement }) => facts[statement - 1])) {
     throw new Error('The reply judges a statement that it was not given.');
@@ -70,7 +78,7 @@ export function applyVerdicts(report, json) {
   const claims = survivorsOf(report.claims, (claim) => {
     const own = verdicts.filter(({ statement }) => facts[statement - 1] === claim);
     if (own.some(({ supported }) => !supported)) return null;
-    const isConfirmed = own.length > 0 && own.every(({ problem }) => NO_PROBLEM.test(problem));
+    const isConfirmed = own.length > 0 && own.every(isClearYes);
     return isConfirmed ? { ...omit(claim, ['passageIds']), isConfirmed } : claim;
   });
   const stillNeeded = claims.flatMap(({ passageIds = [] }) => passageIds);

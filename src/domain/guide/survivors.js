@@ -2,13 +2,13 @@
 const sectionOf = ({ section, heading }) => section ?? heading;
 
 const isDrawnFrom = (claim, fact) =>
-  claim.kind === 'inference' &&
+  claim.kind !== 'fact' &&
   sectionOf(claim) === sectionOf(fact) &&
   claim.sourceIds.some((id) => fact.sourceIds.includes(id));
 
 /**
- * What `judge` makes of each claim, less those that it gives null for. An inference that follows a
- * dropped fact and cites its source goes too: "Her refusal suggests…" would tell the fact again.
+ * What `judge` makes of each claim, less those that it gives null for. An inference or question that
+ * follows a dropped fact and cites its source goes too: "Why did she refuse?" would tell it again.
  */
 export function survivorsOf(claims, judge) {
   let droppedFact = null;

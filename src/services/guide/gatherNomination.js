@@ -1,5 +1,6 @@
 import { fromByteArray } from 'base64-js';
 import { askUser } from '../jobs/askUser.js';
+import { mayQuoteNomination } from '../../domain/place/story.js';
 import { countOf, formatBytes } from '../../utils/format.js';
 import { loadNomination, loadNominationFile } from '../archives/nominations/loadNomination.js';
 
@@ -54,8 +55,10 @@ async function orWithout(loading, drawback, options) {
  * The nomination as `guideTask` takes it. One that exists but cannot be had is never skipped without
  * the user's word, since they would pay for a guide with little in it.
  */
-export const gatherNomination = (place, options) =>
-  orWithout(() => load(place, options), THIN_GUIDE, options);
+export async function gatherNomination(place, options) {
+  if (!mayQuoteNomination(place)) return { nomination: { status: 'withheld' } };
+  return orWithout(() => load(place, options), THIN_GUIDE, options);
+}
 
 /** The pages that a report's quotes came from, fetched again if need be, or none by the user's word. */
 export async function gatherQuotedPages(place, options) {
