@@ -9,6 +9,7 @@ const NAMES = [
   ['Philadelphia'],
   ['La Crosse'],
   ['Hagåtña'],
+  ['Falls Church'],
 ];
 const namesFor = (text) =>
   narrowByText(NAMES, (texts) => findableWords(...texts), text).map(([name]) => name);
@@ -23,6 +24,7 @@ test.each([
   ['philadelpia', 'Philadelphia'],
   ['lacrosse', 'La Crosse'],
   ['hagatna', 'Hagåtña'],
+  ['churches', 'Falls Church'],
 ])('a find field takes "%s" for %s', (text, name) => expect(namesFor(text)).toEqual([name]));
 
 test('no text keeps every item, and a stranger keeps none', () => {

@@ -1,5 +1,12 @@
 import { REGION_NICKNAMES } from './nicknames.js';
-import { completionsOf, formsOf, indexedWords, isFiller, foldedWords } from './words.js';
+import {
+  completionsOf,
+  formsOf,
+  indexedWords,
+  isFiller,
+  foldedWords,
+  singularsOf,
+} from './words.js';
 import { areOneSlipApart } from '../../utils/spelling.js';
 
 const SLIPS = { shortest: 5, swaps: true };
@@ -9,7 +16,11 @@ export const findableWords = (...texts) =>
   texts.filter(Boolean).flatMap((text) => indexedWords(text));
 
 function wordTest(typed, allowsSlips) {
-  const forms = [...formsOf(typed), ...(typed.length > 2 ? completionsOf(typed) : [])];
+  const forms = [
+    ...formsOf(typed),
+    ...singularsOf(typed),
+    ...(typed.length > 2 ? completionsOf(typed) : []),
+  ];
   return (word) =>
     word.startsWith(typed) ||
     forms.includes(word) ||

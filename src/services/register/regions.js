@@ -1,5 +1,6 @@
 import { NO_TOWN_LABEL, STATE_NAMES } from '../../data/states.js';
 import { countyName } from '../../domain/browse/counties.js';
+import { areasOf } from '../../domain/search/topics/areas.js';
 import { filterCondition, hasFilters } from './filters.js';
 import { readSummaries } from './places.js';
 
@@ -74,10 +75,13 @@ export const listStates = (register, filters, visitedIds = []) =>
     ...counts,
   }));
 
+const stateWords = (stateCode) => `${STATE_NAMES[stateCode]} ${stateCode}`;
+
 export const listTowns = (register, stateCode, filters, visitedIds = []) =>
   listParts(register, 'city', { stateCode }, filters, visitedIds).map(({ key, ...counts }) => ({
     city: key,
     name: key || NO_TOWN_LABEL,
+    within: stateWords(stateCode),
     ...counts,
   }));
 
@@ -85,6 +89,7 @@ export const listCounties = (register, stateCode, filters, visitedIds = []) =>
   listParts(register, 'county', { stateCode }, filters, visitedIds).map(({ key, ...counts }) => ({
     county: key,
     name: countyName(key, stateCode),
+    within: [stateWords(stateCode), ...areasOf(key, stateCode)].join(' '),
     ...counts,
   }));
 

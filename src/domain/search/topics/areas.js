@@ -138,3 +138,9 @@ export const AREAS = entryTable(`
     states: HI
     counties: Hawaii
 `);
+
+/** The titles of the areas that a county is part of. */
+export const areasOf = (county, stateCode) =>
+  AREAS.filter(({ states, counties }) => states[0] === stateCode && counties?.includes(county)).map(
+    ({ title }) => title,
+  );
