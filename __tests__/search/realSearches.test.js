@@ -120,12 +120,15 @@ describeWithSharedData('search on the real register', () => {
     test.each([
       ['churches in portland', undefined, 'Portland, Oregon'],
       ['churches in portland', { lat: 43.66, lon: -70.26 }, 'Portland, Maine'],
+      ['lighthouses in portland', { lat: 45.52, lon: -122.68 }, 'Portland, Maine'],
+      ['lighthouses near salem', undefined, 'Salem, Massachusetts'],
+      ['art deco in miami', { lat: 33.45, lon: -111.5 }, 'Miami, Florida'],
       ['portland lighthouses', undefined, 'Portland, Maine'],
       ['bridges in madison county', undefined, 'Madison County, Iowa'],
       ['museums in washington', { lat: 38.9, lon: -77.03 }, 'Washington, District of Columbia'],
       ['theaters in new york', { lat: 40.75, lon: -73.99 }, 'New York'],
     ])('"%s" from %j is in %s', (text, position, where) => {
-      expect(topicOf(text, position).title.split(' in ')[1]).toBe(where);
+      expect(topicOf(text, position).title.split(/ (?:in|near) /)[1]).toBe(where);
     });
 
     test.each([
@@ -159,6 +162,30 @@ describeWithSharedData('search on the real register', () => {
     const exported = wholeResults(register, results, {});
     expect(exported.slice(0, 50)).toEqual(results.places);
     expect(exported.length).toBeGreaterThanOrEqual(Math.max(results.topic.count, 51));
+  });
+
+  test.each(['hotels in new york city', 'theaters in columbus', 'mills in washington county'])(
+    '"%s" leads with places that are there',
+    (text) => {
+      const numbersOf = (some) => some.map(({ refNumber }) => refNumber);
+      expect(numbersOf(topicPlaces(register, text).places)).toEqual(
+        expect.arrayContaining(numbersOf(found(text).slice(0, 2))),
+      );
+    },
+  );
+
+  test.each([
+    ['forts in texas', /^Fort Davis National/, /Fort Worth|Fort Bend|Bridge$/],
+    ['missions in california', /^Mission Dolores/, /(?:Theater|Brewery|Coaster)$/],
+  ])('"%s" leaves out what is only named after one', (text, member, stranger) => {
+    const names = topicPlaces(register, text).places.map(({ name }) => name);
+    expect(names).toContainEqual(expect.stringMatching(member));
+    expect(names.filter((name) => stranger.test(name))).toEqual([]);
+  });
+
+  test('an area is not offered again as the town that it lies in', () => {
+    const { topic } = searchPlaces(register, 'churches in brooklyn');
+    expect(topic).toMatchObject({ title: 'Churches in Brooklyn', others: [] });
   });
 
   test('a city that is its own county is one result', () => {

@@ -4,12 +4,13 @@ import { STYLE_WORDS, THEMES } from '../../src/domain/search/topics/themes.js';
 import { TYPES } from '../../src/domain/search/topics/types.js';
 import { pluralOf, storedWords } from '../../src/domain/search/words.js';
 import { wordSet } from '../../src/utils/wordTables.js';
-import { countEach, groupBy } from '../collections.js';
+import { countEach, groupBy, memoize } from '../collections.js';
+import { withoutBorrowedTypes } from './borrowedNames.js';
 
 const END_OF_NAME = '$';
 // "Church Street" is no church, and "Mill Creek" no mill.
 const AFTER_A_NAMESAKE = wordSet(`st street avenue road lane drive creek river run hill hills valley
-  springs point rock county township heights city grove square brook pond mountain inn control`);
+  springs point rock county township heights city grove square brook pond mountain beach inn control`);
 const LEAST_OF_A_TYPE = 10;
 const LEAST_SHARE_AT_END = 0.2;
 const SCHOOL_OF_DESIGN = /^(Prairie|Chicago) school$/i;
@@ -109,7 +110,9 @@ export function findTopics(texts) {
     ({ key }) => key,
   );
 
-  const terms = texts.map(({ place, name, otherNames }) => {
+  const townWords = memoize((city) => storedWords(city));
+  const terms = texts.map(({ place, name, otherNames, county }) => {
+    const localities = [townWords(place.city), county];
     const values = [
       `kind ${place.kind}`,
       place.isLandmark && 'kind landmark',
@@ -117,7 +120,7 @@ export function findTopics(texts) {
       ...itemsOf(place.style).map((value) => `styles ${value}`),
     ];
     const found = new Set([
-      ...[name, ...otherNames].flatMap(inName),
+      ...[name, ...otherNames].flatMap((words) => inName(withoutBorrowedTypes(words, localities))),
       ...(place.summary ? inSummary(storedWords(place.summary.text)) : []),
       ...values.flatMap((key) => byValue.get(key) ?? []).map(({ topic }) => topic),
     ]);

@@ -14,8 +14,12 @@ export const isCloseBy = (region, position) => metersTo(region, position) < CLOS
  * Of regions that share a name, likeliest first, those that may be intended. One is `meant` outright
  * if it is a state or area, or the user is there; otherwise only what is asked of them can tell.
  */
-export function contendersAmong(regions, position) {
-  const [first] = regions;
+export function contendersAmong(named, position) {
+  const [first] = named;
+  // An area takes in the town of its name.
+  const regions = named.filter(
+    (region) => region === first || first.kind !== 'area' || region.stateCode !== first.stateCode,
+  );
   const isRival = ({ count }, share) =>
     count >= Math.min(first.count * share, LEAST_PLACES_OF_KNOWN_REGION);
   const local = regions.find(

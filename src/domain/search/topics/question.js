@@ -15,6 +15,7 @@ const PLACES_WORDS = wordSet(
 const WHERE_WORDS = wordSet('in near around');
 const NEAR_ME = /(?:^| )(?:(?:near|around|close to|by) (?:me|here)|nearby|near by)$/;
 const MOST_NAMESAKES = 8;
+const MOST_FALLBACKS = 2;
 const MOST_QUESTIONS = 3;
 const MOST_FREE_WORDS = 3;
 
@@ -52,18 +53,22 @@ function readSubject(typed, phrases, first, last) {
     free.length > MOST_FREE_WORDS
   )
     return null;
-  return { facets, free, isMeant: isMany || !isOne };
+  return { facets, free, isMany, isMeant: isMany || !isOne };
 }
 
 /**
- * What to offer where a question has no places: those around the town, or the type alone, since few
- * records give a style or theme. The title says which set it is.
+ * What to offer where a question has no places: those around the town, those of a namesake that was
+ * passed over, or the type alone, since few records give a style or theme. The title says which.
  */
 function widened(question) {
   const types = question.facets.filter(({ kind }) => kind === 'type');
   const isNarrowed = types.length > 0 && types.length < question.facets.length;
+  const passedOver = question.isSure || question.isAround ? question.namesakes : [];
   return [
     question.region?.kind === 'town' && !question.isAround && { ...question, isAround: true },
+    ...passedOver
+      .slice(0, MOST_FALLBACKS)
+      .map((region) => ({ ...question, region, namesakes: [] })),
     question.region && isNarrowed && { ...question, facets: types },
   ].filter(Boolean);
 }

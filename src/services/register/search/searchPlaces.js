@@ -55,7 +55,7 @@ function searchByNumber(register, figures, { filters }) {
 /** A topic's places follow the names that match best, and lead the rest if the set was meant. */
 function withTopic(register, matches, topic, options) {
   const leads = ({ isPrefix, isExact, isNearlyWhole, setAside }) =>
-    isPrefix || (isNearlyWhole && setAside === 0) || (isExact && !topic.isMeant);
+    isPrefix || (isNearlyWhole && setAside === 0 && !topic.isPlaced) || (isExact && !topic.isMeant);
   const entriesOf = (some) => some.map(({ place }) => place.id);
   const leading = entriesOf(matches.filter(leads));
   if (leading.length >= MOST_RESULTS) return leading;

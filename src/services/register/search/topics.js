@@ -120,6 +120,7 @@ function toTopic(register, typed, { question, whole, total }, { position, filter
     set,
     count: isNearMe || filters ? countOf(register, set, filters) : total,
     isMeant: question.isMeant,
+    isPlaced: Boolean(question.isLinked && question.isMany),
     needsPosition: Boolean(question.isNearMe && !position),
     isNearMe,
   };
@@ -127,7 +128,8 @@ function toTopic(register, typed, { question, whole, total }, { position, filter
 
 /**
  * The topic that a query asks for, as `{ title, text, set, count, isMeant, isNearMe }`, or null.
- * Its `others` are the same topic in other towns or counties of that name.
+ * It `isPlaced` if the words ask for many "in" or "near" a region. Its `others` are the same topic
+ * in other towns or counties of that name.
  */
 export function findTopic(register, query, options) {
   const { typed, phrases } = query;
