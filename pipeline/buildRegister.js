@@ -1,8 +1,7 @@
 import { statSync } from 'node:fs';
 import { formatBytes } from '../src/utils/format.js';
-import { buildGround } from './basemap/buildGround.js';
-import { readHighways } from './basemap/readHighways.js';
 import { groundFileOf } from './basemap/groundFile.js';
+import { startGround } from './basemap/startGround.js';
 import { InputError } from './InputError.js';
 import { writeMapTables } from './map/writeMapTables.js';
 import { assemblePlaces } from './places/assemblePlaces.js';
@@ -31,25 +30,26 @@ async function loadSource(sourceDir) {
   if (assembled.places.length === 0) {
     throw new InputError(`The sheet in ${sourceDir} has no listed place in a state or territory.`);
   }
-  const highways = await readHighways(sourceDir);
-  return { sourceDir, snapshot, ...assembled, highways };
+  return { sourceDir, snapshot, ...assembled };
 }
 
 /**
  * Writes the register to `outFile` and its ground beside it, and resolves to the build's report.
  * A build that fails leaves the old databases as they were.
  */
-export async function buildRegister(sourceDir, outFile, { makeGround = buildGround } = {}) {
+export async function buildRegister(sourceDir, outFile, { makeGround = startGround } = {}) {
   const groundFile = groundFileOf(outFile);
   for (const file of [outFile, groundFile]) {
     if (statSync(file, { throwIfNoEntry: false })?.isFile() === false) {
       throw new InputError(`${file} is not a file.`);
     }
   }
-  const source = await loadSource(sourceDir);
-  const writeRegister = async () =>
-    writeDatabase((database) => WRITERS.map((write) => write(database, source)));
-  const [ground, register] = await Promise.all([makeGround(source), writeRegister()]);
+  const loading = loadSource(sourceDir);
+  const making = makeGround({ sourceDir, places: loading.then(({ places }) => places) });
+  const writing = Promise.all([loading, making.roads]).then(([source, roads]) =>
+    writeDatabase((database) => WRITERS.map((write) => write(database, { ...source, roads }))),
+  );
+  const [ground, register] = await Promise.all([making.ground, writing]);
   const save = (file, { bytes }) => {
     replaceFile(file, bytes);
     return `Wrote ${file} (${formatBytes(bytes.length)})`;

@@ -1,5 +1,7 @@
 import Database from 'better-sqlite3';
+import { chunk } from 'es-toolkit';
 import fc from 'fast-check';
+import { traceRoads } from '../../pipeline/roads/traceRoads.js';
 import { writeRoads } from '../../pipeline/roads/writeRoads.js';
 import { packStops, unpackStops } from '../../src/domain/along/packStops.js';
 
@@ -12,7 +14,7 @@ const highway = (road, line, stateCode = 'KS', rank = 2) => ({ road, stateCode, 
 function stopsOf(highways, spots, road) {
   const database = new Database(':memory:');
   const places = spots.map(([lon, lat]) => ({ lon, lat, stateCode: 'KS' }));
-  writeRoads(database, { places, highways });
+  writeRoads(database, { places, roads: traceRoads(highways).roads });
   const row = database.prepare("SELECT * FROM Road WHERE road = ? AND stateCode = 'KS'").get(road);
   return unpackStops(row.stops, row.count, spots.length);
 }
@@ -161,6 +163,62 @@ test('a road goes on to the state line under another number', () => {
   ).toEqual([0, 1]);
 });
 
+describe('a gap in US 7', () => {
+  const through = (road, ...degrees) => highway(road, chunk(degrees, 2));
+  const WEST = through('US 7', -100, 38, -99.5, 38);
+  const EAST = through('US 7', -98.5, 38, -98, 38);
+  const across = (road, lat) => through(road, -99.5, 38, -99, lat, -98.5, 38);
+  const stopAt = (lat, highways) => stopsOf(highways, [[-99, lat]], 'US 7')[0];
+
+  test.each([
+    ['an Interstate', [across('I 70', 38.1)]],
+    ['a US route with a lower number', [across('US 6', 38.1)]],
+    ['an Interstate, though a state route is shorter', [across('I 70', 38.1), across('KS 4', 38)]],
+    [
+      'two routes that cross between their points',
+      [through('I 70', -99.5, 38, -98.75, 38.15), through('US 6', -99.25, 38.15, -98.5, 38)],
+    ],
+  ])('is surely bridged by %s', (_name, others) => {
+    expect(stopAt(38.1, [WEST, EAST, ...others])).toMatchObject({ tenthsOff: 0, isGuess: false });
+  });
+
+  test.each([
+    ['over a lesser road', 38.1, [EAST, across('KS 4', 38.1)]],
+    ['over a higher number, which the file would not prefer', 38.1, [EAST, across('US 8', 38.1)]],
+    ['with a rival nearly as short', 38.1, [EAST, across('I 70', 38.1), across('US 6', 37.85)]],
+    ['by a roundabout way', 38.5, [EAST, across('I 70', 38.5)]],
+    ['to a mere scrap', 38.1, [through('US 7', -98.5, 38, -98.4, 38), across('I 70', 38.1)]],
+    [
+      'over a patchwork of routes',
+      38,
+      [
+        EAST,
+        through('I 70', -99.5, 38, -99.2, 38),
+        through('US 5', -99.2, 38, -98.8, 38),
+        through('US 6', -98.8, 38, -98.5, 38),
+      ],
+    ],
+  ])('is only guessed %s', (_name, lat, others) => {
+    expect(stopAt(lat, [WEST, ...others])).toMatchObject({ tenthsOff: 0, isGuess: true });
+  });
+
+  test('gives its number to just the part of the other highway that it takes', () => {
+    const { highways } = traceRoads([
+      through('US 7', -100, 37.5, -99.5, 38),
+      through('US 7', -98.5, 38, -98, 38.5),
+      through('I 70', -100, 38, -98, 38),
+    ]);
+    const parts = highways
+      .slice(2)
+      .map(({ roads, line }) => [roads.map(({ road }) => road).join(), line[0][0], line.at(-1)[0]]);
+    expect(parts).toEqual([
+      ['I 70', -100, -99.5],
+      ['I 70,US 7', -99.5, -98.5],
+      ['I 70', -98.5, -98],
+    ]);
+  });
+});
+
 test('places on a spur come where it leaves the road', () => {
   const highways = [
     highway('KS 4', [
@@ -200,8 +258,8 @@ test('a stop knows its mile and its distance off the road, up to five miles', ()
       'US 7',
     ),
   ).toEqual([
-    { index: 0, mile: 54, tenthsOff: 25 },
-    { index: 1, mile: 54, tenthsOff: 49 },
+    { index: 0, mile: 54, tenthsOff: 25, isGuess: false },
+    { index: 1, mile: 54, tenthsOff: 49, isGuess: false },
   ]);
 });
 
@@ -209,7 +267,12 @@ test('packed stops come back whole', () => {
   const stopsAmong = (placeCount) =>
     fc.array(
       fc.record(
-        { index: fc.nat(placeCount - 1), mile: fc.nat(2000), tenthsOff: fc.nat(50) },
+        {
+          index: fc.nat(placeCount - 1),
+          mile: fc.nat(2000),
+          tenthsOff: fc.nat(50),
+          isGuess: fc.boolean(),
+        },
         { noNullPrototype: true },
       ),
     );

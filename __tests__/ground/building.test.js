@@ -1,8 +1,8 @@
 import { spawnSync } from 'node:child_process';
 import { cpSync, existsSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { buildGround } from '../../pipeline/basemap/buildGround.js';
 import { groundFileOf } from '../../pipeline/basemap/groundFile.js';
+import { startGround } from '../../pipeline/basemap/startGround.js';
 import { buildRegister } from '../../pipeline/buildRegister.js';
 import { openRegisterFile } from '../../pipeline/openRegisterFile.js';
 import { SAMPLE_SOURCE } from '../../scripts/lib/paths.js';
@@ -97,7 +97,7 @@ async function build(...listings) {
   }
   const file = join(dir, 'register.db');
   await buildRegister(dir, file, {
-    makeGround: (source) => buildGround(source, join(dir, 'cache')),
+    makeGround: (source) => startGround(source, join(dir, 'cache')),
   });
   return file;
 }
@@ -173,8 +173,8 @@ test("an island that only a county's water knows of is land", () => {
 
 test.each([6, 10, 16])('a tap at zoom %i finds the highway under it, and no other', (zoom) => {
   const found = highwayAt(register.ground, at(LAT + 0.0012, HALL), zoom);
-  expect(found).toEqual({ road: 'US 81', stateCode: 'KS' });
-  expect(highwayAt(register.ground, at(LAT + 0.5, HALL), zoom)).toBeNull();
+  expect(found).toEqual([{ road: 'US 81', stateCode: 'KS' }]);
+  expect(highwayAt(register.ground, at(LAT + 0.5, HALL), zoom)).toEqual([]);
 });
 
 test("a county's damaged file stops the command with one line, and writes nothing", () => {

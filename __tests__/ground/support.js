@@ -1,8 +1,11 @@
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { chunk } from 'es-toolkit';
+import { unitsPerMeter } from '../../pipeline/basemap/projection.js';
+import { distanceToLine } from '../../src/domain/ground/plane.js';
 import { boxInView } from '../../src/domain/map/camera.js';
-import { project } from '../../src/domain/map/mercator.js';
+import { project, scaleAt } from '../../src/domain/map/mercator.js';
 import { groundInView } from '../../src/services/ground/groundInView.js';
 import { placesInView } from '../../src/services/register/map/placesInView.js';
 import { zipShapefile } from './shapefiles.js';
@@ -34,6 +37,19 @@ export function look(register, spot, zoom, marks) {
   const markers = placesInView(register, view);
   return { ...view, ...markers, ...groundInView(register.ground, view, markers) };
 }
+
+/** The lines of the world that one of a view's drawings shows. */
+export function linesOf(drawing, { box, zoom }) {
+  return (drawing?.path.match(/M[^M]+/g) ?? []).map((path) => {
+    const numbers = path.match(/-?[\d.]+/g).map((each) => (each * drawing.scale) / scaleAt(zoom));
+    let [x, y] = box;
+    const points = chunk(numbers, 2).map(([right, down]) => [(x += right), (y += down)]);
+    return path.includes('m') ? points.slice(1) : points;
+  });
+}
+
+export const metersFrom = (lines, { x, y }) =>
+  Math.min(...lines.map((line) => distanceToLine(line, [x, y]))) / unitsPerMeter(y);
 
 export const textsOf = ({ labels }, ...kinds) =>
   labels.filter(({ kind }) => kinds.includes(kind)).map(({ text }) => text);

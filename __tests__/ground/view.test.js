@@ -9,7 +9,7 @@ import {
   openRealRegister,
   openSampleRegister,
 } from '../support/registers.js';
-import { at, look, textsOf } from './support.js';
+import { at, linesOf, look, metersFrom, textsOf } from './support.js';
 
 const LINCOLN = at(38.8893, -77.0502);
 
@@ -87,7 +87,13 @@ function describeAnyRegister(open) {
     const nevada = (marks) => look(register, at(39, -117), 6, marks);
     const marked = nevada({ markedState: 'NV', markedRoad: { road: 'US 95', stateCode: 'NV' } });
     expect(marked.state.path).toMatch(/^M[-\d.,Mm]+$/);
-    expect(marked.road.path.length).toBeLessThanOrEqual(marked.layers.national.path.length);
+    const highways = ['national', 'interstate'].flatMap((layer) =>
+      linesOf(marked.layers[layer], marked),
+    );
+    const points = linesOf(marked.road, marked).flat();
+    expect(points.length).toBeGreaterThan(5);
+    // Two points on the screen, at this zoom.
+    expect(points.filter(([x, y]) => metersFrom(highways, { x, y }) > 3800)).toEqual([]);
     expect(nevada({ markedRoad: { road: 'US 1', stateCode: 'NV' } })).toMatchObject({
       state: undefined,
       road: null,

@@ -106,6 +106,29 @@ test('a tap on a highway offers the places along it', async () => {
   expect(await screen.findByTestId(`place-row-${MOUNT_VERNON}`)).toBeOnTheScreen();
 });
 
+test('a tap on a shared stretch offers each of its routes', async () => {
+  await openMap('/map/show?lat=38.2302&lon=-117.665');
+  await screen.findByTestId('map-no-streets');
+  await tapGround(MIDDLE);
+  expect(screen.getByTestId('map-along')).toHaveTextContent(/^US 6/);
+  fireEvent.press(screen.getByText('Places along US 95'));
+  expect(await screen.findByTestId(`place-row-${HOOVER_DAM}`)).toBeOnTheScreen();
+});
+
+test('a guessed stretch is dotted on the map, and its list says that it is a guess', async () => {
+  await openMap('/map/show?state=NV&road=NV 265');
+  expect(await screen.findByTestId('map-guessed-road', DRAWN)).toBeTruthy();
+  screen.unmount();
+
+  await renderApp('/along/NV/NV 265');
+  expect(screen.getByTestId('along-guess')).toHaveTextContent(/about 34 miles/);
+  expect(screen.getByTestId('place-row-82003213')).toHaveTextContent(/Route unsure/);
+  screen.unmount();
+
+  await renderApp('/along/NV/US 95');
+  expect(screen.queryByText(/Route unsure/)).toBeNull();
+});
+
 test('coordinates open the map on a marked spot', async () => {
   await openMap('/map/show?lat=40.7412&lon=-73.988');
   expect(screen.getByText('40.7412, -73.9880')).toBeOnTheScreen();

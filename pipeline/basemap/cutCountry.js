@@ -15,9 +15,9 @@ const COARSENESS = { abroad: 2, land: 1.3, islands: 0.3, finest: 2, coarser: 2.4
 
 function addHighways(cutter, highways, { boxes, streetCells }) {
   const at = (levels) => ({ levels, coarseness: COARSENESS[levels] });
-  for (const { road, stateCode, rank, line } of highways) {
+  for (const { roads, stateCode, rank, line } of highways) {
     const layer = HIGHWAY_LAYERS[rank - 1];
-    const name = toRoadTag({ road, stateCode });
+    const name = toRoadTag({ roads, stateCode });
     const box = boxOfPoints(line);
     const { inside, outside } = boxes.some((each) => boxesTouch(each, box))
       ? PATCH_GRID.split(line, streetCells)

@@ -1,7 +1,12 @@
 import { median, sortBy } from 'es-toolkit';
 import polylabel from 'polylabel';
 import { signedArea, simplifyLine } from '../../src/domain/ground/plane.js';
-import { FIRST_TRACED_SHIELD_ZOOM, SHIELD_ZOOMS } from '../../src/domain/ground/routes.js';
+import {
+  FIRST_TRACED_SHIELD_ZOOM,
+  SHIELD_ZOOMS,
+  signOf,
+  toRoadTag,
+} from '../../src/domain/ground/routes.js';
 import { TILE_EXTENT } from '../../src/domain/ground/sheets.js';
 import { pathsToHex } from '../../src/domain/ground/tilePaths.js';
 import { boxOfPoints, project, scaleAt, zoomToSpan } from '../../src/domain/map/mercator.js';
@@ -76,13 +81,15 @@ function nameTowns(places) {
 /** Shields for the zooms at which the screen holds too much road to trace. */
 function nameRoutes(highways) {
   const lastZoom = Math.floor(FIRST_TRACED_SHIELD_ZOOM) - 1;
-  const numbered = highways.filter(({ road }) => road);
+  const numbered = highways
+    .map((highway) => ({ ...highway, text: signOf(toRoadTag(highway)) }))
+    .filter(({ text }) => text);
   const spots = sortBy(numbered, ['rank', ({ line }) => -line.length]).flatMap(
-    ({ road, rank, line }) => {
+    ({ text, rank, line }) => {
       const corners = simplifyLine(line, 1 / scaleAt(lastZoom));
       const inner = corners.length > 2 ? corners.slice(1, -1) : [line[line.length >> 1]];
       const from = SHIELD_ZOOMS[rank - 1];
-      return inner.map(([x, y]) => ({ x, y, text: road, kind: 'route', from }));
+      return inner.map(([x, y]) => ({ x, y, text, kind: 'route', from }));
     },
   );
   return thinOut(spots, CELLS.route, lastZoom);

@@ -26,6 +26,20 @@ export function lengthOf(points) {
   return meters;
 }
 
+/** The `[west, south, east, north]` that holds everything within some metres of the points. */
+export function boxAround(points, meters) {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { x, y } of points) {
+    west = Math.min(west, x);
+    south = Math.min(south, y);
+    east = Math.max(east, x);
+    north = Math.max(north, y);
+  }
+  const tall = meters / METERS_PER_DEGREE;
+  const wide = tall / narrowingAt(Math.max(north, -south) + tall);
+  return [west - wide, south - tall, east + wide, north + tall];
+}
+
 /** At what share of its length a segment comes nearest to a point. */
 export function shareNearest(from, to, point) {
   const narrowing = narrowingAt(point.y);
@@ -41,5 +55,19 @@ export const metersFromShare = (from, to, share, point) =>
     (from.x + share * (to.x - from.x) - point.x) * narrowingAt(point.y),
     from.y + share * (to.y - from.y) - point.y,
   );
+
+/** The spot of a line where an `at` of 2.5 is halfway between its points 2 and 3. */
+export function pointAt(points, at) {
+  const from = points[Math.floor(at)];
+  const to = points[Math.ceil(at)];
+  return { x: from.x + (at % 1) * (to.x - from.x), y: from.y + (at % 1) * (to.y - from.y) };
+}
+
+/** The part of a line from one `at` to another, which may run backwards. */
+export function pointsBetween(points, from, to) {
+  if (from > to) return pointsBetween(points, to, from).reverse();
+  const between = points.slice(Math.floor(from) + 1, Math.ceil(to));
+  return [pointAt(points, from), ...between, pointAt(points, to)];
+}
 
 export const reversed = (stretch) => ({ ...stretch, points: [...stretch.points].reverse() });

@@ -1,98 +1,100 @@
-import { minBy, range } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 import TinyQueue from 'tinyqueue';
-import { metersBetween } from './lines.js';
+import { findJunctions } from './junctions.js';
+import { metersBetween, pointAt } from './lines.js';
 
-// Highways are marked on a grid of about a kilometre and a half. The file does not say where roads meet, and
-// on a grid those that meet or cross are simply neighbours.
-const CELLS_PER_DEGREE = 70;
-// A little finer than the grid, so that rounding never skips a cell.
-const STEPS_PER_DEGREE = CELLS_PER_DEGREE + 1;
-const COLUMNS = 360 * CELLS_PER_DEGREE;
-const cellsWithin = (reach) =>
-  range(-reach, reach + 1).flatMap((row) =>
-    range(-reach, reach + 1).map((column) => row * COLUMNS + column),
-  );
-const NEIGHBOURS = cellsWithin(1);
-const SNAP_RINGS = [NEIGHBOURS, cellsWithin(4)];
+const LONGEST_DETOUR = { times: 1.8, plusMeters: 8000 };
+// Or a way would cut each corner where two roads come near before they meet.
+const OFF_ROAD_COST = 4;
+const FARTHEST_FROM_TOWN_METERS = 6000;
 
-// A shared stretch carries the number of its greater road, so lesser roads are seldom the way.
-const LESSER_ROAD_COST = 1.6;
-const LONGEST_DETOUR = { times: 1.7, plusMeters: 8000 };
-
-const cellAt = (x, y) =>
-  Math.floor((y + 90) * CELLS_PER_DEGREE) * COLUMNS + Math.floor((x + 180) * CELLS_PER_DEGREE);
-
-const cellOf = ({ x, y }) => cellAt(x, y);
-
-/** For each cell that a highway crosses, a point on the greatest of them. */
-function markCells(stretches) {
-  const cells = new Map();
-  for (const { points, rank, stateCode } of stretches) {
-    for (let index = 1; index < points.length; index += 1) {
-      const from = points[index - 1];
-      const east = points[index].x - from.x;
-      const north = points[index].y - from.y;
-      const steps = Math.ceil(Math.max(Math.abs(east), Math.abs(north)) * STEPS_PER_DEGREE) || 1;
-      for (let step = index === 1 ? 0 : 1; step <= steps; step += 1) {
-        const x = from.x + (east * step) / steps;
-        const y = from.y + (north * step) / steps;
-        const cell = cellAt(x, y);
-        if (!(cells.get(cell)?.rank <= rank)) cells.set(cell, { x, y, rank, stateCode });
-      }
-    }
-  }
-  return cells;
+function link(a, b) {
+  if (a.neighbours.includes(b)) return;
+  a.neighbours.push(b);
+  b.neighbours.push(a);
 }
 
-function retrace(step) {
-  const points = [];
-  for (; step; step = step.previous) points.push(step.point);
-  return points.reverse();
+/** Links each of a highway's nodes to the next, and notes how far `along` the highway it is. */
+function linkAlong({ points }, nodes) {
+  let [passed, meters] = [0, 0];
+  nodes.sort((a, b) => a.at - b.at);
+  nodes.forEach((node, index) => {
+    for (; passed + 1 <= node.at; passed += 1) {
+      meters += metersBetween(points[passed], points[passed + 1]);
+    }
+    node.along = meters + metersBetween(points[passed], node.point);
+    if (index > 0) link(nodes[index - 1], node);
+  });
+}
+
+/** The legs of the way that ends in a step, one for each highway that it follows. */
+function retrace(last) {
+  const legs = [];
+  for (let step = last; step; step = step.previous) {
+    const { node } = step;
+    if (legs[0]?.highway === node.highway) legs[0].from = node;
+    else legs.unshift({ highway: node.highway, from: node, to: node });
+  }
+  return legs
+    .map((leg) => ({ ...leg, meters: Math.abs(leg.to.along - leg.from.along) }))
+    .filter(({ meters }) => meters > 0);
 }
 
 /**
- * Returns `findWay(from, to, { rank, lowestRank })`: the points of the shortest way between two
- * points on highways, or null where there is none without a long detour. It prefers roads of
- * `rank` or greater, and takes none below `lowestRank`.
+ * The cheapest way between two nodes as legs of `{ highway, from, to, meters }`, or null where there
+ * is none without a long detour. `costOf(node, next)` prices each metre of a highway, from 1 up.
  */
-export function connectHighways(stretches) {
-  const cells = markCells(stretches);
+export function findWay(start, goal, costOf) {
+  const longest =
+    metersBetween(start.point, goal.point) * LONGEST_DETOUR.times + LONGEST_DETOUR.plusMeters;
+  const reached = new Set();
+  const queue = new TinyQueue([], (a, b) => a.estimate - b.estimate);
+  queue.push({ node: start, meters: 0, cost: 0, previous: null, estimate: 0 });
 
-  /** The nearest marked point, for a point that is on a highway or a few cells from one. */
-  function snap(point) {
-    for (const offsets of SNAP_RINGS) {
-      const near = offsets.map((offset) => cells.get(cellOf(point) + offset)).filter(Boolean);
-      if (near.length > 0) return minBy(near, (each) => metersBetween(point, each));
+  while (queue.length > 0) {
+    const step = queue.pop();
+    const { node } = step;
+    if (node === goal) return retrace(step);
+    if (reached.has(node)) continue;
+    reached.add(node);
+    for (const next of node.neighbours) {
+      if (reached.has(next)) continue;
+      const isTurn = next.highway !== node.highway;
+      const stride = isTurn
+        ? metersBetween(node.point, next.point)
+        : Math.abs(next.along - node.along);
+      const left = metersBetween(next.point, goal.point);
+      const meters = step.meters + stride;
+      const cost = step.cost + stride * (isTurn ? OFF_ROAD_COST : costOf(node, next));
+      if (meters + left > longest) continue;
+      queue.push({ node: next, meters, cost, previous: step, estimate: cost + left });
     }
-    return null;
   }
+  return null;
+}
 
-  return function findWay(start, end, { rank, lowestRank }) {
-    const [from, to] = [snap(start), snap(end)];
-    if (!from || !to) return null;
-    const goal = cellOf(to);
-    const longest = metersBetween(from, to) * LONGEST_DETOUR.times + LONGEST_DETOUR.plusMeters;
-    const reached = new Set();
-    const queue = new TinyQueue([], (a, b) => a.estimate - b.estimate);
-    queue.push({ cell: cellOf(from), point: from, meters: 0, cost: 0 });
+/**
+ * Joins highways into a network of nodes. Gives `endAt(highway, point)`, the node at the end of a
+ * highway that is nearer to a point, and `townNodes`, the node nearest to each town, if there is one.
+ */
+export function connectHighways(highways, towns) {
+  const nodesOn = new Map(highways.map((highway) => [highway, []]));
+  function nodeAt({ highway, at }) {
+    const nodes = nodesOn.get(highway);
+    const known = nodes.find((node) => node.at === at);
+    if (known) return known;
+    nodes.push({ highway, at, point: pointAt(highway.points, at), along: NaN, neighbours: [] });
+    return nodes.at(-1);
+  }
+  const endsOf = (highway) => [0, highway.points.length - 1].map((at) => nodeAt({ highway, at }));
 
-    while (queue.length > 0) {
-      const step = queue.pop();
-      if (reached.has(step.cell)) continue;
-      reached.add(step.cell);
-      for (const offset of NEIGHBOURS) {
-        const cell = step.cell + offset;
-        if (cell === goal) return [...retrace(step), to];
-        const point = cells.get(cell);
-        if (!point || point.rank > lowestRank || reached.has(cell)) continue;
-        const stride = metersBetween(step.point, point);
-        const left = metersBetween(point, to);
-        const meters = step.meters + stride;
-        const cost = step.cost + stride * (point.rank > rank ? LESSER_ROAD_COST : 1);
-        if (meters + left > longest) continue;
-        queue.push({ cell, point, meters, cost, previous: step, estimate: cost + left });
-      }
-    }
-    return null;
-  };
+  highways.forEach(endsOf);
+  const spotsNear = findJunctions(highways, (spot, other) => link(nodeAt(spot), nodeAt(other)));
+  const townNodes = towns
+    .map((town) => minBy(spotsNear(town, FARTHEST_FROM_TOWN_METERS), ({ meters }) => meters))
+    .map((spot) => spot && nodeAt(spot));
+  nodesOn.forEach((nodes, highway) => linkAlong(highway, nodes));
+  const endAt = (highway, point) =>
+    minBy(endsOf(highway), (end) => metersBetween(end.point, point));
+  return { endAt, townNodes };
 }

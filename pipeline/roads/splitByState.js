@@ -38,8 +38,8 @@ const branchesIn = (stateCode, parts) =>
     .filter(({ beside }) => beside.length > 0);
 
 /**
- * A route's share of each state, in the order of travel: `{ stateCode, part, meters, stretches }`.
- * `part` numbers the unconnected road that the share belongs to.
+ * A route's share of each state, in the order of travel: `{ road, stateCode, part, meters,
+ * guessedMeters, stretches }`. `part` numbers the unconnected road that the share belongs to.
  */
 export function splitByState({ road, parts }) {
   const stretches = parts
@@ -48,7 +48,7 @@ export function splitByState({ road, parts }) {
   // The way across a gap may stray over a state line, where the route does not go.
   const isStateRoute = road.startsWith(`${stretches[0]?.stateCode} `);
   const isVisited = (main) =>
-    main.some((stretch) => stretch.road) ||
+    main.some((stretch) => stretch.highway) ||
     (!isStateRoute && sumBy(main, ({ meters }) => meters) > SHORTEST_SHARE_METERS);
 
   return [...groupBy(stretches, ({ stateCode }) => stateCode).values()]
@@ -58,7 +58,16 @@ export function splitByState({ road, parts }) {
       const meters = measureMain(main);
       const branches = branchesIn(stateCode, parts);
       branches.forEach(measureBranch);
-      return { stateCode, part, order, meters, stretches: [...main, ...branches] };
+      const guessedMeters = sumBy(main, (stretch) => (stretch.isGuess ? stretch.meters : 0));
+      return {
+        road,
+        stateCode,
+        part,
+        order,
+        meters,
+        guessedMeters,
+        stretches: [...main, ...branches],
+      };
     })
     .sort((a, b) => a.order - b.order);
 }

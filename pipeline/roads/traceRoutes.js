@@ -2,56 +2,59 @@ import { sumBy } from 'es-toolkit';
 import simplify from 'simplify-js';
 import { ROUTE_66 } from '../../src/domain/along/roads.js';
 import { groupBy } from '../collections.js';
-import { lengthOf, metersBetween, METERS_PER_DEGREE, reversed } from './lines.js';
-import { connectHighways } from './network.js';
+import { findBridge } from './bridges.js';
+import { TOUCHING_METERS } from './junctions.js';
+import { lengthOf, metersBetween, METERS_PER_DEGREE, pointsBetween, reversed } from './lines.js';
+import { connectHighways, findWay } from './network.js';
 import { orderStretches } from './orderStretches.js';
 import { ROUTE_66_TOWNS } from './route66.js';
 
 const TOLERANCE = 120 / METERS_PER_DEGREE;
-const TOUCHING_METERS = 1500;
+const SHORTEST_PART_METERS = 1500;
 const LOOP_GAP_SHARE = 0.1;
 const STRAY_SHARE = 0.1;
 const STRAY_GAP_METERS = 50_000;
 const LONG_ROUTE = /^(US \d+|I \d\d?)$/;
 
 // How far a route may run under other numbers. Short Interstates reuse theirs from city to city.
-const SHARING = [
-  { names: /^I \w{1,2}$/, meters: 500_000, rank: 1, lowestRank: 1 },
-  { names: /^I |Bus|Byp/, meters: 25_000, rank: 1, lowestRank: 3 },
-  { names: /^US \d+$/, meters: 500_000, rank: 2, lowestRank: 4 },
-  { names: /./, meters: 130_000, rank: 3, lowestRank: 4 },
+const LONGEST_GAPS = [
+  { names: /^(I \w{1,2}|US \d+)$/, meters: 500_000 },
+  { names: /^I |Bus|Byp/, meters: 25_000 },
+  { names: /./, meters: 130_000 },
 ];
 
-// Copies, since ways share their points and each route measures its own.
+// Copies, since routes share their points and each measures its own.
 const thinned = (points) => simplify(points, TOLERANCE).map(({ x, y }) => ({ x, y, along: NaN }));
 
-/** A way from `findWay` as stretches, cut where it enters another state. */
-function stretchesOf(way) {
-  const stretches = [];
-  for (const [index, point] of way.entries()) {
-    const { stateCode } = point;
-    if (stretches.at(-1)?.stateCode !== stateCode) {
-      stretches.push({ stateCode, points: way.slice(Math.max(index - 1, 0), index) });
-    }
-    stretches.at(-1).points.push(point);
-  }
-  return stretches.map((stretch) => ({ ...stretch, points: thinned(stretch.points) }));
-}
-
-/** Fills the gaps where the road shares another's number, by the shortest way along the others. */
-function bridged(main, sharing, findWay) {
-  return main.flatMap((stretch, index) => {
-    if (index === 0) return [stretch];
-    const [from, to] = [main[index - 1].points.at(-1), stretch.points[0]];
-    const gap = metersBetween(from, to);
-    const way = gap > TOUCHING_METERS && findWay(from, to, sharing);
-    return [...(way ? stretchesOf(way) : []), stretch];
-  });
-}
+const stretchOfLeg = (leg, isGuess) => ({
+  stateCode: leg.highway.stateCode,
+  points: thinned(pointsBetween(leg.highway.points, leg.from.at, leg.to.at)),
+  leg,
+  isGuess,
+});
 
 const turned = (main) => main.map(reversed).reverse();
 const endsOf = (main) => [main[0].points[0], main.at(-1).points.at(-1)];
 const metersOf = (main) => sumBy(main, ({ points }) => lengthOf(points));
+
+/** So little road so far from the rest may be another road under the wrong number. */
+const isScrap = (stretches, gap) => metersOf(stretches) < gap / 4;
+
+/** Fills the gaps where the road shares another's number. */
+function bridged(road, main, endAt) {
+  return main.flatMap((stretch, index) => {
+    if (index === 0) return [stretch];
+    const start = endAt(main[index - 1].highway, main[index - 1].points.at(-1));
+    const goal = endAt(stretch.highway, stretch.points[0]);
+    const gap = metersBetween(start.point, goal.point);
+    const bridge = gap > TOUCHING_METERS && findBridge(road, start, goal);
+    if (!bridge) return [stretch];
+    const sides = [main.slice(0, index), main.slice(index)];
+    const isSure = bridge.isSure && !sides.some((side) => isScrap(side, gap));
+    const isGuess = (leg) => !isSure && leg.highway.road !== road;
+    return [...bridge.legs.map((leg) => stretchOfLeg(leg, isGuess(leg))), stretch];
+  });
+}
 
 /** Routes run as their mileposts do, from the west or the south: a comparison of two points. */
 function byMilepost(a, b) {
@@ -73,7 +76,7 @@ function withoutStrayStart(main) {
   const next = main.findIndex(({ stateCode }) => stateCode !== main[0].stateCode);
   if (next < 0) return main;
   const gap = metersBetween(main[next - 1].points.at(-1), main[next].points[0]);
-  const isStray = gap > STRAY_GAP_METERS && metersOf(main.slice(0, next)) < gap / 4;
+  const isStray = gap > STRAY_GAP_METERS && isScrap(main.slice(0, next), gap);
   return isStray ? withoutStrayStart(main.slice(next)) : main;
 }
 
@@ -81,50 +84,54 @@ function withoutStrayStart(main) {
 function withoutStrays(parts) {
   const longest = Math.max(...parts.map(({ main }) => metersOf(main)));
   return parts
-    .filter(({ main }) => metersOf(main) >= Math.max(longest * STRAY_SHARE, TOUCHING_METERS))
+    .filter(({ main }) => metersOf(main) >= Math.max(longest * STRAY_SHARE, SHORTEST_PART_METERS))
     .map((part) => ({
       ...part,
       main: turned(withoutStrayStart(turned(withoutStrayStart(part.main)))),
     }));
 }
 
-function traceRoute(road, stretches, findWay) {
-  const sharing = SHARING.find(({ names }) => names.test(road));
-  const ordered = orderStretches(stretches, sharing.meters);
+function traceRoute(road, highways, endAt) {
+  const stretches = highways.map((highway) => ({
+    highway,
+    stateCode: highway.stateCode,
+    points: thinned(highway.points),
+  }));
+  const ordered = orderStretches(
+    stretches,
+    LONGEST_GAPS.find(({ names }) => names.test(road)).meters,
+  );
   const parts = (LONG_ROUTE.test(road) ? withoutStrays(ordered) : ordered).map((part) => ({
     ...part,
-    main: bridged(fromStateLine(fromWestOrSouth(part.main)), sharing, findWay),
+    main: bridged(road, fromStateLine(fromWestOrSouth(part.main)), endAt),
   }));
   return { road, parts: parts.sort((a, b) => byMilepost(endsOf(a.main)[0], endsOf(b.main)[0])) };
 }
 
-function traceRoute66(findWay) {
-  const anyRoad = { rank: 4, lowestRank: 4 };
-  const ways = ROUTE_66_TOWNS.slice(1).map((town, index) =>
-    findWay(ROUTE_66_TOWNS[index], town, anyRoad),
-  );
-  const main = stretchesOf(ways.filter(Boolean).flat());
+function traceRoute66(towns) {
+  const ways = towns
+    .slice(1)
+    .map((town, index) => towns[index] && town && findWay(towns[index], town, () => 1))
+    .filter(Boolean);
+  const main = ways.flat().map((leg) => stretchOfLeg(leg, false));
   // A file that holds only a few of these ways cannot stand for the road.
-  const isWhole = ways.filter(Boolean).length > ways.length / 2;
+  const isWhole = ways.length >= towns.length / 2;
   return { road: ROUTE_66, parts: isWhole ? [{ main, branches: [] }] : [] };
 }
 
 /**
  * Each route across all its states, as `{ road, parts }`. A part is `{ main, branches }`: stretches
- * of `{ stateCode, points }`, with those of `main` in order.
+ * of `{ stateCode, points }`, with those of `main` in order. A stretch is a whole `highway` that has
+ * the route's number, or a `leg` along another, which `isGuess` unless its bridge is sure.
  */
 export function traceRoutes(highways) {
-  const stretches = highways.map(({ line, ...highway }) => ({
-    ...highway,
-    points: thinned(line.map(([x, y]) => ({ x, y }))),
-  }));
-  const findWay = connectHighways(stretches);
+  const { endAt, townNodes } = connectHighways(highways, ROUTE_66_TOWNS);
   const numbered = groupBy(
-    stretches.filter(({ road }) => road),
+    highways.filter(({ road }) => road),
     ({ road }) => road,
   );
   return [
-    ...[...numbered].map(([road, own]) => traceRoute(road, own, findWay)),
-    traceRoute66(findWay),
+    ...[...numbered].map(([road, own]) => traceRoute(road, own, endAt)),
+    traceRoute66(townNodes),
   ];
 }

@@ -32,13 +32,21 @@ export default function RoadHeading({ road, course, title, places, onReverse }) 
       >
         {`${course ? `${course}, ${length}` : `The road runs ${length}`}. Places within 5 miles of ${line}, as the crow flies.`}
       </AppText>
+      {road.guessedMiles > 0 && (
+        <AppText variant="caption" color="muted" style={styles.note} testID="along-guess">
+          {`For about ${countOf(road.guessedMiles, 'mile')} the atlas has to guess which way the road goes. Places there say “Route unsure”, and the map’s line is dotted.`}
+        </AppText>
+      )}
     </View>
   );
 }
 
 RoadHeading.propTypes = {
-  road: PropTypes.shape({ road: PropTypes.string.isRequired, miles: PropTypes.number.isRequired })
-    .isRequired,
+  road: PropTypes.shape({
+    road: PropTypes.string.isRequired,
+    miles: PropTypes.number.isRequired,
+    guessedMiles: PropTypes.number.isRequired,
+  }).isRequired,
   course: PropTypes.string,
   title: PropTypes.string.isRequired,
   places: PropTypes.array.isRequired,

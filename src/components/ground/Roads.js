@@ -19,13 +19,16 @@ const ROADS = [
 const EDGED_FROM = 1.5;
 const EDGE = 0.7;
 const FOOTSTEPS = [3, 4];
+const DOTS = [0.1, 1.7];
 
-function Roads({ canvas: { zoom, layers, road } }) {
+function Roads({ canvas: { zoom, layers, road, guessedRoad } }) {
   const colors = useMapColors();
   const roads = ROADS.map(([layer, kind, color]) => {
     const width = roadWidth(kind, zoom);
     return { layer, color, width, isEdged: width >= EDGED_FROM };
   });
+  const markWidth = Math.max(3.5, roadWidth('national', zoom));
+  const mark = { stroke: colors.district, strokeOpacity: 0.7, width: markWidth };
   return (
     <>
       <Drawing
@@ -48,12 +51,12 @@ function Roads({ canvas: { zoom, layers, road } }) {
         .map(({ layer, color, width }) => (
           <Drawing key={layer} of={layers[layer]} stroke={colors[color]} width={width} />
         ))}
+      <Drawing of={road} {...mark} testID="map-marked-road" />
       <Drawing
-        of={road}
-        stroke={colors.district}
-        strokeOpacity={0.7}
-        width={Math.max(3.5, roadWidth('national', zoom))}
-        testID="map-marked-road"
+        of={guessedRoad}
+        {...mark}
+        dashes={DOTS.map((widths) => widths * markWidth)}
+        testID="map-guessed-road"
       />
     </>
   );

@@ -7,6 +7,7 @@ export const canvasShape = PropTypes.shape({
   layers: PropTypes.object,
   state: PropTypes.object,
   road: PropTypes.object,
+  guessedRoad: PropTypes.object,
   hasTrueShores: PropTypes.bool,
   labels: PropTypes.array.isRequired,
   dots: PropTypes.string,

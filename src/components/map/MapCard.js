@@ -23,12 +23,12 @@ OtherDistrict.propTypes = {
   onPress: PropTypes.func.isRequired,
 };
 
-/** The other districts and the highway that the same tap landed on. */
-function AlsoHere({ map: { chosen, others, road, choose }, onOpenRoad }) {
+/** The other districts and routes that the same tap landed on. */
+function AlsoHere({ map: { chosen, others, choose }, roads, onOpenRoad }) {
   const styles = useStyles();
   const swapTo = (refNumber) => {
     const rest = [chosen.refNumber, ...others].filter((each) => each !== refNumber);
-    choose({ refNumbers: [refNumber, ...rest], road });
+    choose({ refNumbers: [refNumber, ...rest], roads });
   };
   return (
     <ScrollView
@@ -43,27 +43,34 @@ function AlsoHere({ map: { chosen, others, road, choose }, onOpenRoad }) {
       {others.map((refNumber) => (
         <OtherDistrict key={refNumber} refNumber={refNumber} onPress={() => swapTo(refNumber)} />
       ))}
-      {road && (
+      {roads.map((road) => (
         <Chip
+          key={road.road}
           label={`Places along ${roadTitle(road.road)}`}
-          onPress={onOpenRoad}
-          testID="map-along"
+          onPress={() => onOpenRoad(road)}
+          testID="map-also-along"
         />
-      )}
+      ))}
     </ScrollView>
   );
 }
 
-AlsoHere.propTypes = { map: mapShape.isRequired, onOpenRoad: PropTypes.func.isRequired };
+AlsoHere.propTypes = {
+  map: mapShape.isRequired,
+  roads: PropTypes.array.isRequired,
+  onOpenRoad: PropTypes.func.isRequired,
+};
 
 /** The card of the tapped pin, district or highway, if there is one. */
 export default function MapCard({ map, position }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { chosen, others, road } = map;
+  const { chosen, others, roads } = map;
+  const [road] = roads;
   if (!chosen && !road) return null;
 
-  const openRoad = () => navigation.push('Along', { state: road.stateCode, road: road.road });
+  const otherRoads = chosen ? roads : roads.slice(1);
+  const openRoad = (each) => navigation.push('Along', { state: each.stateCode, road: each.road });
   return (
     <View style={styles.frame} aria-live="polite">
       <View style={styles.card}>
@@ -77,7 +84,11 @@ export default function MapCard({ map, position }) {
               isLeftOut={map.isLeftOut}
             />
           ) : (
-            <CardLink title={roadTitle(road.road)} onPress={openRoad} testID="map-along">
+            <CardLink
+              title={roadTitle(road.road)}
+              onPress={() => openRoad(road)}
+              testID="map-along"
+            >
               <AppText variant="caption" color="accent">
                 Places along it in {STATE_NAMES[road.stateCode]}
               </AppText>
@@ -94,7 +105,9 @@ export default function MapCard({ map, position }) {
             {chosen && <SaveButton key={chosen.refNumber} place={chosen} />}
           </View>
         </View>
-        {chosen && (others.length > 0 || road) && <AlsoHere map={map} onOpenRoad={openRoad} />}
+        {others.length + otherRoads.length > 0 && (
+          <AlsoHere map={map} roads={otherRoads} onOpenRoad={openRoad} />
+        )}
       </View>
     </View>
   );

@@ -17,7 +17,7 @@ export const mapShape = PropTypes.shape({
   screen: PropTypes.object,
   chosen: PropTypes.object,
   others: PropTypes.arrayOf(PropTypes.string).isRequired,
-  road: PropTypes.object,
+  roads: PropTypes.array.isRequired,
   ...functions('holdsChosen', 'choose', 'choosePin', 'openCluster', 'listArea'),
   ...functions('moveTo', 'zoomBy', 'jumpTo', 'showPosition'),
 });

@@ -1,13 +1,13 @@
 // The register holds nearly half a million stops, so each is packed into about two and a half bytes:
 // its place's index among its state's places, its tenths of a mile off the road, and one bit that
-// says whether a new mile follows.
+// says whether a new mile follows. A mile has a bit for whether the road there is a guess.
 const OFF_BITS = 6;
 const MILE_BITS = 11;
 const LAST_MILE = 2 ** MILE_BITS - 1;
 
 const indexBits = (placeCount) => 32 - Math.clz32(placeCount);
 
-/** `stops` are `{ index, mile, tenthsOff }` in whole numbers, with `index` below `placeCount`. */
+/** `stops` are `{ index, mile, tenthsOff, isGuess }` in whole numbers, with `index` below `placeCount`. */
 export function packStops(stops, placeCount) {
   const bytes = [];
   let [held, heldBits] = [0, 0];
@@ -19,13 +19,17 @@ export function packStops(stops, placeCount) {
     }
   }
 
-  let previousMile = 0;
-  for (const { index, mile, tenthsOff } of stops) {
-    write(index, indexBits(placeCount));
-    write(tenthsOff, OFF_BITS);
-    write(Number(mile !== previousMile), 1);
-    if (mile !== previousMile) write(Math.min(mile, LAST_MILE), MILE_BITS);
-    previousMile = mile;
+  let previous = { mile: 0, isGuess: false };
+  for (const stop of stops) {
+    const isNewMile = stop.mile !== previous.mile || stop.isGuess !== previous.isGuess;
+    write(stop.index, indexBits(placeCount));
+    write(stop.tenthsOff, OFF_BITS);
+    write(Number(isNewMile), 1);
+    if (isNewMile) {
+      write(Math.min(stop.mile, LAST_MILE), MILE_BITS);
+      write(Number(stop.isGuess), 1);
+    }
+    previous = stop;
   }
   write(0, 7);
   return Uint8Array.from(bytes);
@@ -41,11 +45,14 @@ export function unpackStops(bytes, stopCount, placeCount) {
     return value;
   }
 
-  let mile = 0;
+  let [mile, isGuess] = [0, false];
   return Array.from({ length: stopCount }, () => {
     const index = read(indexBits(placeCount));
     const tenthsOff = read(OFF_BITS);
-    if (read(1)) mile = read(MILE_BITS);
-    return { index, mile, tenthsOff };
+    if (read(1)) {
+      mile = read(MILE_BITS);
+      isGuess = read(1) === 1;
+    }
+    return { index, mile, tenthsOff, isGuess };
   });
 }

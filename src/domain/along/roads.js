@@ -19,7 +19,9 @@ export function roadTitle(road) {
 
 /** "Mile 42 · near Ely". Miles count from where the list starts, not by the posts at the roadside. */
 export const stopText = (stop) =>
-  [`Mile ${formatCount(stop.mile)}`, townOf(stop)].filter(Boolean).join(' · ');
+  [`Mile ${formatCount(stop.mile)}`, townOf(stop), stop.isGuess && 'Route unsure']
+    .filter(Boolean)
+    .join(' · ');
 
 export const offRoadText = ({ milesOff }) =>
   milesOff === 0 ? 'On the road' : `${milesOff.toFixed(1)} mi off`;

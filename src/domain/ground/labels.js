@@ -1,8 +1,16 @@
 import { clusterSize, PIN_SIZE } from '../map/markers.js';
 import { scaleAt } from '../map/mercator.js';
 import { layOutLines } from './lineLabels.js';
-import { markedShield, placeNear, stateLabel, townLabel, wantedAt } from './pointLabels.js';
+import {
+  markedShield,
+  placeNear,
+  signLabel,
+  stateLabel,
+  townLabel,
+  wantedAt,
+} from './pointLabels.js';
 import { createRoom } from './room.js';
+import { splitSign } from './shields.js';
 
 const FIRST_PLACE_NAME_ZOOM = 15;
 const ROUND_A_MARKER = 2;
@@ -17,12 +25,12 @@ function placeShields(shields, place, scale) {
   const placed = [];
   return shields.flatMap((shield) => {
     if (placed.length >= MOST_SHIELDS) return [];
-    const isCrowded = placed.some(({ text, x, y }) => {
+    const isCrowded = placed.some(({ text, spot: { x, y } }) => {
       const apart = Math.hypot(shield.spot.x - x, shield.spot.y - y) * scale;
       return apart < SHIELDS_APART[text === shield.text ? 'same' : 'any'];
     });
     const labels = isCrowded ? [] : place([shield]);
-    if (labels.length > 0) placed.push(shield.spot);
+    if (labels.length > 0) placed.push(shield);
     return labels;
   });
 }
@@ -48,16 +56,19 @@ export function layOutLabels({ box, zoom, screen = box, hidden = [], markedRoad 
   const unnamedCities = [];
   const place = (wanted) =>
     wanted.flatMap((label) => {
-      const { kind, text, lines, width, height, spot } = label;
+      const { kind, text, lines, width, height, shields, spot } = label;
       const placed = placeNear(label, pointOf(spot), room, onCanvas);
       if (!placed && kind === 'city') unnamedCities.push(spot);
       if (!placed) return [];
-      return { key: `${kind} ${spot.x} ${spot.y}`, kind, text, lines, width, height, ...placed };
+      const key = `${kind} ${spot.x} ${spot.y}`;
+      return { key, kind, text, lines, width, height, shields, ...placed };
     });
   const ofKind = (wanted) => names.filter(({ kind }) => kind === wanted);
   const towns = (kind) => ofKind(kind).map((town) => townLabel(town, scale));
-  const onTheSpot = (kind) => ofKind(kind).map((name) => wantedAt(name, kind, name.text));
-  const marked = ofKind('route').filter(({ text }) => text === markedRoad?.road);
+  const signs = [
+    ...(markedRoad ? ofKind('route').flatMap((sign) => markedShield(sign, markedRoad.road)) : []),
+    ...ofKind('route').map((sign) => signLabel(sign, zoom)),
+  ];
   const isInShadow = ({ spot }) =>
     unnamedCities.some(({ x, y }) => Math.hypot(spot.x - x, spot.y - y) * scale < CITY_SHADOW);
 
@@ -69,8 +80,8 @@ export function layOutLabels({ box, zoom, screen = box, hidden = [], markedRoad 
     ...place(namedPins.map((pin) => wantedAt(pin, 'place', pin.name))),
     ...layOutLines(sideStreets, { box, screen, scale }, room),
     ...place(states.flatMap((state) => stateLabel(state, scale))),
-    ...placeShields([...marked.map(markedShield), ...onTheSpot('route')], place, scale),
+    ...placeShields(signs, place, scale),
     ...place(towns('town').filter((town) => !isInShadow(town))),
-    ...place(onTheSpot('water')),
-  ];
+    ...place(ofKind('water').map((name) => wantedAt(name, 'water', name.text))),
+  ].flatMap(splitSign);
 }

@@ -3,6 +3,7 @@ import { clipLine } from '../map/paths.js';
 import { measure } from './labelSizes.js';
 import { growBox, simplifyLine } from './plane.js';
 import { isRouteName } from './routes.js';
+import { measureSign } from './shields.js';
 import { pointsOfLine } from './tilePaths.js';
 
 // All in points.
@@ -81,7 +82,7 @@ export function layOutLines(lines, { box, screen, scale }, room) {
   /** Sets `text` wherever the line has room for it, far enough from the `earlier` spots. */
   function setAlong(line, text, earlier) {
     const isRoute = isRouteName(text);
-    const label = measure(isRoute ? 'route' : 'street', text);
+    const label = isRoute ? measureSign(text) : measure('street', text);
     const length = isRoute ? 0 : label.width;
     if (Math.hypot(line.box[2] - line.box[0], line.box[3] - line.box[1]) * scale < length) return;
     const within = isRoute ? growBox(inSight, -label.width / 2 / scale) : inSight;

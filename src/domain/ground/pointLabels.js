@@ -2,6 +2,8 @@ import { STATE_NAMES } from '../../data/states.js';
 import { CHOSEN_PIN_SIZE, CHOSEN_RING } from '../map/markers.js';
 import { OUTLYING_REGIONS } from '../map/settings.js';
 import { measure } from './labelSizes.js';
+import { routesOn } from './routes.js';
+import { measureSign } from './shields.js';
 
 const SMALLEST_STATE = 7;
 const GAP = 2;
@@ -35,7 +37,6 @@ const TRIES = {
   state: NEARBY,
   town: NEARBY,
   water: [ON_THE_SPOT],
-  route: [ON_THE_SPOT],
 };
 
 /** A label that wants to be at `spot`. */
@@ -54,8 +55,15 @@ export function townLabel(town, scale) {
     : wanted;
 }
 
-/** A marked road is lined with markers, so its shield may stand beside it. */
-export const markedShield = (spot) => ({ ...wantedAt(spot, 'route', spot.text), tries: NEARBY });
+export const signLabel = (spot, zoom) => ({
+  ...measureSign(spot.text, zoom),
+  spot,
+  tries: [ON_THE_SPOT],
+});
+
+/** A marked road's shield, if a sign has it. The road is lined with markers, so it may stand aside. */
+export const markedShield = (spot, road) =>
+  routesOn(spot.text).includes(road) ? [{ ...measure('route', road), spot, tries: NEARBY }] : [];
 
 /** A state's name where it fits, else its postal code. Islands are named out at sea. */
 export function stateLabel(state, scale) {

@@ -88,4 +88,7 @@ export const sheetOfLayer = (layer) =>
 export const tileId = (sheet, tileZoom, tileX, tileY) =>
   ((SHEET_NAMES.indexOf(sheet) * 16 + tileZoom) * 2 ** 14 + tileX) * 2 ** 14 + tileY;
 
+/** The `[tileX, tileY]` that an id was made from. */
+export const tileOfId = (id) => [Math.floor(id / 2 ** 14) % 2 ** 14, id % 2 ** 14];
+
 export const isDrawnAt = ({ from, to }, zoom) => zoom >= from && zoom < to;

@@ -18,10 +18,13 @@ export function useGroundStatus() {
   return { hasFailed, retry: () => openGround(register) };
 }
 
-/** Gives `(position, zoom)` => the `{ road, stateCode }` under a finger, or null. */
+/** Gives `(position, zoom)` => each `{ road, stateCode }` under a finger. */
 export function useHighwayFinder() {
   const ground = useGround();
-  return useCallback((position, zoom) => ground && highwayAt(ground, position, zoom), [ground]);
+  return useCallback(
+    (position, zoom) => (ground ? highwayAt(ground, position, zoom) : []),
+    [ground],
+  );
 }
 
 /** Whether a camera is close enough for streets, and this build has none there. */

@@ -4,11 +4,11 @@ import { findMapPoint } from '../../services/register/map/chosen.js';
 import { useRegister } from '../common/useRegister.js';
 import { usePlace } from '../place/usePlace.js';
 
-const NOTHING = { refNumbers: [], road: null };
+const NOTHING = { refNumbers: [], roads: [] };
 
 /**
- * What the map's card is about. A tap can land on several districts and a highway at once: the card
- * shows the first of `refNumbers` as `chosen`, and offers the `others` and the `road`.
+ * What the map's card is about. A tap can land on several districts and routes at once: the card
+ * shows the first of `refNumbers` as `chosen`, and offers the `others` and the `roads`.
  */
 export function useChoice(firstNumber, selection) {
   const register = useRegister();
@@ -26,7 +26,7 @@ export function useChoice(firstNumber, selection) {
     isLeftOut: point?.isSelected === false,
     holdsChosen: ({ runs }) => Boolean(point?.isSelected) && runsHold(runs, point.key),
     others,
-    road: choice.road,
+    roads: choice.roads,
     setChoice: (changed) => setChoice({ ...NOTHING, ...changed }),
   };
 }

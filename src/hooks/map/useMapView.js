@@ -56,7 +56,7 @@ export function useMapView(focus) {
     show(frame);
   }
 
-  /** Opens a card for `{ refNumbers, road }`, found at `position`. With nothing, closes the card. */
+  /** Opens a card for `{ refNumbers, roads }`, found at `position`. With nothing, closes the card. */
   function choose(found, position) {
     setChoice(found);
     hold(found && position);

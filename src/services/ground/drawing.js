@@ -1,4 +1,3 @@
-import { toRoadTag } from '../../domain/ground/routes.js';
 import {
   FIRST_STREET_ZOOM,
   HIGHWAY_LAYERS,
@@ -7,7 +6,7 @@ import {
   TILE_EXTENT,
   underStreets,
 } from '../../domain/ground/sheets.js';
-import { movePath, pathsSql, pointsOfLine, splitNames } from '../../domain/ground/tilePaths.js';
+import { movePath, pathsSql, pointsOfLine } from '../../domain/ground/tilePaths.js';
 import { scaleAt } from '../../domain/map/mercator.js';
 import { clipLines, encodePath, rescaleLines } from '../../domain/map/paths.js';
 import { linesNear } from './tiles.js';
@@ -27,27 +26,23 @@ function fromCorner(path, corner, unit, box) {
   return movePath(path, offset(0), offset(1));
 }
 
-function drawLayer(tiles, { name, isFilled }, { box, zoom }, onlyNamed) {
-  const scale = tiles[0].unit * scaleAt(zoom);
+/** The drawing of some lines of the world, cut to the view's box. */
+export function drawLines(lines, { box, zoom }, isFilled) {
+  const inView = rescaleLines(clipLines(lines, box, isFilled), box, scaleAt(zoom) / CUT_SCALE);
+  return { path: encodePath(inView), scale: CUT_SCALE };
+}
+
+function drawLayer(tiles, { name, isFilled }, view) {
+  const scale = tiles[0].unit * scaleAt(view.zoom);
   if (scale * TILE_EXTENT > WIDEST_TILE) {
-    const near = linesNear(tiles, name, box).filter((line) => !onlyNamed || onlyNamed(line.name));
-    const lines = clipLines(near.map(pointsOfLine), box, isFilled);
-    const path = encodePath(rescaleLines(lines, box, scaleAt(zoom) / CUT_SCALE));
-    return { path, scale: CUT_SCALE };
+    return drawLines(linesNear(tiles, name, view.box).map(pointsOfLine), view, isFilled);
   }
 
   let path = '';
   for (const { box: corner, unit, layers } of tiles) {
-    const layer = layers[name];
-    if (layer)
-      path += fromCorner(onlyNamed ? pick(layer, onlyNamed) : layer.path, corner, unit, box);
+    if (layers[name]) path += fromCorner(layers[name].path, corner, unit, view.box);
   }
   return { path, scale };
-}
-
-function pick({ path, names }, isWanted) {
-  const lineNames = splitNames(names);
-  return (path.match(/m[^m]*/g) ?? []).filter((_, index) => isWanted(lineNames[index])).join('');
 }
 
 /** One drawing for each layer that has anything in the view, by the layer's name. */
@@ -66,17 +61,6 @@ export function drawLayers(tilesBySheet, view) {
     delete drawings[underStreets(layer)];
   }
   return drawings;
-}
-
-/** The drawing of one `{ road, stateCode }`, or null. */
-export function drawRoad(tiles, road, view) {
-  if (tiles.length === 0) return null;
-  const isThisRoad = (tag) => tag === toRoadTag(road);
-  const drawings = HIGHWAY_LAYERS.flatMap((name) => [name, underStreets(name)]).map((name) =>
-    drawLayer(tiles, { name }, view, isThisRoad),
-  );
-  const path = drawings.map((drawing) => drawing.path).join('');
-  return path ? { ...drawings[0], path } : null;
 }
 
 /** The drawing of a state's outline, or null once the view is too close for it to be true. */

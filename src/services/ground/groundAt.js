@@ -1,6 +1,6 @@
 import { minBy } from 'es-toolkit/array/minBy';
 import { distanceToLine, growBox, ringsFill } from '../../domain/ground/plane.js';
-import { fromRoadTag } from '../../domain/ground/routes.js';
+import { sureRoadsOf } from '../../domain/ground/routes.js';
 import {
   FILLS,
   HIGHWAY_LAYERS,
@@ -30,7 +30,7 @@ export function isWaterAt(ground, { x, y }, zoom = WALKING_ZOOM) {
   return top?.isWater ?? true;
 }
 
-/** The `{ road, stateCode }` of the numbered highway that is drawn under a finger, or null. */
+/** The `{ road, stateCode }` of each route on the highway under a finger, the greatest first. */
 export function highwayAt(ground, { x, y }, zoom) {
   const reach = FINGER / scaleAt(zoom);
   const box = growBox([x, y, x, y], reach);
@@ -39,10 +39,12 @@ export function highwayAt(ground, { x, y }, zoom) {
     .filter((layer) => HIGHWAY_LAYERS.includes(layer.name) && isDrawnAt(layer, zoom))
     .flatMap(({ name }) => [name, underStreets(name)])
     .flatMap((layer) => linesNear(tiles, layer, box))
-    .filter(({ name }) => name)
-    .map((line) => ({ name: line.name, distance: distanceToLine(pointsOfLine(line), [x, y]) }));
-  const nearest = minBy(candidates, ({ distance }) => distance);
-  return nearest?.distance <= reach ? fromRoadTag(nearest.name) : null;
+    .map((line) => ({
+      roads: sureRoadsOf(line.name),
+      distance: distanceToLine(pointsOfLine(line), [x, y]),
+    }))
+    .filter(({ roads, distance }) => roads.length > 0 && distance <= reach);
+  return minBy(candidates, ({ distance }) => distance)?.roads ?? [];
 }
 
 /** Whether the build has a street within sight of an `{ x, y }`, at this zoom or at a walk. */

@@ -2,7 +2,8 @@ import { layOutLabels } from '../../domain/ground/labels.js';
 import { growBox } from '../../domain/ground/plane.js';
 import { SHEETS } from '../../domain/ground/sheets.js';
 import { scaleAt } from '../../domain/map/mercator.js';
-import { drawLayers, drawRoad, drawState } from './drawing.js';
+import { drawLayers, drawState } from './drawing.js';
+import { drawRoad } from './markedRoad.js';
 import { readNamedLines, readNames } from './names.js';
 import { readTiles } from './tiles.js';
 
@@ -11,8 +12,8 @@ const NAME_OVERSCAN = 80;
 const NO_MARKERS = { clusters: [], pins: [] };
 
 /**
- * Everything under the markers: `{ layers, labels, state, road, hasTrueShores }`. A view is
- * `{ box, zoom }`, and may add `screen`, the part of the box that is in plain sight, the
+ * Everything under the markers: `{ layers, labels, state, road, guessedRoad, hasTrueShores }`.
+ * A view is `{ box, zoom }`, and may add `screen`, the part of the box that is in plain sight, the
  * `hidden` boxes that names keep out of, and a `markedState` or `markedRoad`. Until the ground has
  * opened, there are only the pins' names.
  */
@@ -27,7 +28,7 @@ export function groundInView(ground, view, markers = NO_MARKERS) {
   return {
     layers: drawLayers(tiles, view),
     state: markedState && drawState(ground, markedState, view),
-    road: markedRoad && drawRoad(tiles.country, markedRoad, view),
+    ...(markedRoad && drawRoad(ground, markedRoad, view)),
     hasTrueShores: Boolean(ground.get('SELECT hasTrueShores FROM Ground').hasTrueShores),
     labels: layOutLabels(view, {
       ...markers,

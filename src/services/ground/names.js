@@ -1,4 +1,4 @@
-import { FIRST_TRACED_SHIELD_ZOOM, fromRoadTag } from '../../domain/ground/routes.js';
+import { FIRST_TRACED_SHIELD_ZOOM, signOf } from '../../domain/ground/routes.js';
 import { FIRST_STREET_ZOOM, HIGHWAY_LAYERS, underStreets } from '../../domain/ground/sheets.js';
 import { linesNear } from './tiles.js';
 
@@ -40,7 +40,8 @@ export function readNamedLines({ country, streets }, { box, zoom }) {
     layers
       .flatMap((layer) => linesNear(tiles, layer, box))
       .filter(({ name }) => name)
-      .map((line) => ({ text: textOf(line.name), line }));
+      .map((line) => ({ text: textOf(line.name), line }))
+      .filter(({ text }) => text);
   const highways = HIGHWAY_LAYERS.filter((layer) => layer !== 'local').flatMap((layer) =>
     zoom < FIRST_STREET_ZOOM ? [layer, underStreets(layer)] : layer,
   );
@@ -48,10 +49,7 @@ export function readNamedLines({ country, streets }, { box, zoom }) {
     (layer) => zoom >= SIDE_STREET_ZOOMS[layer],
   );
   return {
-    mainRoads: [
-      ...named(streets, ['main', 'freeway']),
-      ...named(country, highways, (tag) => fromRoadTag(tag).road),
-    ],
+    mainRoads: [...named(streets, ['main', 'freeway']), ...named(country, highways, signOf)],
     sideStreets: named(streets, sideLayers),
   };
 }

@@ -1,6 +1,6 @@
 import QuickLRU from 'quick-lru';
 import { boxesTouch } from '../../domain/ground/plane.js';
-import { SHEETS, TILE_EXTENT, tileId, tileSide } from '../../domain/ground/sheets.js';
+import { SHEETS, TILE_EXTENT, tileId, tileOfId, tileSide } from '../../domain/ground/sheets.js';
 import {
   BETWEEN_LAYERS,
   pathsSql,
@@ -14,9 +14,17 @@ const TILES = `
   SELECT Wanted.key AS position, ${pathsSql('paths')} AS paths, names
   FROM json_each(?) AS Wanted CROSS JOIN GroundTile ON GroundTile.id = Wanted.value`;
 
+const NAMING = 'SELECT id FROM GroundTile WHERE id BETWEEN ? AND ? AND names GLOB ?';
+
 // A drag shows the same tiles again and again, and this is a few screens of them.
 const KEPT_TILES = 120;
 const keptTiles = new WeakMap();
+
+function placeOfTile(sheet, tileZoom, tileX, tileY) {
+  const side = tileSide(tileZoom);
+  const box = [tileX * side, tileY * side, (tileX + 1) * side, (tileY + 1) * side];
+  return { id: tileId(sheet, tileZoom, tileX, tileY), box, unit: side / TILE_EXTENT };
+}
 
 function placesOfTiles(sheet, tileZoom, within) {
   const side = tileSide(tileZoom);
@@ -26,9 +34,7 @@ function placesOfTiles(sheet, tileZoom, within) {
   const places = [];
   for (let tileX = west; tileX <= east; tileX += 1) {
     for (let tileY = north; tileY <= south; tileY += 1) {
-      const id = tileId(sheet, tileZoom, tileX, tileY);
-      const box = [tileX * side, tileY * side, (tileX + 1) * side, (tileY + 1) * side];
-      places.push({ id, box, unit: side / TILE_EXTENT });
+      places.push(placeOfTile(sheet, tileZoom, tileX, tileY));
     }
   }
   return places;
@@ -43,17 +49,10 @@ function toTile(sheet, place, row) {
   return { ...place, layers };
 }
 
-/**
- * A sheet's tiles for a box at a zoom, each `{ box, unit, layers }`, where a layer that has
- * anything in it is `{ path, names }`. The open sea has no tiles.
- */
-export function readTiles(ground, sheet, { box, zoom }) {
-  const level = SHEETS[sheet].levels.findLast(({ fromZoom }) => fromZoom <= Math.max(0, zoom));
-  if (!level) return [];
+function tilesAt(ground, sheet, places) {
   if (!keptTiles.has(ground)) keptTiles.set(ground, new QuickLRU({ maxSize: KEPT_TILES }));
   const kept = keptTiles.get(ground);
 
-  const places = placesOfTiles(sheet, level.tileZoom, box);
   const tiles = new Map(places.map(({ id }) => [id, kept.get(id)]));
   const missing = places.filter(({ id }) => !tiles.get(id));
   if (missing.length > 0) {
@@ -64,6 +63,25 @@ export function readTiles(ground, sheet, { box, zoom }) {
     }
   }
   return [...tiles.values()].filter(Boolean);
+}
+
+/**
+ * A sheet's tiles for a box at a zoom, each `{ box, unit, layers }`, where a layer that has
+ * anything in it is `{ path, names }`. The open sea has no tiles.
+ */
+export function readTiles(ground, sheet, { box, zoom }) {
+  const level = SHEETS[sheet].levels.findLast(({ fromZoom }) => fromZoom <= Math.max(0, zoom));
+  return level ? tilesAt(ground, sheet, placesOfTiles(sheet, level.tileZoom, box)) : [];
+}
+
+/** The country's finest tiles in which a highway has one road's tag. */
+export function readTilesNaming(ground, tag) {
+  const { tileZoom } = SHEETS.country.levels.at(-1);
+  const range = [0, 2 ** tileZoom].map((tileX) => tileId('country', tileZoom, tileX, 0));
+  const places = ground
+    .all(NAMING, [...range, `*${tag}[,?|]*`])
+    .map(({ id }) => placeOfTile('country', tileZoom, ...tileOfId(id)));
+  return tilesAt(ground, 'country', places);
 }
 
 /** The `{ name, box, steps, tile }` of each line of a layer that may reach into a box. */

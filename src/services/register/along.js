@@ -4,7 +4,7 @@ import { numberOf, roadTitle } from '../../domain/along/roads.js';
 import { readSummaries } from './places.js';
 
 const NUMBERED =
-  'SELECT id, road, stateCode, part, miles, count FROM Road WHERE number = ? ORDER BY id';
+  'SELECT id, road, stateCode, part, miles, guessedMiles, count FROM Road WHERE number = ? ORDER BY id';
 const STATE_RANKS = `
   SELECT json_group_array(rank) AS ranks FROM (SELECT rank FROM Place WHERE stateCode = ? ORDER BY +rank)`;
 
@@ -49,7 +49,7 @@ export function findRoad(register, name, stateCode) {
 
 /**
  * Summaries of a state's places within five miles of a road, from its west or south end, each with
- * its `mile` and `milesOff`. There are none for a road that the register lacks.
+ * its `mile`, its `milesOff` and whether the road there `isGuess`. A road that the register lacks has none.
  */
 export function placesAlong(register, name, stateCode) {
   const road = findRoad(register, name, stateCode);
@@ -61,6 +61,7 @@ export function placesAlong(register, name, stateCode) {
   return readSummaries(register, BY_RANKS, [inOrder]).map((place, at) => {
     place.mile = stops[at].mile;
     place.milesOff = stops[at].tenthsOff / 10;
+    place.isGuess = stops[at].isGuess;
     return place;
   });
 }
