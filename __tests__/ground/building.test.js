@@ -8,7 +8,7 @@ import { openRegisterFile } from '../../pipeline/openRegisterFile.js';
 import { SAMPLE_SOURCE } from '../../scripts/lib/paths.js';
 import { hasStreetsAt, highwayAt, isWaterAt } from '../../src/services/ground/groundAt.js';
 import { highway, KANSAS, street, water } from './shapefiles.js';
-import { at, look, makeBasemap, textsOf } from './support.js';
+import { at, linesOf, look, makeBasemap, metersFrom, textsOf } from './support.js';
 
 // The rest of the world is the same for every source, and cutting it would take most of each build.
 jest.mock('../../pipeline/basemap/readAtlases.js', () => ({
@@ -120,6 +120,15 @@ test('the highway is hidden only where a street is drawn in its place', () => {
   }
 });
 
+test('the highway meets the street that takes its place, though their files disagree', () => {
+  const view = look(register, at(LAT, HALL - 0.006), 16);
+  const [highwayLines, streetLines] = ['national', 'main'].map((layer) =>
+    linesOf(view.layers[layer], view),
+  );
+  const [x, y] = highwayLines.at(-1).at(-1);
+  expect(metersFrom(streetLines, { x, y })).toBeLessThan(8);
+});
+
 test('the ground is byte for byte the same with a withheld site as without it', async () => {
   const without = readFileSync(groundFileOf(await build(PUBLIC)));
   expect(readFileSync(groundFileOf(file)).equals(without)).toBe(true);
@@ -172,7 +181,7 @@ test("an island that only a county's water knows of is land", () => {
 });
 
 test.each([6, 10, 16])('a tap at zoom %i finds the highway under it, and no other', (zoom) => {
-  const found = highwayAt(register.ground, at(LAT + 0.0012, HALL), zoom);
+  const found = highwayAt(register.ground, at(LAT + 0.001, HALL), zoom);
   expect(found).toEqual([{ road: 'US 81', stateCode: 'KS' }]);
   expect(highwayAt(register.ground, at(LAT + 0.5, HALL), zoom)).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { answerGround, answerView } from '../../pipeline/map/answerView.js';
 import { boxInView } from '../../src/domain/map/camera.js';
 import { clusterSize, PIN_SIZE } from '../../src/domain/map/markers.js';
-import { project, scaleAt } from '../../src/domain/map/mercator.js';
+import { boxOfBounds, project, scaleAt } from '../../src/domain/map/mercator.js';
 import { isWaterAt } from '../../src/services/ground/groundAt.js';
 import { placesAlong } from '../../src/services/register/along.js';
 import {
@@ -125,16 +125,36 @@ describeWithSharedData('the real register', () => {
   beforeAll(() => (register = openRealRegister()));
 
   test.each([
-    ['the Potomac at Hains Point', 38.85, -77.028, 6.5],
-    ['the Potomac at Memorial Bridge', 38.8865, -77.056, 6.5],
-    ['the Potomac at Mount Vernon', 38.7, -77.085, 6.5],
-    ['the Potomac where the District ends', 38.79, -77.03, 6.5],
-    ['San Francisco Bay', 37.72, -122.3, 2],
-    ['Lake Tahoe', 39.1, -120.03, 2],
-  ])('%s is water at every zoom that can show it', (_name, lat, lon, from) => {
-    for (let zoom = from; zoom <= 19; zoom += 0.5) {
+    ['the Potomac at Hains Point', 38.85, -77.028],
+    ['the Potomac at Memorial Bridge', 38.8865, -77.056],
+    ['the Potomac at Mount Vernon', 38.7, -77.085],
+    ['the Potomac where the District ends', 38.79, -77.03],
+    ['the Potomac at Quantico', 38.51, -77.275],
+    ['the Potomac at Coles Point', 38.18, -76.62],
+    ['San Francisco Bay', 37.72, -122.3],
+    ['the Golden Gate', 37.818, -122.478],
+    ['Suisun Bay', 38.075, -122.06],
+    ['the Hudson at Nyack', 41.1, -73.89],
+    ['Lake Tahoe', 39.1, -120.03],
+  ])('%s is water at every zoom', (_name, lat, lon) => {
+    for (let zoom = 2; zoom <= 19; zoom += 0.5) {
       expect([zoom, isWaterAt(register.ground, at(lat, lon), zoom)]).toEqual([zoom, true]);
     }
+  });
+
+  test.each([13, 13.5, 14, 15])('the Bay Bridge is unbroken at zoom %d', (zoom) => {
+    const view = look(register, at(37.805, -122.36), zoom, {
+      box: boxOfBounds([-122.41, 37.77, -122.3, 37.84]),
+    });
+    const lines = ['interstate', 'freeway'].flatMap((layer) => linesOf(view.layers[layer], view));
+    const passing = (spot) => lines.filter((line) => metersFrom([line], spot) < 200);
+    const endsOn = (line, other) =>
+      [line[0], line.at(-1)].some(([x, y]) => metersFrom([other], { x, y }) < 12);
+    const reached = new Set(passing(at(37.787, -122.39)));
+    for (const line of reached) {
+      lines.filter((other) => endsOn(line, other)).forEach((other) => reached.add(other));
+    }
+    expect(metersFrom([...reached], at(37.8215, -122.33))).toBeLessThan(200);
   });
 
   test('fewer than one building in a hundred stands in water', () => {

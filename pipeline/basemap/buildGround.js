@@ -20,6 +20,7 @@ async function surveyCounties(counties, { readCounty, tiles, landIndex }) {
     waterBoxes: [],
     waters: [],
     islands: [],
+    streetEnds: [],
     streetCells,
     waterTiles,
     kept: 0,
@@ -34,6 +35,7 @@ async function surveyCounties(counties, { readCounty, tiles, landIndex }) {
     surveyed.islands.push(
       ...cut.islands.filter((ring) => landIndex && !ring.some(landIndex.holds)),
     );
+    cut.streetEnds.forEach((end) => surveyed.streetEnds.push(end));
     cut.streetCells.forEach((cell) => streetCells.add(cell));
     cut.waterTiles.forEach((tile) => waterTiles.add(tile));
   }

@@ -42,7 +42,7 @@ export function gridOf(tileZoom) {
     return cells;
   }
 
-  /** A line as `{ inside, outside }`: its stretches in a Set of cells, and the rest. */
+  /** A line's stretches `inside` a Set of cells and `outside` it, and the `crossings` between them. */
   function split(line, cells) {
     const stretches = [];
     walk(line, (point, cell, isVertex) => {
@@ -55,7 +55,8 @@ export function gridOf(tileZoom) {
       stretches.flatMap(({ isInside, points }) =>
         isInside === wanted && points.length > 1 ? [points] : [],
       );
-    return { inside: those(true), outside: those(false) };
+    const crossings = stretches.slice(1).map(({ points }) => points[0]);
+    return { inside: those(true), outside: those(false), crossings };
   }
 
   return { tileZoom, side, cellOf, cellAt, placeOf, boxOf, around, crossedBy, split };

@@ -72,3 +72,11 @@ export function streetsIn(roads, cells) {
       .map((stretch) => ({ layer, name, line: stretch })),
   );
 }
+
+/** The `{ layer, x, y }` at which each through street leaves `cells`. */
+export const streetEndsAround = (roads, cells) =>
+  roads
+    .filter(({ layer }) => !['lane', 'path'].includes(layer))
+    .flatMap(({ layer, line }) =>
+      PATCH_GRID.split(line, cells).crossings.map(([x, y]) => ({ layer, x, y })),
+    );

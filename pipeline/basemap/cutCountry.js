@@ -1,33 +1,17 @@
-import { boxesTouch } from '../../src/domain/ground/plane.js';
-import { toRoadTag } from '../../src/domain/ground/routes.js';
-import { HIGHWAY_LAYERS, underStreets } from '../../src/domain/ground/sheets.js';
-import { boxOfPoints } from '../../src/domain/map/mercator.js';
+import { negate } from 'es-toolkit';
 import { STREET_TILES } from './countyWater.js';
+import { cutHighways } from './cutHighways.js';
 import { createCutter, unnamed } from './cutTiles.js';
 import { listedIslands } from './islands.js';
 import { indexLand } from './land.js';
-import { PATCH_GRID } from './patches.js';
 import { readAtlases } from './readAtlases.js';
 import { findEstuaries, sortLakes } from './roughWater.js';
 
-// Multiples of the usual tolerance. The finest highways are then true to about 40 m.
-const COARSENESS = { abroad: 2, land: 1.3, islands: 0.3, finest: 2, coarser: 2.4 };
+// Multiples of the usual tolerance.
+const COARSENESS = { abroad: 2, land: 1.3, farLand: 0.5, islands: 0.3, estuaries: 0.3 };
 
-function addHighways(cutter, highways, { boxes, streetCells }) {
-  const at = (levels) => ({ levels, coarseness: COARSENESS[levels] });
-  for (const { roads, stateCode, rank, line } of highways) {
-    const layer = HIGHWAY_LAYERS[rank - 1];
-    const name = toRoadTag({ roads, stateCode });
-    const box = boxOfPoints(line);
-    const { inside, outside } = boxes.some((each) => boxesTouch(each, box))
-      ? PATCH_GRID.split(line, streetCells)
-      : { inside: [], outside: [line] };
-    const named = (stretches) => stretches.map((stretch) => ({ line: stretch, name }));
-    cutter.add(layer, named(outside), at('finest'));
-    cutter.add(underStreets(layer), named(inside), at('finest'));
-    cutter.add(layer, named([line]), at('coarser'));
-  }
-}
+// From afar a county's pieces of a river are too small to keep, and a rough shore is true enough.
+const isFar = (tileZoom) => tileZoom < 6;
 
 function addBanks(cutter, lands, waterTiles) {
   for (const tile of waterTiles) {
@@ -40,7 +24,7 @@ function addBanks(cutter, lands, waterTiles) {
 
 /**
  * The pieces of tiles that come from no one county. `surveyed` is what the counties have covered:
- * `{ boxes, waterBoxes, islands, streetCells, waterTiles }`.
+ * `{ boxes, waterBoxes, islands, streetCells, streetEnds, waterTiles }`.
  */
 export function cutCountry({ places, shores, highways, surveyed }) {
   const atlas = readAtlases();
@@ -55,7 +39,11 @@ export function cutCountry({ places, shores, highways, surveyed }) {
   add('lakesAbroad', lakes.abroad);
   add('rivers', atlas.rivers);
   add('counties', atlas.counties);
-  add('land', shores.land ?? atlas.land, { coarseness: COARSENESS.land });
+  // Any coarser, and the banks of a river 8 km wide would meet.
+  add('land', shores.land ?? atlas.land, {
+    coarseness: COARSENESS.land,
+    topCoarseness: COARSENESS.farLand,
+  });
   add('land', islands, { coarseness: COARSENESS.islands });
   add('roughWater', lakes.home);
   add('borders', shores.borders);
@@ -63,12 +51,15 @@ export function cutCountry({ places, shores, highways, surveyed }) {
     add('land', atlas.minorIslands, { coarseness: COARSENESS.islands });
     add('abroad', atlas.seam, { coarseness: 0 });
     const estuaries = findEstuaries({ atlas, shores: shores.land, land, waterBoxes });
-    add('roughWater', estuaries, { coarseness: 0, isWanted: (tileZoom) => tileZoom >= 6 });
+    const coarseness = COARSENESS.estuaries;
+    add('roughWater', estuaries.unsurveyed, { coarseness, isWanted: negate(isFar) });
+    add('roughWater', estuaries.all, { coarseness, isWanted: isFar });
+    add('tidalRivers', estuaries.all, { coarseness, isWanted: isFar });
   } else {
     // The atlas's countries own their shares of the Great Lakes.
     add('roughWater', lakes.abroad);
   }
-  addHighways(cutter, highways, surveyed);
+  cutHighways(cutter, highways, surveyed);
   addBanks(cutter, [land, indexLand(islands)], surveyed.waterTiles);
   return cutter.pieces();
 }

@@ -3,7 +3,7 @@ import { STREET_LAYERS } from '../../src/domain/ground/sheets.js';
 import { boxOfPoints } from '../../src/domain/map/mercator.js';
 import { InputError } from '../InputError.js';
 import { stateOfCounty } from './counties.js';
-import { readRoads, streetsIn } from './countyStreets.js';
+import { readRoads, streetEndsAround, streetsIn } from './countyStreets.js';
 import {
   islandsIn,
   readWaters,
@@ -34,7 +34,7 @@ const linesOfWaters = (waters) => waters.flatMap(({ rings }) => rings);
 /**
  * Works out one county's part of the ground, as plain data that can be kept:
  * - `box`, and `waterBox` round its water, each null if there is nothing in it;
- * - `pieces` of tiles, rings of `islands`, and `names` of waters;
+ * - `pieces` of tiles, rings of `islands`, `names` of waters, and `streetEnds` at the patches' edges;
  * - `streetCells`, the patch cells that have a street, and `waterTiles`, the street tiles with water.
  */
 export async function cutCounty({ code, roads: roadsFile, areawater }, seedsNear) {
@@ -74,6 +74,7 @@ export async function cutCounty({ code, roads: roadsFile, areawater }, seedsNear
     streetCells: [...PATCH_GRID.crossedBy(streets.map(({ line }) => line))].filter((cell) =>
       cells.has(cell),
     ),
+    streetEnds: streetEndsAround(roads, cells),
     waterTiles: [...waterTiles],
   };
 }

@@ -76,10 +76,16 @@ export function createCutter() {
 
   /**
    * Adds `{ line, name }`s to each level that draws their layer.
-   * Options: `coarseness` multiplies the tolerance, `isWanted(tileZoom, tileX, tileY)` picks tiles,
-   * and `levels` is 'finest' or 'coarser'.
+   * Options: `coarseness` multiplies the tolerance, or `topCoarseness` at the coarsest level.
+   * `isWanted(tileZoom, tileX, tileY)` picks tiles, and `levels` is 'finest' or 'coarser'.
    */
-  function add(layer, items, { coarseness = 1, isWanted = () => true, levels: only } = {}) {
+  function add(layer, items, options = {}) {
+    const {
+      coarseness = 1,
+      topCoarseness = coarseness,
+      isWanted = () => true,
+      levels: only,
+    } = options;
     const sheet = sheetOfLayer(layer);
     const { levels, layers } = SHEETS[sheet];
     const { isFilled, from } = layers.find(({ name }) => name === layer);
@@ -92,7 +98,10 @@ export function createCutter() {
         const side = tileSide(tileZoom);
         const unit = side / TILE_EXTENT;
         const overlap = isFilled ? overlapOf(layer) * unit : 0;
-        line = simplifyLine(line, TOLERANCE * coarseness * unit);
+        line = simplifyLine(
+          line,
+          TOLERANCE * (level === levels[0] ? topCoarseness : coarseness) * unit,
+        );
         cutLine(line, { tileZoom, isFilled, overlap }, (tileX, tileY, piece) => {
           if (!isWanted(tileZoom, tileX, tileY)) return;
           const path = toPath(piece, [tileX * side, tileY * side], unit, isFilled);

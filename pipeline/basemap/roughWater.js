@@ -1,6 +1,6 @@
 import { partition } from 'es-toolkit';
-import { signedArea } from '../../src/domain/ground/plane.js';
 import { gridOf } from './cells.js';
+import { dissolve } from './dissolve.js';
 import { indexLand, isSurveyed } from './land.js';
 import { ringOfBox } from './projection.js';
 import { soften } from './readAtlases.js';
@@ -23,7 +23,10 @@ export function sortLakes(lakes, land, waterBoxes) {
   };
 }
 
-/** Rings that fill the arms of the sea that the atlas has and the true shores leave out. */
+/**
+ * Rings that fill the arms of the sea that the atlas has and the true shores leave out: `all` of
+ * them, and the `unsurveyed` part that no county's water file covers.
+ */
 export function findEstuaries({ atlas, shores, land, waterBoxes }) {
   const frontier = GRID.crossedBy(atlas.frontier);
   const trueShore = GRID.crossedBy(shores);
@@ -34,12 +37,10 @@ export function findEstuaries({ atlas, shores, land, waterBoxes }) {
   const cells = new Set(inland.flatMap((cell) => GRID.around(cell, SPREAD)));
 
   const roughLand = indexLand(atlas.land.map(soften));
-  return [...cells].flatMap((cell) => {
-    const box = GRID.boxOf(cell);
-    const square = ringOfBox(box);
-    if (isSurveyed(square, waterBoxes) || frontier.has(cell)) return [];
-    const dry = roughLand.within(box, 0).map((ring) => [...ring].reverse());
-    const area = [square, ...dry].reduce((sum, ring) => sum + signedArea(ring), 0);
-    return area > 1 ? [square, ...dry] : [];
-  });
+  const pieces = [...cells]
+    .filter((cell) => !frontier.has(cell))
+    .map(GRID.boxOf)
+    .map((box) => [ringOfBox(box), ...roughLand.within(box, 0).map((dry) => [...dry].reverse())]);
+  const unsurveyed = pieces.filter(([square]) => !isSurveyed(square, waterBoxes));
+  return { all: dissolve(pieces.flat()), unsurveyed: dissolve(unsurveyed.flat()) };
 }

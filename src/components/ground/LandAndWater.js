@@ -1,6 +1,6 @@
 import { Fragment, memo } from 'react';
 import { G, Rect } from 'react-native-svg';
-import { FILLS } from '../../domain/ground/sheets.js';
+import { FILLS, TIDAL_RIVER_WIDTH } from '../../domain/ground/sheets.js';
 import { useMapColors } from '../../theme/useMapTheme.js';
 import { clamp } from '../../utils/clamp.js';
 import { canvasShape } from './canvasShape.js';
@@ -58,6 +58,7 @@ function LandAndWater({ canvas: { zoom, layers, state, hasTrueShores } }) {
           width={0.6 + 0.8 * ramp(zoom, 3, 8)}
         />
       </G>
+      <Drawing of={layers.tidalRivers} stroke={colors.water} width={TIDAL_RIVER_WIDTH} />
       <Drawing
         of={state}
         stroke={colors.district}

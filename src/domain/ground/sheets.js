@@ -19,6 +19,9 @@ export const underStreets = (layer) => `${layer}UnderStreets`;
 export const STREET_LAYERS = ['freeway', 'main', 'street', 'lane', 'path'];
 const STREET_ZOOMS = [0, 0, 0, 14.5, 14.5];
 
+/** In points. The coarsest tiles outline tidal rivers, which would be too thin to see. */
+export const TIDAL_RIVER_WIDTH = 1;
+
 export const SHEETS = {
   world: {
     levels: [
@@ -46,6 +49,7 @@ export const SHEETS = {
       area('roughWater'),
       area('broadWater'),
       line('borders', 0),
+      line('tidalRivers', 0),
       ...HIGHWAY_LAYERS.flatMap((name, index) => [
         line(name, HIGHWAY_ZOOMS[index]),
         line(underStreets(name), HIGHWAY_ZOOMS[index], FIRST_STREET_ZOOM),

@@ -8,6 +8,7 @@ import {
   sheetOfLayer,
   SHEETS,
   STREET_LAYERS,
+  TIDAL_RIVER_WIDTH,
   underStreets,
   WALKING_ZOOM,
 } from '../../domain/ground/sheets.js';
@@ -20,6 +21,13 @@ import { linesNear, readTiles } from './tiles.js';
 const FINGER = 12;
 const STREETS_IN_SIGHT = 200;
 
+function isOnTidalRiver(ground, point, zoom) {
+  const reach = TIDAL_RIVER_WIDTH / 2 / scaleAt(zoom);
+  const box = growBox([...point, ...point], reach);
+  const rivers = linesNear(readTiles(ground, 'country', { box, zoom }), 'tidalRivers', box);
+  return rivers.some((line) => distanceToLine(pointsOfLine(line), point) <= reach);
+}
+
 /** Whether the map draws water at an `{ x, y }`. */
 export function isWaterAt(ground, { x, y }, zoom = WALKING_ZOOM) {
   const box = [x, y, x, y];
@@ -27,7 +35,7 @@ export function isWaterAt(ground, { x, y }, zoom = WALKING_ZOOM) {
     const tiles = readTiles(ground, sheetOfLayer(name), { box, zoom });
     return ringsFill(linesNear(tiles, name, box).map(pointsOfLine), [x, y]);
   });
-  return top?.isWater ?? true;
+  return (top?.isWater ?? true) || isOnTidalRiver(ground, [x, y], zoom);
 }
 
 /** The `{ road, stateCode }` of each route on the highway under a finger, the greatest first. */
