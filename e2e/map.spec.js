@@ -98,6 +98,27 @@ const boxOf = (page, testID) => page.getByTestId('map-area').getByTestId(testID)
 const overlap = (a, b) =>
   a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 
+for (const link of ['state=NV&road=US 95', 'state=PA', 'state=VA']) {
+  test(`no name lies under the filters or the buttons at ${link}`, async ({ page }) => {
+    await page.goto(`/map/show?${link}`);
+    await expect(page.getByTestId('map-layer-land')).toBeAttached();
+    const testIDs = ['filter-bar', 'map-layers', 'map-regions', 'map-list', 'map-locate'];
+    const controls = await Promise.all(testIDs.map((testID) => boxOf(page, testID)));
+    const names = await page
+      .getByTestId(/^map-label-/)
+      .evaluateAll((all) =>
+        all.map((name) => [name.textContent, name.getBoundingClientRect().toJSON()]),
+      );
+    expect(names.length).toBeGreaterThan(0);
+    // Letters do not reach the edges of their line.
+    const isCovered = ([, box]) =>
+      controls.some((control) =>
+        overlap(control, { ...box, y: box.y + 3, height: box.height - 6 }),
+      );
+    expect(names.filter(isCovered).map(([text]) => text)).toEqual([]);
+  });
+}
+
 for (const textSize of ['100%', '200%']) {
   test(`at 320x568 with ${textSize} text, no control covers another or the district`, async ({
     page,

@@ -43,7 +43,14 @@ export function boxInSight(camera, size, { x, y, width, height }) {
   return boxOfPositions(corners.map((corner) => positionAt(camera, corner, size))).map(Math.round);
 }
 
-// The next three give a box that something stands over, which no name should be put in.
+// The next four give the boxes that something stands over, which no name should be put in.
+
+/** The strips of the screen above and below its opening, for the filters and the toolbar. */
+export const underBars = ([left, top, right, bottom], opening) =>
+  [
+    [left, top, right, opening[1]],
+    [left, opening[3], right, bottom],
+  ].filter((strip) => strip[3] > strip[1]);
 
 export function underButtons([, , right, bottom], zoom) {
   const scale = scaleAt(zoom);

@@ -1,6 +1,11 @@
 import { useMemo } from 'react';
 import { boxInView } from '../../domain/map/camera.js';
-import { underButtons, underChosenPin, underScaleBar } from '../../domain/map/framing.js';
+import {
+  underBars,
+  underButtons,
+  underChosenPin,
+  underScaleBar,
+} from '../../domain/map/framing.js';
 import { project, scaleAt } from '../../domain/map/mercator.js';
 import { CANVAS_OVERSCAN } from '../../domain/map/settings.js';
 import { groundInView } from '../../services/ground/groundInView.js';
@@ -24,7 +29,11 @@ export function useCanvas({ camera, size, places, selection, focus, covered }) {
     const screen = boxInView(camera, size);
     screen[1] += top / scaleAt(zoom);
     screen[3] -= bottom / scaleAt(zoom);
-    const hidden = [underButtons(screen, zoom), underScaleBar(screen, zoom)];
+    const hidden = [
+      ...underBars(boxInView(camera, size), screen),
+      underButtons(screen, zoom),
+      underScaleBar(screen, zoom),
+    ];
     if (spot) hidden.push(underChosenPin(project(spot), zoom));
     const view = {
       box,
