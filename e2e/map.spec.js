@@ -138,6 +138,34 @@ for (const textSize of ['100%', '200%']) {
   });
 }
 
+for (const [width, height] of [
+  [320, 568],
+  [375, 667],
+  [390, 844],
+]) {
+  test(`at ${width}x${height} the first view counts the whole mainland, and no inset covers it`, async ({
+    page,
+    register,
+  }) => {
+    await page.setViewportSize({ width, height });
+    await page.goto('/map');
+    await expect(page.getByTestId('map-layer-land')).toBeAttached();
+    const { count } = register.get(
+      'SELECT count(*) AS count FROM Place WHERE lat BETWEEN 24 AND 50 AND lon BETWEEN -125 AND -66',
+    );
+    const subtitle = await page.getByText(/places in view/).textContent();
+    expect(Number(subtitle.replace(/\D/g, ''))).toBeGreaterThanOrEqual(count);
+    const [insets, markers] = await Promise.all(
+      [/^map-inset-/, /^map-(cluster|pin-)/].map((testID) =>
+        page
+          .getByTestId(testID)
+          .evaluateAll((all) => all.map((each) => each.getBoundingClientRect().toJSON())),
+      ),
+    );
+    expect(markers.filter((marker) => insets.some((inset) => overlap(inset, marker)))).toEqual([]);
+  });
+}
+
 test('“List this area” stays in sight, with every region on offer', async ({ page }) => {
   await page.goto('/map');
   await page.getByTestId('map-regions').click();

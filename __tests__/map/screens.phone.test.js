@@ -39,6 +39,23 @@ test('clusters, buttons and regions move the map, and the list holds what is in 
   expect(await screen.findByTestId('place-row-74002302')).toBeOnTheScreen();
 });
 
+test('the first view has insets of the far states, which lead there and leave as the map moves', async () => {
+  await openMap('/map');
+  const insets = () =>
+    screen.queryAllByTestId(/^map-inset-/).map(({ props }) => props.testID.slice(-2));
+  await screen.findByTestId('map-inset-AK');
+  expect(insets()).toEqual(['AK', 'HI', 'GU']);
+  const countryScale = scale();
+  press('map-inset-HI');
+  expect(scale()).not.toBe(countryScale);
+  expect(insets()).toEqual([]);
+
+  goTo('map-country');
+  expect(insets()).toHaveLength(3);
+  press('map-zoom-in');
+  expect(insets()).toEqual([]);
+});
+
 test('a pin shows its card, which opens its place', async () => {
   await openMap(BRIDGE);
   press('map-card-close');

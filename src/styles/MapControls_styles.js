@@ -20,10 +20,10 @@ export const useStyles = themedStyles((colors) => {
       paddingHorizontal: space.md,
     },
     left: { ...SEE_THROUGH, flex: 1, gap: space.xs },
+    spacer: { pointerEvents: 'none', flex: 1 },
     // One low row, which fits in the padding under a framed set of pins.
     scale: {
       pointerEvents: 'none',
-      marginTop: 'auto',
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'flex-end',

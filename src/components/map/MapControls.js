@@ -1,5 +1,6 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
+import { INSET_ROWS } from '../../domain/map/insets.js';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/settings.js';
 import { useLacksStreets } from '../../hooks/ground/useGround.js';
 import { useMapTally } from '../../hooks/map/useMapQueries.js';
@@ -7,6 +8,7 @@ import { useStyles } from '../../styles/MapControls_styles.js';
 import AppText from '../common/AppText.js';
 import IconButton from '../common/IconButton.js';
 import FilterBar from '../filters/FilterBar.js';
+import Insets from './Insets.js';
 import MapCard from './MapCard.js';
 import MapNotice from './MapNotice.js';
 import { cameraShape, locationShape, mapShape, streetsShape } from './mapShapes.js';
@@ -71,6 +73,9 @@ export default function MapControls({ map, streets, location, bottomInset }) {
           <>
             <View style={styles.left}>
               <MapNotice location={location} streets={streets} />
+              <Insets map={map} stateCodes={INSET_ROWS.above} />
+              <View style={styles.spacer} />
+              <Insets map={map} stateCodes={INSET_ROWS.below} />
               <View style={styles.scale}>
                 <ScaleBar camera={map.camera} />
                 {!streets.isShown && <NoStreets camera={map.camera} />}

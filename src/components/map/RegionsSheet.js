@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { STATE_NAMES } from '../../data/states.js';
-import { WHOLE_MAINLAND } from '../../domain/map/framing.js';
+import { firstFrame } from '../../domain/map/framing.js';
 import { useOutlyingRegions } from '../../hooks/map/useMapQueries.js';
 import Chip from '../common/Chip.js';
 import Sheet from '../common/Sheet.js';
@@ -16,7 +16,7 @@ export default function RegionsSheet({ onChoose, onClose }) {
   return (
     <Sheet title="Go to" onClose={onClose} testID="map-regions-sheet">
       <Wrap>
-        <Chip label="Whole mainland" onPress={goTo(WHOLE_MAINLAND)} testID="map-country" />
+        <Chip label="Whole mainland" onPress={goTo(firstFrame())} testID="map-country" />
         {regions.map(({ stateCode, box }) => (
           <Chip
             key={stateCode}

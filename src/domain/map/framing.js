@@ -1,4 +1,3 @@
-import { clamp } from '../../utils/clamp.js';
 import {
   boxHolds,
   fitBox,
@@ -11,8 +10,8 @@ import {
   zoomToFit,
 } from './camera.js';
 import { CHOSEN_PIN_SIZE, CHOSEN_RING } from './markers.js';
-import { boxOfPoints, project, scaleAt, zoomToSpan } from './mercator.js';
-import { MAX_ZOOM, MIN_ZOOM, STREET_ZOOM } from './settings.js';
+import { boxOfPoints, project, scaleAt } from './mercator.js';
+import { STREET_ZOOM } from './settings.js';
 
 // A frame is a `box` to show, with an optional `padding`, `minZoom` and `maxZoom`. It is shown in
 // the `opening`: the `{ x, y, width, height }` of the screen that the filters and the card leave.
@@ -25,7 +24,14 @@ const SCALE_BAR = { width: 108, height: 22 };
 // Close up, a pin has its name beside it.
 const NAME = { fromZoom: 15, width: 130 };
 
-export const WHOLE_MAINLAND = { box: MAINLAND_BOX, padding: 8 };
+// Puerto Rico lies just east of Maine, where the screen's edge would cut its marker in half.
+const PAST_PUERTO_RICO = project({ lat: 18, lon: -64.4 });
+
+/** The Map tab opens on the whole mainland, with insets of the far states. */
+export function firstFrame() {
+  const [left, top, , bottom] = MAINLAND_BOX;
+  return { box: [left, top, PAST_PUERTO_RICO.x, bottom], padding: 8, hasInsets: true };
+}
 
 export const boxOfPositions = (positions) => boxOfPoints(positions.map(({ x, y }) => [x, y]));
 
@@ -71,7 +77,8 @@ function centredIn(part, position, zoom, size) {
   return panBy({ ...position, zoom }, x - size.width / 2, y - size.height / 2);
 }
 
-function fitFrame({ box, padding = PADDING, minZoom, maxZoom = STREET_ZOOM }, size, opening) {
+export function cameraForFrame(frame, size, opening = { x: 0, y: 0, ...size }) {
+  const { box, padding = PADDING, minZoom, maxZoom = STREET_ZOOM } = frame;
   function fitInto(part) {
     const { zoom } = fitBox(box, part, { padding, minZoom, maxZoom });
     return centredIn(part, middleOf(box), zoom, size);
@@ -87,27 +94,6 @@ function fitFrame({ box, padding = PADDING, minZoom, maxZoom = STREET_ZOOM }, si
   }
   const zoomIn = (part) => Math.min(maxZoom, zoomToFit(box, part, padding));
   return fitInto(zoomIn(above) >= zoomIn(beside) ? above : beside);
-}
-
-/** Fills the opening's height with the box, and shows as much of its width as fits round `x`. */
-function fillFrame({ box: [left, top, right, bottom], x }, size, opening) {
-  const zoom = clamp(zoomToSpan(bottom - top, opening.height), MIN_ZOOM, MAX_ZOOM);
-  const half = Math.min(opening.width / scaleAt(zoom), right - left) / 2;
-  const middle = { x: clamp(x, left + half, right - half), y: (top + bottom) / 2 };
-  return centredIn(opening, middle, zoom, size);
-}
-
-export const cameraForFrame = (frame, size, opening = { x: 0, y: 0, ...size }) =>
-  (frame.fills ? fillFrame : fitFrame)(frame, size, opening);
-
-// From Chicago to Cape Cod, where most listed places are.
-const THE_EAST = { lat: 38, lon: -79 };
-
-/** The first view. A phone is too narrow for the country, so it shows the user's part, or the East. */
-export function firstFrame(position) {
-  const { x } = project(position ?? THE_EAST);
-  const isOverMainland = x >= MAINLAND_BOX[0] && x <= MAINLAND_BOX[2];
-  return isOverMainland ? { box: MAINLAND_BOX, fills: true, x } : firstFrame(null);
 }
 
 /** The camera, moved up if a card would cover this position. */

@@ -39,6 +39,7 @@ export function useMapCamera(firstFrame) {
   );
   return {
     ...shot,
+    frame: aim.frame,
     size,
     opening,
     onLayout,

@@ -6,8 +6,15 @@ import {
   TILE_EXTENT,
   underStreets,
 } from '../../domain/ground/sheets.js';
-import { movePath, pathsSql, pointsOfLine } from '../../domain/ground/tilePaths.js';
-import { scaleAt } from '../../domain/map/mercator.js';
+import {
+  boxOfSteps,
+  movePath,
+  pathsSql,
+  pathToSteps,
+  pointsOfLine,
+} from '../../domain/ground/tilePaths.js';
+import { boxInView, fitBox } from '../../domain/map/camera.js';
+import { boxOfPoints, scaleAt } from '../../domain/map/mercator.js';
 import { clipLines, encodePath, rescaleLines } from '../../domain/map/paths.js';
 import { linesNear } from './tiles.js';
 
@@ -18,8 +25,13 @@ import { linesNear } from './tiles.js';
 const WIDEST_TILE = 4096;
 const CUT_SCALE = 0.25;
 
+// An inset is framed on the islands that are at least this share as long as its largest.
+const LEAST_ISLAND = 0.025;
+const INSET_PADDING = 6;
+
 const STATE = `
-  SELECT minX, minY, unit, ${pathsSql('outline')} AS path FROM GroundState WHERE stateCode = ?`;
+  SELECT minX, minY, unit, rtrim(${pathsSql('outline')}, 'E') AS path
+  FROM GroundState WHERE stateCode = ?`;
 
 function fromCorner(path, corner, unit, box) {
   const offset = (axis) => Math.round((10 * (corner[axis] - box[axis])) / unit) / 10;
@@ -68,6 +80,21 @@ export function drawState(ground, stateCode, { box, zoom }) {
   const state = ground.get(STATE, [stateCode]);
   const scale = state && state.unit * scaleAt(zoom);
   if (!state || scale * TILE_EXTENT > WIDEST_TILE || zoom >= FIRST_STREET_ZOOM) return null;
-  const path = fromCorner(state.path.replace(/E$/, ''), [state.minX, state.minY], state.unit, box);
+  const path = fromCorner(state.path, [state.minX, state.minY], state.unit, box);
   return { path, scale };
+}
+
+/** The drawing of a state's outline that fills a small picture, or null. */
+export function drawInset(ground, stateCode, size) {
+  const state = ground.get(STATE, [stateCode]);
+  if (!state?.path) return null;
+  const origin = { box: [state.minX, state.minY], unit: state.unit };
+  const islands = pathToSteps(state.path).map((steps) => boxOfSteps(steps, origin));
+  const lengthOf = ([left, top, right, bottom]) => Math.hypot(right - left, bottom - top);
+  const least = LEAST_ISLAND * Math.max(...islands.map(lengthOf));
+  const corners = islands
+    .filter((box) => lengthOf(box) >= least)
+    .flatMap((box) => [box.slice(0, 2), box.slice(2)]);
+  const camera = fitBox(boxOfPoints(corners), size, { padding: INSET_PADDING, minZoom: -Infinity });
+  return drawState(ground, stateCode, { box: boxInView(camera, size), zoom: camera.zoom });
 }
