@@ -1,4 +1,5 @@
 import { statSync } from 'node:fs';
+import Database from 'better-sqlite3';
 import { formatBytes } from '../src/utils/format.js';
 import { groundFileOf } from './basemap/groundFile.js';
 import { startGround } from './basemap/startGround.js';
@@ -15,14 +16,7 @@ import { writePlaces } from './tables/writePlaces.js';
 import { writeDatabase } from './writeDatabase.js';
 
 // Each takes `(database, source)` and may return lines for the build's report.
-const WRITERS = [
-  writePlaces,
-  writeAbout,
-  writeSearchIndex,
-  writeMapTables,
-  writeSurveys,
-  writeRoads,
-];
+const WRITERS = [writePlaces, writeAbout, writeSearchIndex, writeMapTables, writeSurveys];
 
 async function loadSource(sourceDir) {
   const { snapshot, ...records } = await readSource(sourceDir);
@@ -31,6 +25,17 @@ async function loadSource(sourceDir) {
     throw new InputError(`The sheet in ${sourceDir} has no listed place in a state or territory.`);
   }
   return { sourceDir, snapshot, ...assembled };
+}
+
+/** The roads go in last, so that no other table waits for them to be traced. */
+function addRoads([{ bytes, report }, places, roads]) {
+  const database = new Database(bytes);
+  try {
+    const line = database.transaction(() => writeRoads(database, { places, roads }))();
+    return { bytes: database.serialize(), report: line ? [...report, line] : report };
+  } finally {
+    database.close();
+  }
 }
 
 /**
@@ -45,11 +50,16 @@ export async function buildRegister(sourceDir, outFile, { makeGround = startGrou
     }
   }
   const loading = loadSource(sourceDir);
-  const making = makeGround({ sourceDir, places: loading.then(({ places }) => places) });
-  const writing = Promise.all([loading, making.roads]).then(([source, roads]) =>
-    writeDatabase((database) => WRITERS.map((write) => write(database, { ...source, roads }))),
+  const places = loading.then((source) => source.places);
+  const making = makeGround({ sourceDir, places });
+  // Writing holds this thread, so it starts only once the ground has been given the places.
+  const tables = Promise.all([loading, places]).then(([source]) =>
+    writeDatabase((database) => WRITERS.map((write) => write(database, source))),
   );
-  const [ground, register] = await Promise.all([making.ground, writing]);
+  const [ground, register] = await Promise.all([
+    making.ground,
+    Promise.all([tables, places, making.roads]).then(addRoads),
+  ]);
   const save = (file, { bytes }) => {
     replaceFile(file, bytes);
     return `Wrote ${file} (${formatBytes(bytes.length)})`;
