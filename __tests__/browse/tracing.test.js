@@ -202,6 +202,19 @@ describe('a gap in US 7', () => {
     expect(stopAt(lat, [WEST, ...others])).toMatchObject({ tenthsOff: 0, isGuess: true });
   });
 
+  test.each([
+    ['sure for a few miles along one route', false, 0.04, ['US 6', 'US 6']],
+    ['guessed for longer', true, 0.2, ['US 6', 'US 6']],
+    ['guessed along two routes', true, 0.04, ['I 70', 'US 6']],
+    ['guessed along one with its own number', true, 0.04, ['US 7', 'US 7']],
+  ])('as a state route, is %s', (_name, isGuess, half, carriers) => {
+    const highways = [-1, 1].flatMap((side, index) => [
+      through('KS 7', -99 + side, 38, -99 + side * half, 38),
+      through(carriers[index], -99 + side * half, 38, -99, 38),
+    ]);
+    expect(stopsOf(highways, [[-99, 38]], 'KS 7')).toMatchObject([{ tenthsOff: 0, isGuess }]);
+  });
+
   test('gives its number to just the part of the other highway that it takes', () => {
     const { highways } = traceRoads([
       through('US 7', -100, 37.5, -99.5, 38),

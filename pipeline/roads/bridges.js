@@ -5,11 +5,12 @@ import { groupBy, memoize } from '../collections.js';
 import { metersBetween } from './lines.js';
 import { findWay } from './network.js';
 
+const STATE_RANK = 3;
 const LESSER_ROAD_COST = 1.6;
 // A way is a rival if it is less than this many times as long.
 const NEARLY_AS_SHORT = 1.25;
-const MOST_CARRIERS = 2;
 const MOST_WINDING = 1.5;
+const LONGEST_SURE_STATE_METERS = 10_000;
 // Ramps and bypasses make up this much of a way without putting it in doubt.
 const SLACK = { share: 0.05, meters: 400 };
 
@@ -39,29 +40,41 @@ const metersAvoided = (legs, rival) =>
     return meters - sumBy(same, (leg) => Math.abs(within(leg.to) - within(leg.from)));
   });
 
+const slackOf = (legs) => metersOf(legs) * SLACK.share + SLACK.meters;
+
+/** Whether a way keeps to one or two routes that the file would name in this road's place. */
+function isCarried(road, legs) {
+  const [first = [], second = []] = [...groupBy(legs, ({ highway }) => highway.road)]
+    .filter(([carrier]) => carrier !== road && canCarry(carrier, road))
+    .map(([, carried]) => carried)
+    .sort((a, b) => metersOf(b) - metersOf(a));
+  const left = metersOf(legs) - metersOf(first);
+  if (first.length === 0) return false;
+  if (rankOfRoute(road) < STATE_RANK) return left - metersOf(second) <= slackOf(legs);
+  // A state route's gap is often real, or a piece that the file lacks, or a US route misfiled.
+  return (
+    metersOf(legs) <= LONGEST_SURE_STATE_METERS &&
+    left <= SLACK.meters &&
+    numberOf(first[0].highway.road) !== numberOf(road)
+  );
+}
+
 /**
  * The likeliest way of a road across a gap between two nodes, as `{ legs, isSure }`, or null. It is
- * sure if it runs fairly straight along one or two routes that the file would name in this one's
- * place, and no other way is nearly as short.
+ * sure if greater routes carry it, it runs fairly straight, and no other way is nearly as short.
  */
 export function findBridge(road, start, goal) {
   const costOf = ({ highway }) => (canCarry(highway.road, road) ? 1 : LESSER_ROAD_COST);
   const legs = findWay(start, goal, costOf);
   if (!legs) return null;
 
-  const slack = metersOf(legs) * SLACK.share + SLACK.meters;
-  const isCarried = ({ highway }) => highway.road !== road && canCarry(highway.road, road);
-  const carried = [...groupBy(legs.filter(isCarried), ({ highway }) => highway.road).values()]
-    .sort((a, b) => metersOf(b) - metersOf(a))
-    .slice(0, MOST_CARRIERS)
-    .flat();
   const costForRival = (node, next) =>
     costOf(node) * (takes(legs, node, (node.at + next.at) / 2) ? NEARLY_AS_SHORT : 1);
   const isSure =
     // Each town has its own "US 20 Bus".
     !VARIANT.test(road) &&
-    metersOf(legs) - metersOf(carried) <= slack &&
+    isCarried(road, legs) &&
     metersOf(legs) <= metersBetween(start.point, goal.point) * MOST_WINDING &&
-    metersAvoided(legs, findWay(start, goal, costForRival) ?? legs) <= slack;
+    metersAvoided(legs, findWay(start, goal, costForRival) ?? legs) <= slackOf(legs);
   return { legs, isSure };
 }
