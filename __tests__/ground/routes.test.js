@@ -1,3 +1,4 @@
+import { MAINLAND_BOX } from '../../src/domain/map/camera.js';
 import { unproject } from '../../src/domain/map/mercator.js';
 import { highwayAt } from '../../src/services/ground/groundAt.js';
 import { findRoad } from '../../src/services/register/along.js';
@@ -6,7 +7,7 @@ import {
   openRealRegister,
   openSampleRegister,
 } from '../support/registers.js';
-import { at, linesOf, look, metersFrom, textsOf } from './support.js';
+import { at, joinedTo, linesOf, look, metersFrom, textsOf } from './support.js';
 
 describe('a stretch of the sample that US 95 shares with US 6', () => {
   const SHARED = at(38.2302, -117.665);
@@ -54,6 +55,16 @@ describeWithSharedData('on the real register', () => {
       expect(metersFrom(linesOf(view.road, view), at(lat, lon))).toBeLessThan(allowed);
     }
   });
+
+  test.each(['CA', 'AZ', 'NM', 'TX', 'OK', 'KS', 'MO', 'IL'])(
+    'the line of Route 66 is unbroken in %s',
+    (stateCode) => {
+      const marks = { box: MAINLAND_BOX, markedRoad: { road: 'Route 66', stateCode } };
+      const view = look(openRealRegister(), at(36, -100), 5, marks);
+      const lines = linesOf(view.road, view);
+      expect(joinedTo([lines[0]], lines, 2000).length).toBe(lines.length);
+    },
+  );
 
   test('a marked road stops at its state’s line', () => {
     const marks = { markedRoad: { road: 'US 50', stateCode: 'NV' } };

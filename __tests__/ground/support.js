@@ -51,5 +51,16 @@ export function linesOf(drawing, { box, zoom }) {
 export const metersFrom = (lines, { x, y }) =>
   Math.min(...lines.map((line) => distanceToLine(line, [x, y]))) / unitsPerMeter(y);
 
+/** The lines that can be reached from the `first` ones, over no gap wider than some metres. */
+export function joinedTo(first, lines, meters) {
+  const endsOn = (line, other) =>
+    [line[0], line.at(-1)].some(([x, y]) => metersFrom([other], { x, y }) < meters);
+  const reached = new Set(first);
+  for (const line of reached) {
+    lines.filter((other) => endsOn(line, other)).forEach((other) => reached.add(other));
+  }
+  return [...reached];
+}
+
 export const textsOf = ({ labels }, ...kinds) =>
   labels.filter(({ kind }) => kinds.includes(kind)).map(({ text }) => text);

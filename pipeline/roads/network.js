@@ -75,7 +75,7 @@ export function findWay(start, goal, costOf) {
 
 /**
  * Joins highways into a network of nodes. Gives `endAt(highway, point)`, the node at the end of a
- * highway that is nearer to a point, and `townNodes`, the node nearest to each town, if there is one.
+ * highway that is nearer to a point, and `townNodes`, one for each town that a highway comes near.
  */
 export function connectHighways(highways, towns) {
   const nodesOn = new Map(highways.map((highway) => [highway, []]));
@@ -92,7 +92,8 @@ export function connectHighways(highways, towns) {
   const spotsNear = findJunctions(highways, (spot, other) => link(nodeAt(spot), nodeAt(other)));
   const townNodes = towns
     .map((town) => minBy(spotsNear(town, FARTHEST_FROM_TOWN_METERS), ({ meters }) => meters))
-    .map((spot) => spot && nodeAt(spot));
+    .filter(Boolean)
+    .map(nodeAt);
   nodesOn.forEach((nodes, highway) => linkAlong(highway, nodes));
   const endAt = (highway, point) =>
     minBy(endsOf(highway), (end) => metersBetween(end.point, point));

@@ -111,11 +111,11 @@ function traceRoute(road, highways, endAt) {
 function traceRoute66(towns) {
   const ways = towns
     .slice(1)
-    .map((town, index) => towns[index] && town && findWay(towns[index], town, () => 1))
+    .map((town, index) => findWay(towns[index], town, () => 1))
     .filter(Boolean);
   const main = ways.flat().map((leg) => stretchOfLeg(leg, false));
   // A file that holds only a few of these ways cannot stand for the road.
-  const isWhole = ways.length >= towns.length / 2;
+  const isWhole = ways.length >= ROUTE_66_TOWNS.length / 2;
   return { road: ROUTE_66, parts: isWhole ? [{ main, branches: [] }] : [] };
 }
 

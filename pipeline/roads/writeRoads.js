@@ -30,15 +30,16 @@ export function writeRoads(database, { places, roads }) {
   const stopFinderIn = memoize((stateCode) => indexPlaces(placesByState.get(stateCode) ?? []));
 
   for (const { road, stateCode, part, meters, guessedMeters, stretches } of roads) {
+    const [miles, guessedMiles] = [meters, guessedMeters].map(toMiles);
     const stops = stopFinderIn(stateCode)(stretches).map(({ index, along, off, isGuess }) => ({
       index,
       mile: toMiles(along),
       tenthsOff: toMiles(off * 10),
-      isGuess,
+      // A guess of a few blocks makes no difference to what is along the road.
+      isGuess: isGuess && guessedMiles > 0,
     }));
     const packed = packStops(stops, placesByState.get(stateCode)?.length);
-    const miles = [meters, guessedMeters].map(toMiles);
-    insert.run(numberOf(road), road, stateCode, part, ...miles, stops.length, packed);
+    insert.run(numberOf(road), road, stateCode, part, miles, guessedMiles, stops.length, packed);
   }
   return roads.length > 0
     ? `${countOf(roads.length, 'road')} to follow, counted state by state`

@@ -7,7 +7,7 @@ const LAST_MILE = 2 ** MILE_BITS - 1;
 
 const indexBits = (placeCount) => 32 - Math.clz32(placeCount);
 
-/** `stops` are `{ index, mile, tenthsOff, isGuess }` in whole numbers, with `index` below `placeCount`. */
+/** `stops` are `{ index, mile, tenthsOff, isGuess }` in whole numbers, `index` below `placeCount`. */
 export function packStops(stops, placeCount) {
   const bytes = [];
   let [held, heldBits] = [0, 0];

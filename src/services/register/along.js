@@ -49,7 +49,7 @@ export function findRoad(register, name, stateCode) {
 
 /**
  * Summaries of a state's places within five miles of a road, from its west or south end, each with
- * its `mile`, its `milesOff` and whether the road there `isGuess`. A road that the register lacks has none.
+ * its `mile`, its `milesOff` and whether the road there `isGuess`. An unknown road has none.
  */
 export function placesAlong(register, name, stateCode) {
   const road = findRoad(register, name, stateCode);
