@@ -143,7 +143,7 @@ for (const [width, height] of [
   [375, 667],
   [390, 844],
 ]) {
-  test(`at ${width}x${height} the first view counts the whole mainland, and no inset covers it`, async ({
+  test(`at ${width}x${height} the first view counts the whole mainland, and no control covers it`, async ({
     page,
     register,
   }) => {
@@ -155,14 +155,16 @@ for (const [width, height] of [
     );
     const subtitle = await page.getByText(/places in view/).textContent();
     expect(Number(subtitle.replace(/\D/g, ''))).toBeGreaterThanOrEqual(count);
-    const [insets, markers] = await Promise.all(
-      [/^map-inset-/, /^map-(cluster|pin-)/].map((testID) =>
+    const [controls, markers] = await Promise.all(
+      [/^map-(inset|zoom)-/, /^map-(cluster|pin-)/].map((testID) =>
         page
           .getByTestId(testID)
           .evaluateAll((all) => all.map((each) => each.getBoundingClientRect().toJSON())),
       ),
     );
-    expect(markers.filter((marker) => insets.some((inset) => overlap(inset, marker)))).toEqual([]);
+    expect(
+      markers.filter((marker) => controls.some((control) => overlap(control, marker))),
+    ).toEqual([]);
   });
 }
 

@@ -9,7 +9,7 @@ import {
   openRealRegister,
   openSampleRegister,
 } from '../support/registers.js';
-import { at, linesOf, look, metersFrom, textsOf } from './support.js';
+import { at, joinedTo, linesOf, look, metersFrom, textsOf } from './support.js';
 
 const LINCOLN = at(38.8893, -77.0502);
 
@@ -147,14 +147,8 @@ describeWithSharedData('the real register', () => {
       box: boxOfBounds([-122.41, 37.77, -122.3, 37.84]),
     });
     const lines = ['interstate', 'freeway'].flatMap((layer) => linesOf(view.layers[layer], view));
-    const passing = (spot) => lines.filter((line) => metersFrom([line], spot) < 200);
-    const endsOn = (line, other) =>
-      [line[0], line.at(-1)].some(([x, y]) => metersFrom([other], { x, y }) < 12);
-    const reached = new Set(passing(at(37.787, -122.39)));
-    for (const line of reached) {
-      lines.filter((other) => endsOn(line, other)).forEach((other) => reached.add(other));
-    }
-    expect(metersFrom([...reached], at(37.8215, -122.33))).toBeLessThan(200);
+    const inTheCity = lines.filter((line) => metersFrom([line], at(37.787, -122.39)) < 200);
+    expect(metersFrom(joinedTo(inTheCity, lines, 12), at(37.8215, -122.33))).toBeLessThan(200);
   });
 
   test('fewer than one building in a hundred stands in water', () => {
@@ -168,6 +162,16 @@ describeWithSharedData('the real register', () => {
   test('Alcatraz, which the file of shores leaves out, is an island', () => {
     expect(isWaterAt(register.ground, at(37.8267, -122.4228))).toBe(false);
     expect(isWaterAt(register.ground, at(37.82, -122.4228))).toBe(true);
+  });
+
+  test('a state on the screen is named whole or not at all', () => {
+    const camera = { ...at(34, -94.6), zoom: 3.1 };
+    const [screen, box] = [0, 200].map((past) =>
+      boxInView(camera, { width: 390, height: 600 }, past),
+    );
+    const names = textsOf(look(register, camera, camera.zoom, { screen, box }), 'state');
+    expect(names).toContain('Puerto Rico');
+    expect(names.join()).not.toContain('Virgin Islands');
   });
 
   test('the Northeast names its big cities', () => {

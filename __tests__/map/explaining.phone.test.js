@@ -61,7 +61,9 @@ test.each([
   useMapStore.setState({ layers: { ...ALL_LAYERS, [layer]: false } });
   await openMap('/map');
   expect(screen.getByText(words)).toBeOnTheScreen();
+  expect(screen.queryByTestId('map-inset-AK')).toBeNull();
   press('map-show-layers');
+  expect(await screen.findByTestId('map-inset-AK')).toBeOnTheScreen();
   expect(useMapStore.getState().layers).toEqual(ALL_LAYERS);
   expect(screen.queryByText(words)).toBeNull();
 });

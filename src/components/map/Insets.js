@@ -11,10 +11,10 @@ import Drawing from '../ground/Drawing.js';
 import { mapShape } from './mapShapes.js';
 
 /** Small maps of far states, as an atlas sets beside the mainland. A tap goes there. */
-export default function Insets({ map, stateCodes }) {
+export default function Insets({ map, row }) {
   const styles = useStyles();
   const colors = useMapColors();
-  const insets = useInsets(map, stateCodes);
+  const insets = useInsets(map, row);
   if (insets.length === 0) return null;
   return (
     <View style={styles.row}>
@@ -42,5 +42,5 @@ export default function Insets({ map, stateCodes }) {
 
 Insets.propTypes = {
   map: mapShape.isRequired,
-  stateCodes: PropTypes.arrayOf(PropTypes.string).isRequired,
+  row: PropTypes.oneOf(['above', 'below']).isRequired,
 };

@@ -1,6 +1,5 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { INSET_ROWS } from '../../domain/map/insets.js';
 import { MAX_ZOOM, MIN_ZOOM } from '../../domain/map/settings.js';
 import { useLacksStreets } from '../../hooks/ground/useGround.js';
 import { useMapTally } from '../../hooks/map/useMapQueries.js';
@@ -72,10 +71,13 @@ export default function MapControls({ map, streets, location, bottomInset }) {
         {map.camera && (
           <>
             <View style={styles.left}>
-              <MapNotice location={location} streets={streets} />
-              <Insets map={map} stateCodes={INSET_ROWS.above} />
+              <MapNotice
+                location={location}
+                streets={streets}
+                fallback={<Insets map={map} row="above" />}
+              />
               <View style={styles.spacer} />
-              <Insets map={map} stateCodes={INSET_ROWS.below} />
+              {!streets.isShown && <Insets map={map} row="below" />}
               <View style={styles.scale}>
                 <ScaleBar camera={map.camera} />
                 {!streets.isShown && <NoStreets camera={map.camera} />}

@@ -80,8 +80,8 @@ function describeHidden({ places, districts }) {
   return districts ? null : 'Districts are hidden';
 }
 
-/** The one thing, if any, that explains why the map is not showing what the user expects. */
-export default function MapNotice({ location, streets }) {
+/** The one thing that explains why the map is not as the user expects, or else the `fallback`. */
+export default function MapNotice({ location, streets, fallback = null }) {
   const { layers, showAllLayers } = useMapStore();
   const hidden = describeHidden(layers);
   const ground = useGroundStatus();
@@ -99,10 +99,11 @@ export default function MapNotice({ location, streets }) {
       />
     );
   }
-  return null;
+  return fallback;
 }
 
 MapNotice.propTypes = {
   location: locationShape.isRequired,
   streets: streetsShape.isRequired,
+  fallback: PropTypes.node,
 };

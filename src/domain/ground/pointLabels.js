@@ -76,9 +76,9 @@ export function stateLabel(state, scale) {
 
 /**
  * Takes room for a label near `[x, y]`, and gives its `{ left, top, align }` or null. What stands
- * on the `screen` is named wholly on it, where there is a way.
+ * on the `screen` is named wholly on it, where there is a way. A state is otherwise left unnamed.
  */
-export function placeNear({ tries, width, height }, [x, y], room, screen) {
+export function placeNear({ kind, tries, width, height }, [x, y], room, screen) {
   const isOnScreen = (left, top, right, bottom) =>
     left >= screen[0] && top >= screen[1] && right <= screen[2] && bottom <= screen[3];
   let found = null;
@@ -88,7 +88,7 @@ export function placeNear({ tries, width, height }, [x, y], room, screen) {
     const top = Math.round(y - height / 2 + attempt[1] * (height / 2 + attempt[2]));
     if (!room.isFree(left, top + GAP, left + width, top + height - GAP)) continue;
     const isWhole = isOnScreen(left, top, left + width, top + height) || !isOnScreen(x, y, x, y);
-    if (isWhole || !found)
+    if (isWhole || (!found && kind !== 'state'))
       found = { left, top, align: ['right', 'center', 'left'][attempt[0] + 1] };
     if (isWhole) break;
   }

@@ -24,13 +24,13 @@ const SCALE_BAR = { width: 108, height: 22 };
 // Close up, a pin has its name beside it.
 const NAME = { fromZoom: 15, width: 130 };
 
-// Puerto Rico lies just east of Maine, where the screen's edge would cut its marker in half.
-const PAST_PUERTO_RICO = project({ lat: 18, lon: -64.4 });
+// Left out, Puerto Rico's marker would be cut by the screen's edge or lie under the zoom buttons.
+const PAST_PUERTO_RICO = project({ lat: 16, lon: -64.4 });
 
 /** The Map tab opens on the whole mainland, with insets of the far states. */
 export function firstFrame() {
-  const [left, top, , bottom] = MAINLAND_BOX;
-  return { box: [left, top, PAST_PUERTO_RICO.x, bottom], padding: 8, hasInsets: true };
+  const [left, top] = MAINLAND_BOX;
+  return { box: [left, top, PAST_PUERTO_RICO.x, PAST_PUERTO_RICO.y], padding: 8, hasInsets: true };
 }
 
 export const boxOfPositions = (positions) => boxOfPoints(positions.map(({ x, y }) => [x, y]));
