@@ -1,7 +1,12 @@
+import { minBy } from 'es-toolkit';
+import { unitsPerMeter } from '../../pipeline/basemap/projection.js';
 import { answerGround, answerView } from '../../pipeline/map/answerView.js';
+import { growBox } from '../../src/domain/ground/plane.js';
+import { roadWidth } from '../../src/domain/ground/roadWidths.js';
 import { boxInView } from '../../src/domain/map/camera.js';
+import { boxOfPositions } from '../../src/domain/map/framing.js';
 import { clusterSize, PIN_SIZE } from '../../src/domain/map/markers.js';
-import { boxOfBounds, project, scaleAt } from '../../src/domain/map/mercator.js';
+import { project, scaleAt } from '../../src/domain/map/mercator.js';
 import { isWaterAt } from '../../src/services/ground/groundAt.js';
 import { placesAlong } from '../../src/services/register/along.js';
 import {
@@ -142,13 +147,19 @@ describeWithSharedData('the real register', () => {
     }
   });
 
-  test.each([13, 13.5, 14, 15])('the Bay Bridge is unbroken at zoom %d', (zoom) => {
-    const view = look(register, at(37.805, -122.36), zoom, {
-      box: boxOfBounds([-122.41, 37.77, -122.3, 37.84]),
-    });
-    const lines = ['interstate', 'freeway'].flatMap((layer) => linesOf(view.layers[layer], view));
-    const inTheCity = lines.filter((line) => metersFrom([line], at(37.787, -122.39)) < 200);
-    expect(metersFrom(joinedTo(inTheCity, lines, 12), at(37.8215, -122.33))).toBeLessThan(200);
+  test.each([
+    ['the Bay Bridge', at(37.787, -122.39), at(37.8215, -122.33)],
+    ['I-295 where the District’s streets end', at(38.8645, -76.9945), at(38.795, -77.016)],
+  ])('%s is unbroken as streets take over', (_name, start, end) => {
+    const box = growBox(boxOfPositions([start, end]), 80_000);
+    for (const zoom of [13, 13.5, 14, 15]) {
+      const view = look(register, start, zoom, { box });
+      const lines = ['interstate', 'freeway'].flatMap((layer) => linesOf(view.layers[layer], view));
+      const first = minBy(lines, (line) => metersFrom([line], start));
+      // Lines nearer than their own width touch, as a freeway's two carriageways do.
+      const width = roadWidth('interstate', zoom) / scaleAt(zoom) / unitsPerMeter(start.y);
+      expect(metersFrom(joinedTo([first], lines, width), end)).toBeLessThan(200);
+    }
   });
 
   test('fewer than one building in a hundred stands in water', () => {

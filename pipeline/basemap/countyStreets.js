@@ -73,10 +73,13 @@ export function streetsIn(roads, cells) {
   );
 }
 
-/** The `{ layer, x, y }` at which each through street leaves `cells`. */
+/** The `{ layer, x, y }` where a street leaves `cells`, or a main road stops, as at the county's line. */
 export const streetEndsAround = (roads, cells) =>
   roads
     .filter(({ layer }) => !['lane', 'path'].includes(layer))
-    .flatMap(({ layer, line }) =>
-      PATCH_GRID.split(line, cells).crossings.map(([x, y]) => ({ layer, x, y })),
-    );
+    .flatMap(({ layer, line }) => {
+      const { inside, crossings } = PATCH_GRID.split(line, cells);
+      const ends =
+        layer === 'street' ? crossings : inside.flatMap((part) => [part[0], part.at(-1)]);
+      return ends.map(([x, y]) => ({ layer, x, y }));
+    });

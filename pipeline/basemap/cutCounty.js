@@ -34,7 +34,7 @@ const linesOfWaters = (waters) => waters.flatMap(({ rings }) => rings);
 /**
  * Works out one county's part of the ground, as plain data that can be kept:
  * - `box`, and `waterBox` round its water, each null if there is nothing in it;
- * - `pieces` of tiles, rings of `islands`, `names` of waters, and `streetEnds` at the patches' edges;
+ * - `pieces` of tiles, rings of `islands`, `names` of waters, and `streetEnds` for highways to meet;
  * - `streetCells`, the patch cells that have a street, and `waterTiles`, the street tiles with water.
  */
 export async function cutCounty({ code, roads: roadsFile, areawater }, seedsNear) {
