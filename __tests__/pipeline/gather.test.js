@@ -133,7 +133,17 @@ test('an opening that names a withheld site is not shown', async () => {
   expect((await millIn(dir)).summary).toBeNull();
 });
 
-test.each([503, '<html>Please wait</html>'])('tries again last after %s', async (page) => {
+const galleryPage = (body) => `<html><title>NPGallery</title><body>${body}</body></html>`;
+const MAINTENANCE = galleryPage('Down for maintenance');
+
+test.each([
+  503,
+  '<html>Please wait</html>',
+  MAINTENANCE,
+  galleryPage('National Register of Historic Places. Status: back at noon.'),
+  galleryPage('Database server not found'),
+  recordPage(HALL),
+])('tries again last after %s', async (page) => {
   const { gallery, asked } = await startServices({ [MILL]: page });
   const dir = makeSource({ rows: [{}, MILL_ROW] });
   expect(await gather(dir, { limit: 1 })).toContain('1 failed');
@@ -150,6 +160,28 @@ test('stops when five places in a row are refused', async () => {
   const rows = Array.from({ length: 8 }, (_, index) => ({ 'Ref#': index + 1 }));
   await expect(gather(makeSource({ rows }))).rejects.toThrow(/5 places failed in a row.* 8 to go/);
   expect(asked().filter((name) => /^\d+$/.test(name))).toHaveLength(5);
+});
+
+test('stops when five pages in a row say nothing of their records', async () => {
+  const ids = Array.from({ length: 8 }, (_, index) => `7100000${index}`);
+  await startServices(Object.fromEntries(ids.map((id) => [id, MAINTENANCE])));
+  const rows = ids.map((id) => ({ 'Ref#': id }));
+  await expect(gather(makeSource({ rows }))).rejects.toThrow(/5 places failed in a row.* 8 to go/);
+});
+
+test('the page that an unused number gets means no record, but only while records are served', async () => {
+  const blank = (number) => galleryPage(`Nothing to show for ${number}`);
+  const working = { [MILL]: recordPage(MILL), [HALL]: blank(HALL), 99999999: blank(99999999) };
+  const { gallery } = await startServices(working);
+  const dir = makeSource({ rows: [{}, MILL_ROW] });
+  await gather(dir, { limit: 1 });
+
+  gallery.pages = { [MILL]: MAINTENANCE, [HALL]: MAINTENANCE, 99999999: MAINTENANCE };
+  expect(await gather(dir)).toContain('1 failed');
+  gallery.pages = { ...working, [HALL]: MAINTENANCE };
+  expect(await gather(dir)).toContain('1 failed');
+  gallery.pages = working;
+  expect(await gather(dir)).toContain('None is left');
 });
 
 test('a damaged line stops the build, and is named', async () => {
@@ -171,6 +203,20 @@ test.each([
 ])('reads a record page by its labels: %s', (html) => {
   expect(readRecordPage(html, '1').architects).toEqual(['Oak,Ira', 'Elm & Ash']);
   expect(readRecordPage(html, '2')).toBeNull();
+});
+
+const readFields = (fields) =>
+  readRecordPage(`<dl><dt>${ID_LABEL}:</dt><dd>1</dd>${fields}</dl><div>Contact us</div>`, '1');
+
+test.each([
+  ['<dt>Note:</dt><dd>Address Restricted</dd>', { address: 'Address Restricted' }],
+  ['<dt>Note:</dt><dd>Location: restricted</dd>', { address: 'Location: restricted' }],
+  ['<p>Note: Elm Rd.</p><p>Note: Restricted</p>', { address: 'Elm Rd.; Restricted' }],
+  ['<dt>Architects:</dt><dd>Elm,Ash &amp;\r\n  Yew</dd>', { architects: ['Elm,Ash & Yew'] }],
+  ['<dt>Architectural\nStyles:</dt><dd>GREEK\n REVIVAL</dd>', { styles: ['GREEK REVIVAL'] }],
+  ['<pre>Architects: Oak\nNote: Restricted</pre>', { architects: ['Oak'], address: 'Restricted' }],
+])('reads the whole of the last value in %j', (fields, record) => {
+  expect(readFields(fields)).toMatchObject(record);
 });
 
 test('runs from the command line, and refuses a limit that is no count', async () => {

@@ -35,7 +35,7 @@ function placesToAsk(places, gathered) {
 }
 
 /** Resolves to the place's `entry` with what could be added, and the `failure` if one part was not. */
-async function askAbout(place, earlier, pauseMs) {
+async function askAbout(place, earlier, run) {
   const asInApp = {
     ...place,
     refNumber: place.id,
@@ -45,9 +45,9 @@ async function askAbout(place, earlier, pauseMs) {
   let failure;
   for (const [part, fetchPart] of Object.entries(FETCHERS)) {
     if (!isWanted(part, place, entry)) continue;
-    await sleep(pauseMs);
+    await run.pause();
     try {
-      entry[part] = await fetchPart(asInApp);
+      entry[part] = await fetchPart(asInApp, run);
     } catch (error) {
       if (!error.kind) throw error;
       failure = error;
@@ -111,10 +111,15 @@ export async function gatherPlaces(
   const progress = startProgress(batch.length, progressStream);
   const results = [];
   let failuresInRow = 0;
+  const run = {
+    pause: () => sleep(pauseMs * 2 ** failuresInRow),
+    recordedNumber: [...source.gathered.values()].findLast(({ record }) => record)?.id,
+  };
   try {
     for (const place of batch) {
       const earlier = source.gathered.get(place.id);
-      const result = await askAbout(place, earlier, pauseMs * 2 ** failuresInRow);
+      const result = await askAbout(place, earlier, run);
+      if (result.entry.record) run.recordedNumber = place.id;
       keep(result.entry);
       progress.update(results.push(result));
       failuresInRow = result.failure ? failuresInRow + 1 : 0;

@@ -1,34 +1,21 @@
-import { parse } from 'node-html-parser';
 import { recordPageUrl } from '../../src/domain/place/recordLinks.js';
 import { NominationError } from '../../src/services/archives/nominations/NominationError.js';
 import { request } from '../../src/services/device/gateway.js';
-import { foldText } from '../../src/utils/fold.js';
-import { toList, toText } from '../source/cells.js';
+import { labelledValues, shownText } from './labelledValues.js';
 
 const NUMBER_LABEL = 'national register information system id';
-const LABELLED = /^(\p{Lu}[\p{L} ()/]{2,50}?) ?:(.*)$/u;
 const PERIOD = /\d+(?: ?(?:AD|BC))?(?: ?- ?\d+(?: ?(?:AD|BC))?)?/g;
-const NOT_SHOWN = ['SCRIPT', 'STYLE', 'HEAD'];
+const SAYS_NO_RECORD =
+  /^no (?:such )?(?:asset|record)(?: found)?\.?$|\b(?:asset|record) (?:was )?not found/im;
+const UNUSED_NUMBER = '99999999';
 
-function textsIn(node) {
-  if (node.childNodes.length === 0) return node.rawText.split(/[\r\n]/);
-  return NOT_SHOWN.includes(node.tagName) ? [] : node.childNodes.flatMap(textsIn);
-}
-
-/** The page's markup is not documented, so a value is whatever text lies between two labels. */
-function valuesByLabel(html) {
-  const text = textsIn(parse(html)).map(toText).filter(Boolean).join('\n');
-  const found = new Map();
-  let [label, values] = ['', []];
-  for (const line of text.replaceAll('\n:', ':').split('\n')) {
-    const [, nextLabel, value = line] = line.match(LABELLED) ?? [];
-    if (nextLabel) {
-      if (!found.has(label)) found.set(label, values);
-      [label, values] = [foldText(nextLabel), []];
-    }
-    values.push(...toList(value));
-  }
-  return found;
+/** Every note. "Note: Location: restricted" reads as an empty note and then a field. */
+function notesIn(fields) {
+  return fields.flatMap(({ key, values }, index) => {
+    if (key !== 'note') return [];
+    const next = fields[index + 1];
+    return values.length === 0 && next ? `${next.label}: ${next.values.join('; ')}` : values;
+  });
 }
 
 /**
@@ -36,25 +23,45 @@ function valuesByLabel(html) {
  * asked for: NPGallery answers with a page for any number at all.
  */
 export function readRecordPage(html, refNumber) {
-  const found = valuesByLabel(html);
-  const valuesOf = (label) => found.get(label) ?? [];
+  const fields = labelledValues(html);
+  const valuesOf = (label) => fields.find(({ key }) => key === label)?.values ?? [];
   if (valuesOf(NUMBER_LABEL)[0] !== refNumber) return null;
   return {
     architects: valuesOf('architects'),
     styles: valuesOf('architectural styles'),
     periods: valuesOf('periods of significance').flatMap((value) => value.match(PERIOD) ?? []),
-    address: valuesOf('note').join('; '),
+    address: notesIn(fields).join('; '),
   };
 }
 
-/** Rejects, with a `kind`, where the answer is no proof that there is no record. */
-export async function fetchRecord({ refNumber }) {
+async function fetchPage(refNumber) {
   const reply = await request(recordPageUrl({ refNumber }));
   if (reply.status === 404) return null;
   if (!reply.ok) throw new NominationError('unavailable');
   const html = reply.text();
-  const record = readRecordPage(html, refNumber);
-  // A firewall's "please wait" comes with status 200 too.
-  if (!record && !/NPGallery|National Register/.test(html)) throw new NominationError('blocked');
-  return record;
+  return {
+    record: readRecordPage(html, refNumber),
+    text: shownText(html).replaceAll(refNumber, ''),
+  };
+}
+
+/** Whether a page is the one that an unused number gets, at a time when records are being served. */
+async function isBlankPage({ text }, { recordedNumber, pause }) {
+  if (!recordedNumber) return false;
+  await pause();
+  if ((await fetchPage(UNUSED_NUMBER))?.text !== text) return false;
+  await pause();
+  return Boolean((await fetchPage(recordedNumber))?.record);
+}
+
+/**
+ * Rejects, with a `kind`, where the answer is no proof that there is no record: an outage or a
+ * firewall answers with status 200 too. `run` has a `recordedNumber` known to have one, and `pause()`.
+ */
+export async function fetchRecord({ refNumber }, run = {}) {
+  const page = await fetchPage(refNumber);
+  if (page?.record) return page.record;
+  if (!page || refNumber === UNUSED_NUMBER) return null;
+  if (SAYS_NO_RECORD.test(page.text) || (await isBlankPage(page, run))) return null;
+  throw new NominationError('unavailable');
 }
