@@ -78,6 +78,60 @@ test.each([
   expect(await whereIs(...row)).toEqual([38.8, 'Swamp Rd.']);
 });
 
+const beside = (siteName, cells) => ({ site: { 'Property Name': siteName, ...cells } });
+
+test.each([
+  ['Tarnwick Mound Group', 'Tarnwick Mound Complex (Boundary Increase)'],
+  ['Tarnwick Village Site', 'Tarnwick Archeological Complex', { 'Request Type': 'Boundary' }],
+  ['Tarnwick Village Site', 'Tarnwick Archeological Complex', { 'Request Type': 'Add.Doc.' }],
+  ['Tarnwick Rockshelter', 'Tarnwick Rock Shelter and Village (Boundary Increase)'],
+  ['Tarnwick Rockshelter', 'Tarnwick Rock Shelter'],
+  ['Tarnwick Mound No. 2', 'Tarnwick Mound Number Two (Boundary Increase)'],
+  ['Tarnwick, Eli, Farm Site', 'Eli Tarnwick Farmstead (Boundary Increase)'],
+  ['Tarnwick-Voss Ruin', 'Ilder-Tarnwick Pueblo (Additional Documentation)'],
+  ['Tarnwick Site', 'Amendment to the Tarnwick District'],
+  ['Tarnwick Mounds', 'Boundary Increase for Tarnwick Earthworks'],
+  ['Tarnwick Mounds', 'Tarnwick Earthworks (Bdy. Inc.)'],
+  ['Tarnwick Mounds', 'Tarnwick Earthworks Boundary Reduction'],
+  ['Archeological Site No. LA 54321', 'LA54321 (Boundary Increase)'],
+  ['Archeological Site CA-TAR-402', 'CA-Tar-0402 (Boundary Increase)'],
+  ['Tarnwick Ruin (AZ U:9:14)', 'Site AZ U:09:014 (Boundary Increase)'],
+])('beside %s, %s is concealed', async (...[siteName, name, cells]) => {
+  expect(await whereIs(name, cells, beside(siteName))).toEqual([null, null]);
+});
+
+test.each([
+  ['Tarnwick Creek Mound Group', 'Ilder Creek Mound Group (Boundary Increase)'],
+  ['Tarnwick Mound Group', 'Tarnwick Mound Complex (Boundary Increase)', { County: 'Rice' }],
+  ['Site CA-TAR-402', 'Site CA-TAR-403 (Boundary Increase)'],
+  ['Tarnwick Site', 'Tarnwick County Boundary Marker'],
+])('beside %s, %s keeps its pin', async (...[siteName, name, siteCells]) => {
+  expect(await whereIs(name, {}, beside(siteName, siteCells))).toEqual([38.8, 'Swamp Rd.']);
+});
+
+test("a family's name ties a building's amendment to its farm, but not to its mound", async () => {
+  const amendment = [
+    'Eli Tarnwick House (Boundary Increase)',
+    { 'Category of Property': 'BUILDING' },
+  ];
+  expect(await whereIs(...amendment, beside('Tarnwick Farm Site'))).toEqual([null, null]);
+  expect(await whereIs(...amendment, beside('Tarnwick Mound'))).toEqual([38.8, 'Swamp Rd.']);
+});
+
+test('a word that many names in the state use ties no amendment to a site', async () => {
+  const houses = [...'ABCDEFGHIJKL'].map((initial, index) => ({
+    'Ref#': 100 + index,
+    'Property Name': `Eli ${initial}. Voss House`,
+  }));
+  const rows = [
+    { ...SITE, 'Property Name': 'Eli Tarnwick Site' },
+    { 'Ref#': 9, 'Property Name': 'Eli Ilder Farm (Boundary Increase)' },
+    ...houses,
+  ];
+  const { places } = await assemble({ rows, points: [point('9')] });
+  expect(places.find(({ id }) => id === '00000009').lat).toBe(38.8);
+});
+
 describeWithSharedData('awkward source folders', () => {
   const buildAwkward = (name) => assembleFolder(sharedPath('samples/awkward-sources', name));
 

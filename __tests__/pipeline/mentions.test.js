@@ -8,7 +8,7 @@ async function placeBeside(siteName, { row = {}, text = 'A hall.', link = '' }) 
     'summaries.csv': `Ref#,Summary,Source URL\n70000001,"${text}",${link}\n`,
     'details.csv': `Ref#,Architect,Style,Year Built,Source URL\n70000001,,,1890,${link}\n`,
   };
-  return (await assemble({ rows: [row, site], files })).places[0];
+  return (await assemble({ rows: [row, { ...site, County: 'Saline' }], files })).places[0];
 }
 
 test.each([
@@ -25,6 +25,10 @@ test.each([
   ['Oak Mound (14SA402)', 'A hall, 14SA40 in the state survey.'],
   ['Archeological Site (14SA402)', 'A hall with an archeological site.'],
   ['Narrows, The', 'A hall above the narrows.'],
+  ['Tarnwick Mound Group', 'A hall built by Eli Tarnwick on Tarnwick Road.'],
+  ['Tarnwick Mound Group', 'A hall built by Eli Tarnwick. Site work began in 1890.'],
+  ['Tarnwick Creek Indian Mounds', 'A hall on Tarnwick Creek, near an Indian mound.'],
+  ['Salina Mound Group', 'A hall in the village of Salina.'],
 ])('beside %s, "%s" is kept', async (siteName, text) => {
   expect((await placeBeside(siteName, { text })).summary).toMatchObject({ text });
 });
@@ -43,6 +47,23 @@ test.each([
 ])('a public row loses %j', async (row) => {
   const place = await placeBeside('Oak Mound (14SA402)', { row });
   expect(place).toMatchObject({ address: null, otherNames: null });
+});
+
+describe.each([
+  ['Tarnwick Mound and Village Site', 'A hall 200 yards east of Tarnwick Mound.'],
+  ['Tarnwick Mound Group', 'A hall beside the Tarnwick Mounds.'],
+  ['Tarnwick Bluff Rockshelter', 'A hall below Tarnwick Rock Shelter.'],
+  ['Tarnwick Village Site', 'A hall beside the Tarnwick site.'],
+  ['Tarnwick, Eli, Farm Site', 'A hall across the road from the Tarnwick farm.'],
+  ['Tarnwick-Voss Mounds', 'A hall facing the earthworks at Tarnwick.'],
+])('part of the name %s, in "%s"', (siteName, text) => {
+  const summaryIn = async (County) =>
+    (await placeBeside(siteName, { row: { County }, text })).summary;
+
+  test('costs a place its summary in that county only', async () => {
+    expect(await summaryIn('Saline')).toBeNull();
+    expect(await summaryIn('Rice')).toMatchObject({ text });
+  });
 });
 
 describe('a site over the state line', () => {

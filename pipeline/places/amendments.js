@@ -1,12 +1,20 @@
 const CHANGE =
   '(?:(?:in|de)creased?|amend(?:ment|ed)|addendum|extension|expan(?:sion|ded)|enlarge(?:ment|d)|revis(?:ion|ed)|modification)';
+const BOUNDARY = '(?:bounda?ry|boundaries|bn?dr?y\\.?)';
+const OF_BOUNDARY = `${BOUNDARY} ?(?:${CHANGE}|adjustment|change|reduction|correction|update|(?:in|de)cr?\\b\\.?)`;
+const LEADING_CHANGE = new RegExp(
+  `^(?:${OF_BOUNDARY}|amendment|addendum)(?: (?:no\\. )?[ivx\\d]+)?(?: (?:to|of|for)|:) (?:the )?`,
+  'i',
+);
 // A railroad's extension is a place, so such a word counts only where it can be nothing else.
 const BOUNDARY_CHANGE = new RegExp(
   [
-    `\\bboundary ?(?:${CHANGE}|adjustment|change)`,
+    `\\b${OF_BOUNDARY}`,
+    `\\b${CHANGE} ${BOUNDARY}`,
     `\\((?:[^()]* )?${CHANGE}\\b`,
     `\\b(?:district|site),? ${CHANGE}\\b`,
-    `, ${CHANGE}$`,
+    `(?:, |--| - )${CHANGE}$`,
+    ' (?:amendment|addendum)$',
   ].join('|'),
   'i',
 );
@@ -23,12 +31,12 @@ export function withoutPaperwork(name) {
     .replace(/[ ,]+$/, '');
 }
 
-export const changesBoundary = (name) => BOUNDARY_CHANGE.test(name);
+export const changesBoundary = (name) => BOUNDARY_CHANGE.test(name) || LEADING_CHANGE.test(name);
 export const isPaperwork = (name) => withoutPaperwork(name) !== name;
 
 /** The name of the listing that an amendment changes. Any other name is its own. */
 export function amendedName(name) {
-  const plain = withoutPaperwork(name);
+  const plain = withoutPaperwork(name).replace(LEADING_CHANGE, '');
   const change = plain.match(BOUNDARY_CHANGE);
   if (!change) return plain;
   const kept = change[0].match(/^(?:district|site)/i)?.[0] ?? '';

@@ -1,6 +1,7 @@
 import { foldText } from '../../src/utils/fold.js';
 import { showName } from '../places/names.js';
 import { toStateCode } from '../places/stateCodes.js';
+import { markedByRemarks } from './caveats.js';
 import { isMarkedWithheld, unlessMark, withoutMark } from './marks.js';
 import { createMentionFinders } from './mentions.js';
 import { findRevealingIds, isBoundaryChange } from './revealing.js';
@@ -35,13 +36,16 @@ function asMapped(hidden, features) {
  * and `isWithheldName(stateCode, name)`.
  */
 export function findWithheld({ rows, features, details, summaries, gathered }) {
-  const recordPages = [...gathered.values()].map(({ id, record }) => ({
+  const federal = [...gathered.values()].map(({ id, record, opening }) => ({
     id,
     address: record?.address ?? '',
+    text: opening?.text,
   }));
-  const marked = [rows, features, details, summaries, recordPages].flatMap((records) =>
-    records.filter(isMarkedWithheld),
-  );
+  const inputs = [rows, features, details, summaries];
+  const marked = [
+    ...[...inputs, federal].flatMap((records) => records.filter(isMarkedWithheld)),
+    ...inputs.flatMap(markedByRemarks),
+  ];
   const ids = new Set(marked.map(({ id }) => id));
   const hidden = hiddenRecords(ids, rows, features);
   const shown = rows.filter(({ id, name }) => name && !ids.has(id));

@@ -1,75 +1,69 @@
-import { distance } from 'fastest-levenshtein';
-import { foldText } from '../../src/utils/fold.js';
 import { withoutCrossReferences } from '../places/crossReferences.js';
+import { holdsMark, isOnlyMark, standsInForPlace, WHERE, withMarks } from './markWords.js';
+import { OTHER_THINGS, SITE_KINDS } from './vocabulary.js';
 
-// Spares the rest of this file nearly every cell.
-const MAY_HOLD_MARK =
-  /r\w*c\w*d\b|restr|with+eld|redact|confi|publi|releas|disclos|sensitiv|suppress|secret|protected/i;
+const ABOUT_ITSELF = new RegExp(`^\\W*(?:(?:the|exact|specific|street|site) )*${WHERE} \\D+$`, 'i');
+const MERELY_MISSING =
+  /\b(?:unknown|unavailable|none|missing|approximate|varies|unrestricted|not (?:restricted|applicable|available|given|known|listed|recorded))\b/i;
+const GIVES_DIRECTIONS =
+  /\b(?:st|street|rd|road|ave|avenue|hwy|near|off|along|between|(?:north|south|east|west)\w*)s?\b/i;
 
-const OFTEN_MISSPELT = ['restricted', 'confidential'];
-const MOST_SLIPS = 2;
-const MARK = '#';
-const OTHER_MARKS =
-  /\b(?:(?:address|location)?restr(?:ict\w*)?|with+eld|redacted|undisclosed|sensitive|suppressed|(?:not (?:for|to be)|do not|not|no) (?:public )?(?:publication|publish(?:ed)?|disclos\w+|distribution|released?))\b/g;
-// These also begin names, as in "Secret Pass Road".
-const CLOSING_MARK = /\b(?:secret|protected|not public)$/;
-const DENIED_MARK = /\b(?:no|not|non|never) #/g;
+/** An address that talks about itself, and neither leads anywhere nor is unknown, is being kept back. */
+const isKeptBack = (address) =>
+  ABOUT_ITSELF.test(address) && !MERELY_MISSING.test(address) && !GIVES_DIRECTIONS.test(address);
 
-const WHERE = '(?:ad+r\\w*|locations?)';
-const FILLER = `(?:the|this|is|site|info|information|data|access|use|and|${WHERE}|#)`;
-const ONLY_A_MARK = new RegExp(`^(?:${FILLER} )*#(?: ${FILLER})*$`);
-const MARKED_WHEREABOUTS = new RegExp(
-  `\\b${WHERE} (?:is )?#(?:$| (?:under|per|by|to|due|for|at)\\b)|# ${WHERE}$`,
+const PHRASE_BREAK = /[()[\]:,*/–—]|\.(?= |$)| - |--/;
+const CAPITALS = /\b[A-Z]{2,}\b/g;
+const NOT_AN_ADJECTIVE = new RegExp(
+  `#(?! [a-z])|${WHERE} (?:\\w+ )?#|# (?:${WHERE}|site$|(?:under|per|by|to|due|for|at)\\b)`,
 );
-const MARKED_ADDRESS = /\baddress (?:is )?#/;
-const PHRASE_BREAK = /[()[\];:,*/–—]|\.(?= |$)| - |--/;
 
-const isMisspeltMark = (word) =>
-  !word.startsWith('un') && OFTEN_MISSPELT.some((mark) => distance(word, mark) <= MOST_SLIPS);
+/** Any mark in a name counts, unless it describes the next word: "Restricted Data Vault". */
+function marksName(name) {
+  const [main, ...remarks] = name.split(PHRASE_BREAK);
+  const stressed = /[a-z]/.test(main) ? (main.match(CAPITALS) ?? []) : [];
+  return NOT_AN_ADJECTIVE.test(withMarks(main)) || [...remarks, ...stressed].some(holdsMark);
+}
 
-/** Folded text with each way of saying "restricted" as one sign, less those that are denied. */
-const withMarks = (text) =>
-  foldText(text)
-    .replace(OTHER_MARKS, MARK)
-    .replace(CLOSING_MARK, MARK)
-    .replace(/[a-z]{8,}/g, (word) => (isMisspeltMark(word) ? MARK : word))
-    .replace(DENIED_MARK, '');
+const marksNames = (cell) =>
+  holdsMark(cell) && withoutCrossReferences(cell).split(';').some(marksName);
 
-const holdsMark = (text) => MAY_HOLD_MARK.test(text) && withMarks(text).includes(MARK);
+const PLACE = `(?:${[...SITE_KINDS, ...OTHER_THINGS, 'property', 'district', 'place'].join('|')})s?`;
+const OWN_WHEREABOUTS = `${WHERE}(?: (?:information|data|details))?(?: (?:of|for) (?:which|th\\w+ (?!nearby|adjacent)(?:\\w+ ){0,3}${PLACE}))?`;
+// In the present tense only: many a public place's location "was kept secret".
+const MARKED_IN_PROSE = new RegExp(
+  `\\b${OWN_WHEREABOUTS}(?: (?:is|are|has|been|be|must|should|remains|kept|considered|listed|as|still|now|also|therefore|\\w+ly))* #|# (?:its|the (?:${PLACE} )?(?=exact|precise|${WHERE}))\\s?(?:\\w+ )?${WHERE}\\b`,
+);
+const MAY_SPEAK_OF_WHERE = new RegExp(WHERE, 'i');
 
-const hasMarkingPhrase = (text) =>
-  MAY_HOLD_MARK.test(text) &&
-  withoutCrossReferences(text)
-    .split(PHRASE_BREAK)
-    .map(withMarks)
-    .some((phrase) => ONLY_A_MARK.test(phrase) || MARKED_WHEREABOUTS.test(phrase));
-
-const marksAddress = (prose) => /address/i.test(prose) && MARKED_ADDRESS.test(withMarks(prose));
+const marksProse = (text) =>
+  MAY_SPEAK_OF_WHERE.test(text) &&
+  text.split(/[.;,]/).some((clause) => MARKED_IN_PROSE.test(withMarks(clause)));
 
 /**
  * Whether a row or feature says that it is withheld. Where a place's whereabouts belong, any such
- * word counts, since a place hidden by mistake is the lesser harm. A name or a general caveat may
- * use the words innocently, so there they must stand as a phrase of their own. A summary must say
- * it of the address.
+ * word counts, since a place hidden by mistake is the lesser harm. A summary must say it of the
+ * place's own address or location.
  */
 export function isMarkedWithheld(record) {
-  const { isRestricted, address, city = '', county = '', remarks = [] } = record;
+  const { isRestricted, address, city = '', county = '' } = record;
   const { name = '', otherNames = '', parkName = '', text = '' } = record;
   return (
     isRestricted ||
-    [address, city, county].some(holdsMark) ||
-    [name, otherNames, parkName].some(hasMarkingPhrase) ||
-    remarks.some(hasMarkingPhrase) ||
-    marksAddress(text)
+    [address, city, county].some(standsInForPlace) ||
+    isKeptBack(address) ||
+    [name, otherNames, parkName].some(marksNames) ||
+    marksProse(text)
   );
 }
 
 /** A cell as it is, or blank where a mark stands in for its value. */
-export const unlessMark = (cell) => (holdsMark(cell) ? '' : cell);
+export const unlessMark = (cell) => (standsInForPlace(cell) ? '' : cell);
 
-/** A name less any mark at its end. */
+/** A name less any mark at its start or end. */
 export function withoutMark(name) {
-  const wordStarts = [...name.matchAll(/\W+(?!site\b)(?=\w)/gi)].map(({ index }) => index);
-  const markStart = wordStarts.find((start) => ONLY_A_MARK.test(withMarks(name.slice(start))));
-  return name.slice(0, markStart);
+  const breaks = [...name.matchAll(/\W+(?!site\b)(?=\w)/gi)];
+  const end = breaks.find(({ index }) => isOnlyMark(name.slice(index)))?.index;
+  const lead = breaks.findLast(({ index }) => isOnlyMark(name.slice(0, index)));
+  return name.slice(lead ? lead.index + lead[0].length : 0, end) || name;
 }

@@ -3,6 +3,7 @@ import { groupBy } from '../collections.js';
 import { withNeighbours } from '../geometry/stateOutlines.js';
 import { referencesIn } from '../places/crossReferences.js';
 import { toStateCode } from '../places/stateCodes.js';
+import { createPartNameFinder } from './partNames.js';
 import { siteCodesIn, siteCodesOf } from './siteCodes.js';
 import { comparableWords, holdsPhrase, namesOf, nameWords, tellingWords } from './subjects.js';
 
@@ -64,9 +65,13 @@ export function createMentionFinders(sites) {
   const isNumbered = createNumberFinder(sites);
   const isNamed = createNameFinder(sites, byNameAlone);
   const isCalledSite = createNameFinder(sites, () => []);
+  const isPartlyNamed = createPartNameFinder(sites);
+  const isFoundBy = (finders, place, text) => finders.some((isFound) => isFound(place, text));
   return {
-    isInProse: (place, text) => isNumbered(place, text) || isNamed(place, unescape(text)),
+    isInProse: (place, text) =>
+      isNumbered(place, text) || isFoundBy([isNamed, isPartlyNamed], place, unescape(text)),
     isInLabel: (place, text) =>
-      isNumbered(place, text) || (MAY_CALL_A_SITE.test(text) && isCalledSite(place, text)),
+      isNumbered(place, text) ||
+      (MAY_CALL_A_SITE.test(text) && isFoundBy([isCalledSite, isPartlyNamed], place, text)),
   };
 }

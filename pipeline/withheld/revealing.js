@@ -1,5 +1,5 @@
 import { partition } from 'es-toolkit';
-import { groupBy } from '../collections.js';
+import { groupBy, memoize } from '../collections.js';
 import { changesBoundary, isPaperwork } from '../places/amendments.js';
 import { toStateCode } from '../places/stateCodes.js';
 import { comparableWords } from './subjects.js';
@@ -12,18 +12,21 @@ import {
   toClues,
 } from './ties.js';
 
+// A word in more of a state's names than this, such as a given name, is shared by chance.
+const MOST_USES_OF_RARE_WORD = 10;
+
 // The sheet also files some originals as paperwork, so that Request Type alone makes no amendment.
 const isFiledAsPaperwork = ({ requestType = '' }) => requestType.includes('doc');
 const isFiledAsNew = ({ requestType }) => requestType === 'single' || requestType === 'multiple';
 
 export const isBoundaryChange = ({ name, requestType = '' }) =>
-  changesBoundary(name) || requestType.includes('boundary');
+  changesBoundary(name) || /boundary|amend|crease/.test(requestType);
 const isAmendment = (row) => isBoundaryChange(row) || isPaperwork(row.name);
 
 /** The rows that could be tied to a site at all. Reading every row's clues would take seconds. */
-function candidatesAmong(rows, sites) {
+function candidatesAmong(rows, sites, wordsOf) {
   const words = new Set(sites.map(({ telling }) => telling[0]));
-  const sharesWord = ({ name }) => comparableWords(name).some((word) => words.has(word));
+  const sharesWord = ({ name }) => wordsOf(name).some((word) => words.has(word));
   const mayHaveAlias = ({ name, otherNames }) => otherNames || /[([\d]/.test(name);
   return rows.filter(
     (row) => mayHaveAlias(row) || isAmendment(row) || isFiledAsPaperwork(row) || sharesWord(row),
@@ -41,14 +44,18 @@ function isUnmarkedTwin(listing, site) {
 }
 
 function revealingInState(shown, sites, sitesElsewhere) {
-  const candidates = candidatesAmong(shown, sites).map(toClues);
+  const wordsOf = memoize(comparableWords);
+  const rowsWith = memoize((word) => shown.filter(({ name }) => wordsOf(name).includes(word)));
+  const isRare = (word) =>
+    rowsWith(word).filter((row) => !isAmendment(row)).length <= MOST_USES_OF_RARE_WORD;
+  const candidates = candidatesAmong(shown, sites, wordsOf).map(toClues);
   const originals = sites.filter(({ row }) => !isAmendment(row));
   const twins = candidates.filter(
     (listing) =>
       !isAmendment(listing.row) && originals.some((site) => isUnmarkedTwin(listing, site)),
   );
   const isSuspect = (listing) =>
-    sites.some((site) => mayAmend(listing, site)) ||
+    sites.some((site) => mayAmend(listing, site, isRare)) ||
     sitesElsewhere.some((site) => isPlainlyTied(listing, site) && !isAmendment(site.row));
   const suspects = candidates.filter((listing) => isAmendment(listing.row) && isSuspect(listing));
 
@@ -58,10 +65,9 @@ function revealingInState(shown, sites, sitesElsewhere) {
   const hasPublicOriginal = ({ subject, telling }) => {
     // More paperwork under a new name may be for the withheld site, so it vouches for nothing.
     const isSameName = sites.some((site) => site.subject === subject);
-    return shown.some(
+    return rowsWith(telling[0]).some(
       (row) =>
         (isSameName ? !isBoundaryChange(row) : !isAmendment(row)) &&
-        comparableWords(row.name).includes(telling[0]) &&
         toClues(row).subject === subject,
     );
   };

@@ -1,8 +1,7 @@
 import { distance } from 'fastest-levenshtein';
-import { wordSet } from '../../src/utils/wordTables.js';
 import { countyKeysIn } from '../places/counties.js';
 import { referencesIn } from '../places/crossReferences.js';
-import { siteCodesOf } from './siteCodes.js';
+import { siteCodesOf, withoutSiteCodes } from './siteCodes.js';
 import {
   aliasesOf,
   comparableWords,
@@ -11,41 +10,52 @@ import {
   nameWords,
   tellingWords,
 } from './subjects.js';
+import { isProperWord, OTHER_THINGS } from './vocabulary.js';
 
-// What is often named after a site's hill, creek or family, and is no part of the site.
-const OTHER_THINGS = wordSet(`
-  academy bank barn bridge building cabin cemetery chapel church club college commercial company
-  courthouse dam depot downtown factory farm farmstead hall home homestead hospital hotel house inn
-  jail library light lighthouse lodge mansion mill office park plantation ranch residential school
-  schoolhouse station store street tavern theater tower`);
 const BUILT_CATEGORIES = ['building', 'structure', 'object'];
 // One letter may be all that tells shorter names, or numbers, apart.
 const MAY_BE_MISSPELT = /^[a-z]{8,}$/;
 
 /** What a row says about which listing it is. Its `subject` is shared with its amendments. */
-export const toClues = (row) => ({
-  row,
-  whole: nameWords(row.name),
-  telling: tellingWords(row.name),
-  subject: tellingWords(row.name).sort().join(' '),
-  letters: tellingWords(row.name).join(''),
-  names: namesOf(row),
-  aliases: aliasesOf(row),
-  codes: siteCodesOf(row),
-  references: referencesIn(`${row.otherNames} ${row.address}`),
-  counties: countyKeysIn(row.county),
-});
+export function toClues(row) {
+  const telling = tellingWords(row.name);
+  const codes = siteCodesOf(row);
+  const uncoded = codes.length > 0 ? comparableWords(withoutSiteCodes(row.name)) : telling;
+  return {
+    row,
+    whole: nameWords(row.name),
+    telling,
+    proper: telling.filter((word) => isProperWord(word) && uncoded.includes(word)),
+    subject: telling.toSorted().join(' '),
+    letters: telling.join(''),
+    names: namesOf(row),
+    aliases: aliasesOf(row),
+    codes,
+    references: referencesIn(`${row.otherNames} ${row.address}`),
+    counties: countyKeysIn(row.county),
+  };
+}
 
 const holds = (words, part) => part.every((word) => words.includes(word));
+const areNested = (a, b) => holds(a, b) || holds(b, a);
 const refersTo = ({ references }, { row }) => references.includes(row.id);
 const shareCode = (a, b) => a.codes.some((code) => b.codes.includes(code));
 const isSpeltLike = ({ letters }, site) =>
   distance(letters, site.letters) <= (MAY_BE_MISSPELT.test(site.letters) ? 1 : 0);
-const areApart = ({ counties: a }, { counties: b }) =>
+export const areApart = ({ counties: a }, { counties: b }) =>
   a.length > 0 && b.length > 0 && !a.some((county) => b.includes(county));
+const haveSameProperWords = (a, b) =>
+  a.proper.length > 0 && a.proper.join('') === b.proper.join('');
+const namesOtherThing = ({ telling }, site) =>
+  telling.some((word) => OTHER_THINGS.has(word) && !site.telling.includes(word));
 const isCalledSite = ({ whole }) => whole.includes('site') || whole.includes('archeological');
 const isOtherCategory = ({ row }, site) =>
   BUILT_CATEGORIES.includes(row.category) && row.category !== site.row.category;
+// A family's mansion is not its mound, though its farmstead may be its farm.
+const isBuiltNamesake = (listing, site) =>
+  isOtherCategory(listing, site) &&
+  namesOtherThing(listing, site) &&
+  !site.telling.some((word) => OTHER_THINGS.has(word));
 
 /** The ties that hold at any distance, since a site may cross a county or state line. */
 export const isPlainlyTied = (a, b) => a.subject === b.subject || refersTo(a, b) || refersTo(b, a);
@@ -56,11 +66,16 @@ export const isAlsoKnownAs = (listing, site) =>
     (listing.aliases.includes(site.letters) && !areApart(listing, site))) &&
   !isOtherCategory(listing, site);
 
-/** An amendment may be renamed as it grows: "Oak Mound" becomes "Oak Mound-Elm Creek District". */
-export function mayAmend(a, b) {
+/** An amendment may be renamed as it grows, so in the site's county one rare word ties the two. */
+export function mayAmend(a, b, isRare) {
   if (isPlainlyTied(a, b) || isAlsoKnownAs(a, b)) return true;
-  const isNested = (words) => b.names.some((other) => holds(words, other) || holds(other, words));
-  return !areApart(a, b) && (isSpeltLike(a, b) || a.names.some(isNested));
+  if (areApart(a, b)) return false;
+  return (
+    isSpeltLike(a, b) ||
+    a.names.some((words) => b.names.some((other) => areNested(words, other))) ||
+    haveSameProperWords(a, b) ||
+    (!isBuiltNamesake(a, b) && a.proper.some((word) => b.proper.includes(word) && isRare(word)))
+  );
 }
 
 /** More paperwork may be filed under any of a site's names, or refer to it by number. */
@@ -68,11 +83,12 @@ export const mayDocument = (listing, site) =>
   !isOtherCategory(listing, site) &&
   !areApart(listing, site) &&
   (refersTo(listing, site) ||
+    (haveSameProperWords(listing, site) && !namesOtherThing(listing, site)) ||
     listing.names.some((words) => site.names.some((other) => String(words) === String(other))));
 
 function isAnotherPlace(listing, site) {
   const added = listing.telling.filter((word) => !site.telling.includes(word));
-  const isOtherThing = added.some((word) => OTHER_THINGS.has(word));
+  const isOtherThing = namesOtherThing(listing, site);
   const opensWithWholeName = site.whole.every((word, index) => listing.whole[index] === word);
   if (opensWithWholeName) return isOtherThing && !isCalledSite(site);
   if (isOtherThing || isOtherCategory(listing, site)) return true;
@@ -88,6 +104,8 @@ function isAnotherPlace(listing, site) {
 /** Whether a row's name is, or extends, a site's, with nothing to show that it is another place. */
 export const takesNameOf = (listing, site) =>
   listing.telling.includes(site.telling[0]) &&
-  (listing.subject === site.subject || holdsPhrase(listing.telling, site.telling)) &&
+  (listing.subject === site.subject ||
+    listing.letters === site.letters ||
+    holdsPhrase(listing.telling, site.telling)) &&
   !areApart(listing, site) &&
   !isAnotherPlace(listing, site);

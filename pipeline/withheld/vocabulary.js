@@ -1,0 +1,30 @@
+import { CARDINALS } from '../../src/domain/words/numbers.js';
+import { comparableWords } from './subjects.js';
+
+const comparableSet = (text) => new Set(comparableWords(text));
+
+/** What an archeological site is called. */
+export const SITE_KINDS = comparableSet(`
+  archeological battlefield burial cairn camp campsite cave cavern complex earthwork effigy enclosure
+  excavation midden mound petroglyph pictograph pueblo quarry quarries rockshelter ruin shelter
+  shipwreck site townsite village wreck`);
+
+/** What is often named after a site's hill, creek or family, and is no part of the site. */
+export const OTHER_THINGS = comparableSet(`
+  academy bank barn bridge building cabin cemetery chapel church club college commercial company
+  courthouse dam depot downtown factory farm farmstead hall home homestead hospital hotel house inn
+  jail library light lighthouse lodge mansion mill office park plantation ranch residential school
+  schoolhouse station store street tavern theater tower`);
+
+/** What may come between a site's name and its kind: "Oak Indian Mound", "Oak Rock Art Site". */
+export const QUALIFIERS = comparableSet('ancient art indian native prehistoric rock shell');
+
+const PLAIN_WORDS = comparableSet(`
+  and area avenue bay big bluff branch canyon city county creek east fork fort grand great group
+  hill island lake little lower mount mountain new north number old point ridge river road saint
+  south spring state town upper valley west iii ${CARDINALS.join(' ')}`);
+
+const SHARED_BY_CHANCE = new Set([...SITE_KINDS, ...OTHER_THINGS, ...QUALIFIERS, ...PLAIN_WORDS]);
+
+/** Whether a word of a name says which place it is, and not just what kind. */
+export const isProperWord = (word) => /^[a-z]{3,}$/.test(word) && !SHARED_BY_CHANCE.has(word);
