@@ -211,6 +211,7 @@ const readFields = (fields) =>
 test.each([
   ['<dt>Note:</dt><dd>Address Restricted</dd>', { address: 'Address Restricted' }],
   ['<dt>Note:</dt><dd>Location: restricted</dd>', { address: 'Location: restricted' }],
+  ['<dt>Notes:</dt></dl><dl>Restricted', { address: 'Restricted; Contact us' }],
   ['<p>Note: Elm Rd.</p><p>Note: Restricted</p>', { address: 'Elm Rd.; Restricted' }],
   ['<dt>Architects:</dt><dd>Elm,Ash &amp;\r\n  Yew</dd>', { architects: ['Elm,Ash & Yew'] }],
   ['<dt>Architectural\nStyles:</dt><dd>GREEK\n REVIVAL</dd>', { styles: ['GREEK REVIVAL'] }],

@@ -21,6 +21,7 @@ test.each([
   ['caveat', 'These data are confidential and must not be released to the public'],
   ['caveat', 'Sensitive archeological site'],
   ['caveat', 'Some points are approximate. Withheld to protect buried resources.'],
+  ['caveat', 'Public release prohibited'],
   ['caveat', 'For official use only'],
   ['caveat', 'Do not display on public maps'],
   ['name', 'Tarnwick Mound (Address Restricted 14SA402)'],
@@ -31,11 +32,13 @@ test.each([
   ['address', 'Address Unpublished'],
   ['address', 'Address omitted per ARPA'],
   ['address', 'Exempt from disclosure (NHPA Sec. 304)'],
+  ['address', 'Contact the tribe for location'],
   ['address', 'Address on file with SHPO'],
   ['address', 'Address not available to the public'],
   ['summary', 'A mound. Its location is restricted to protect it from looting.'],
   ['summary', 'The exact location of the site is kept secret.'],
   ['summary', 'The state does not disclose its location.'],
+  ['summary', 'The mound lies at an undisclosed location.'],
   ['opening', 'Its location is restricted to protect it from looting.'],
 ])('the %s "%s" withholds its place', async (field, text) => {
   expect(await placesWith(field, text)).toEqual([]);
@@ -47,6 +50,7 @@ test.each([
   ['caveat', 'Sensitive information has been removed from this dataset'],
   ['caveat', 'There are no known use restrictions'],
   ['caveat', 'Restrictions: none'],
+  ['caveat', 'Subject to copyright restrictions'],
   ['caveat', 'Use is restricted to general planning'],
   ['caveat', 'Digitized from an unpublished map; datum omitted'],
   ['name', "Tarnwick's Secret"],
@@ -59,6 +63,9 @@ test.each([
   ['summary', 'Its location was kept secret during the war.'],
   ['summary', 'Its location is protected from the wind by a bluff.'],
   ['summary', 'The location of ornament is restricted to the porch.'],
+  ['summary', 'Its location is hidden by trees.'],
+  ['summary', 'Its location is private property.'],
+  ['summary', 'The location restricted the size of the mill.'],
   ['summary', 'Moved to this location in 1950, it is restricted to walkers.'],
 ])('the %s "%s" withholds nothing', async (field, text) => {
   expect(await placesWith(field, text)).toHaveLength(1);

@@ -28,6 +28,7 @@ test.each([
   ['Tarnwick Mound Group', 'A hall built by Eli Tarnwick on Tarnwick Road.'],
   ['Tarnwick Mound Group', 'A hall built by Eli Tarnwick. Site work began in 1890.'],
   ['Tarnwick Creek Indian Mounds', 'A hall on Tarnwick Creek, near an Indian mound.'],
+  ['Tarnwick Battlefield and Voss Grove', 'A hall also known as Tarnwick Grove.'],
   ['Salina Mound Group', 'A hall in the village of Salina.'],
 ])('beside %s, "%s" is kept', async (siteName, text) => {
   expect((await placeBeside(siteName, { text })).summary).toMatchObject({ text });
@@ -55,6 +56,9 @@ describe.each([
   ['Tarnwick Bluff Rockshelter', 'A hall below Tarnwick Rock Shelter.'],
   ['Tarnwick Village Site', 'A hall beside the Tarnwick site.'],
   ['Tarnwick, Eli, Farm Site', 'A hall across the road from the Tarnwick farm.'],
+  ['Tarnwick Bison Kill Site', 'A hall north of the Tarnwick kill.'],
+  ['Big Spring Mound Group', 'A hall east of the Big Spring mounds.'],
+  ['TARNWICK (schooner) Shipwreck', 'The schooner Tarnwick sank off its pier.'],
   ['Tarnwick-Voss Mounds', 'A hall facing the earthworks at Tarnwick.'],
 ])('part of the name %s, in "%s"', (siteName, text) => {
   const summaryIn = async (County) =>

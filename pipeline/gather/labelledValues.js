@@ -16,11 +16,11 @@ function linesIn(node) {
 
 const countLabels = (node) => linesIn(node).filter((line) => line.includes(':')).length;
 
-/** The smallest element around all the labels, which is where the last value ends. */
+/** The smallest element around all the labels and a last value, which ends with it. */
 function aroundLabels(node) {
   const count = countLabels(node);
   const inner = count > 1 && node.childNodes.find((child) => countLabels(child) === count);
-  return inner ? aroundLabels(inner) : node;
+  return inner && !linesIn(inner).at(-1).endsWith(':') ? aroundLabels(inner) : node;
 }
 
 export const shownText = (html) => linesIn(parse(html)).join('\n');

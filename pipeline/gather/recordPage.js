@@ -12,7 +12,7 @@ const UNUSED_NUMBER = '99999999';
 /** Every note. "Note: Location: restricted" reads as an empty note and then a field. */
 function notesIn(fields) {
   return fields.flatMap(({ key, values }, index) => {
-    if (key !== 'note') return [];
+    if (!/^notes?$/.test(key)) return [];
     const next = fields[index + 1];
     return values.length === 0 && next ? `${next.label}: ${next.values.join('; ')}` : values;
   });

@@ -4,7 +4,8 @@ import { holdsMark, isOnlyMark, MARK, WHERE, withMarks } from './markWords.js';
 
 const CLAUSE_BREAK = /;|(?<=\w{4})\.(?= )|, (?=but|and th)/;
 const DENIED = /\b(?:no|not|without|free of)(?: \w+){0,3} #(?:,?(?: or| and)? #)*/g;
-const LIMITS_USE = /\b(?:use|accuracy|coverage)(?: \w+){0,5} # to\b(?! protect)/g;
+const LIMITS_USE =
+  /\b(?:use|accuracy|coverage)(?: \w+){0,5} # to\b(?! protect)|\b(?:copyright|licens\w+) #/g;
 // "To protect buried resources" is a reason, and not what the clause is about.
 const REASON = /(?<=#.*) (?:to|under|per|by|because|due|pursuant) .*/;
 const OF_THIS_PLACE = new RegExp(

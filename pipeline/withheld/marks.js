@@ -1,16 +1,20 @@
+import { memoize } from '../collections.js';
 import { withoutCrossReferences } from '../places/crossReferences.js';
 import { holdsMark, isOnlyMark, standsInForPlace, WHERE, withMarks } from './markWords.js';
-import { OTHER_THINGS, SITE_KINDS } from './vocabulary.js';
+import { anyOf, KINDS } from './vocabulary.js';
 
-const ABOUT_ITSELF = new RegExp(`^\\W*(?:(?:the|exact|specific|street|site) )*${WHERE} \\D+$`, 'i');
+const ABOUT_ITSELF = new RegExp(`\\b(?:${WHERE}|to protect)\\b`, 'i');
 const MERELY_MISSING =
-  /\b(?:unknown|unavailable|none|missing|approximate|varies|unrestricted|not (?:restricted|applicable|available|given|known|listed|recorded))\b/i;
+  /\b(?:^no|unknown|unavailable|none|missing|approximate|original|various|varies|unrestricted|not (?:restricted|applicable|available|given|known|listed|recorded))\b/i;
 const GIVES_DIRECTIONS =
-  /\b(?:st|street|rd|road|ave|avenue|hwy|near|off|along|between|(?:north|south|east|west)\w*)s?\b/i;
+  /\d|\b(?:st|street|rd|road|ave|avenue|hwy|near|off|along|between|(?:north|south|east|west)\w*)s?\b/i;
 
 /** An address that talks about itself, and neither leads anywhere nor is unknown, is being kept back. */
 const isKeptBack = (address) =>
   ABOUT_ITSELF.test(address) && !MERELY_MISSING.test(address) && !GIVES_DIRECTIONS.test(address);
+
+const marksAddress = (cell) => cell !== '' && (standsInForPlace(cell) || isKeptBack(cell));
+const marksRegion = memoize(standsInForPlace);
 
 const PHRASE_BREAK = /[()[\]:,*/–—]|\.(?= |$)| - |--/;
 const CAPITALS = /\b[A-Z]{2,}\b/g;
@@ -28,11 +32,17 @@ function marksName(name) {
 const marksNames = (cell) =>
   holdsMark(cell) && withoutCrossReferences(cell).split(';').some(marksName);
 
-const PLACE = `(?:${[...SITE_KINDS, ...OTHER_THINGS, 'property', 'district', 'place'].join('|')})s?`;
-const OWN_WHEREABOUTS = `${WHERE}(?: (?:information|data|details))?(?: (?:of|for) (?:which|th\\w+ (?!nearby|adjacent)(?:\\w+ ){0,3}${PLACE}))?`;
-// In the present tense only: many a public place's location "was kept secret".
+const PLACE = `${anyOf([...KINDS, 'property', 'district', 'place'])}s?`;
+const OF_THE_PLACE = `(?:of|for) (?:which|th\\w+ (?!nearby|adjacent)(?:\\w+ ){0,3}${PLACE})`;
+// The present tense only: many a public place's location "was kept secret".
+const IS =
+  '(?: (?:is|are|has|been|be|must|should|remains|lies?|located|kept|considered|listed|as|a|guarded|still|now|also|therefore|\\w+ly))';
 const MARKED_IN_PROSE = new RegExp(
-  `\\b${OWN_WHEREABOUTS}(?: (?:is|are|has|been|be|must|should|remains|kept|considered|listed|as|still|now|also|therefore|\\w+ly))* #|# (?:its|the (?:${PLACE} )?(?=exact|precise|${WHERE}))\\s?(?:\\w+ )?${WHERE}\\b`,
+  `\\b${anyOf([
+    `${WHERE}(?: information| data| details)?(?: ${OF_THE_PLACE})?${IS}* #(?! (?:the|an?|its)\\b)`,
+    `(?<=# )(?:its|the|the ${PLACE})(?: exact| precise)? ${WHERE}\\b`,
+    `(?:it|${PLACE})${IS}+ (?:at|in) an? # ${WHERE}\\b`,
+  ])}`,
 );
 const MAY_SPEAK_OF_WHERE = new RegExp(WHERE, 'i');
 
@@ -50,15 +60,15 @@ export function isMarkedWithheld(record) {
   const { name = '', otherNames = '', parkName = '', text = '' } = record;
   return (
     isRestricted ||
-    [address, city, county].some(standsInForPlace) ||
-    isKeptBack(address) ||
+    marksAddress(address) ||
+    [city, county].some(marksRegion) ||
     [name, otherNames, parkName].some(marksNames) ||
     marksProse(text)
   );
 }
 
 /** A cell as it is, or blank where a mark stands in for its value. */
-export const unlessMark = (cell) => (standsInForPlace(cell) ? '' : cell);
+export const unlessMark = (cell) => (marksRegion(cell) ? '' : cell);
 
 /** A name less any mark at its start or end. */
 export function withoutMark(name) {

@@ -1,9 +1,12 @@
 import { partition } from 'es-toolkit';
 import { groupBy, memoize } from '../collections.js';
 import { changesBoundary, isPaperwork } from '../places/amendments.js';
+import { countyKeysIn } from '../places/counties.js';
 import { toStateCode } from '../places/stateCodes.js';
+import { siteCodesOf } from './siteCodes.js';
 import { comparableWords } from './subjects.js';
 import {
+  areApart,
   isAlsoKnownAs,
   isPlainlyTied,
   mayAmend,
@@ -27,7 +30,10 @@ const isAmendment = (row) => isBoundaryChange(row) || isPaperwork(row.name);
 function candidatesAmong(rows, sites, wordsOf) {
   const words = new Set(sites.map(({ telling }) => telling[0]));
   const sharesWord = ({ name }) => wordsOf(name).some((word) => words.has(word));
-  const mayHaveAlias = ({ name, otherNames }) => otherNames || /[([\d]/.test(name);
+  const mayHaveAlias = ({ name, otherNames, county }) =>
+    (otherNames || /[([\d]/.test(name)) &&
+    (sites.some((site) => !areApart({ counties: countyKeysIn(county) }, site)) ||
+      siteCodesOf({ name, otherNames }).length > 0);
   return rows.filter(
     (row) => mayHaveAlias(row) || isAmendment(row) || isFiledAsPaperwork(row) || sharesWord(row),
   );

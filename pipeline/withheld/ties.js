@@ -10,7 +10,7 @@ import {
   nameWords,
   tellingWords,
 } from './subjects.js';
-import { isProperWord, OTHER_THINGS } from './vocabulary.js';
+import { isProperWord, OTHER_THINGS, stemOf } from './vocabulary.js';
 
 const BUILT_CATEGORIES = ['building', 'structure', 'object'];
 // One letter may be all that tells shorter names, or numbers, apart.
@@ -26,6 +26,7 @@ export function toClues(row) {
     whole: nameWords(row.name),
     telling,
     proper: telling.filter((word) => isProperWord(word) && uncoded.includes(word)),
+    stem: stemOf(telling),
     subject: telling.toSorted().join(' '),
     letters: telling.join(''),
     names: namesOf(row),
@@ -40,12 +41,10 @@ const holds = (words, part) => part.every((word) => words.includes(word));
 const areNested = (a, b) => holds(a, b) || holds(b, a);
 const refersTo = ({ references }, { row }) => references.includes(row.id);
 const shareCode = (a, b) => a.codes.some((code) => b.codes.includes(code));
-const isSpeltLike = ({ letters }, site) =>
-  distance(letters, site.letters) <= (MAY_BE_MISSPELT.test(site.letters) ? 1 : 0);
+const isSpeltLike = (a, b) => distance(a, b) <= (MAY_BE_MISSPELT.test(b) ? 1 : 0);
 export const areApart = ({ counties: a }, { counties: b }) =>
   a.length > 0 && b.length > 0 && !a.some((county) => b.includes(county));
-const haveSameProperWords = (a, b) =>
-  a.proper.length > 0 && a.proper.join('') === b.proper.join('');
+const shareStem = (a, b) => a.stem.length > 0 && isSpeltLike(a.stem.join(''), b.stem.join(''));
 const namesOtherThing = ({ telling }, site) =>
   telling.some((word) => OTHER_THINGS.has(word) && !site.telling.includes(word));
 const isCalledSite = ({ whole }) => whole.includes('site') || whole.includes('archeological');
@@ -71,9 +70,9 @@ export function mayAmend(a, b, isRare) {
   if (isPlainlyTied(a, b) || isAlsoKnownAs(a, b)) return true;
   if (areApart(a, b)) return false;
   return (
-    isSpeltLike(a, b) ||
+    isSpeltLike(a.letters, b.letters) ||
     a.names.some((words) => b.names.some((other) => areNested(words, other))) ||
-    haveSameProperWords(a, b) ||
+    shareStem(a, b) ||
     (!isBuiltNamesake(a, b) && a.proper.some((word) => b.proper.includes(word) && isRare(word)))
   );
 }
@@ -83,7 +82,7 @@ export const mayDocument = (listing, site) =>
   !isOtherCategory(listing, site) &&
   !areApart(listing, site) &&
   (refersTo(listing, site) ||
-    (haveSameProperWords(listing, site) && !namesOtherThing(listing, site)) ||
+    (shareStem(listing, site) && !namesOtherThing(listing, site)) ||
     listing.names.some((words) => site.names.some((other) => String(words) === String(other))));
 
 function isAnotherPlace(listing, site) {
