@@ -90,6 +90,8 @@ test.each([
   ['Tarnwick, Eli, Farm Site', 'Eli Tarnwick Farmstead (Boundary Increase)'],
   ['Tarnwick-Voss Ruin', 'Ilder-Tarnwick Pueblo (Additional Documentation)'],
   ['Big Spring Mound Group', 'Big Spring Mound Complex (Boundary Increase)'],
+  ['Tarnwick Mounds', 'Tarnwick Earthworks (Name Change)'],
+  ['Tarnwick Mounds', 'Tarnwick Earthworks (Supplementary Listing)'],
   ['De Voss Site', 'DeVoss Earthworks (Boundary Increase)'],
   ['Tarnwick Cave', 'Tarnwik Cavern (Boundary Increase)'],
   ['Tarnwick Site', 'Amendment to the Tarnwick District'],

@@ -20,6 +20,7 @@ const BOUNDARY_CHANGE = new RegExp(
 );
 const DOCUMENTATION =
   /(?: ?(?:,|and|&|--) ?)?\b(?:additional|addl\.?|updated) documentation\b(?: [ivx\d]+\b)?(?: ?(?:,|and|&) )?/gi;
+const OTHER_FILING = /\((?:name change|renam|supplement|correction|update)/i;
 
 /** "(Additional Documentation)" describes the paperwork, not the place. */
 export function withoutPaperwork(name) {
@@ -32,7 +33,7 @@ export function withoutPaperwork(name) {
 }
 
 export const changesBoundary = (name) => BOUNDARY_CHANGE.test(name) || LEADING_CHANGE.test(name);
-export const isPaperwork = (name) => withoutPaperwork(name) !== name;
+export const isPaperwork = (name) => withoutPaperwork(name) !== name || OTHER_FILING.test(name);
 
 /** The name of the listing that an amendment changes. Any other name is its own. */
 export function amendedName(name) {

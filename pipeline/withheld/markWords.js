@@ -9,7 +9,7 @@ const OFTEN_MISSPELT = ['restricted', 'confidential'];
 const MOST_SLIPS = 2;
 const PLAIN = anyOf([
   `${WHERE}?re ?s ?tr(?:ict\\w*)?`,
-  'with+[eo]lds?|with held|redacted|undisclosed|suppressed|non ?public',
+  'with+[eo]lds?|with held|redacted|embargoed|undisclosed|suppressed|non ?public',
   '(?<!(?:environmental|ecological)ly )sensitive(?! to\\b)',
   '(?:official|internal|staff|agency) use only|fouo',
   // The laws under which a location is withheld.
