@@ -131,7 +131,7 @@ test('a deleted visit does not return from the other phone, and the report names
   await deleteVisit(id);
   const report = await importFile(file);
   expect(await listVisits()).toEqual([]);
-  expect(report.notTaken).toMatchObject([{ title: 'Old Mill, March 4, 2024', isWhole: true }]);
+  expect(report.notTaken).toMatchObject([{ title: 'Old Mill, March 4, 2024', lost: null }]);
 });
 
 test('a deletion reaches the other phone, and the file keeps nothing of the visit', async () => {

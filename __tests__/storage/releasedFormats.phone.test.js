@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { defaultDatabaseFile } from 'expo-sqlite';
 import { readSavedView } from '../../src/services/guide/savedReports.js';
+import { readReplaced } from '../../src/services/passport/replaced.js';
 import { listVisits } from '../../src/services/passport/visits.js';
 import { MIGRATIONS } from '../../src/services/storage/migrations.js';
 import { readSetting } from '../../src/services/storage/settings.js';
@@ -45,6 +46,13 @@ test.each([1, 2])('the positions in format %i move out of the backed-up file', a
   expect(isInBackup()).toBe(false);
   expect(storedIdentifications()).toMatchObject([
     { lat: 40.704, lon: -73.995, headingDeg: 330, candidateIds: ['66000523'], confidence: 0.9 },
+  ]);
+});
+
+test('a copy that an import replaced in format 3 is still offered', async () => {
+  storedIn(3).close();
+  expect((await readReplaced(20)).losses).toMatchObject([
+    { title: 'Bridges', parts: ['The place “Brooklyn Bridge”', 'The name “Bridges”'] },
   ]);
 });
 

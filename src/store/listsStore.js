@@ -47,9 +47,9 @@ export const useListsStore = create((set, get) => {
       await deleteList(list.id);
       set({ ...holding(othersThan(list.id)), deleted: [...get().deleted, list] });
     },
-    /** Brings back an earlier copy of a list, deleted or not. */
-    async restore(copy) {
-      await restore([{ kind: 'lists', copy }]);
+    /** Brings back the `lost` parts of an earlier copy of a list, or all of it. */
+    async restore(copy, lost) {
+      await restore([{ kind: 'lists', copy, lost }]);
       await get().read();
       set({ deleted: get().deleted.filter(({ id }) => id !== copy.id) });
     },

@@ -26,6 +26,5 @@ export const useStyles = themedStyles((colors) => ({
     borderTopWidth: border.thin,
     borderColor: colors.line,
   },
-  start: { alignSelf: 'flex-start' },
   choiceText: { flex: 1 },
 }));

@@ -1,68 +1,64 @@
 import PropTypes from 'prop-types';
-import { useState } from 'react';
-import { View } from 'react-native';
-import { useStyles } from '../../styles/Passport_styles.js';
+import { describeLosses } from '../../domain/passport/losses.js';
 import { formatCount } from '../../utils/format.js';
 import AppText from '../common/AppText.js';
+import AskingButton from '../common/AskingButton.js';
 import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';
 import Sheet from '../common/Sheet.js';
+import Loss from './Loss.js';
 
-const LOSSES_AT_ONCE = 20;
+// Only a stored loss has an id, and only there can one visit or list have several.
+const keyOf = ({ id, kind, copy }) => id ?? kind + copy.id;
 
-function Loss({ loss, restoring }) {
-  const styles = useStyles();
-  const isRestored = restoring.restored.has(loss);
-  const hasFailed = restoring.error && restoring.attempted.includes(loss);
-  const label = isRestored ? 'Restored' : hasFailed ? 'Not restored. Try again' : 'Restore';
-  return (
-    <View style={styles.loss}>
-      <AppText variant="name">{loss.title}</AppText>
-      <AppText color="muted">{loss.parts.join('\n')}</AppText>
-      <Button
-        label={label}
-        aria-label={`${label}: ${loss.title}`}
-        icon={isRestored ? 'checkmark' : 'arrow-undo-outline'}
-        variant="outlined"
-        style={styles.start}
-        disabled={isRestored || restoring.isPending}
-        onPress={() => restoring.restore([loss])}
-        testID={`restore-${loss.copy.id}`}
-      />
-    </View>
-  );
-}
-
-Loss.propTypes = { loss: PropTypes.object.isRequired, restoring: PropTypes.object.isRequired };
-
-/** Visits and lists that an import left out or replaced. `left` are those not restored yet. */
-export default function RestoreSheet({ title, losses, left, restoring, onClose }) {
-  const [shown, setShown] = useState(LOSSES_AT_ONCE);
+/** Visits and lists that an import left out or replaced. Each goes once it has been dealt with. */
+export default function RestoreSheet({ title, review, onClose }) {
+  const { counts, losses, showMore, restoring, dismissing } = review;
+  const isBusy = Boolean(restoring.isPending || dismissing?.isPending);
+  const total = formatCount(counts.total);
   return (
     <Sheet title={title} onClose={onClose} testID="restore-sheet">
       <AppText>
-        Restore brings back what is named here. Takeaways and places added since are kept.
+        Restore brings back what is named here, and keeps your other changes.
+        {dismissing && ' Each copy stays on this phone until you restore or dismiss it.'}
       </AppText>
+      {restoring.data && (
+        <Notice tone="success" title={describeLosses(restoring.data, 'restored')} />
+      )}
       {restoring.error && (
         <Notice tone="danger" title="Nothing was restored" detail={restoring.error.message} />
       )}
-      {losses.length > 1 && (
+      {dismissing?.error && (
+        <Notice tone="danger" title="Nothing was dismissed" detail={dismissing.error.message} />
+      )}
+      {counts.total > 1 && (
         <Button
-          label={`Restore all (${formatCount(left.length)})`}
-          disabled={left.length === 0 || restoring.isPending}
-          onPress={() => restoring.restore(left, { onSuccess: onClose })}
+          label={`Restore all (${total})`}
+          disabled={isBusy}
+          busy={restoring.isPending && !restoring.variables}
+          onPress={() => restoring.mutate()}
           testID="restore-all"
         />
       )}
-      {losses.slice(0, shown).map((loss) => (
-        <Loss key={loss.kind + loss.copy.id} loss={loss} restoring={restoring} />
-      ))}
-      {losses.length > shown && (
-        <Button
-          label="Show more"
+      {counts.total > 1 && dismissing && (
+        <AskingButton
+          label="Dismiss all"
           variant="plain"
-          onPress={() => setShown(shown + LOSSES_AT_ONCE)}
+          disabled={isBusy}
+          question={{
+            title: `Dismiss all ${total} copies?`,
+            detail: 'They cannot be restored afterwards.',
+            confirmLabel: 'Dismiss',
+          }}
+          onConfirm={() => dismissing.mutate()}
+          testID="dismiss-all"
         />
+      )}
+      {losses.map((loss) => (
+        <Loss key={keyOf(loss)} loss={loss} review={review} isBusy={isBusy} />
+      ))}
+      {counts.total > losses.length && (
+        <Button label="Show more" variant="plain" onPress={showMore} testID="more-losses" />
       )}
     </Sheet>
   );
@@ -70,8 +66,6 @@ export default function RestoreSheet({ title, losses, left, restoring, onClose }
 
 RestoreSheet.propTypes = {
   title: PropTypes.string.isRequired,
-  losses: PropTypes.array.isRequired,
-  left: PropTypes.array.isRequired,
-  restoring: PropTypes.object.isRequired,
+  review: PropTypes.object.isRequired,
   onClose: PropTypes.func.isRequired,
 };

@@ -6,8 +6,9 @@ import Button from '../common/Button.js';
 import Notice from '../common/Notice.js';
 import Wrap from '../common/Wrap.js';
 import ImportReport from './ImportReport.js';
+import Replaced from './Replaced.js';
 
-/** Export and import, and what came of the last one. */
+/** Export and import, what came of the last one, and what imports have replaced. */
 export default function Transfer({ hasVisits }) {
   const styles = useStyles();
   const { lists } = useLists();
@@ -15,7 +16,7 @@ export default function Transfer({ hasVisits }) {
   const exporting = useExportPassport();
   const importing = useImportPassport();
   const run = (wanted, other) => () => {
-    other.reset();
+    if (other.error) other.reset();
     wanted.mutate();
   };
   return (
@@ -48,6 +49,7 @@ export default function Transfer({ hasVisits }) {
       {exporting.error && (
         <Notice tone="danger" title="Nothing was exported" detail={exporting.error.message} />
       )}
+      <Replaced />
     </>
   );
 }

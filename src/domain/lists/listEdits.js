@@ -1,4 +1,4 @@
-import { withChanged } from '../passport/history.js';
+import { isAmong, withChanged } from '../passport/history.js';
 import { localityOf } from '../place/placeText.js';
 
 /** The list that Save fills. It has the same id on every phone, and is emptied, never deleted. */
@@ -48,11 +48,21 @@ export function moved(list, placeId, steps, now) {
 /** What is left of a deleted list, for `restoredList` to fill again. */
 export const remainsOfList = (id, deletedAt) => ({ id, stops: [], editedAt: { name: deletedAt } });
 
-/** Brings back the name, stops and order of an earlier copy, and keeps the stops added since. */
-export function restoredList(list, copy, now) {
+/** Brings back the `lost` parts of an earlier copy, or all of them. Stops added since are kept. */
+export function restoredList(list, { copy, lost }, now) {
+  const isLost = isAmong(lost);
   const held = new Set(list.stops.map(partOfStop));
-  const missing = copy.stops.filter((stop) => !held.has(partOfStop(stop)));
-  const fuller = { ...list, name: copy.name, stops: [...list.stops, ...missing] };
-  const order = copy.stops.map(({ placeId }) => placeId);
-  return reordered(withChanged(fuller, ['name', ...missing.map(partOfStop)], now), order, now);
+  const isMissing = (stop) => isLost(partOfStop(stop)) && !held.has(partOfStop(stop));
+  const stops = [...list.stops];
+  for (const [index, stop] of copy.stops.entries()) {
+    if (isMissing(stop)) stops.splice(index, 0, stop);
+  }
+  const named = isLost('name') ? renamed(list, copy.name, now) : list;
+  const fuller = withChanged(
+    { ...named, stops },
+    copy.stops.filter(isMissing).map(partOfStop),
+    now,
+  );
+  const order = (isLost('order') ? copy.stops : stops).map(({ placeId }) => placeId);
+  return reordered(fuller, order, now);
 }

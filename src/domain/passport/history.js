@@ -6,6 +6,12 @@ const END_OF_TIME = Date.parse('9999-12-31T23:59:59.999Z');
 
 export const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
+/** Gives a test of whether a part is one of `parts`. With none named, every part is. */
+export function isAmong(parts) {
+  const named = new Set(parts);
+  return (part) => !parts || named.has(part);
+}
+
 export const later = (time = '', other = '') => (other > time ? other : time);
 
 export const lastChangeOf = ({ editedAt }) => Object.values(editedAt).reduce(later, '');

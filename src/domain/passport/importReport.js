@@ -1,22 +1,11 @@
 // What an import did is read off the passports before and after it, never off the merge's own
 // steps, so the report stays true whatever the merge does.
-import { countOf, formatDate } from '../../utils/format.js';
+import { countOf } from '../../utils/format.js';
+import { partOfStop } from '../lists/listEdits.js';
 import { byId } from './history.js';
+import { described } from './losses.js';
 import { CHOICES, visitsOf } from './marks.js';
-import { takeawaysOf, wordingOf } from './takeaways.js';
-
-const MOST_NAMED = 3;
-
-function namingFirst(texts, noun) {
-  const rest = texts.length - MOST_NAMED;
-  const named = texts.slice(0, MOST_NAMED).map((text) => `The ${noun} “${text}”`);
-  return rest > 0 ? [...named, countOf(rest, `more ${noun}`)] : named;
-}
-
-function describeChoice(visit, choice) {
-  if (choice === 'day') return `The date ${formatDate(visit.day)}`;
-  return visit[choice] ? `The ${choice} ${visit[choice]}` : `The blank ${choice}`;
-}
+import { partOfTakeaway, takeawaysOf, wordingOf } from './takeaways.js';
 
 /** Gives a function that says which parts of a visit `others` lack, or null if they lack it all. */
 function visitComparer(others) {
@@ -30,16 +19,14 @@ function visitComparer(others) {
     if (held.length === 0) return null;
     const isSaid = (choice) => visit[choice] !== null || choice in visit.editedAt;
     const isHeld = (choice) => held.some((other) => other.visit[choice] === visit[choice]);
-    const lacking = new Map(takeawaysOf(visit).map((text) => [wordingOf(text), text]));
+    const lacking = new Set(takeawaysOf(visit).map(wordingOf));
     for (const { wordings } of held) {
       const fewer = wordings.size < lacking.size ? wordings : lacking;
-      for (const wording of fewer.keys()) if (wordings.has(wording)) lacking.delete(wording);
+      for (const wording of fewer) if (wordings.has(wording)) lacking.delete(wording);
     }
     return [
-      ...namingFirst([...lacking.values()], 'takeaway'),
-      ...CHOICES.filter((choice) => isSaid(choice) && !isHeld(choice)).map((choice) =>
-        describeChoice(visit, choice),
-      ),
+      ...[...lacking].map(partOfTakeaway),
+      ...CHOICES.filter((choice) => isSaid(choice) && !isHeld(choice)),
     ];
   };
 }
@@ -53,42 +40,26 @@ function listComparer(others) {
     const lacking = list.stops.filter(({ placeId }) => !ranks.has(placeId));
     const order = list.stops.flatMap(({ placeId }) => ranks.get(placeId) ?? []);
     return [
-      ...namingFirst(
-        lacking.map(({ placeName }) => placeName),
-        'place',
-      ),
-      ...(list.name === other.name ? [] : [`The name “${list.name}”`]),
-      ...(order.some((rank, index) => rank < order[index - 1]) ? ['The order of its places'] : []),
+      ...lacking.map(partOfStop),
+      ...(list.name === other.name ? [] : ['name']),
+      ...(order.some((rank, index) => rank < order[index - 1]) ? ['order'] : []),
     ];
   };
 }
 
 const KINDS = {
-  visits: {
-    recordsOf: visitsOf,
-    comparer: visitComparer,
-    idsOf: ({ ids }) => ids,
-    titleOf: ({ placeName, day }) => `${placeName}, ${formatDate(day)}`,
-    wholeOf: (visit) => ['The whole visit', ...namingFirst(takeawaysOf(visit), 'takeaway')],
-  },
-  lists: {
-    recordsOf: (lists) => lists,
-    comparer: listComparer,
-    idsOf: ({ id }) => [id],
-    titleOf: ({ name }) => name,
-    wholeOf: ({ stops }) => [`The whole list, with ${countOf(stops.length, 'place')}`],
-  },
+  visits: { recordsOf: visitsOf, comparer: visitComparer, idsOf: ({ ids }) => ids },
+  lists: { recordsOf: (lists) => lists, comparer: listComparer, idsOf: ({ id }) => [id] },
 };
 
 function reportOn(kind, passports) {
-  const { recordsOf, comparer, idsOf, titleOf, wholeOf } = KINDS[kind];
+  const { recordsOf, comparer, idsOf } = KINDS[kind];
   const [before, file, after] = passports.map((passport) => recordsOf(passport[kind]));
   const lackedAfter = comparer(after);
   const lostFrom = (records) =>
     records.flatMap((copy) => {
-      const lacked = lackedAfter(copy);
-      if (lacked?.length === 0) return [];
-      return { kind, copy, title: titleOf(copy), parts: lacked ?? wholeOf(copy), isWhole: !lacked };
+      const lost = lackedAfter(copy);
+      return lost?.length === 0 ? [] : described({ kind, copy, lost });
     });
 
   const replaced = lostFrom(before);
@@ -103,7 +74,7 @@ function reportOn(kind, passports) {
   const counts = {
     added: news.filter((parts) => !parts).length,
     updated: after.filter(isUpdated).length,
-    deleted: replaced.filter(({ isWhole }) => isWhole).length,
+    deleted: replaced.filter(({ lost }) => !lost).length,
     spared: after.filter(isSpared).length,
   };
   return { counts, replaced, notTaken: lostFrom(file) };
@@ -111,8 +82,8 @@ function reportOn(kind, passports) {
 
 /**
  * The counts for `visits` and `lists`; `notTaken`, what the file has and the passport still lacks;
- * and `replaced`, what the passport had and has no more. Each of those can be restored by its
- * `kind` and `copy`. `spared` counts what the file deleted and a later change here kept.
+ * and `replaced`, what the passport had and has no more. Both are losses, as in losses.js.
+ * `spared` counts what the file deleted and a later change here kept.
  */
 export function reportImport(before, file, after) {
   const [visits, lists] = Object.keys(KINDS).map((kind) => reportOn(kind, [before, file, after]));
@@ -142,13 +113,4 @@ export function describeImport({ visits, lists, notTaken }) {
   return notTaken.length > 0
     ? 'The file had nothing newer than your passport.'
     : 'Everything in this file is already in your passport.';
-}
-
-/** "2 visits and 1 list were restored." */
-export function describeLosses(losses, outcome) {
-  const counted = Object.entries({ visits: 'visit', lists: 'list' }).flatMap(([kind, noun]) => {
-    const { length } = losses.filter((loss) => loss.kind === kind);
-    return length > 0 ? countOf(length, noun) : [];
-  });
-  return `${counted.join(' and ')} ${losses.length === 1 ? 'was' : 'were'} ${outcome}.`;
 }

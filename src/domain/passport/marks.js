@@ -2,8 +2,8 @@
 // is all the marks of one place and day, shown as one. Marks are never folded together, so two
 // phones cannot disagree about which of them stands for the visit.
 import { parseISO } from 'date-fns/parseISO';
-import { timeAfter, withChanged } from './history.js';
-import { fingerprintOf, takeawayFields, takeawaysOf, wordingOf } from './takeaways.js';
+import { isAmong, timeAfter, withChanged } from './history.js';
+import { partOfTakeaway, takeawayFields, takeawaysOf, wordingOf } from './takeaways.js';
 
 export const CHOICES = ['day', 'style', 'era'];
 
@@ -47,7 +47,7 @@ export const inAgreement = (marks) =>
 /** `touched` are the takeaways that this change writes or clears. */
 function changedMark(mark, { choices, takeaways, touched }, now) {
   const chosen = CHOICES.filter((choice) => choice in choices && choices[choice] !== mark[choice]);
-  const parts = [...chosen, ...touched.map(wordingOf).map(fingerprintOf)];
+  const parts = [...chosen, ...touched.map(partOfTakeaway)];
   return withChanged({ ...mark, ...choices, ...takeawayFields(takeaways) }, parts, now);
 }
 
@@ -91,13 +91,17 @@ export function remainsOfVisit({ id, placeId, placeName, locality }, deletedAt) 
   return { id, placeId, placeName, locality, ...takeawayFields([]), editedAt };
 }
 
-/** Marks with the choices and takeaways of an earlier copy. Takeaways written since are kept. */
-export function restoredMarks(marks, copy, now) {
-  const { day, visitedAt, style, era } = copy;
-  const missing = without(takeawaysOf(copy), marks.flatMap(takeawaysOf));
+/** Marks with the `lost` parts of an earlier copy, or all of them. Takeaways written since are kept. */
+export function restoredMarks(marks, { copy, lost }, now) {
+  const isLost = isAmong(lost);
+  const fields = [...CHOICES.filter(isLost), ...(isLost('day') ? ['visitedAt'] : [])];
+  const choices = Object.fromEntries(fields.map((field) => [field, copy[field]]));
+  const missing = without(takeawaysOf(copy), marks.flatMap(takeawaysOf)).filter((text) =>
+    isLost(partOfTakeaway(text)),
+  );
   return marks.map((mark, index) => {
     const touched = index === 0 ? missing : [];
     const takeaways = [...takeawaysOf(mark), ...touched];
-    return changedMark(mark, { choices: { day, visitedAt, style, era }, takeaways, touched }, now);
+    return changedMark(mark, { choices, takeaways, touched }, now);
   });
 }

@@ -25,8 +25,10 @@ export const takeawaysOf = (visit) => [visit.takeaway, ...visit.otherTakeaways].
 export const wordingOf = (text) =>
   text.normalize().replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/\s+/g, ' ');
 
-/** Names a takeaway in a visit's history, where the words of a cleared one must not linger. */
 export const fingerprintOf = (text) => hashedId(text, hashedId.URL);
+
+/** Names a takeaway in a visit's history, where the words of a cleared one must not linger. */
+export const partOfTakeaway = (text) => fingerprintOf(wordingOf(text));
 
 function withoutRepeats(texts) {
   if (texts.length < 2) return texts;

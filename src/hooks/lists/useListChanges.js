@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { moved, reordered, withoutPlaces } from '../../domain/lists/listEdits.js';
+import { moved, partOfStop, reordered, withoutPlaces } from '../../domain/lists/listEdits.js';
 import { describeWalk } from '../../domain/lists/listText.js';
 import { hasPin, walkingOrder } from '../../domain/lists/walkingOrder.js';
 import { useListsStore } from '../../store/listsStore.js';
@@ -39,7 +39,7 @@ export function useListChanges({ list, places }) {
     dismiss: () => setOutcome(null),
     // A failed Undo can be tried again.
     undo: () =>
-      restore(outcome.earlier).then(
+      restore(outcome.earlier, ['order', ...outcome.earlier.stops.map(partOfStop)]).then(
         () => setOutcome(null),
         (error) => setOutcome({ ...outcome, error }),
       ),

@@ -43,14 +43,16 @@ export const deleteList = (id, now = new Date()) =>
     deleteRecords(database, TABLES.lists, [await storedList(database, id)], now),
   );
 
-/** Brings back earlier copies of lists, deleted or not, inside a change of the database. */
-export async function restoreLists(database, copies, now) {
-  const ids = copies.map(({ id }) => id);
+/** Brings back what was lost of lists, and all of a deleted one, inside a change of the database. */
+export async function restoreLists(database, losses, now) {
+  const ids = losses.map(({ copy }) => copy.id);
   const held = byId(await TABLES.lists.selectAmong(database, 'id', ids));
   const deletedAt = await deletionTimes(database, ids);
-  const present = (id) => held.get(id) ?? remainsOfList(id, deletedAt.get(id));
-  await TABLES.lists.write(
-    database,
-    copies.map((copy) => restoredList(present(copy.id), copy, now)),
-  );
+  for (const { copy, lost } of losses) {
+    const restored = held.has(copy.id)
+      ? restoredList(held.get(copy.id), { copy, lost }, now)
+      : restoredList(remainsOfList(copy.id, deletedAt.get(copy.id)), { copy }, now);
+    held.set(copy.id, restored);
+  }
+  await TABLES.lists.write(database, [...held.values()]);
 }

@@ -6,6 +6,7 @@ import { readPassportFile, writePassportFile } from '../../domain/passport/passp
 import { localDay } from '../../utils/days.js';
 import { readPickedFile, shareFile } from '../device/userFiles';
 import { changeUserDatabase } from '../storage/userDatabase.js';
+import { keepReplaced } from './replaced.js';
 import { TABLES } from './tables.js';
 
 async function readPassport(database) {
@@ -44,6 +45,8 @@ export async function importPassport() {
     const file = withOwnIds(picked, before);
     const after = mergePassports(before, file);
     await writeDifference(database, before, after);
-    return reportImport(before, file, after);
+    const report = reportImport(before, file, after);
+    await keepReplaced(database, report.replaced, new Date());
+    return report;
   });
 }

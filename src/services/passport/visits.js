@@ -75,7 +75,7 @@ export function markVisited(place, now = new Date()) {
   });
 }
 
-/** Gives each visit's marks to `change`, and stores what it makes of them. */
+/** Gives each visit's marks and index to `change`, and stores what it makes of them. */
 async function changeMarks(database, visits, change, now) {
   const placeIds = visits.map(({ placeId }) => placeId);
   const stored = byId(await TABLES.visits.selectAmong(database, 'placeId', placeIds));
@@ -84,16 +84,18 @@ async function changeMarks(database, visits, change, now) {
     visits.map(({ id }) => id),
   );
   const revived = (visit) =>
-    restoredMarks([remainsOfVisit(visit, deletedAt.get(visit.id))], visit, now);
+    restoredMarks([remainsOfVisit(visit, deletedAt.get(visit.id))], { copy: visit }, now);
   // An import may have added a mark to the visit since it was read.
   const companions = new Map(
     visitsOf([...stored.values()]).flatMap(({ ids }) => ids.map((id) => [id, ids])),
   );
-  for (const visit of visits) {
+  for (const [index, visit] of visits.entries()) {
     const groups = new Set(visit.ids.map((id) => companions.get(id) ?? []));
     const marks = [...groups].flat().map((id) => stored.get(id));
-    const changed = change(marks.length > 0 ? marks : revived(visit), visit);
+    const changed = change(marks.length > 0 ? marks : revived(visit), index);
     for (const mark of changed) stored.set(mark.id, mark);
+    // Another copy of a revived visit may follow.
+    if (marks.length === 0) companions.set(visit.id, [visit.id]);
   }
   await TABLES.visits.write(database, inAgreement([...stored.values()]));
 }
@@ -104,9 +106,12 @@ export const editVisit = (visit, changes, now = new Date()) =>
     changeMarks(database, [visit], (marks) => editedMarks(marks, visit, changes, now), now),
   );
 
-/** Brings back earlier copies of visits, deleted or not, inside a change of the database. */
-export const restoreVisits = (database, copies, now) =>
-  changeMarks(database, copies, (marks, copy) => restoredMarks(marks, copy, now), now);
+/** Brings back what was lost of visits, and all of a deleted one, inside a change of the database. */
+export function restoreVisits(database, losses, now) {
+  const copies = losses.map(({ copy }) => copy);
+  const restored = (marks, index) => restoredMarks(marks, losses[index], now);
+  return changeMarks(database, copies, restored, now);
+}
 
 export const deleteVisit = (id, now = new Date()) =>
   changeUserDatabase(async (database) => {

@@ -106,6 +106,14 @@ export const MIGRATIONS = [
      editedAt TEXT NOT NULL
    );
    CREATE TABLE Deletion (id TEXT PRIMARY KEY, deletedAt TEXT NOT NULL);
+   CREATE TABLE Replaced (
+     id INTEGER PRIMARY KEY,     -- higher for a later import
+     importedAt TEXT NOT NULL,
+     kind TEXT NOT NULL,
+     copy TEXT NOT NULL,         -- JSON: the visit or list as it was before the import
+     lost TEXT                   -- JSON: the parts that the import took; null if it took all
+   );
+   CREATE INDEX ReplacedByKind ON Replaced (kind);
    ALTER TABLE GuideReport ADD draft TEXT;      -- JSON: a newer reply that waits for its check
    ALTER TABLE GuideReport ADD errorCause TEXT; -- JSON: the failure's kind, reason, step and time
    DROP TABLE Identification;`,
