@@ -1,20 +1,21 @@
 import { create } from 'zustand';
-import { inShownOrder } from '../domain/lists/listNames.js';
+import { inShownOrder, toldApart } from '../domain/lists/listNames.js';
 import { createList, deleteList, editList, readLists } from '../services/lists/lists.js';
 import { restore } from '../services/passport/restore.js';
 
-const holding = (lists) => ({
-  lists,
-  savedIds: new Set(lists.flatMap(({ stops }) => stops.map(({ placeId }) => placeId))),
+const holding = (stored) => ({
+  stored,
+  lists: toldApart(stored),
+  savedIds: new Set(stored.flatMap(({ stops }) => stops.map(({ placeId }) => placeId))),
   error: null,
 });
 
 /**
- * The user's lists as they are stored, read once and shared, so that no row has to ask the
- * database. `lists` is null until they have been read. A change that fails rejects.
+ * The user's lists, read once and shared, so that no row has to ask the database. `lists` has them
+ * under the names to show, and is null until they have been read. A change that fails rejects.
  */
 export const useListsStore = create((set, get) => {
-  const othersThan = (id) => get().lists.filter((list) => list.id !== id);
+  const othersThan = (id) => get().stored.filter((list) => list.id !== id);
 
   async function show(storing) {
     const list = await storing;
@@ -24,6 +25,7 @@ export const useListsStore = create((set, get) => {
   }
 
   return {
+    stored: null,
     lists: null,
     savedIds: new Set(),
     error: null,
