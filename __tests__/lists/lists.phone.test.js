@@ -6,6 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import { withPlace } from '../../src/domain/lists/listEdits.js';
 import { createList, editList, readLists } from '../../src/services/lists/lists.js';
 import { userDatabase } from '../../src/services/storage/userDatabase.js';
+import { exported, importFile, importSaying, NOTHING } from '../passport/collecting.js';
 import { passportJson } from '../passport/support.js';
 import { renderApp } from '../support/renderApp.js';
 
@@ -116,6 +117,20 @@ describe('a list', () => {
     expect(await screen.findByRole('heading', { name: 'Bridges' })).toBeOnTheScreen();
   });
 
+  test('keeps a new name when an earlier removal is undone', async () => {
+    await openTrip([BRIDGE, HOUSE]);
+    for (const control of ['edit-stops', `stop-choice-${BRIDGE}`, 'stop-remove', 'done-editing']) {
+      await press(control);
+    }
+    await press('list-menu');
+    await press('rename-list');
+    await type('Outing');
+    await press('save-list-name');
+    await press('undo');
+    await expectStored({ Saved: [], Outing: [BRIDGE, HOUSE] });
+    expect(screen.getByRole('heading', { name: 'Outing' })).toBeOnTheScreen();
+  });
+
   test('is deleted, and comes back whole with Undo', async () => {
     await openTrip([HOUSE, BRIDGE]);
     await press('list-menu');
@@ -164,4 +179,61 @@ test('an imported list shows on Browse, and can be exported with no visits', asy
   expect(screen.getByTestId('export-passport')).toBeEnabled();
   await press('tab-browse');
   expect(await screen.findByTestId('open-lists')).toHaveTextContent(/Bridges \(1\)/);
+});
+
+describe('a typed name', () => {
+  test.each([
+    ['a new list', ['back', 'open-lists', 'new-list']],
+    ['a new list for a place', [`choose-lists-${BRIDGE}`, 'new-list']],
+    ['a renamed list', ['list-menu', 'rename-list']],
+  ])('of %s is dropped only after a question', async (_, controls) => {
+    await openTrip([BRIDGE]);
+    for (const control of controls) await press(control);
+    await type('Half a na');
+    await press('sheet-close');
+    await press('cancel-discard');
+    expect(screen.getByDisplayValue('Half a na')).toBeOnTheScreen();
+    await press('sheet-close');
+    await press('confirm-discard');
+    expect(screen.queryByTestId('sheet-close')).toBeNull();
+    await expectTrip([BRIDGE]);
+  });
+
+  test('that is unchanged raises no question', async () => {
+    await openTrip([BRIDGE]);
+    for (const control of ['list-menu', 'rename-list', 'sheet-close']) await press(control);
+    expect(screen.queryByTestId('sheet-close')).toBeNull();
+  });
+});
+
+describe('lists of one name', () => {
+  const fileOf = (id, name) => passportJson([], { lists: [{ id, name, stops: [] }] });
+  const listsIn = (file) => JSON.parse(file).lists;
+
+  test.each([
+    ['a', 'b'],
+    ['b', 'a'],
+  ])('are numbered alike, on the phone that made %s and imported %s', async (own, other) => {
+    await importFile(fileOf(own, 'Savannah'));
+    await importFile(fileOf('c', 'savannah (2)'));
+    await importFile(fileOf(other, 'Savannah'));
+    const merged = listsIn(await exported());
+    expect(await importSaying(fileOf(other, 'Savannah'))).toBe(NOTHING);
+    expect(listsIn(await exported())).toEqual(merged);
+
+    await renderApp('/lists');
+    expect(await screen.findByTestId('list-row-a')).toHaveTextContent(/Savannah0 places/);
+    expect(screen.getByTestId('list-row-b')).toHaveTextContent(/Savannah \(3\)0 places/);
+    expect(screen.getByTestId('list-row-c')).toHaveTextContent(/savannah \(2\)0 places/);
+  });
+
+  test('are told apart when a deleted one comes back', async () => {
+    await openTrip([BRIDGE]);
+    for (const control of ['list-menu', 'delete-list', 'new-list']) await press(control);
+    await type('Trip');
+    await press('save-list-name');
+    await press('undo-delete');
+    expect(await screen.findByText('Trip (2)')).toBeOnTheScreen();
+    expect(screen.getByText('Trip')).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { createContext, useRef } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../styles/Sheet_styles.js';
@@ -7,20 +8,26 @@ import DoubleTapShield from './DoubleTapShield.js';
 import IconButton from './IconButton.js';
 import Tappable from './Tappable.js';
 
+/** A ref that UnsavedGuard fills with a function, which then decides whether the sheet closes. */
+export const SheetGuard = createContext(null);
+
 /** A bottom sheet, open for as long as it is rendered. Turn `scrolls` off to hold a List. */
 export default function Sheet({ title, onClose, scrolls = true, children, testID }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const guard = useRef(null);
+  const close = () => (guard.current ? guard.current(onClose) : onClose());
+  const content = <SheetGuard value={guard}>{children}</SheetGuard>;
   return (
     <Modal
       transparent
       statusBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
-        <Tappable role="none" style={styles.outside} onPress={onClose} tabIndex={-1} aria-hidden />
+        <Tappable role="none" style={styles.outside} onPress={close} tabIndex={-1} aria-hidden />
         <View
           style={[styles.sheet, !scrolls && styles.tall, { paddingBottom: insets.bottom }]}
           testID={testID}
@@ -33,16 +40,16 @@ export default function Sheet({ title, onClose, scrolls = true, children, testID
               icon="close"
               label="Close"
               color="muted"
-              onPress={onClose}
+              onPress={close}
               testID="sheet-close"
             />
           </View>
           {scrolls ? (
             <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-              {children}
+              {content}
             </ScrollView>
           ) : (
-            children
+            content
           )}
         </View>
       </KeyboardAvoidingView>

@@ -21,6 +21,7 @@ export function useListNameForm({ list, place, onDone }) {
   return {
     typed,
     problem,
+    isEdited: !['', list?.name].includes(typed.trim()),
     isSaving: saving.isPending,
     type(text) {
       setTyped(text);
