@@ -22,13 +22,9 @@ export default function TownScreen() {
       title={town}
       subtitle={`${countsText(set.counts)} · ${STATE_NAMES[state]}`}
       actions={<ShowOnMapButton focus={{ state, town }} />}
-      listActions={
-        <OfflineButton
-          id={`town/${state}/${town}`}
-          title={`${town}, ${state}`}
-          places={set.places}
-        />
-      }
+      renderActions={(places) => (
+        <OfflineButton id={`town/${state}/${town}`} title={`${town}, ${state}`} places={places} />
+      )}
       set={set}
       detailFor={kindAndYearOf}
       testID="town-screen"

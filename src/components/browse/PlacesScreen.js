@@ -2,8 +2,11 @@ import PropTypes from 'prop-types';
 import SortablePlaceList from '../place/SortablePlaceList.js';
 import FindScreen from './FindScreen.js';
 
-/** A screen for a set of places, as `useFilteredPlaces` gives it. */
-export default function PlacesScreen({ title, set, detailFor, listActions, ...screenProps }) {
+/**
+ * A screen for a set of places, as `useFilteredPlaces` gives it. `renderActions(places)` adds
+ * controls beside Export, and is given the same places: those in view.
+ */
+export default function PlacesScreen({ title, set, detailFor, renderActions, ...screenProps }) {
   return (
     <FindScreen
       title={title}
@@ -15,7 +18,7 @@ export default function PlacesScreen({ title, set, detailFor, listActions, ...sc
           title={title}
           places={items}
           detailFor={detailFor}
-          actions={listActions}
+          actions={renderActions?.(items)}
           topKey={text}
           ListEmptyComponent={empty}
           testID="browse-list"
@@ -33,5 +36,5 @@ PlacesScreen.propTypes = {
     tally: PropTypes.func.isRequired,
   }).isRequired,
   detailFor: PropTypes.func,
-  listActions: PropTypes.node,
+  renderActions: PropTypes.func,
 };
