@@ -40,6 +40,7 @@ async function download({ id = 'day', some = places, onProgress = () => {} } = {
       signal: controller.signal,
       onProgress: (progress) => onProgress(progress, controller),
       onContents: () => {},
+      isWanted: () => true,
     },
   );
   return readContents();

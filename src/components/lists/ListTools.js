@@ -2,6 +2,7 @@ import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { hasPin } from '../../domain/lists/walkingOrder.js';
+import { packIdOf } from '../../domain/offline/packs.js';
 import { useStyles } from '../../styles/Lists_styles.js';
 import Chip from '../common/Chip.js';
 import OfflineButton from '../offline/OfflineButton.js';
@@ -29,9 +30,7 @@ export default function ListTools({ list, stops, places, changes, onEdit }) {
         />
       )}
       <Chip label="Edit" icon="swap-vertical" onPress={onEdit} testID="edit-stops" />
-      {places.length > 0 && (
-        <OfflineButton id={`list/${list.id}`} title={list.name} places={places} />
-      )}
+      {places.length > 0 && <OfflineButton id={packIdOf(list)} title={list.name} places={places} />}
       <ExportButton title={list.name} getPlaces={() => stops.map(toExported)} />
       {isOrdering && (
         <WalkSheet first={pinned[0]} changes={changes} onClose={() => setIsOrdering(false)} />

@@ -1,50 +1,43 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { bytesOf } from '../../domain/offline/contents.js';
+import { packSizeText } from '../../domain/offline/wording.js';
 import { useKept } from '../../hooks/offline/useKept.js';
 import { usePack } from '../../hooks/offline/usePack.js';
-import { countOf, formatBytes } from '../../utils/format.js';
 import AppText from '../common/AppText.js';
 import Card from '../common/Card.js';
 import Notice from '../common/Notice.js';
-import RemovePackButton from './RemovePackButton.js';
+import Downloading from './Downloading.js';
+import PackRemoval from './PackRemoval.js';
 
-function KeptPack({ id, title, size }) {
+function KeptPack({ id, contents }) {
   const pack = usePack(id);
+  const { title, isDeleted } = contents.packs[id];
   return (
     <>
       <View testID="kept-pack">
         <AppText variant="name">{title}</AppText>
         <AppText variant="caption" color="muted">
-          {size}
+          {packSizeText(contents, id)}
+          {isDeleted && ' · The list has been deleted'}
         </AppText>
       </View>
       {pack.error && <Notice tone="danger" title={pack.error.message} />}
-      <RemovePackButton title={title} pack={pack} />
+      {pack.job ? <Downloading job={pack.job} /> : <PackRemoval id={id} pack={pack} />}
     </>
   );
 }
 
-KeptPack.propTypes = {
-  id: PropTypes.string.isRequired,
-  title: PropTypes.string.isRequired,
-  size: PropTypes.string.isRequired,
-};
+KeptPack.propTypes = { id: PropTypes.string.isRequired, contents: PropTypes.object.isRequired };
 
 /** Every list and town that was downloaded, in Settings. Clear cache leaves these alone. */
 export default function KeptCard() {
   const contents = useKept();
-  const packs = Object.entries(contents.packs);
-  if (packs.length === 0) return null;
+  const ids = Object.keys(contents.packs);
+  if (ids.length === 0) return null;
   return (
     <Card title="Downloaded for offline" testID="kept-card">
-      {packs.map(([id, { title, refNumbers }]) => (
-        <KeptPack
-          key={id}
-          id={id}
-          title={title}
-          size={`${countOf(refNumbers.length, 'place')} · ${formatBytes(bytesOf(contents, refNumbers))}`}
-        />
+      {ids.map((id) => (
+        <KeptPack key={id} id={id} contents={contents} />
       ))}
     </Card>
   );

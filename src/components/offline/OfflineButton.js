@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
-import { unsettledAmong } from '../../domain/offline/contents.js';
+import { unfinishedAmong } from '../../domain/offline/packs.js';
 import { useKept } from '../../hooks/offline/useKept.js';
 import { usePack } from '../../hooks/offline/usePack.js';
 import Chip from '../common/Chip.js';
@@ -22,7 +22,7 @@ export default function OfflineButton({ id, title, places }) {
   const [isOpen, setIsOpen] = useState(false);
   const pack = usePack(id);
   const isStarted = useKept(({ packs }) => id in packs);
-  const isWhole = useKept((contents) => isStarted && unsettledAmong(contents, places).length === 0);
+  const isWhole = useKept((contents) => unfinishedAmong(contents, id, places).length === 0);
   return (
     <>
       <Chip

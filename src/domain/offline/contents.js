@@ -1,9 +1,9 @@
 import { countOf } from '../../utils/format.js';
 
-// The contents of the kept shelf: `{ packs, places }`. A pack is one list or town that the user
-// downloaded, `{ title, refNumbers }`, by its id. A place has an outcome for each of PARTS, by its
-// reference number: `{ files: { key: bytes }, count, isSettled, problem? }`. An outcome is settled
-// when asking again would change nothing, as for a nomination that was never digitized.
+// The contents of the kept shelf: `{ packs, places }`, with the packs of packs.js by their ids. A
+// place has an outcome for each of PARTS, by its reference number:
+// `{ files: { key: bytes }, count, isSettled, problem? }`. An outcome is settled when asking again
+// would change nothing, as for a nomination that was never digitized.
 
 export const NOTHING_KEPT = { packs: {}, places: {} };
 export const PARTS = ['nomination', 'photos'];
@@ -45,12 +45,6 @@ export const keptText = ({ nomination, photos } = {}) =>
     .filter(Boolean)
     .join(' · ');
 
-export function withPack(contents, { id, title, places }) {
-  const earlier = contents.packs[id]?.refNumbers ?? [];
-  const refNumbers = [...new Set([...earlier, ...places.map(({ refNumber }) => refNumber)])];
-  return { ...contents, packs: { ...contents.packs, [id]: { title, refNumbers } } };
-}
-
 /** Files from an earlier try stay listed, so that removing the pack removes them too. */
 export function withOutcome(contents, refNumber, part, outcome) {
   const kept = contents.places[refNumber];
@@ -64,12 +58,4 @@ export function withExpected(contents, refNumber, part, keys) {
   const { files, count = 0 } = contents.places[refNumber]?.[part] ?? {};
   const expected = Object.fromEntries(keys.map((key) => [key, files?.[key] ?? 0]));
   return withOutcome(contents, refNumber, part, { files: expected, count });
-}
-
-/** Without a pack, and without the places that no other pack has. */
-export function withoutPack(contents, id) {
-  const { [id]: removed, ...packs } = contents.packs;
-  const wanted = new Set(Object.values(packs).flatMap(({ refNumbers }) => refNumbers));
-  const places = Object.entries(contents.places).filter(([refNumber]) => wanted.has(refNumber));
-  return { packs, places: Object.fromEntries(places) };
 }

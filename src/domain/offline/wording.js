@@ -1,9 +1,12 @@
 import { countOf, formatBytes, formatCount } from '../../utils/format.js';
-import { MOST_KEPT_PHOTOS, unsettledAmong } from './contents.js';
+import { bytesOf, MOST_KEPT_PHOTOS } from './contents.js';
+import { refNumbersOf, unfinishedAmong } from './packs.js';
 
 // The Library allows 16 catalog requests a minute, and most places take two.
 const PLACES_A_MINUTE = 8;
 const MINUTES_AN_HOUR = 60;
+
+const sizeOf = (contents, refNumbers) => formatBytes(bytesOf(contents, refNumbers));
 
 function leastTime(count) {
   const minutes = Math.ceil(count / PLACES_A_MINUTE);
@@ -16,17 +19,29 @@ export const offerText = (count) =>
   `Allow ${leastTime(count)} or more, and a few megabytes of data a place.`;
 
 /** "7 nominations and 31 photographs are on this phone (4.2 MB). 1 of 8 places still to finish." */
-export function standingText(contents, places, bytes) {
+export function standingText(contents, id, places) {
   const total = (part) =>
     places.reduce(
       (sum, { refNumber }) => sum + (contents.places[refNumber]?.[part]?.count ?? 0),
       0,
     );
   const kept = `${countOf(total('nomination'), 'nomination')} and ${countOf(total('photos'), 'photograph')}`;
-  const left = unsettledAmong(contents, places).length;
+  const left = unfinishedAmong(contents, id, places).length;
   const rest =
     left === 0
       ? ''
       : ` ${formatCount(left)} of ${countOf(places.length, 'place')} still to finish.`;
-  return `${kept} are on this phone (${formatBytes(bytes)}).${rest}`;
+  if (total('nomination') + total('photos') === 0) {
+    return `Nothing of ${places.length === 1 ? 'this place' : 'these places'} is on this phone.${rest}`;
+  }
+  return `${kept} are on this phone (${sizeOf(contents, refNumbersOf(places))}).${rest}`;
 }
+
+/** "8 places · 4.2 MB". */
+export function packSizeText(contents, id) {
+  const { refNumbers } = contents.packs[id];
+  return `${countOf(refNumbers.length, 'place')} · ${sizeOf(contents, refNumbers)}`;
+}
+
+export const leftoversText = (contents, leftovers) =>
+  `${countOf(leftovers.length, 'place')} no longer in this list still ${leftovers.length === 1 ? 'takes' : 'take'} ${sizeOf(contents, leftovers)}.`;

@@ -1,14 +1,14 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useJobs } from '../../jobs/jobRunner.js';
 import { offlineJobKey, startDownloading } from '../../jobs/offlineJob.js';
-import { removePack } from '../../services/offline/keptContents.js';
+import { freeLeftovers, removePack } from '../../services/offline/keptContents.js';
 import { useOfflineStore } from '../../store/offlineStore.js';
 import { QUERY_ROOTS } from '../../store/queryKeys.js';
 import { useRegister } from '../common/useRegister.js';
 
 const DOWNLOADED = [QUERY_ROOTS.nomination, QUERY_ROOTS.photos, QUERY_ROOTS.photoFile];
 
-/** The download of one list or town: its running `job`, and the ways to start and remove it. */
+/** The download of one list or town: its running `job`, and the ways to start it and to free its space. */
 export function usePack(id) {
   const register = useRegister();
   const queryClient = useQueryClient();
@@ -24,14 +24,15 @@ export function usePack(id) {
     onSettled: refreshScreens,
   });
   const removing = useMutation({
-    mutationFn: () => removePack(id),
+    mutationFn: (removal) => removal(id),
     onSuccess: useOfflineStore.getState().setContents,
     onSettled: refreshScreens,
   });
   return {
     job: useJobs((jobs) => jobs[offlineJobKey(id)]),
     start: downloading.mutate,
-    remove: () => removing.mutate(),
+    remove: () => removing.mutate(removePack),
+    free: () => removing.mutate(freeLeftovers),
     isRemoving: removing.isPending,
     error: downloading.error ?? removing.error,
   };

@@ -1,10 +1,5 @@
-import {
-  PARTS,
-  unsettledAmong,
-  withExpected,
-  withOutcome,
-  withPack,
-} from '../../domain/offline/contents.js';
+import { PARTS, unsettledAmong, withExpected, withOutcome } from '../../domain/offline/contents.js';
+import { withPack } from '../../domain/offline/packs.js';
 import { isOnline } from '../device/connection.js';
 import { askUser } from '../jobs/askUser.js';
 import { findPlace } from '../register/places.js';
@@ -33,8 +28,9 @@ function largeFileAnswerer(job) {
 /**
  * Keeps the nominations and photographs of a pack, `{ id, title, places }`, a place at a time. Each
  * part is noted as it ends, and told to `onContents`, so that a later run fetches only the rest.
+ * A place that is no longer `isWanted` when its turn comes is passed over.
  */
-export async function downloadPack(register, pack, { onContents, ...job }) {
+export async function downloadPack(register, pack, { onContents, isWanted, ...job }) {
   const note = async (change) => {
     const contents = await changeContents(change);
     onContents(contents);
@@ -55,11 +51,12 @@ export async function downloadPack(register, pack, { onContents, ...job }) {
   }
 
   const total = pack.places.length;
-  for (const [index, { refNumber, name }] of left.entries()) {
+  for (const [index, listed] of left.entries()) {
     if (job.signal.aborted || !isOnline()) return;
+    if (!isWanted(listed)) continue;
     const done = total - left.length + index;
-    job.onProgress({ label: `${done + 1} of ${total}: ${name}`, fraction: done / total });
-    const place = findPlace(register, refNumber);
+    job.onProgress({ label: `${done + 1} of ${total}: ${listed.name}`, fraction: done / total });
+    const place = findPlace(register, listed.refNumber);
     await Promise.all(PARTS.map((part) => keepPart(place, part)));
   }
 }
