@@ -13,13 +13,13 @@ export const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    flexGrow: 1,
     flexShrink: 1,
-    justifyContent: 'flex-end',
     alignItems: 'center',
+    // With large text they take a second line, which starts under the first.
+    paddingLeft: space.md,
   },
   page: { flex: 1 },
-  button: { paddingHorizontal: space.md },
+  button: { paddingLeft: space.md, paddingRight: 0 },
   note: { ...column, paddingHorizontal: space.lg, paddingBottom: space.sm },
   heading: {
     ...column,

@@ -15,17 +15,19 @@ export default function Chip({ label, icon, selected = false, role = 'button', .
   return (
     <Tappable role={role} style={styles.target} {...state} {...rest}>
       <View style={[styles.pill, selected && styles.selected]}>
-        {icon && <Icon name={icon} size="small" color={color} />}
-        <AppText variant="label" color={color} style={styles.label}>
-          {label}
-        </AppText>
+        {icon && <Icon name={icon} size={label ? 'small' : 'medium'} color={color} />}
+        {label && (
+          <AppText variant="label" color={color} style={styles.label}>
+            {label}
+          </AppText>
+        )}
       </View>
     </Tappable>
   );
 }
 
 Chip.propTypes = {
-  label: PropTypes.string.isRequired,
+  label: PropTypes.string,
   icon: PropTypes.string,
   selected: PropTypes.bool,
   role: PropTypes.string,

@@ -1,10 +1,11 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { KINDS } from '../../data/kinds.js';
 import { useFilterOptions, useFilters } from '../../hooks/filters/useFilters.js';
 import { styles } from '../../styles/FilterBar_styles.js';
-import Chip from '../common/Chip.js';
+import ToolChip from '../common/ToolChip.js';
+import ChipStrip from './ChipStrip.js';
 import FilterSheet from './FilterSheet.js';
 
 const CHOICES = [
@@ -29,53 +30,42 @@ export default function FilterBar({ tally }) {
     setOpen(choice);
   }
 
+  const chips = [
+    options.landmarks.length > 0 && {
+      name: 'landmarks',
+      role: 'checkbox',
+      icon: filters.landmarksOnly ? 'star' : 'star-outline',
+      label: 'Landmarks',
+      selected: filters.landmarksOnly,
+      onPress: () => changeFilters({ landmarksOnly: !filters.landmarksOnly }),
+    },
+    (hidesVisited || visitedIds.size > 0) && {
+      name: 'not-visited',
+      role: 'checkbox',
+      icon: hidesVisited ? 'checkmark' : 'footsteps-outline',
+      label: 'Not visited',
+      selected: hidesVisited,
+      onPress: () => changeFilters({ notVisited: !hidesVisited }),
+    },
+    ...CHOICES.filter((choice) => options[choice.options].length > 0).map((choice) => {
+      const chosen = filters[choice.field] && choice.labelOf(filters[choice.field]);
+      return {
+        name: choice.field,
+        icon: chosen ? 'checkmark' : 'chevron-down',
+        label: chosen ?? choice.title,
+        'aria-label': `${choice.title}: ${chosen ?? 'any'}`,
+        selected: Boolean(chosen),
+        onPress: () => openSheet(choice),
+      };
+    }),
+  ];
+
   return (
     <View style={styles.bar}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-        testID="filter-bar"
-      >
-        {options.landmarks.length > 0 && (
-          <Chip
-            role="checkbox"
-            icon={filters.landmarksOnly ? 'star' : 'star-outline'}
-            label="Landmarks"
-            selected={filters.landmarksOnly}
-            onPress={() => changeFilters({ landmarksOnly: !filters.landmarksOnly })}
-            testID="filter-landmarks"
-          />
-        )}
-        {(hidesVisited || visitedIds.size > 0) && (
-          <Chip
-            role="checkbox"
-            icon={hidesVisited ? 'checkmark' : 'footsteps-outline'}
-            label="Not visited"
-            selected={hidesVisited}
-            onPress={() => changeFilters({ notVisited: !hidesVisited })}
-            testID="filter-not-visited"
-          />
-        )}
-        {CHOICES.filter((choice) => options[choice.options].length > 0).map((choice) => {
-          const chosen = filters[choice.field] && choice.labelOf(filters[choice.field]);
-          return (
-            <Chip
-              key={choice.field}
-              icon={chosen ? 'checkmark' : 'chevron-down'}
-              label={chosen ?? choice.title}
-              aria-label={`${choice.title}: ${chosen ?? 'any'}`}
-              selected={Boolean(chosen)}
-              onPress={() => openSheet(choice)}
-              testID={`filter-${choice.field}`}
-            />
-          );
-        })}
-      </ScrollView>
+      <ChipStrip chips={chips.filter(Boolean)} />
       {isFiltered && (
         <View style={styles.clear}>
-          <Chip
+          <ToolChip
             icon="close"
             label="Clear"
             aria-label="Clear filters"

@@ -1,13 +1,12 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import { useStyles } from '../../styles/Lists_styles.js';
+import { FOOT_TEXT, useStyles } from '../../styles/Lists_styles.js';
 import AppText from '../common/AppText.js';
 import Icon from '../common/Icon.js';
 import Tappable from '../common/Tappable.js';
 import { stopShape } from './listShapes.js';
 
-// The bar does not scroll, so at the largest text sizes it must leave room for the list.
-const BAR_TEXT = { maxFontSizeMultiplier: 1.3, numberOfLines: 1 };
+const BAR_TEXT = { ...FOOT_TEXT, numberOfLines: 1 };
 
 const MOVES = [
   { name: 'First', icon: 'play-skip-back', label: 'Move first', steps: -Infinity },

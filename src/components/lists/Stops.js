@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { legOf } from '../../domain/lists/listText.js';
 import { useSaving } from '../../hooks/lists/useSaving.js';
@@ -63,11 +63,7 @@ export default function Stops({ stops, tools, isEditing, changes }) {
       />
       {(changes.outcome || isEditing) && (
         <View style={[styles.foot, { paddingBottom: insets.bottom }]}>
-          {changes.outcome && (
-            <ScrollView contentContainerStyle={styles.footContent}>
-              <Outcome changes={changes} />
-            </ScrollView>
-          )}
+          {changes.outcome && <Outcome changes={changes} />}
           {isEditing && (
             <EditBar
               stop={stops.find(({ placeId }) => placeId === chosenId)}

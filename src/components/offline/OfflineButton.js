@@ -3,18 +3,22 @@ import { useState } from 'react';
 import { unfinishedAmong } from '../../domain/offline/packs.js';
 import { useKept } from '../../hooks/offline/useKept.js';
 import { usePack } from '../../hooks/offline/usePack.js';
-import Chip from '../common/Chip.js';
+import ToolChip from '../common/ToolChip.js';
 import { placeShape } from '../place/placeShape.js';
 import OfflineSheet from './OfflineSheet.js';
 
+const LOOKS = {
+  none: { label: 'Download for offline', shortLabel: 'Download' },
+  running: { label: 'Downloading…', shortLabel: 'Loading…' },
+  asking: { label: 'Download needs you', shortLabel: 'Needs you', icon: 'help-circle-outline' },
+  partial: { label: 'Finish download', shortLabel: 'Finish' },
+  whole: { label: 'Available offline', shortLabel: 'Offline', icon: 'cloud-done-outline' },
+};
+
 function lookOf({ job, isStarted, isWhole }) {
-  if (job?.progress.question)
-    return { label: 'Download needs your answer', icon: 'help-circle-outline' };
-  if (job) return { label: 'Downloading…', icon: 'cloud-download-outline' };
-  if (!isStarted) return { label: 'Download for offline', icon: 'cloud-download-outline' };
-  return isWhole
-    ? { label: 'Downloaded', icon: 'cloud-done-outline' }
-    : { label: 'Finish download', icon: 'cloud-download-outline' };
+  if (job) return job.progress.question ? LOOKS.asking : LOOKS.running;
+  if (!isStarted) return LOOKS.none;
+  return isWhole ? LOOKS.whole : LOOKS.partial;
 }
 
 /** Keeps the nominations and photographs of a list or town on the phone. `id` names the download. */
@@ -25,7 +29,8 @@ export default function OfflineButton({ id, title, places }) {
   const isWhole = useKept((contents) => unfinishedAmong(contents, id, places).length === 0);
   return (
     <>
-      <Chip
+      <ToolChip
+        icon="cloud-download-outline"
         {...lookOf({ job: pack.job, isStarted, isWhole })}
         onPress={() => setIsOpen(true)}
         testID="offline"
