@@ -49,6 +49,32 @@ test('5,000 visits survive a restart, and an export and import, unchanged', asyn
   await expect(page.getByText('Everything in this file is already')).toBeVisible();
 });
 
+test('a visit that an import deleted can be restored after Export and a restart', async ({
+  page,
+}) => {
+  const visits = manyVisits(2);
+  const deletions = visits.map(({ id }) => ({ id, deletedAt: '2024-05-01T00:00:00Z' }));
+  await page.goto('/passport');
+  await importPassport(page, passportJson([exportedVisit(3), ...visits]));
+  await expect(page.getByText('3 visits added.')).toBeVisible();
+  await importPassport(page, passportJson([], { version: 2, deletions }));
+  await expect(page.getByText('2 visits deleted')).toBeVisible();
+  expect(await exportPassport(page)).not.toContain(visits[0].placeId);
+
+  await page.reload();
+  await enlargeTextOnSmallPhone(page);
+  await page.getByTestId('review-replaced').click();
+  await page.getByTestId(`dismiss-${visits[1].id}`).click();
+  await expectAccessible(page);
+  await page.getByTestId(`confirm-dismiss-${visits[1].id}`).click();
+  await page.getByTestId(`restore-${visits[0].id}`).click();
+  await expect(page.getByTestId('restore-sheet')).toBeHidden();
+  expect(JSON.parse(await exportPassport(page)).visits).toMatchObject([
+    exportedVisit(3),
+    visits[0],
+  ]);
+});
+
 test('the list goes on past its first page', async ({ page }) => {
   await page.goto('/passport');
   await importPassport(page, passportJson(manyVisits(130)));

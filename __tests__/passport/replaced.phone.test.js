@@ -65,6 +65,11 @@ test('a visit that an import deleted outlasts Export, a later import and a resta
   await screen.findByText('1 visit was restored.');
   await expectNoneLeft();
   expect(await allTakeaways()).toContainEqual(['In no backup']);
+
+  pickNext(deleting([VISIT]));
+  await press('import-passport');
+  await screen.findByText(/1 visit deleted in the file but kept/);
+  expect(screen.queryByText('1 visit was restored.')).toBeNull();
 });
 
 test('an import that cannot store what it replaces changes nothing', async () => {

@@ -49,7 +49,7 @@ export default function Transfer({ hasVisits }) {
       {exporting.error && (
         <Notice tone="danger" title="Nothing was exported" detail={exporting.error.message} />
       )}
-      <Replaced />
+      <Replaced key={`since ${importing.submittedAt}`} />
     </>
   );
 }
