@@ -6,8 +6,9 @@ import { moved, renamed, withoutPlaces } from '../../src/domain/lists/listEdits.
 import { fingerprintOf } from '../../src/domain/passport/takeaways.js';
 import { editList, readLists } from '../../src/services/lists/lists.js';
 import { listVisits } from '../../src/services/passport/visits.js';
-import { closeUserDatabase, userDatabase } from '../../src/services/storage/userDatabase.js';
+import { userDatabase } from '../../src/services/storage/userDatabase.js';
 import { press, renderApp } from '../support/renderApp.js';
+import { closeUserDatabase } from '../storage/support.js';
 import { allTakeaways, edit, importFile } from './collecting.js';
 import { exportedVisit, manyVisits, passportJson } from './support.js';
 

@@ -4,12 +4,9 @@ import { shareAsync } from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { importPassport } from '../../src/services/passport/transfer.js';
 import { listVisits } from '../../src/services/passport/visits.js';
-import {
-  closeUserDatabase,
-  USER_DATABASE_NAME,
-  userDatabase,
-} from '../../src/services/storage/userDatabase.js';
+import { USER_DATABASE_NAME, userDatabase } from '../../src/services/storage/userDatabase.js';
 import { press, renderApp } from '../support/renderApp.js';
+import { closeUserDatabase } from '../storage/support.js';
 import { exportedVisit, manyVisits, passportJson } from './support.js';
 
 const BRIDGE = '66000523';

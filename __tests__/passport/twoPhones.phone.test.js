@@ -1,7 +1,7 @@
 import { wipeDevice } from 'expo-file-system';
 import { restore } from '../../src/services/passport/restore.js';
 import { deleteVisit, findLastVisit, listVisits } from '../../src/services/passport/visits.js';
-import { closeUserDatabase } from '../../src/services/storage/userDatabase.js';
+import { closeUserDatabase } from '../storage/support.js';
 import {
   allTakeaways,
   edit,

@@ -7,7 +7,7 @@ import {
   listVisits,
   markVisited,
 } from '../../src/services/passport/visits.js';
-import { closeUserDatabase } from '../../src/services/storage/userDatabase.js';
+import { closeUserDatabase } from '../storage/support.js';
 import {
   allTakeaways,
   edit,

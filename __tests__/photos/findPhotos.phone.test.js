@@ -4,10 +4,10 @@ import { findPhotos } from '../../src/services/archives/photos/findPhotos.js';
 import { loadPhotoBytes } from '../../src/services/archives/photos/photoFiles.js';
 import { findPlace } from '../../src/services/register/places.js';
 import { clearDownloads, saveJsonDownload } from '../../src/services/storage/downloads.js';
-import { closeUserDatabase } from '../../src/services/storage/userDatabase.js';
 import { PHOTOGRAPH, RIGHTS, startLibrary, surveyOf } from '../standIns/library.js';
 import { connect } from '../support/network.js';
 import { openSampleRegister } from '../support/registers.js';
+import { closeUserDatabase } from '../storage/support.js';
 
 const register = openSampleRegister();
 const place = findPlace(register, '85002934');

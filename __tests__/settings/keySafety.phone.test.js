@@ -9,10 +9,11 @@ import { PROVIDER_HOSTS } from '../../src/data/hosts.js';
 import { PROVIDER_IDS } from '../../src/data/providers.js';
 import { currentAiClient } from '../../src/services/ai/currentAiClient.js';
 import { readAiSettings } from '../../src/services/settings/aiSettings.js';
-import { closeUserDatabase, USER_DATABASE_NAME } from '../../src/services/storage/userDatabase.js';
+import { USER_DATABASE_NAME } from '../../src/services/storage/userDatabase.js';
 import { startProviders, VALID_KEYS } from '../standIns/providers.js';
 import { saveAiKey } from '../support/aiKey.js';
 import { connect } from '../support/network.js';
+import { closeUserDatabase } from '../storage/support.js';
 import { openSettings, press, switchTo, typeKey } from './settingsScreen.js';
 
 const everyFileIn = ({ path }) =>

@@ -2,11 +2,8 @@ import Database from 'better-sqlite3';
 import { defaultDatabaseFile } from 'expo-sqlite';
 import { MIGRATIONS } from '../../src/services/storage/migrations.js';
 import { readSetting, writeSetting } from '../../src/services/storage/settings.js';
-import {
-  changeUserDatabase,
-  closeUserDatabase,
-  USER_DATABASE_NAME,
-} from '../../src/services/storage/userDatabase.js';
+import { changeUserDatabase, USER_DATABASE_NAME } from '../../src/services/storage/userDatabase.js';
+import { closeUserDatabase } from './support.js';
 
 const file = () => defaultDatabaseFile(USER_DATABASE_NAME);
 

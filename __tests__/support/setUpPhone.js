@@ -6,7 +6,7 @@ import { resetCamera } from 'expo-camera';
 import { wipeDevice } from 'expo-file-system';
 import { resetLocation } from 'expo-location';
 import { resetStores } from 'zustand';
-import { closeUserDatabase } from '../../src/services/storage/userDatabase.js';
+import { closeUserDatabase } from '../storage/support.js';
 
 jest.mock(
   'react-native-safe-area-context',

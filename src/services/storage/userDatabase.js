@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function/memoize';
 import PQueue from 'p-queue';
 import pTimeout from 'p-timeout';
 import { connect } from './connectDatabase';
@@ -18,7 +19,6 @@ const FAULTS = {
 };
 const faultOf = (error) => Object.keys(FAULTS).find((kind) => FAULTS[kind].test(error.message));
 
-let opening = null;
 const writes = new PQueue({ concurrency: 1 });
 
 async function migrate(database) {
@@ -45,7 +45,7 @@ async function openAndMigrate() {
     await migrate(database);
     return database;
   } catch (error) {
-    opening = null;
+    userDatabase.cache.clear();
     await database?.closeAsync();
     if (error instanceof StorageError) throw error;
     throw new StorageError(faultOf(error) ?? 'unreadable', error);
@@ -53,10 +53,7 @@ async function openAndMigrate() {
 }
 
 /** The user database, for reading. One that cannot be opened is reported, never replaced. */
-export function userDatabase() {
-  opening ??= openAndMigrate();
-  return opening;
-}
+export const userDatabase = memoize(openAndMigrate);
 
 /**
  * Runs `change(database)` as one transaction and resolves to its result. Changes take turns,
@@ -76,11 +73,4 @@ export function changeUserDatabase(change) {
     }
     return result;
   });
-}
-
-export async function closeUserDatabase() {
-  await writes.onIdle();
-  const database = await opening?.catch(() => null);
-  opening = null;
-  await database?.closeAsync();
 }
