@@ -72,6 +72,17 @@ test('a filter counts the list in view, and returns it to the top', async () => 
   expect(subtitle()).toHaveTextContent('5 places');
 });
 
+test.each([
+  ['/', 'massa', 3],
+  ['/topic?q=nhl', 'constitution', 1],
+])('at %s a filter counts only what the find field leaves', async (link, text, kinds) => {
+  await renderApp(link);
+  type(text);
+  await press('filter-kind');
+  expect(screen.getByTestId('filter-option-ship')).toHaveTextContent(/Ships1$/);
+  expect(screen.getAllByTestId(/^filter-option-(?!any|null)/)).toHaveLength(kinds);
+});
+
 test('a state is browsed by county', async () => {
   await renderApp('/state/NY');
   await press('list-tab-county');

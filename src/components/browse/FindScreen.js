@@ -23,7 +23,7 @@ export default function FindScreen({
   ...screenProps
 }) {
   const navigation = useNavigation();
-  const { text, setText, shownItems } = useNarrowedList(items, { findsTowns });
+  const { text, setText, shownItems, narrow } = useNarrowedList(items, { findsTowns });
   const hasField = items.length > LONGEST_WITHOUT_FIELD || text !== '';
   const search = () =>
     navigation.navigate('Tabs', { screen: 'Search', params: { q: text.trim() } }, { pop: true });
@@ -52,7 +52,7 @@ export default function FindScreen({
       }
       {...screenProps}
     >
-      <FilterBar tally={tally} />
+      <FilterBar tally={(filters, field) => tally(filters, field, narrow)} />
       {renderList({ items: shownItems, text, empty })}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object/pick';
 import { useMemo } from 'react';
 import { sumCounts } from '../../domain/browse/progress.js';
 import { sorted } from '../../domain/browse/sorting.js';
@@ -19,6 +20,7 @@ const LISTERS = {
   town: listTowns,
   county: listCounties,
 };
+const KEYS = ['stateCode', 'city', 'county'];
 const FINDERS = { city: findCity, county: findCounty };
 
 /**
@@ -30,11 +32,18 @@ export function useRegions(level, stateCode) {
   const { filters, visitedIds } = useFilters();
   return useMemo(() => {
     const all = LISTERS[level](register, stateCode, filters, [...visitedIds]);
+    function tally(others, field, narrow) {
+      const every = LISTERS[level](register, stateCode, {});
+      const found = narrow(every);
+      const whole = stateCode ? { stateCode } : {};
+      const parts =
+        found === every ? [whole] : found.map((region) => ({ ...whole, ...pick(region, KEYS) }));
+      return parts.flatMap((part) => tallyRegion(register, part, others, field));
+    }
     return {
       regions: sorted(all, 'name').filter(({ count }) => count > 0),
       counts: sumCounts(all),
-      tally: (others, field) =>
-        tallyRegion(register, stateCode ? { stateCode } : {}, others, field),
+      tally,
     };
   }, [register, level, stateCode, filters, visitedIds]);
 }

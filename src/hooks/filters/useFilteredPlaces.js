@@ -11,5 +11,6 @@ export function useFilteredPlaces(all) {
     const visited = withVisited.filter(({ refNumber }) => visitedIds.has(refNumber)).length;
     return { count: places.length, total: withVisited.length, visited };
   }, [all, places, filters, visitedIds]);
-  return { places, counts, tally: (others) => all.filter(passesFilters(others)) };
+  const tally = (others, _field, narrow) => narrow(all.filter(passesFilters(others)));
+  return { places, counts, tally };
 }
